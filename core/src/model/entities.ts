@@ -1,0 +1,181 @@
+/** A calendar date in the family's time zone: `2027-01-10`. Sorts as text. */
+export type Day = string;
+/** ISO 8601 in UTC with milliseconds, as `toISOString` writes it. Sorts as text. */
+export type Instant = string;
+/** `19:30` */
+export type TimeOfDay = string;
+
+export const AREAS = ['responsibility', 'selfcare', 'social', 'academic', 'physical'] as const;
+export type Area = (typeof AREAS)[number];
+
+export const SLOTS = ['morning', 'noon', 'evening', 'night'] as const;
+export type Slot = (typeof SLOTS)[number];
+
+export const AGE_GROUPS = ['3-5', '6-8', '9-12', '13+'] as const;
+export type AgeBand = (typeof AGE_GROUPS)[number];
+
+export const NOTE_TYPES = ['observation', 'appointment', 'behaviour'] as const;
+export type NoteType = (typeof NOTE_TYPES)[number];
+
+export const GOAL_PERIODS = ['monthly', 'yearly'] as const;
+export type GoalPeriod = (typeof GOAL_PERIODS)[number];
+
+export const BADGE_KEYS = [
+  'first_task',
+  'tasks_10',
+  'tasks_50',
+  'tasks_100',
+  'streak_7',
+  'streak_30',
+  'first_reward',
+  'area_20',
+] as const;
+export type BadgeKey = (typeof BADGE_KEYS)[number];
+
+export type ParentRole = 'founder' | 'partner';
+export type InstanceStatus = 'pending' | 'claimed' | 'done' | 'missed';
+export type RedemptionStatus = 'requested' | 'approved' | 'declined';
+export type GoalStatus = 'open' | 'achieved' | 'expired';
+
+export interface Family {
+  id: string;
+  name: string;
+  inviteCode: string;
+  timeZone: string;
+  createdBy: string;
+  createdAt: Instant;
+}
+
+export interface Parent {
+  userId: string;
+  familyId: string | null;
+  displayName: string;
+  role: ParentRole | null;
+  joinedAt: Instant | null;
+}
+
+/** A parent with the fields that only they may see. */
+export interface OwnParent extends Parent {
+  email: string;
+  childModePinHash: string | null;
+  notesConsent: boolean;
+}
+
+export interface Child {
+  id: string;
+  familyId: string;
+  name: string;
+  birthDate: Day;
+  color: string;
+  icon: string;
+  note: string;
+  pointsBalance: number;
+  /** The costs of all approved requests, so that a phone needs no history to explain a balance. */
+  pointsSpent: number;
+  /** The costs of all declined requests. */
+  pointsReturned: number;
+  doneCount: number;
+  createdAt: Instant;
+  deletedAt: Instant | null;
+}
+
+export interface Task {
+  id: string;
+  childId: string;
+  title: string;
+  /** An emoji. Empty where the parent chose none. */
+  icon: string;
+  area: Area;
+  points: number;
+  slot: Slot;
+  /** 1 is Monday, 7 is Sunday. */
+  weekdays: number[];
+  reminderTime: TimeOfDay | null;
+  active: boolean;
+  createdAt: Instant;
+  deletedAt: Instant | null;
+}
+
+export interface TaskInstance {
+  id: string;
+  taskId: string;
+  childId: string;
+  date: Day;
+  status: InstanceStatus;
+  /** The task's points and area when this instance was created. */
+  points: number;
+  area: Area;
+  /** The child had no fair chance, so leaving it unfinished ends no streak. */
+  excused: boolean;
+  pointsAwarded: number;
+  doneBy: string | null;
+  doneAt: Instant | null;
+  /** The latest done or undo tap. With the next two, it orders marks that arrive out of turn. */
+  markedAt: Instant | null;
+  claimedAt: Instant | null;
+  returnedAt: Instant | null;
+}
+
+export interface Reward {
+  id: string;
+  familyId: string;
+  title: string;
+  cost: number;
+  icon: string;
+  archived: boolean;
+}
+
+export interface Redemption {
+  id: string;
+  rewardId: string;
+  childId: string;
+  cost: number;
+  status: RedemptionStatus;
+  createdAt: Instant;
+  decidedBy: string | null;
+  decidedAt: Instant | null;
+}
+
+export interface BadgeAward {
+  id: string;
+  childId: string;
+  badgeKey: BadgeKey;
+  awardedAt: Instant;
+}
+
+export interface Note {
+  id: string;
+  childId: string;
+  type: NoteType;
+  date: Instant;
+  text: string;
+  remind: boolean;
+}
+
+export interface Goal {
+  id: string;
+  childId: string;
+  title: string;
+  period: GoalPeriod;
+  endDate: Day;
+  status: GoalStatus;
+}
+
+export interface GoalStep {
+  id: string;
+  goalId: string;
+  title: string;
+  done: boolean;
+  order: number;
+}
+
+/** A range of days, both ends included. */
+export interface DayRange {
+  from: Day;
+  to: Day;
+}
+
+export interface RestDay extends DayRange {
+  id: string;
+  childId: string;
+}

@@ -1,0 +1,27 @@
+export const LIMITS = {
+  bodyBytes: 64 * 1024,
+  nameLength: 30,
+  titleLength: 100,
+  noteLength: 5000,
+  iconLength: 40,
+  emailLength: 254,
+  passwordMinLength: 8,
+  /** bcrypt ignores whatever follows. */
+  passwordMaxBytes: 72,
+  taskPoints: 100,
+  rewardCost: 100_000,
+  childrenPerFamily: 20,
+  rewardsPerFamily: 500,
+  tasksPerChild: 200,
+  /** How far back the server fills in days on which nobody opened the app. */
+  settledDays: 60,
+  /** How many days of instances a phone keeps, today included. */
+  cachedDays: 35,
+  /** The longest range that `GET /instances` reads. */
+  instanceRangeDays: 62,
+  /** How long a deleted child can be brought back. */
+  purgeAfterDays: 30,
+} as const;
+
+/** Stored with a parent's consent to notes. Raise it when the consent text changes in meaning. */
+export const NOTES_CONSENT_VERSION = 1;

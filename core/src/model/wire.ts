@@ -1,0 +1,139 @@
+import type {
+  BadgeAward,
+  Child,
+  Day,
+  Family,
+  Goal,
+  GoalStep,
+  Instant,
+  Note,
+  OwnParent,
+  Parent,
+  Redemption,
+  RestDay,
+  Reward,
+  Task,
+  TaskInstance,
+} from './entities';
+
+export interface RowTypes {
+  families: Family;
+  parents: Parent;
+  children: Child;
+  tasks: Task;
+  instances: TaskInstance;
+  rewards: Reward;
+  redemptions: Redemption;
+  badges: BadgeAward;
+  notes: Note;
+  goals: Goal;
+  goalSteps: GoalStep;
+  restDays: RestDay;
+}
+export type RowKind = keyof RowTypes;
+
+export interface RemovedRow {
+  kind: RowKind;
+  /** A parent's id is their `userId`. */
+  id: string;
+}
+
+/** The current form of a family's rows that changed after `since`, up to `cursor`. */
+export interface ChangeSet {
+  epoch: string;
+  since: number;
+  cursor: number;
+  more: boolean;
+  now: Instant;
+  today: Day;
+  utcOffsetMinutes: number;
+  rows: { [Kind in RowKind]?: RowTypes[Kind][] };
+  removed: RemovedRow[];
+}
+
+export type LiveMessage = { type: 'ready'; cursor: number } | { type: 'changes'; data: ChangeSet };
+
+/** Why the server closed a live socket for good. Any other close is worth a reconnect. */
+export const LIVE_CLOSE_CODES = { unauthorized: 4401, no_family: 4403 } as const;
+
+export const REFUSAL_STATUS = {
+  validation: 400,
+  invalid: 400,
+  unauthorized: 401,
+  wrong_credentials: 401,
+  no_family: 403,
+  consent_required: 403,
+  wrong_password: 403,
+  not_found: 404,
+  email_taken: 409,
+  full: 409,
+  already_member: 409,
+  not_scheduled: 409,
+  undo_closed: 409,
+  points_spent: 409,
+  not_enough_points: 409,
+  already_decided: 409,
+  limit_reached: 409,
+  too_large: 413,
+  rate_limited: 429,
+  server_fault: 500,
+} as const;
+export type RefusalCode = keyof typeof REFUSAL_STATUS;
+
+export type Reply<Data> =
+  | { ok: true; data: Data }
+  | { ok: false; error: { code: RefusalCode; message: string; fields?: Record<string, string> } };
+
+export interface SignIn {
+  token: string;
+  parent: OwnParent;
+}
+
+export interface Streaks {
+  current: number;
+  best: number;
+}
+
+/** Who runs this server, from its settings. Null where the operator has not said. */
+export interface OperatorDetails {
+  name: string | null;
+  contact: string | null;
+  hostingCountry: string | null;
+}
+
+/** The reply of the public `GET /about`. */
+export interface AboutServer {
+  publicUrl: string;
+  operator: OperatorDetails;
+}
+
+export const MARK_STATUSES = ['done', 'claimed', 'pending', 'returned'] as const;
+/** `pending` undoes a done mark; `returned` hands a claim back. */
+export type MarkStatus = (typeof MARK_STATUSES)[number];
+
+export interface Mark {
+  taskId: string;
+  date: Day;
+  status: MarkStatus;
+  /** The time of the tap. */
+  at: Instant;
+}
+
+type Draft<Row, Needed extends keyof Row, Optional extends keyof Row = never> = Pick<Row, Needed> &
+  Partial<Pick<Row, Optional>>;
+
+export type FamilyDraft = Draft<Family, 'name' | 'timeZone'>;
+export type ChildDraft = Draft<Child, 'name' | 'birthDate' | 'color' | 'icon', 'note'>;
+export type TaskDraft = Draft<
+  Task,
+  'childId' | 'title' | 'area' | 'points' | 'slot' | 'weekdays' | 'active',
+  'icon' | 'reminderTime'
+>;
+export type RewardDraft = Draft<Reward, 'title' | 'cost' | 'icon' | 'archived'>;
+export type RedemptionDraft = Draft<Redemption, 'id' | 'rewardId' | 'childId'> & {
+  approve?: boolean;
+};
+export type RestDayDraft = Omit<RestDay, 'id'>;
+export type NoteDraft = Omit<Note, 'id'>;
+export type GoalDraft = Omit<Goal, 'id' | 'status'>;
+export type GoalStepDraft = Omit<GoalStep, 'id'>;

@@ -1,0 +1,102 @@
+import type { Day } from '../model/entities';
+import { LIMITS } from '../model/limits';
+import { dateToDay, dayToDate } from '../rules/days';
+import { normalizeEmail, tidyLine, tidyText } from './turkish';
+
+export type FieldProblem =
+  | 'required'
+  | 'too_long'
+  | 'too_short'
+  | 'bad_character'
+  | 'not_email'
+  | 'not_date'
+  | 'in_future'
+  | 'out_of_range'
+  | 'password_too_long';
+
+/** The value to store, or what is wrong and the limit that it broke. */
+export type Checked<Value> = { value: Value } | { problem: FieldProblem; limit?: number };
+export type FieldRule<Input, Value = Input> = (input: Input) => Checked<Value>;
+
+/** NUL and halves of surrogate pairs, which PostgreSQL cannot store. */
+const UNSTORABLE = /[\0\ud800-\udfff]/u;
+const EMAIL = /^[^\s@,;<>]+@[^\s@.,;<>]+(\.[^\s@.,;<>]+)+$/;
+const DAY = /^(19|20)\d\d-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
+
+function textRule(limit: number, tidy: (text: string) => string): FieldRule<string> {
+  return (input) => {
+    const value = tidy(input);
+    if (UNSTORABLE.test(value)) return { problem: 'bad_character' };
+    return [...value].length > limit ? { problem: 'too_long', limit } : { value };
+  };
+}
+
+function narrowed(
+  rule: FieldRule<string>,
+  holds: (value: string) => boolean,
+  problem: FieldProblem,
+): FieldRule<string> {
+  return (input) => {
+    const checked = rule(input);
+    return 'value' in checked && !holds(checked.value) ? { problem } : checked;
+  };
+}
+
+const required = (rule: FieldRule<string>): FieldRule<string> =>
+  narrowed(rule, (value) => value !== '', 'required');
+
+function countRule(limit: number): FieldRule<number> {
+  return (value) =>
+    Number.isInteger(value) && value >= 1 && value <= limit
+      ? { value }
+      : { problem: 'out_of_range', limit };
+}
+
+const utf8Length = (text: string): number => encodeURIComponent(text).replace(/%../g, '.').length;
+
+const password: FieldRule<string> = (value) => {
+  if (UNSTORABLE.test(value)) return { problem: 'bad_character' };
+  if ([...value].length < LIMITS.passwordMinLength) {
+    return { problem: 'too_short', limit: LIMITS.passwordMinLength };
+  }
+  return utf8Length(value) > LIMITS.passwordMaxBytes
+    ? { problem: 'password_too_long', limit: LIMITS.passwordMaxBytes }
+    : { value };
+};
+
+const day: FieldRule<string> = (value) => {
+  if (value === '') return { problem: 'required' };
+  // The round trip catches 30 February, which `Date` turns into March.
+  return DAY.test(value) && dateToDay(dayToDate(value)) === value
+    ? { value }
+    : { problem: 'not_date' };
+};
+
+/** Each input's rule, for the app's forms and the server's validators alike. */
+export const fieldRules = {
+  name: required(textRule(LIMITS.nameLength, tidyLine)),
+  optionalName: textRule(LIMITS.nameLength, tidyLine),
+  title: required(textRule(LIMITS.titleLength, tidyLine)),
+  note: required(textRule(LIMITS.noteLength, tidyText)),
+  optionalNote: textRule(LIMITS.noteLength, tidyText),
+  icon: textRule(LIMITS.iconLength, tidyLine),
+  email: narrowed(
+    required(textRule(LIMITS.emailLength, normalizeEmail)),
+    (value) => EMAIL.test(value),
+    'not_email',
+  ),
+  password,
+  day,
+  points: countRule(LIMITS.taskPoints),
+  cost: countRule(LIMITS.rewardCost),
+} as const;
+
+export function birthDateRule(today: Day): FieldRule<string> {
+  return narrowed(day, (value) => value <= today, 'in_future');
+}
+
+/** Reads "1250", " 1.250 " and "1 250". Anything else, "1.5" too, is NaN. */
+export function readWholeNumber(text: string): number {
+  const typed = tidyLine(text);
+  return /^(\d+|[1-9]\d{0,2}([. ]\d{3})+)$/.test(typed) ? Number(typed.replace(/[. ]/g, '')) : NaN;
+}
