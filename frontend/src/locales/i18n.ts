@@ -1,0 +1,27 @@
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import tr from './tr';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof tr };
+  }
+}
+
+const turkish = createInstance();
+
+void turkish.use(initReactI18next).init({
+  lng: 'tr',
+  resources: { tr: { translation: tr } },
+  initAsync: false,
+  // React already keeps text as text; escaping would print Ali'nin as Ali&#39;nin.
+  interpolation: { escapeValue: false },
+});
+
+/** For code outside React. Components use `useTranslation`. */
+export const translate = turkish.t;
+
+/** 1 is Pzt, 7 is Paz. */
+export function weekdayName(weekday: number): string {
+  return translate('weekdaysShort', { returnObjects: true })[weekday - 1] ?? '';
+}
