@@ -28,12 +28,27 @@ export function searchKeyOf(text: string): string {
     .replace(/['‘’]/g, '');
 }
 
-/** True where every word of the query occurs in the text, in any order. */
+/** A stem's last consonant softens before a suffix: yatak, yatağını. Search keys write ğ as g. */
+const SOFTENED: Record<string, string> = { k: 'g', p: 'b', t: 'd' };
+
+function occursIn(key: string, word: string): boolean {
+  // Most short stems stay hard (top, topu), and softened they would match unrelated words.
+  const softened = word.replace(/(...)([kpt])$/, (_, rest: string, last: string) => {
+    return rest + SOFTENED[last];
+  });
+  // People search for "okuma" or "okumak", and a task's title ends in the bare verb, "oku".
+  const verb = word.replace(/m[ae]k?$/, '');
+  return key.includes(word) || key.includes(softened) || key.endsWith(` ${verb}`);
+}
+
+/** A test for search keys: every word of the query occurs, in any order. */
+export function searchFor(query: string): (key: string) => boolean {
+  const words = searchKeyOf(query).split(' ');
+  return (key) => words.every((word) => occursIn(key, word));
+}
+
 export function matchesSearch(text: string, query: string): boolean {
-  const key = searchKeyOf(text);
-  return searchKeyOf(query)
-    .split(' ')
-    .every((word) => key.includes(word));
+  return searchFor(query)(searchKeyOf(text));
 }
 
 export function initialOf(name: string): string {
