@@ -1,0 +1,39 @@
+import { SLOTS, type Task, type TaskInstance } from '../model/entities';
+import { rising } from './rows';
+
+/** An instance with the task that gives it its title, picture and slot. */
+export interface TaskEntry {
+  instance: TaskInstance;
+  task: Task;
+}
+
+const ENTRY_ORDER = rising<TaskEntry>(
+  ({ instance }) => instance.date,
+  ({ task }) => SLOTS.indexOf(task.slot),
+  ({ task }) => task.createdAt,
+  ({ task }) => task.id,
+);
+
+/** Lets an entry keep its identity for as long as its two rows do. */
+const knownEntries = new WeakMap<TaskInstance, TaskEntry>();
+
+function entryOf(instance: TaskInstance, task: Task): TaskEntry {
+  const known = knownEntries.get(instance);
+  if (known?.task === task) return known;
+  const entry = { instance, task };
+  knownEntries.set(instance, entry);
+  return entry;
+}
+
+/** By day, slot and the order in which tasks were added. Leaves out instances of other tasks. */
+export function entriesOf(
+  instances: readonly TaskInstance[],
+  tasksById: ReadonlyMap<string, Task>,
+): TaskEntry[] {
+  return instances
+    .flatMap((instance) => {
+      const task = tasksById.get(instance.taskId);
+      return task ? [entryOf(instance, task)] : [];
+    })
+    .sort(ENTRY_ORDER);
+}

@@ -1,0 +1,56 @@
+import type { Child, TaskInstance } from '../model/entities';
+import type { Mark } from '../model/wire';
+import { wallClockAt } from '../rules/days';
+import { applyMark, type MarkRefusal } from '../rules/marks';
+import type { FamilyCache } from './familyCache';
+
+/** A tap whose effect the cache does not hold yet. */
+export interface QueuedMark extends Pick<Mark, 'status' | 'at'> {
+  parentId: string;
+  /** As it was before the tap. It stands in where the cache lacks the row, as on an old day. */
+  instance: TaskInstance;
+}
+
+const doneCountOf = ({ status }: TaskInstance): number => (status === 'done' ? 1 : 0);
+
+function credit(child: Child, before: TaskInstance, after: TaskInstance): Child {
+  return {
+    ...child,
+    pointsBalance: child.pointsBalance + after.pointsAwarded - before.pointsAwarded,
+    doneCount: child.doneCount + doneCountOf(after) - doneCountOf(before),
+  };
+}
+
+/** What the server will make of a mark. One whose effect the cache already holds adds nothing. */
+export function previewMark(
+  cache: FamilyCache,
+  mark: QueuedMark,
+): { cache: FamilyCache } | { refusal: MarkRefusal | 'not_found' } {
+  const { id, date, childId } = mark.instance;
+  const child = cache.lists.children.find((row) => row.id === childId);
+  if (!child) return { refusal: 'not_found' };
+
+  const sameDay = cache.days[date] ?? [];
+  const before = sameDay.find((row) => row.id === id) ?? mark.instance;
+  const outcome = applyMark(before, mark, {
+    today: cache.today,
+    balance: child.pointsBalance,
+    parentId: mark.parentId,
+    dayOf: (instant) => wallClockAt(instant, cache.utcOffsetMinutes).day,
+  });
+  if ('refusal' in outcome) return outcome;
+
+  const children = cache.lists.children.map((row) =>
+    row === child ? credit(child, before, outcome.instance) : row,
+  );
+  const instances = [...sameDay.filter((row) => row !== before), outcome.instance];
+  const days = { ...cache.days, [date]: instances };
+  return { cache: { ...cache, lists: { ...cache.lists, children }, days } };
+}
+
+export function overlayMarks(cache: FamilyCache, marks: readonly QueuedMark[]): FamilyCache {
+  return marks.reduce((before, mark) => {
+    const outcome = previewMark(before, mark);
+    return 'cache' in outcome ? outcome.cache : before;
+  }, cache);
+}

@@ -1,0 +1,33 @@
+import type { LiveMessage } from '@aile-panosu/core';
+import { serverAddress } from '../config/server';
+import { CALL_TIMEOUT_MS } from './client';
+
+interface LiveListener {
+  onMessage: (message: LiveMessage) => void;
+  /** Without a code where the server never answered. */
+  onClose: (code?: number) => void;
+}
+
+/** Opens `/live` and signs in. After the returned function is called, the listener hears nothing. */
+export function openLiveSocket(token: string, { onMessage, onClose }: LiveListener): () => void {
+  const socket = new WebSocket(`${serverAddress.replace(/^http/i, 'ws')}/live`);
+
+  function hangUp(): void {
+    clearTimeout(answerTimer);
+    socket.onopen = socket.onmessage = socket.onclose = null;
+    socket.close();
+  }
+  function end(code?: number): void {
+    hangUp();
+    onClose(code);
+  }
+  const answerTimer = setTimeout(() => end(), CALL_TIMEOUT_MS);
+
+  socket.onopen = () => socket.send(JSON.stringify({ token }));
+  socket.onmessage = ({ data }: MessageEvent<string>) => {
+    clearTimeout(answerTimer);
+    onMessage(JSON.parse(data) as LiveMessage);
+  };
+  socket.onclose = ({ code }) => end(code);
+  return hangUp;
+}

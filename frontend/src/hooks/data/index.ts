@@ -1,0 +1,8 @@
+export type { TaskEntry } from '@aile-panosu/core';
+export { askReminderPermission } from '../../services/reminders/settings';
+export { readFamilyView } from '../../store/viewStore';
+export * from './entries';
+export * from './reminders';
+export * from './rows';
+export { useAboutServer, useStreaks } from './serverReads';
+export * from './status';

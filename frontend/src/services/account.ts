@@ -1,0 +1,92 @@
+import type { Family } from '@aile-panosu/core';
+import {
+  deleteMe,
+  postPassword,
+  postPasswordCheck,
+  postRecovery,
+  postSignIn,
+  postSignOut,
+  postSignUp,
+  putMe,
+  type OwnParentPatch,
+} from '../api/account';
+import { CallFailure, failedWith, ignoreCallFailure } from '../api/callFailure';
+import { postFamily, postJoin, type Membership } from '../api/families';
+import { eraseMarksOf } from '../storage/storedMarks';
+import { useAccountStore } from '../store/accountStore';
+import { phoneTimeZone } from './device/timeZone';
+import { beginSignIn, endSignIn, refreshOwnParent, setOwnParent } from './signInState';
+import { trySync } from './sync/changes';
+
+export async function signUp(email: string, password: string): Promise<void> {
+  await beginSignIn(await postSignUp(email, password));
+}
+
+export async function signIn(email: string, password: string): Promise<void> {
+  await beginSignIn(await postSignIn(email, password));
+}
+
+export async function recoverAccount(email: string, code: string, password: string): Promise<void> {
+  await beginSignIn(await postRecovery(email, code, password));
+}
+
+async function leavePhone(parentId: string): Promise<void> {
+  await Promise.all([endSignIn(), eraseMarksOf(parentId)]);
+}
+
+/** Waits for no reply, so it works offline too. Unsent marks are dropped. */
+export async function signOut(): Promise<void> {
+  const { parent } = useAccountStore.getState();
+  if (!parent) return;
+  postSignOut().catch(ignoreCallFailure);
+  await leavePhone(parent.userId);
+}
+
+async function enterFamily(request: Promise<Membership>): Promise<Family> {
+  try {
+    const { family, parent } = await request;
+    await setOwnParent(parent);
+    return family;
+  } catch (error) {
+    // An earlier try may have worked although its reply was lost.
+    if (failedWith(error, 'already_member')) await refreshOwnParent();
+    throw error;
+  }
+}
+
+export function foundFamily(name: string, displayName: string): Promise<Family> {
+  const request = postFamily(name, displayName, phoneTimeZone()).catch((error: unknown) => {
+    // The form has no field for the zone, so one that the server does not know must not stop it.
+    if (error instanceof CallFailure && error.fields?.timeZone)
+      return postFamily(name, displayName);
+    throw error;
+  });
+  return enterFamily(request);
+}
+
+export function joinFamily(code: string, displayName: string): Promise<Family> {
+  return enterFamily(postJoin(code, displayName));
+}
+
+export async function updateOwnParent(patch: OwnParentPatch): Promise<void> {
+  const { parent } = await putMe(patch);
+  await setOwnParent(parent);
+  // The reply is no change set, yet a new name or a withdrawn consent changes the family's rows.
+  if (parent.familyId) await trySync();
+}
+
+export async function changePassword(current: string, next: string): Promise<void> {
+  await postPassword(current, next);
+}
+
+/** Rejects with `wrong_password` unless it is the account's. */
+export async function checkPassword(password: string): Promise<void> {
+  await postPasswordCheck(password);
+}
+
+export async function eraseMyData(password: string, eraseAccount: boolean): Promise<void> {
+  const { parent } = useAccountStore.getState();
+  if (!parent) throw new CallFailure('unauthorized');
+  await deleteMe(parent.email, password, eraseAccount);
+  await leavePhone(parent.userId);
+}

@@ -1,0 +1,3 @@
+export function phoneTimeZone(): string {
+  return new Intl.DateTimeFormat().resolvedOptions().timeZone;
+}

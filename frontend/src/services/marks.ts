@@ -1,0 +1,31 @@
+import { previewMark, type Instant, type MarkStatus, type TaskInstance } from '@aile-panosu/core';
+import { useAccountStore } from '../store/accountStore';
+import { useQueueStore } from '../store/queueStore';
+import { useViewStore } from '../store/viewStore';
+import { serverNow } from './clock';
+import { enqueue, showRefusal } from './sync/queue';
+
+/** Later than every tap that the phone knows of, so that what a parent does last also wins. */
+function tapTimeOn({ markedAt, claimedAt, returnedAt }: TaskInstance): Instant {
+  const earlierTaps = [markedAt, claimedAt, returnedAt, useQueueStore.getState().marks.at(-1)?.at];
+  const justAfter = earlierTaps.map((at) => (at ? Date.parse(at) + 1 : 0));
+  return new Date(Math.max(serverNow(), ...justAfter)).toISOString();
+}
+
+/** Shows a mark at once and sends it when it can. False, with a notice, where the rules refuse it. */
+export function markInstance(instance: TaskInstance, status: MarkStatus): boolean {
+  const { parent } = useAccountStore.getState();
+  const { preview } = useViewStore.getState();
+  if (!parent || !preview) return false;
+
+  // The caller's copy may be a render behind.
+  const current = preview.days[instance.date]?.find(({ id }) => id === instance.id) ?? instance;
+  const mark = { parentId: parent.userId, instance: current, status, at: tapTimeOn(current) };
+  const outcome = previewMark(preview, mark);
+  if ('refusal' in outcome) {
+    showRefusal(outcome.refusal);
+    return false;
+  }
+  enqueue(mark);
+  return true;
+}

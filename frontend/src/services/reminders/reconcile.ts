@@ -1,0 +1,58 @@
+import { useClockStore } from '../../store/clockStore';
+import { useFamilyStore, utcOffsetOf } from '../../store/familyStore';
+import { useReminderStore } from '../../store/reminderStore';
+import { readFamilyView, useViewStore } from '../../store/viewStore';
+import { phoneTimeZone } from '../device/timeZone';
+import { inTurn } from '../inTurn';
+import { deviceNotifier } from './deviceNotifier';
+import { planReminders, type Reminder } from './plan';
+
+/** Planning waits for a pause in the taps. */
+const QUIET_MS = 800;
+
+let timer: ReturnType<typeof setTimeout> | undefined;
+
+function currentPlan(): Reminder[] {
+  return planReminders(readFamilyView(), {
+    // The system fires reminders by the phone's own clock.
+    now: Date.now(),
+    today: useClockStore.getState().today,
+    utcOffsetMinutes: utcOffsetOf(useFamilyStore.getState()),
+    phoneTimeZone: phoneTimeZone(),
+  });
+}
+
+async function applyPlan(): Promise<void> {
+  const permission = await deviceNotifier.permission();
+  useReminderStore.setState({ permission });
+  const scheduled = await deviceNotifier.scheduled();
+  const plan = permission === 'granted' && useReminderStore.getState().isOn ? currentPlan() : [];
+
+  const planned = new Set(plan.map(({ id }) => id));
+  for (const id of scheduled.keys()) {
+    if (!planned.has(id)) await deviceNotifier.cancel(id);
+  }
+  for (const { id, when, repeatWeekdays, text } of plan) {
+    if (scheduled.get(id) !== text) await deviceNotifier.schedule(id, when, repeatWeekdays, text);
+  }
+}
+
+/**
+ * Makes the phone's reminders match the family's data, touching only those that differ.
+ * A failure of the system's scheduler stops nothing else, and the next run makes up for it.
+ */
+export const reconcileReminders = inTurn(() => applyPlan().catch(console.warn));
+
+function reconcileSoon(): void {
+  clearTimeout(timer);
+  timer = setTimeout(() => void reconcileReminders(), QUIET_MS);
+}
+
+export function keepReminders(): void {
+  useViewStore.subscribe(({ view }, before) => {
+    // A reminder that has fired still shows the name of a child who is gone.
+    if (view.children.length < before.view.children.length) void deviceNotifier.dismissFired();
+    reconcileSoon();
+  });
+  reconcileSoon();
+}

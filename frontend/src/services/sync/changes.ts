@@ -1,0 +1,72 @@
+import {
+  blankCache,
+  fitsCache,
+  mergeChanges,
+  pruneCache,
+  type ChangeSet,
+  type FamilyCache,
+} from '@aile-panosu/core';
+import { ignoreCallFailure } from '../../api/callFailure';
+import { getChanges } from '../../api/families';
+import { useFamilyStore } from '../../store/familyStore';
+import { alignClock, timeCall } from '../clock';
+import { inTurn } from '../inTurn';
+import { forgetServerReads } from './serverReads';
+
+type Pages = [ChangeSet, ...ChangeSet[]];
+
+const currentCache = (): FamilyCache | null => useFamilyStore.getState().cache;
+
+function publish(cache: FamilyCache, pages: Pages): void {
+  const before = currentCache();
+  if (cache !== before) useFamilyStore.setState({ cache });
+  alignClock();
+  const hasLostHistory = pages.some(({ removed }) =>
+    removed.some(({ kind }) => kind === 'children' || kind === 'instances'),
+  );
+  if (hasLostHistory || cache.epoch !== before?.epoch) forgetServerReads();
+}
+
+/** All that changed after a cache, or a first sync without one. Null where the epoch has changed. */
+async function fetchPages(cache: FamilyCache | null): Promise<Pages | null> {
+  const fetchPage = (since: number): Promise<ChangeSet> =>
+    timeCall(() => getChanges(since, cache === null));
+  let page = await fetchPage(cache?.cursor ?? 0);
+  const { epoch } = cache ?? page;
+  const pages: Pages = [page];
+  while (page.more && page.epoch === epoch) {
+    page = await fetchPage(page.cursor);
+    pages.push(page);
+  }
+  return page.epoch === epoch ? pages : null;
+}
+
+/** Pages are merged together, so that no screen shows a balance without its instances. */
+async function syncFrom(cache: FamilyCache | null): Promise<void> {
+  const pages = await fetchPages(cache);
+  if (!pages) return syncFrom(null);
+  if (!cache) return publish(pruneCache(pages.reduce(mergeChanges, blankCache(pages[0]))), pages);
+  // Pushes may have moved the cache on meanwhile, or the parent may have left the family.
+  const latest = currentCache();
+  if (latest) publish(pages.reduce(mergeChanges, latest), pages);
+}
+
+/** Once it resolves, the cache holds all that the server had when it was called. */
+export const syncFamily = inTurn(() => syncFrom(currentCache()));
+
+/** For a sync that the next poll can make up for. */
+export function trySync(): Promise<void> {
+  return syncFamily().catch(ignoreCallFailure);
+}
+
+/** The one way in for replies and pushes. Once it resolves, the cache holds their effect. */
+export async function takeChanges(changes: ChangeSet): Promise<void> {
+  const cache = currentCache();
+  if (cache && fitsCache(cache, changes)) publish(mergeChanges(cache, changes), [changes]);
+  else await syncFamily();
+}
+
+/** Rejects only where the change itself failed, and not for the sync that may follow it. */
+export async function sendChange(request: () => Promise<ChangeSet>): Promise<void> {
+  await takeChanges(await timeCall(request)).catch(ignoreCallFailure);
+}

@@ -1,0 +1,116 @@
+import type { ChangeSet, QueuedMark } from '@aile-panosu/core';
+import {
+  CallFailure,
+  failedWith,
+  ignoreCallFailure,
+  type FailureCode,
+} from '../../api/callFailure';
+import { putMark } from '../../api/instances';
+import { translate } from '../../locales/i18n';
+import { eraseMarks, markKeyOf, readMarks, writeMark } from '../../storage/storedMarks';
+import { useAccountStore } from '../../store/accountStore';
+import { showNotice } from '../../store/noticeStore';
+import { useQueueStore } from '../../store/queueStore';
+import { timeCall } from '../clock';
+import { createBackoff } from './backoff';
+import { retireMark } from './cacheKeeper';
+import { takeChanges, trySync } from './changes';
+
+/** These say nothing about the mark itself, so it stays in the queue. */
+const PASSING: FailureCode[] = [
+  'offline',
+  'timeout',
+  'rate_limited',
+  'server_fault',
+  'unauthorized',
+];
+
+/** Every mark that this sign-in has queued, so that none is taken from storage a second time. */
+const seenKeys = new Set<string>();
+const backoff = createBackoff(trySendQueue);
+let delivery: Promise<void> | undefined;
+
+const oldestMark = (): QueuedMark | undefined => useQueueStore.getState().marks[0];
+
+function addToQueue(added: QueuedMark[]): void {
+  for (const mark of added) seenKeys.add(markKeyOf(mark));
+  useQueueStore.setState(({ marks }) => ({
+    marks: [...marks, ...added].sort((a, b) => Number(a.at > b.at) - Number(a.at < b.at)),
+  }));
+}
+
+function takeFromQueue(mark: QueuedMark): void {
+  useQueueStore.setState(({ marks }) => ({ marks: marks.filter((other) => other !== mark) }));
+}
+
+export function showRefusal(code: FailureCode): void {
+  showNotice(translate(`failure.${code}`));
+}
+
+/** Null where the server refused the mark, which is then rolled back. */
+async function offer(mark: QueuedMark): Promise<ChangeSet | null> {
+  const { id, taskId, date } = mark.instance;
+  try {
+    return await timeCall(() => putMark(id, { taskId, date, status: mark.status, at: mark.at }));
+  } catch (error) {
+    if (!(error instanceof CallFailure) || PASSING.includes(error.code)) throw error;
+    takeFromQueue(mark);
+    showRefusal(error.code);
+    await eraseMarks([mark]);
+    // The preview allowed what the server did not, so the cache is probably behind.
+    void trySync();
+    return null;
+  }
+}
+
+async function deliver(mark: QueuedMark): Promise<void> {
+  try {
+    const changes = await offer(mark);
+    if (changes) {
+      await takeChanges(changes);
+      takeFromQueue(mark);
+      retireMark(mark);
+    }
+    backoff.reset();
+  } catch (error) {
+    if (!failedWith(error, 'unauthorized')) backoff.retryLater();
+    throw error;
+  } finally {
+    delivery = undefined;
+  }
+}
+
+/** Sends the marks one by one, in order. Resolves once none is left. */
+export async function sendQueue(): Promise<void> {
+  for (let mark = oldestMark(); mark; mark = oldestMark()) {
+    await (delivery ??= deliver(mark));
+  }
+}
+
+export function trySendQueue(): void {
+  sendQueue().catch(ignoreCallFailure);
+}
+
+export function enqueue(mark: QueuedMark): void {
+  addToQueue([mark]);
+  // A mark that cannot be stored is safe only once the server has it.
+  writeMark(mark)
+    .catch(sendQueue)
+    .catch(() => showNotice(translate('failure.offline'), 'problem'));
+  trySendQueue();
+}
+
+/** Takes up the marks that an earlier run, an ended sign-in or another tab has stored. */
+export async function loadStoredMarks(): Promise<void> {
+  const { token, parent } = useAccountStore.getState();
+  const stored = parent ? await readMarks(parent.userId) : [];
+  const unseen = stored.filter((mark) => !seenKeys.has(markKeyOf(mark)));
+  if (unseen.length > 0 && useAccountStore.getState().token === token) addToQueue(unseen);
+}
+
+/** Empties the queue in memory. What is stored waits for its parent's next sign-in. */
+export function unloadQueue(): void {
+  backoff.reset();
+  seenKeys.clear();
+  useQueueStore.setState({ marks: [] });
+}

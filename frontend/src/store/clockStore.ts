@@ -1,0 +1,16 @@
+import { slotAt, wallClockAt, type Day, type Slot } from '@aile-panosu/core';
+import { create } from 'zustand';
+import { useFamilyStore, utcOffsetOf } from './familyStore';
+
+interface ClockState {
+  /** How far the server's clock is ahead of the phone's. */
+  skewMs: number;
+  /** The family's day and time slot. */
+  today: Day;
+  slot: Slot;
+}
+
+export const useClockStore = create<ClockState>(() => {
+  const { day, time } = wallClockAt(Date.now(), utcOffsetOf(useFamilyStore.getState()));
+  return { skewMs: 0, today: day, slot: slotAt(time) };
+});

@@ -1,0 +1,22 @@
+import { create } from 'zustand';
+
+export type NoticeTone = 'info' | 'praise' | 'problem';
+
+export interface Notice {
+  id: number;
+  text: string;
+  tone: NoticeTone;
+}
+
+export const useNoticeStore = create<{ notice: Notice | null }>(() => ({ notice: null }));
+
+let lastId = 0;
+
+export function showNotice(text: string, tone: NoticeTone = 'info'): void {
+  lastId += 1;
+  useNoticeStore.setState({ notice: { id: lastId, text, tone } });
+}
+
+export function clearNotice(): void {
+  useNoticeStore.setState({ notice: null });
+}
