@@ -20,6 +20,10 @@ const precedes = (at: Instant, other: Instant | null): boolean => other !== null
 const latest = (at: Instant, other: Instant | null): Instant =>
   other !== null && at < other ? other : at;
 
+function isClaimedAfter(at: Instant, { claimedAt, returnedAt }: TaskInstance): boolean {
+  return precedes(latest(at, returnedAt), claimedAt);
+}
+
 const complete: MarkRule = (instance, at, { parentId }) => {
   if (precedes(at, instance.markedAt)) return { instance };
   if (instance.status === 'done') return { instance: { ...instance, markedAt: at } };
@@ -34,17 +38,18 @@ const undo: MarkRule = (instance, at, { today, balance, dayOf }) => {
   if (dayOf(at) > dayOf(instance.doneAt)) return { refusal: 'undo_closed' };
   if (balance < instance.pointsAwarded) return { refusal: 'points_spent' };
   const unpaid = { pointsAwarded: 0, doneBy: null, doneAt: null };
-  const status = openStatusOn(instance.date, today);
+  // A tick and its undo that arrive late must not wipe out what the child has claimed since.
+  const status = isClaimedAfter(at, instance) ? 'claimed' : openStatusOn(instance.date, today);
   return { instance: { ...instance, ...unpaid, status, markedAt: at } };
 };
 
 const claim: MarkRule = (instance, at, { dayOf }) => {
-  if (instance.status === 'done') return { instance };
+  const isDone = instance.status === 'done';
   if (precedes(at, instance.markedAt) || precedes(at, instance.returnedAt)) return { instance };
-  if (dayOf(at) > instance.date) return { refusal: 'not_scheduled' };
-  return {
-    instance: { ...instance, status: 'claimed', claimedAt: latest(at, instance.claimedAt) },
-  };
+  if (dayOf(at) > instance.date) return isDone ? { instance } : { refusal: 'not_scheduled' };
+  // The time is kept on a done task too, in case an earlier undo is still on its way.
+  const claimedAt = latest(at, instance.claimedAt);
+  return { instance: { ...instance, status: isDone ? 'done' : 'claimed', claimedAt } };
 };
 
 const handBack: MarkRule = (instance, at, { today, dayOf }) => {
