@@ -20,7 +20,9 @@ export type FieldRule<Input, Value = Input> = (input: Input) => Checked<Value>;
 
 /** NUL and halves of surrogate pairs, which PostgreSQL cannot store. */
 const UNSTORABLE = /[\0\ud800-\udfff]/u;
-const EMAIL = /^[^\s@,;<>]+@[^\s@.,;<>]+(\.[^\s@.,;<>]+)+$/;
+const EMAIL = /^[^@]+@([^@.]+\.)+[a-z0-9-]+$/;
+/** What comes along when an address is copied out of a sentence or a link. */
+const AROUND_EMAIL = /[\s,;:<>()"“”]/;
 const DAY = /^(19|20)\d\d-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
 
 function textRule(limit: number, tidy: (text: string) => string): FieldRule<string> {
@@ -82,7 +84,7 @@ export const fieldRules = {
   icon: textRule(LIMITS.iconLength, tidyLine),
   email: narrowed(
     required(textRule(LIMITS.emailLength, normalizeEmail)),
-    (value) => EMAIL.test(value),
+    (value) => EMAIL.test(value) && !AROUND_EMAIL.test(value),
     'not_email',
   ),
   password,
@@ -95,8 +97,10 @@ export function birthDateRule(today: Day): FieldRule<string> {
   return narrowed(day, (value) => value <= today, 'in_future');
 }
 
-/** Reads "1250", " 1.250 " and "1 250". Anything else, "1.5" too, is NaN. */
+const WHOLE_NUMBER = /^\+?(\d+|[1-9]\d{0,2}(?:[. ]\d{3})+)(?:[.,]00?)?(?: ?puan)?$/i;
+
+/** Reads "1250", "1 250", "1.250,00" and "+1.250 puan". Anything else, "1.5" too, is NaN. */
 export function readWholeNumber(text: string): number {
-  const typed = tidyLine(text);
-  return /^(\d+|[1-9]\d{0,2}([. ]\d{3})+)$/.test(typed) ? Number(typed.replace(/[. ]/g, '')) : NaN;
+  const digits = WHOLE_NUMBER.exec(tidyLine(text).normalize('NFKC'))?.[1];
+  return digits === undefined ? NaN : Number(digits.replace(/[. ]/g, ''));
 }

@@ -8,7 +8,8 @@ export const INVITE_ALPHABET = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';
 const GAP = '[\\s_\\-\\u2010-\\u2015\\u2212]{0,4}';
 const HALF = '([a-z2-9]{4})';
 const END = '(?![a-z0-9çğöşü])';
-const EXACT_CODE = new RegExp(`family-${HALF}${HALF}${END}`);
+/** The last one, since a family's name or a host like family-calendar.example can come first. */
+const EXACT_CODE = new RegExp(`^[\\s\\S]*family-${HALF}${HALF}${END}`);
 const TYPED_CODE = new RegExp(`family${GAP}${HALF}${GAP}${HALF}${END}`);
 const BARE_CODE = new RegExp(`^(?!family)${HALF}${GAP}${HALF}$`);
 

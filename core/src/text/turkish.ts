@@ -1,4 +1,5 @@
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
+const PUNCTUATION = /[.,;:!?()"“”\-–—]/g;
 /** Zero-width spaces and direction marks, which chat apps put around copied text. */
 const INVISIBLES = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
 
@@ -22,7 +23,7 @@ export function normalizeEmail(text: string): string {
 
 /** A key under which "Kâğıt", "KAGIT" and " kagit " are equal. */
 export function searchKeyOf(text: string): string {
-  return foldCase(tidyLine(text))
+  return foldCase(tidyLine(text.replace(PUNCTUATION, ' ')))
     .normalize('NFD')
     .replace(COMBINING_MARKS, '')
     .replace(/['‘’]/g, '');
@@ -30,21 +31,22 @@ export function searchKeyOf(text: string): string {
 
 /** A stem's last consonant softens before a suffix: yatak, yatağını. Search keys write ğ as g. */
 const SOFTENED: Record<string, string> = { k: 'g', p: 'b', t: 'd' };
+/** Short stems and double consonants mostly stay hard: topu, kartı. */
+const SOFTENING_STEM = /..[aeiou][kpt]$/;
 
-function occursIn(key: string, word: string): boolean {
-  // Most short stems stay hard (top, topu), and softened they would match unrelated words.
-  const softened = word.replace(/(...)([kpt])$/, (_, rest: string, last: string) => {
-    return rest + SOFTENED[last];
-  });
+type KeyTest = (key: string) => boolean;
+
+function searchForWord(word: string): KeyTest {
+  const softened = SOFTENING_STEM.test(word) ? word.slice(0, -1) + SOFTENED[word.slice(-1)] : word;
   // People search for "okuma" or "okumak", and a task's title ends in the bare verb, "oku".
   const verb = word.replace(/m[ae]k?$/, '');
-  return key.includes(word) || key.includes(softened) || key.endsWith(` ${verb}`);
+  return (key) => key.includes(word) || key.includes(softened) || key.endsWith(` ${verb}`);
 }
 
 /** A test for search keys: every word of the query occurs, in any order. */
-export function searchFor(query: string): (key: string) => boolean {
-  const words = searchKeyOf(query).split(' ');
-  return (key) => words.every((word) => occursIn(key, word));
+export function searchFor(query: string): KeyTest {
+  const tests = searchKeyOf(query).split(' ').map(searchForWord);
+  return (key) => tests.every((occursIn) => occursIn(key));
 }
 
 export function matchesSearch(text: string, query: string): boolean {
