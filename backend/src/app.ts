@@ -1,0 +1,56 @@
+import { LIMITS, type Reply } from '@aile-panosu/core';
+import compression from 'compression';
+import cors from 'cors';
+import express, { type Express, type RequestHandler } from 'express';
+import type { Settings } from './config/settings';
+import type { ApiRoute, Backend } from './context';
+import { answerFailures } from './middleware/failures';
+import { limitRate } from './middleware/rateLimits';
+import { logRequests } from './middleware/requestLog';
+import { callerOf, requireSignIn } from './middleware/signIn';
+import { securityHeaders, serveWebApp } from './middleware/webApp';
+import { isApiPath, PUBLIC_ROUTES, SIGNED_IN_ROUTES } from './routes';
+import { Refusal } from './utils/refusal';
+
+const PREFLIGHT_CACHE_SECONDS = 7200;
+
+const readJson = express.json({ limit: LIMITS.bodyBytes, type: () => true });
+
+const refuseUnknown: RequestHandler = () => {
+  throw new Refusal('not_found');
+};
+
+function answerWith({ answer }: ApiRoute, backend: Backend): RequestHandler {
+  return async ({ params, query, body }, response) => {
+    const call = { backend, caller: callerOf(response), params, query, body: body as unknown };
+    const reply: Reply<object> = { ok: true, data: (await answer(call)) ?? {} };
+    response.setHeader('Cache-Control', 'no-store').json(reply);
+  };
+}
+
+/** `webFolder` holds the app's web build. Without one, only the API is served. */
+export function buildApp(backend: Backend, settings: Settings, webFolder?: string): Express {
+  const { rateLimitFactor, trustedProxyHops } = settings;
+  const app = express().disable('etag').disable('x-powered-by');
+  app.set('trust proxy', trustedProxyHops);
+
+  function mount(route: ApiRoute): void {
+    const limits = route.tightLimit ? [limitRate('tight', route.tightLimit, rateLimitFactor)] : [];
+    app[route.method](route.path, ...limits, readJson, answerWith(route, backend));
+  }
+
+  // Any origin may call: a sign-in is a bearer token, which no browser sends by itself.
+  const anyOrigin = cors({ maxAge: PREFLIGHT_CACHE_SECONDS });
+  app.use(logRequests(backend.log), securityHeaders, anyOrigin, compression());
+
+  const web = webFolder ? serveWebApp(webFolder) : refuseUnknown;
+  app.use((request, response, next) =>
+    isApiPath(request.path) ? next() : web(request, response, next),
+  );
+
+  PUBLIC_ROUTES.forEach(mount);
+  app.use(requireSignIn(backend), limitRate('everyday', 'account', rateLimitFactor));
+  SIGNED_IN_ROUTES.forEach(mount);
+
+  return app.use(refuseUnknown, answerFailures(backend.log));
+}

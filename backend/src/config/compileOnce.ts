@@ -1,0 +1,32 @@
+import type { Compilable, CompiledQuery } from 'kysely';
+import type { Db } from './tables';
+
+class Placeholder {
+  constructor(readonly name: string | symbol) {}
+}
+
+const placeholders = new Proxy({}, { get: (_, name) => new Placeholder(name) });
+
+export type ReadyQuery<Values, Row> = (db: Db, values: Values) => Promise<Row[]>;
+
+/**
+ * For queries on the path of a mark, where building the SQL costs more than running it.
+ * `build` runs once, on placeholders: it may hand its values to Kysely, but not look at them.
+ */
+export function compileOnce<Values extends object, Row>(
+  build: (db: Db, values: Values) => Compilable<Row>,
+): ReadyQuery<Values, Row> {
+  const byDialect = new WeakMap<object, CompiledQuery<Row>>();
+  return async (db, values) => {
+    const { adapter } = db.getExecutor();
+    let query = byDialect.get(adapter);
+    if (!query) {
+      query = build(db, placeholders as Values).compile();
+      byDialect.set(adapter, query);
+    }
+    const parameters = query.parameters.map((parameter) =>
+      parameter instanceof Placeholder ? values[parameter.name as keyof Values] : parameter,
+    );
+    return (await db.executeQuery<Row>({ ...query, parameters })).rows;
+  };
+}

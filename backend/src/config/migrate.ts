@@ -1,0 +1,21 @@
+import { Migrator, type Migration } from 'kysely';
+import { createFirstSchema } from './migrations/001-first-schema';
+import type { Db } from './tables';
+
+/** Listed in code, since the server ships as one bundle. */
+const MIGRATIONS: Record<string, Migration> = {
+  '001-first-schema': { up: createFirstSchema },
+};
+
+const UNKNOWN_MIGRATION = /previously executed migration .* is missing/;
+
+export async function migrate(db: Db): Promise<void> {
+  const provider = { getMigrations: () => Promise.resolve(MIGRATIONS) };
+  const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  if (error === undefined) return;
+  const cause = error as Error;
+  if (!UNKNOWN_MIGRATION.test(cause.message)) throw cause;
+  throw new Error('This database comes from a newer release of Aile Panosu. Upgrade to open it.', {
+    cause,
+  });
+}

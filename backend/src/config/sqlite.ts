@@ -1,0 +1,41 @@
+import { closeSync, existsSync, mkdirSync, openSync } from 'node:fs';
+import { dirname } from 'node:path';
+import Sqlite from 'better-sqlite3';
+import { Kysely, SqliteDialect } from 'kysely';
+import type { DbConnection } from './connection';
+import { groupCommits } from './sqliteGroupCommit';
+import { withStatementCache } from './sqliteStatements';
+import type { Tables } from './tables';
+
+export const IN_MEMORY = ':memory:';
+
+const PRAGMAS = [
+  'journal_mode = WAL',
+  'synchronous = FULL',
+  'foreign_keys = ON',
+  'secure_delete = ON',
+  'temp_store = MEMORY',
+];
+
+/** SQLite gives its side files the mode of the main one, so other users can read none of them. */
+function createPrivateFile(file: string): void {
+  mkdirSync(dirname(file), { recursive: true, mode: 0o700 });
+  closeSync(openSync(file, 'a', 0o600));
+}
+
+export function connectSqlite(file: string): DbConnection {
+  if (file !== IN_MEMORY && !existsSync(file)) createPrivateFile(file);
+  const sqlite = new Sqlite(file);
+  for (const pragma of PRAGMAS) sqlite.pragma(pragma);
+  const db = new Kysely<Tables>({
+    dialect: new SqliteDialect({ database: withStatementCache(sqlite) }),
+  });
+  const transact = groupCommits(sqlite, db);
+
+  async function close(): Promise<void> {
+    // Lets the transactions that are already waiting go first.
+    await transact(() => Promise.resolve()).finally(() => db.destroy());
+  }
+
+  return { db, transact, close };
+}

@@ -1,0 +1,85 @@
+import type Sqlite from 'better-sqlite3';
+import type { DbConnection, DbTransaction } from './connection';
+import type { Db } from './tables';
+
+interface Job {
+  /** Does the work, and returns the step that tells its caller. */
+  run: (transaction: DbTransaction) => Promise<() => void>;
+  fail: (error: unknown) => void;
+}
+
+/** Empties the WAL, which still holds deleted text. False while another process is reading. */
+function truncateWal(sqlite: Sqlite.Database): boolean {
+  const patience = sqlite.pragma('busy_timeout', { simple: true }) as number;
+  sqlite.pragma('busy_timeout = 0');
+  try {
+    return sqlite.pragma('wal_checkpoint(TRUNCATE)', { simple: true }) === 0;
+  } finally {
+    sqlite.pragma(`busy_timeout = ${patience}`);
+  }
+}
+
+/**
+ * Transactions that arrive together share one commit, and so one sync to disk. Each runs in a
+ * savepoint, so that it fails alone. The group holds the only connection, so no other read sees its
+ * rows early, and no caller hears anything before the commit.
+ */
+export function groupCommits(sqlite: Sqlite.Database, root: Db): DbConnection['transact'] {
+  const begin = sqlite.prepare('begin immediate');
+  const commit = sqlite.prepare('commit');
+  const savepoint = sqlite.prepare('savepoint job');
+  const release = sqlite.prepare('release job');
+  const waiting: Job[] = [];
+  let isScrubDue = false;
+
+  async function runJob({ run, fail }: Job, transaction: DbTransaction): Promise<() => void> {
+    savepoint.run();
+    const answer = await run(transaction).catch((error: unknown) => {
+      // A full disk undoes the whole transaction, and with it the whole group.
+      if (!sqlite.inTransaction) throw error;
+      sqlite.exec('rollback to job');
+      return () => fail(error);
+    });
+    release.run();
+    return answer;
+  }
+
+  async function runGroup(jobs: Job[], db: Db): Promise<void> {
+    const transaction: DbTransaction = {
+      db,
+      // Jobs run one after another, so there is never anyone to wait for.
+      lock: () => Promise.resolve(),
+      scrub: () => (isScrubDue = true),
+    };
+    const answers = [];
+    begin.run();
+    try {
+      for (const job of jobs) answers.push(await runJob(job, transaction));
+      commit.run();
+    } finally {
+      if (sqlite.inTransaction) sqlite.exec('rollback');
+    }
+    if (isScrubDue) isScrubDue = !truncateWal(sqlite);
+    for (const answer of answers) answer();
+  }
+
+  function runWaiting(): void {
+    const jobs = waiting.splice(0);
+    root
+      .connection()
+      .execute((db) => runGroup(jobs, db))
+      .catch((error: unknown) => jobs.forEach(({ fail }) => fail(error)));
+  }
+
+  return (work) =>
+    new Promise((resolve, fail) => {
+      if (waiting.length === 0) setImmediate(runWaiting);
+      waiting.push({
+        run: async (transaction) => {
+          const result = await work(transaction);
+          return () => resolve(result);
+        },
+        fail,
+      });
+    });
+}

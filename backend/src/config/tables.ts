@@ -1,0 +1,102 @@
+import type {
+  Area,
+  BadgeAward,
+  Child,
+  Day,
+  Family,
+  Goal,
+  GoalStep,
+  Instant,
+  Note,
+  Parent,
+  Redemption,
+  RemovedRow,
+  RestDay,
+  Reward,
+  Streaks,
+  Tally,
+  Task,
+  TaskInstance,
+} from '@aile-panosu/core';
+import type { Kysely } from 'kysely';
+
+export interface Stamp {
+  familyId: string;
+  /** The number of the family's change that last wrote this row. */
+  seq: number;
+}
+
+export interface FamilyRecord extends Family {
+  seq: number;
+  epoch: string;
+  /** The number of the family's latest change. */
+  counter: number;
+  /** The last day that has been settled, and when that was. */
+  today: Day;
+  settledAt: Instant;
+}
+
+/** Every account has one, with the account's id, whether or not it is in a family. */
+export interface ParentRecord extends Omit<Parent, 'userId'> {
+  id: string;
+  seq: number;
+}
+
+export interface ChildRecord extends Child, Stamp, Record<`${Area}Done`, number> {
+  noteAuthorId: string | null;
+}
+
+export interface InstanceRecord extends TaskInstance, Stamp {
+  /** When its task stopped being due on its day. */
+  droppedAt: Instant | null;
+}
+
+/** The tables that phones mirror, under their names in a change set. */
+export interface Records {
+  families: FamilyRecord;
+  parents: ParentRecord;
+  children: ChildRecord;
+  tasks: Task & Stamp;
+  instances: InstanceRecord;
+  rewards: Reward & Stamp;
+  redemptions: Redemption & Stamp;
+  badges: BadgeAward & Stamp;
+  notes: Note & Stamp & { authorId: string };
+  goals: Goal & Stamp;
+  goalSteps: GoalStep & Stamp & { childId: string };
+  restDays: RestDay & Stamp;
+}
+
+export interface AccountRecord {
+  id: string;
+  email: string;
+  passwordHash: string;
+  childModePinHash: string | null;
+  notesConsentAt: Instant | null;
+  notesConsentVersion: number | null;
+  recoveryCodeHash: string | null;
+  recoveryExpiresAt: Instant | null;
+  createdAt: Instant;
+}
+
+export interface SignInRecord {
+  /** The hash of the token. */
+  id: string;
+  userId: string;
+  lastUsedAt: Instant;
+}
+
+/** A child's day, with the streaks as they stand after it. */
+export interface TallyRecord extends Tally, Streaks {
+  childId: string;
+  date: Day;
+}
+
+export interface Tables extends Records {
+  accounts: AccountRecord;
+  signIns: SignInRecord;
+  tallies: TallyRecord;
+  tombstones: RemovedRow & Stamp;
+}
+
+export type Db = Kysely<Tables>;

@@ -1,0 +1,60 @@
+import type { AboutServer } from '@aile-panosu/core';
+import type { Logger } from 'pino';
+import type { DbConnection, DbTransaction } from './config/connection';
+import type { LiveEvent, Publisher } from './modules/live/live.publisher';
+
+/** What the services work with. */
+export interface Backend {
+  database: DbConnection;
+  publisher: Publisher;
+  log: Logger;
+  about: AboutServer;
+  /** bcrypt's cost. */
+  passwordCost: number;
+}
+
+export interface Caller {
+  signInId: string;
+  userId: string;
+  familyId: string | null;
+}
+
+export interface PublicCall {
+  backend: Backend;
+  params: unknown;
+  query: unknown;
+  body: unknown;
+}
+
+export interface SignedInCall extends PublicCall {
+  caller: Caller;
+}
+
+/** Who is asking which server. */
+export type Session = Pick<SignedInCall, 'backend' | 'caller'>;
+
+export interface ApiRoute<Call = SignedInCall> {
+  method: 'get' | 'post' | 'put' | 'delete';
+  path: string;
+  /** For a route that checks a secret or is costly: by what its few tries are counted. */
+  tightLimit?: 'address' | 'account';
+  /** Returns the reply's `data`, or throws a `Refusal`. */
+  answer: (call: Call) => Promise<object | void> | object;
+}
+
+export interface UnitOfWork extends DbTransaction {
+  /** Publishes the event once the transaction has committed. */
+  announce: (event: LiveEvent) => void;
+}
+
+export async function inTransaction<Result>(
+  { database, publisher }: Backend,
+  work: (unit: UnitOfWork) => Promise<Result>,
+): Promise<Result> {
+  const events: LiveEvent[] = [];
+  const result = await database.transact(({ db, lock, scrub }) =>
+    work({ db, lock, scrub, announce: (event) => events.push(event) }),
+  );
+  for (const event of events) publisher.publish(event);
+  return result;
+}

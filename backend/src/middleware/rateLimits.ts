@@ -1,0 +1,32 @@
+import type { RequestHandler } from 'express';
+import { rateLimit } from 'express-rate-limit';
+import { MINUTE_MS } from '../utils/clock';
+import { Refusal } from '../utils/refusal';
+import { callerOf } from './signIn';
+
+export const RATE_LIMITS = {
+  /** For each route that checks a secret or is costly. */
+  tight: { calls: 20, windowMs: 15 * MINUTE_MS },
+  /** For all of an account's calls: room for two phones that each send a queue of 500 marks. */
+  everyday: { calls: 1200, windowMs: MINUTE_MS },
+} as const;
+
+export function limitRate(
+  kind: keyof typeof RATE_LIMITS,
+  countBy: 'address' | 'account',
+  factor: number,
+): RequestHandler {
+  const { calls, windowMs } = RATE_LIMITS[kind];
+  return rateLimit({
+    windowMs,
+    limit: Math.ceil(calls * factor),
+    ...(countBy === 'account' && { keyGenerator: (_, response) => callerOf(response).userId }),
+    legacyHeaders: false,
+    // Its checks print a warning whenever a client sends a forwarding header of its own.
+    validate: false,
+    handler(_request, response, next) {
+      response.setHeader('Retry-After', windowMs / 1000);
+      next(new Refusal('rate_limited'));
+    },
+  });
+}

@@ -1,0 +1,6 @@
+import type { Db } from '../../config/tables';
+
+/** Throws where the database cannot be read. */
+export async function probeDatabase(db: Db): Promise<void> {
+  await db.selectFrom('families').select('id').limit(1).execute();
+}

@@ -1,0 +1,70 @@
+import { NOTES_CONSENT_VERSION, type OwnParent } from '@aile-panosu/core';
+import type { AccountRecord, Db, ParentRecord } from '../../config/tables';
+import { inTransaction, type Session, type UnitOfWork } from '../../context';
+import { instantNow } from '../../utils/clock';
+import { Refusal } from '../../utils/refusal';
+import { toWire } from '../changes/change';
+import { runParentChange } from '../changes/changes.service';
+import { updateRow } from '../changes/rows.repository';
+import { eraseNotesOf } from '../notes/notes.service';
+import { findAccount, findParent, updateAccount, updateLoneParent } from './accounts.repository';
+import type { ProfileEdits } from './accounts.validator';
+
+export const NO_CONSENT = { notesConsentAt: null, notesConsentVersion: null };
+
+interface Profile {
+  account: AccountRecord;
+  parent: ParentRecord;
+}
+
+export async function requireProfile(db: Db, userId: string): Promise<Profile> {
+  const account = await findAccount(db, 'id', userId);
+  const parent = await findParent(db, userId);
+  if (!account || !parent) throw new Refusal('unauthorized');
+  return { account, parent };
+}
+
+/** While the lock is held, the account keeps its password and stays in or out of its family. */
+export async function lockProfile({ db, lock }: UnitOfWork, userId: string): Promise<Profile> {
+  await lock(userId);
+  return requireProfile(db, userId);
+}
+
+export async function readOwnParent(db: Db, userId: string): Promise<OwnParent> {
+  const { account, parent } = await requireProfile(db, userId);
+  const { email, childModePinHash, notesConsentAt } = account;
+  const notesConsent = notesConsentAt !== null;
+  return { ...toWire('parents', parent), email, childModePinHash, notesConsent };
+}
+
+async function savePrivateEdits(
+  db: Db,
+  account: AccountRecord,
+  { childModePinHash, notesConsent }: ProfileEdits,
+): Promise<void> {
+  if (childModePinHash !== undefined) await updateAccount(db, account.id, { childModePinHash });
+  if (notesConsent === false) await updateAccount(db, account.id, NO_CONSENT);
+  if (notesConsent && account.notesConsentVersion !== NOTES_CONSENT_VERSION) {
+    const consent = { notesConsentAt: instantNow(), notesConsentVersion: NOTES_CONSENT_VERSION };
+    await updateAccount(db, account.id, consent);
+  }
+}
+
+export function saveProfile({ backend, caller }: Session, edits: ProfileEdits): Promise<OwnParent> {
+  const { displayName, notesConsent } = edits;
+  return inTransaction(backend, async (unit) => {
+    const { account, parent } = await lockProfile(unit, caller.userId);
+    if (parent.familyId !== null) {
+      await runParentChange(unit, toWire('parents', parent), async (change) => {
+        // Read again under the family's lock: the role changes when the other parent leaves.
+        const seated = (await requireProfile(unit.db, parent.id)).parent;
+        await updateRow(change, 'parents', seated, { displayName });
+        if (notesConsent === false) await eraseNotesOf(change, parent.id);
+      });
+    } else if (displayName !== undefined) {
+      await updateLoneParent(unit.db, parent.id, { displayName });
+    }
+    await savePrivateEdits(unit.db, account, edits);
+    return readOwnParent(unit.db, parent.id);
+  });
+}

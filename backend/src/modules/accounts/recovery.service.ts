@@ -1,0 +1,60 @@
+import { foldCase, normalizeEmail, type Instant, type SignIn } from '@aile-panosu/core';
+import type { DbConnection } from '../../config/connection';
+import type { AccountRecord } from '../../config/tables';
+import { inTransaction, type Backend } from '../../context';
+import { DAY_MS, instantNow } from '../../utils/clock';
+import { Refusal } from '../../utils/refusal';
+import { digestOf, randomCode } from '../../utils/secrets';
+import { findAccount, updateAccount } from './accounts.repository';
+import type { Recovery } from './accounts.validator';
+import { hashPassword, NO_RECOVERY } from './passwords.service';
+import { lockProfile } from './profile.service';
+import { beginSignIn, endSignIns } from './signIns.service';
+
+const CODE_GROUPS = [4, 4, 4];
+const CODE_LIFE_MS = DAY_MS;
+
+/** Case, spaces and dashes make no difference. */
+const digestOfCode = (code: string): string => digestOf(foldCase(code).replace(/[^a-z0-9]/g, ''));
+
+function requireCode(
+  account: AccountRecord | undefined,
+  code: string,
+): asserts account is AccountRecord {
+  const isFresh = (account?.recoveryExpiresAt ?? '') > instantNow();
+  if (!isFresh || account?.recoveryCodeHash !== digestOfCode(code)) {
+    throw new Refusal('wrong_credentials');
+  }
+}
+
+/** For the operator. It replaces any earlier code. Null where no account has the address. */
+export function issueRecoveryCode(
+  database: DbConnection,
+  email: string,
+): Promise<{ code: string; expiresAt: Instant } | null> {
+  return database.transact(async ({ db }) => {
+    const account = await findAccount(db, 'email', normalizeEmail(email));
+    if (!account) return null;
+    const code = CODE_GROUPS.map(randomCode).join('-');
+    const expiresAt = instantNow(CODE_LIFE_MS);
+    const recovery = { recoveryCodeHash: digestOfCode(code), recoveryExpiresAt: expiresAt };
+    await updateAccount(db, account.id, recovery);
+    return { code, expiresAt };
+  });
+}
+
+export async function recoverAccount(
+  backend: Backend,
+  { email, code, password }: Recovery,
+): Promise<SignIn> {
+  const account = await findAccount(backend.database.db, 'email', email);
+  requireCode(account, code);
+  const passwordHash = await hashPassword(backend, password);
+  return inTransaction(backend, async (unit) => {
+    // Again under the lock, so that two calls cannot both use it.
+    requireCode((await lockProfile(unit, account.id)).account, code);
+    await updateAccount(unit.db, account.id, { ...NO_RECOVERY, passwordHash });
+    await endSignIns(unit, account.id);
+    return beginSignIn(unit, account.id);
+  });
+}

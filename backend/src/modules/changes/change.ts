@@ -1,0 +1,102 @@
+import type { ChangeSet, Instant, RemovedRow, RowKind, RowTypes } from '@aile-panosu/core';
+import type { FamilyRecord, InstanceRecord, Records } from '../../config/tables';
+import type { UnitOfWork } from '../../context';
+import { utcOffsetAt } from '../../utils/clock';
+
+/** The rows of a change set in the making, by kind and id. Null stands for a removed row. */
+export type RowBag = Map<RowKind, Map<string, RowTypes[RowKind] | null>>;
+
+/** One transaction on one family, which it holds locked. */
+export interface FamilyChange extends UnitOfWork {
+  family: FamilyRecord;
+  now: Instant;
+  /** The family's counter, or one more once this change has written something. */
+  cursor: number;
+  bag: RowBag;
+}
+
+/** A dropped instance shows only while a mark holds it up. */
+export function isHidden({ droppedAt, status }: InstanceRecord): boolean {
+  return droppedAt !== null && (status === 'pending' || status === 'missed');
+}
+
+const withoutStamp = <Row>({
+  familyId,
+  seq,
+  ...row
+}: Row & { familyId: string; seq: number }): Omit<Row, 'familyId' | 'seq'> => row;
+
+const WIRE_FORMS: { [Kind in RowKind]: (record: Records[Kind]) => RowTypes[Kind] } = {
+  families: ({ seq, epoch, counter, today, settledAt, ...family }) => family,
+  parents: ({ id, seq, ...parent }) => ({ userId: id, ...parent }),
+  children: (child) => ({
+    id: child.id,
+    familyId: child.familyId,
+    name: child.name,
+    birthDate: child.birthDate,
+    color: child.color,
+    icon: child.icon,
+    note: child.note,
+    pointsBalance: child.pointsBalance,
+    pointsSpent: child.pointsSpent,
+    pointsReturned: child.pointsReturned,
+    doneCount: child.doneCount,
+    createdAt: child.createdAt,
+    deletedAt: child.deletedAt,
+  }),
+  tasks: withoutStamp,
+  instances: ({ familyId, seq, droppedAt, ...instance }) => instance,
+  rewards: ({ seq, ...reward }) => reward,
+  redemptions: withoutStamp,
+  badges: withoutStamp,
+  notes: ({ authorId, ...note }) => withoutStamp(note),
+  goals: withoutStamp,
+  goalSteps: ({ childId, ...step }) => withoutStamp(step),
+  restDays: withoutStamp,
+};
+
+/** A record without the columns that only the server needs. */
+export function toWire<Kind extends RowKind>(kind: Kind, record: Records[Kind]): RowTypes[Kind] {
+  return WIRE_FORMS[kind](record);
+}
+
+function putInBag(bag: RowBag, kind: RowKind, id: string, row: RowTypes[RowKind] | null): void {
+  bag.set(kind, (bag.get(kind) ?? new Map<string, typeof row>()).set(id, row));
+}
+
+export function bagRow<Kind extends RowKind>(bag: RowBag, kind: Kind, record: Records[Kind]): void {
+  const hidden = kind === 'instances' && isHidden(record as InstanceRecord);
+  putInBag(bag, kind, record.id, hidden ? null : toWire(kind, record));
+}
+
+export function bagRemoval(bag: RowBag, { kind, id }: RemovedRow): void {
+  putInBag(bag, kind, id, null);
+}
+
+/** The number to stamp on a row that is being written. A change that never asks takes none. */
+export function takeSeq(change: FamilyChange): number {
+  change.cursor = change.family.counter + 1;
+  return change.cursor;
+}
+
+export function changeSetOf({ family, now, cursor }: FamilyChange, bag: RowBag): ChangeSet {
+  const rows: Partial<Record<RowKind, RowTypes[RowKind][]>> = {};
+  const removed: RemovedRow[] = [];
+  for (const [kind, byId] of bag) {
+    for (const [id, row] of byId) {
+      if (row) (rows[kind] ??= []).push(row);
+      else removed.push({ kind, id });
+    }
+  }
+  return {
+    epoch: family.epoch,
+    since: family.counter,
+    cursor,
+    more: false,
+    now,
+    today: family.today,
+    utcOffsetMinutes: utcOffsetAt(now, family.timeZone),
+    rows: rows as ChangeSet['rows'],
+    removed,
+  };
+}

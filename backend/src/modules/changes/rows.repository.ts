@@ -1,0 +1,181 @@
+import { isDeepStrictEqual } from 'node:util';
+import type { Instant, RemovedRow, RowKind } from '@aile-panosu/core';
+import type { Kysely } from 'kysely';
+import { compileOnce, type ReadyQuery } from '../../config/compileOnce';
+import type { Db, Records, Stamp } from '../../config/tables';
+import { Refusal } from '../../utils/refusal';
+import { bagRemoval, bagRow, takeSeq, type FamilyChange } from './change';
+
+/** The kinds of row that belong to a child. */
+export const CHILD_KINDS = [
+  'tasks',
+  'instances',
+  'redemptions',
+  'badges',
+  'notes',
+  'goals',
+  'goalSteps',
+  'restDays',
+] as const;
+export type ChildKind = (typeof CHILD_KINDS)[number];
+
+/** The kinds of row that are made in a family and never leave it. */
+export type OwnedKind = ChildKind | 'children' | 'rewards';
+
+export type Unstamped<Kind extends RowKind> = Omit<Records[Kind], keyof Stamp>;
+
+type Columns = Record<string, unknown>;
+export type AnyTables = Record<string, Columns>;
+
+/** Keeps a bulk insert within both databases' limits on parameters. */
+const ROWS_PER_INSERT = 500;
+
+/** For queries that are the same for every table, which Kysely's types cannot express. */
+export const anyTable = (db: Db): Kysely<AnyTables> => db as unknown as Kysely<AnyTables>;
+
+const queriesByShape = new Map<string, ReadyQuery<Columns, unknown>>();
+
+function queryOfShape(
+  shape: string,
+  build: Parameters<typeof compileOnce<Columns, unknown>>[0],
+): ReadyQuery<Columns, unknown> {
+  const query = queriesByShape.get(shape) ?? compileOnce(build);
+  queriesByShape.set(shape, query);
+  return query;
+}
+
+/** Finds nothing of another family. */
+export async function findRow<Kind extends OwnedKind>(
+  { db, family }: FamilyChange,
+  kind: Kind,
+  id: string,
+): Promise<Records[Kind] | undefined> {
+  const select = queryOfShape(kind, (handle, values) =>
+    anyTable(handle).selectFrom<string>(kind).selectAll().where('id', '=', values.id),
+  );
+  const [record] = (await select(db, { id })) as Records[Kind][];
+  return record?.familyId === family.id ? record : undefined;
+}
+
+/** The family's rows whose columns equal those given. */
+export async function listRows<Kind extends OwnedKind | 'parents'>(
+  { db, family }: FamilyChange,
+  kind: Kind,
+  equal: Partial<Records[Kind]> = {},
+): Promise<Records[Kind][]> {
+  const records: unknown[] = await anyTable(db)
+    .selectFrom<string>(kind)
+    .selectAll()
+    .where((where) => where.and({ ...equal, familyId: family.id }))
+    .execute();
+  return records as Records[Kind][];
+}
+
+/** Refuses an id that is taken, which can only be another family's. */
+export async function insertRows<Kind extends OwnedKind>(
+  change: FamilyChange,
+  kind: Kind,
+  rows: Unstamped<Kind>[],
+): Promise<Records[Kind][]> {
+  const records = rows.map(
+    (row) => ({ ...row, familyId: change.family.id, seq: takeSeq(change) }) as Records[Kind],
+  );
+  for (let start = 0; start < records.length; start += ROWS_PER_INSERT) {
+    const chunk: object[] = records.slice(start, start + ROWS_PER_INSERT);
+    const { numInsertedOrUpdatedRows } = await anyTable(change.db)
+      .insertInto<string>(kind)
+      .values(chunk as Columns[])
+      .onConflict((conflict) => conflict.column('id').doNothing())
+      .executeTakeFirstOrThrow();
+    if (Number(numInsertedOrUpdatedRows) < chunk.length) throw new Refusal('not_found');
+  }
+  for (const record of records) bagRow(change.bag, kind, record);
+  return records;
+}
+
+/**
+ * Writes the columns that differ, skipping undefined ones, and nothing if none does. The row goes
+ * into the change set either way, so that a repeated call is answered like the first.
+ */
+export async function updateRow<Kind extends RowKind>(
+  change: FamilyChange,
+  kind: Kind,
+  record: Records[Kind],
+  patch: Partial<Records[Kind]>,
+): Promise<Records[Kind]> {
+  const updated = { ...record } as Records[Kind] & Columns;
+  const columns: string[] = [];
+  for (const [column, value] of Object.entries<unknown>(patch)) {
+    const stored = updated[column];
+    if (value === undefined || value === stored || isDeepStrictEqual(value, stored)) continue;
+    (updated as Columns)[column] = value;
+    columns.push(column);
+  }
+  if (columns.length > 0) {
+    updated.seq = takeSeq(change);
+    const update = queryOfShape(`${kind} ${columns.join()}`, (db, values) =>
+      anyTable(db)
+        .updateTable<string>(kind)
+        .set(Object.fromEntries([...columns, 'seq'].map((column) => [column, values[column]])))
+        .where('id', '=', values.id),
+    );
+    await update(change.db, updated);
+  }
+  bagRow(change.bag, kind, updated);
+  return updated;
+}
+
+/** Tells phones, now and at their next sync, that the row is gone. */
+export async function insertTombstone(change: FamilyChange, removed: RemovedRow): Promise<void> {
+  await change.db
+    .insertInto('tombstones')
+    .values({ ...removed, familyId: change.family.id, seq: takeSeq(change) })
+    .execute();
+  bagRemoval(change.bag, removed);
+}
+
+export async function hasTombstone(
+  { db, family }: FamilyChange,
+  removed: RemovedRow,
+): Promise<boolean> {
+  const found = await db
+    .selectFrom('tombstones')
+    .select('id')
+    .where((where) => where.and({ ...removed, familyId: family.id }))
+    .executeTakeFirst();
+  return found !== undefined;
+}
+
+export async function deleteTombstone(
+  { db, family }: FamilyChange,
+  removed: RemovedRow,
+): Promise<void> {
+  await db
+    .deleteFrom('tombstones')
+    .where((where) => where.and({ ...removed, familyId: family.id }))
+    .execute();
+}
+
+/** Deletes for good, from the database's files too. A child takes all that is theirs along. */
+export async function eraseRow<Kind extends OwnedKind>(
+  change: FamilyChange,
+  kind: Kind,
+  { id }: Records[Kind],
+): Promise<void> {
+  await anyTable(change.db).deleteFrom<string>(kind).where('id', '=', id).execute();
+  await insertTombstone(change, { kind, id });
+  change.scrub();
+}
+
+/** Later than that of any such row of the family, since rows are shown in the order of it. */
+export async function nextCreatedAt(
+  { db, family, now }: FamilyChange,
+  kind: 'children' | 'tasks',
+): Promise<Instant> {
+  const { latest } = await db
+    .selectFrom(kind)
+    .select(({ fn }) => fn.max<Instant | null>('createdAt').as('latest'))
+    .where('familyId', '=', family.id)
+    .executeTakeFirstOrThrow();
+  return latest === null || latest < now ? now : new Date(Date.parse(latest) + 1).toISOString();
+}

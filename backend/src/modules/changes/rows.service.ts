@@ -1,0 +1,77 @@
+import type { ChildRecord, Records } from '../../config/tables';
+import { Refusal } from '../../utils/refusal';
+import { bagRemoval, type FamilyChange } from './change';
+import {
+  eraseRow,
+  findRow,
+  hasTombstone,
+  insertRows,
+  listRows,
+  type ChildKind,
+  type OwnedKind,
+  type Unstamped,
+} from './rows.repository';
+
+export async function requireRow<Kind extends OwnedKind>(
+  change: FamilyChange,
+  kind: Kind,
+  id: string,
+): Promise<Records[Kind]> {
+  const record = await findRow(change, kind, id);
+  if (!record) throw new Refusal('not_found');
+  return record;
+}
+
+/** A child of this family who has not been deleted. */
+export async function requireChild(change: FamilyChange, id: string): Promise<ChildRecord> {
+  const child = await requireRow(change, 'children', id);
+  if (child.deletedAt !== null) throw new Refusal('not_found');
+  return child;
+}
+
+/** Like `findRow`, but refuses a row of a deleted child. */
+export async function findChildRow<Kind extends ChildKind>(
+  change: FamilyChange,
+  kind: Kind,
+  id: string,
+): Promise<Records[Kind] | undefined> {
+  const record = await findRow(change, kind, id);
+  if (record) await requireChild(change, record.childId);
+  return record;
+}
+
+export async function requireRoom<Kind extends OwnedKind>(
+  change: FamilyChange,
+  kind: Kind,
+  limit: number,
+  among?: Partial<Records[Kind]>,
+): Promise<void> {
+  if ((await listRows(change, kind, among)).length >= limit) throw new Refusal('limit_reached');
+}
+
+/** Creates a row under an id that a phone chose. A deleted id never comes back. */
+export async function createRow<Kind extends OwnedKind>(
+  change: FamilyChange,
+  kind: Kind,
+  row: Unstamped<Kind> & { id: string },
+): Promise<Records[Kind]> {
+  if (await hasTombstone(change, { kind, id: row.id })) throw new Refusal('not_found');
+  const [record] = await insertRows(change, kind, [row]);
+  return record as Records[Kind];
+}
+
+/** Returns the erased row, or nothing where an earlier call has erased it. */
+export async function eraseOnce<Kind extends ChildKind | 'children'>(
+  change: FamilyChange,
+  kind: Kind,
+  id: string,
+): Promise<Records[Kind] | undefined> {
+  if (await hasTombstone(change, { kind, id })) {
+    bagRemoval(change.bag, { kind, id });
+    return undefined;
+  }
+  const record = await requireRow(change, kind, id);
+  if ('childId' in record) await requireChild(change, record.childId);
+  await eraseRow(change, kind, record);
+  return record;
+}

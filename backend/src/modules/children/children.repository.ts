@@ -1,0 +1,31 @@
+import { firstCachedDay, type Instant } from '@aile-panosu/core';
+import type { Db, Records } from '../../config/tables';
+import { bagRow, takeSeq, type FamilyChange } from '../changes/change';
+import { anyTable, CHILD_KINDS, type ChildKind } from '../changes/rows.repository';
+
+/** Puts all that a phone keeps of a child into this change again. */
+export async function resendChildRows(change: FamilyChange, childId: string): Promise<void> {
+  const firstDay = firstCachedDay(change.family.today);
+  for (const kind of CHILD_KINDS) {
+    const records: unknown[] = await anyTable(change.db)
+      .updateTable<string>(kind)
+      .set({ seq: takeSeq(change) })
+      .where('childId', '=', childId)
+      .$if(kind === 'instances', (update) =>
+        update.where((where) => where('date', '>=', firstDay).or('status', '=', 'claimed')),
+      )
+      .returningAll()
+      .execute();
+    for (const record of records) bagRow(change.bag, kind, record as Records[ChildKind]);
+  }
+}
+
+export async function listFamiliesWithChildDeletedBy(db: Db, cutoff: Instant): Promise<string[]> {
+  const rows = await db
+    .selectFrom('children')
+    .select('familyId')
+    .distinct()
+    .where('deletedAt', '<=', cutoff)
+    .execute();
+  return rows.map(({ familyId }) => familyId);
+}

@@ -1,0 +1,78 @@
+import { birthDateRule, LIMITS, type ChildDraft } from '@aile-panosu/core';
+import type { ChildRecord } from '../../config/tables';
+import { Refusal } from '../../utils/refusal';
+import { bagRow, type FamilyChange } from '../changes/change';
+import { findRow, listRows, nextCreatedAt, updateRow } from '../changes/rows.repository';
+import { createRow, eraseOnce, requireRoom, requireRow } from '../changes/rows.service';
+import { alignToday } from '../instances/instances.service';
+import { requireNotesConsent } from '../notes/notes.service';
+import { resendChildRows } from './children.repository';
+
+const STARTING_FIGURES = {
+  pointsBalance: 0,
+  pointsSpent: 0,
+  pointsReturned: 0,
+  doneCount: 0,
+  responsibilityDone: 0,
+  selfcareDone: 0,
+  socialDone: 0,
+  academicDone: 0,
+  physicalDone: 0,
+};
+
+function requireRoomForChild(change: FamilyChange): Promise<void> {
+  return requireRoom(change, 'children', LIMITS.childrenPerFamily, { deletedAt: null });
+}
+
+type SignedNote = Pick<ChildRecord, 'note' | 'noteAuthorId'>;
+const NO_NOTE: SignedNote = { note: '', noteAuthorId: null };
+
+async function signNote(
+  change: FamilyChange,
+  stored: SignedNote,
+  note: string,
+  parentId: string,
+): Promise<SignedNote> {
+  if (note === stored.note) return { note, noteAuthorId: stored.noteAuthorId };
+  if (stored.note !== '') change.scrub();
+  if (note === '') return NO_NOTE;
+  await requireNotesConsent(change, parentId);
+  return { note, noteAuthorId: parentId };
+}
+
+export async function saveChild(
+  change: FamilyChange,
+  id: string,
+  draft: ChildDraft,
+  parentId: string,
+): Promise<ChildRecord> {
+  const birthDate = birthDateRule(change.family.today)(draft.birthDate);
+  if ('problem' in birthDate) throw new Refusal('validation', { birthDate: birthDate.problem });
+  const stored = await findRow(change, 'children', id);
+  if (stored?.deletedAt) throw new Refusal('not_found');
+
+  const oldNote = stored ?? NO_NOTE;
+  const note = await signNote(change, oldNote, draft.note ?? oldNote.note, parentId);
+  if (stored) return updateRow(change, 'children', stored, { ...draft, ...note });
+
+  await requireRoomForChild(change);
+  const createdAt = await nextCreatedAt(change, 'children');
+  const child = { ...draft, ...note, ...STARTING_FIGURES, id, createdAt, deletedAt: null };
+  return createRow(change, 'children', child);
+}
+
+export async function removeChild(change: FamilyChange, id: string, purge: boolean): Promise<void> {
+  const child = await findRow(change, 'children', id);
+  if (purge || !child) await eraseOnce(change, 'children', id);
+  else await updateRow(change, 'children', child, { deletedAt: child.deletedAt ?? change.now });
+}
+
+export async function restoreChild(change: FamilyChange, id: string): Promise<void> {
+  const child = await requireRow(change, 'children', id);
+  if (child.deletedAt === null) return bagRow(change.bag, 'children', child);
+  await requireRoomForChild(change);
+  await updateRow(change, 'children', child, { deletedAt: null });
+  await resendChildRows(change, id);
+  const tasks = await listRows(change, 'tasks', { childId: id, deletedAt: null });
+  for (const task of tasks) await alignToday(change, task);
+}

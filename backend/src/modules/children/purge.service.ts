@@ -1,0 +1,16 @@
+import { LIMITS, type Instant } from '@aile-panosu/core';
+import { DAY_MS, instantNow } from '../../utils/clock';
+import type { FamilyChange } from '../changes/change';
+import { eraseRow, listRows } from '../changes/rows.repository';
+
+/** A child who was deleted at this instant or earlier is due to be erased. */
+export function purgeCutoff(): Instant {
+  return instantNow(-LIMITS.purgeAfterDays * DAY_MS);
+}
+
+export async function purgeOverdueChildren(change: FamilyChange): Promise<void> {
+  const cutoff = purgeCutoff();
+  for (const child of await listRows(change, 'children')) {
+    if (child.deletedAt && child.deletedAt <= cutoff) await eraseRow(change, 'children', child);
+  }
+}

@@ -1,0 +1,11 @@
+import type { ApiRoute } from '../../context';
+import { putRoute, rowRoute } from '../changes/changes.routes';
+import { removeGoal, removeGoalStep, saveGoal, saveGoalStep } from './goals.service';
+import { goalSchema, goalStepSchema } from './goals.validator';
+
+export const goalRoutes: ApiRoute[] = [
+  putRoute('/goals', goalSchema, saveGoal),
+  rowRoute('delete', '/goals/:id', removeGoal),
+  putRoute('/goal-steps', goalStepSchema, saveGoalStep),
+  rowRoute('delete', '/goal-steps/:id', removeGoalStep),
+];

@@ -1,0 +1,64 @@
+import { goalStatusOf, type Goal, type GoalDraft, type GoalStepDraft } from '@aile-panosu/core';
+import type { Records } from '../../config/tables';
+import type { FamilyChange } from '../changes/change';
+import { eraseRow, listRows, updateRow } from '../changes/rows.repository';
+import {
+  createRow,
+  eraseOnce,
+  findChildRow,
+  requireChild,
+  requireRow,
+} from '../changes/rows.service';
+
+function stepsOf(change: FamilyChange, { id, childId }: Goal): Promise<Records['goalSteps'][]> {
+  return listRows(change, 'goalSteps', { childId, goalId: id });
+}
+
+async function refreshStatus(change: FamilyChange, goalId: string): Promise<void> {
+  const goal = await requireRow(change, 'goals', goalId);
+  const status = goalStatusOf(goal.endDate, await stepsOf(change, goal), change.family.today);
+  await updateRow(change, 'goals', goal, { status });
+}
+
+export async function expireGoals(change: FamilyChange): Promise<void> {
+  for (const { id, endDate } of await listRows(change, 'goals', { status: 'open' })) {
+    if (endDate < change.family.today) await refreshStatus(change, id);
+  }
+}
+
+export async function saveGoal(
+  change: FamilyChange,
+  id: string,
+  { childId, ...edits }: GoalDraft,
+): Promise<void> {
+  await requireChild(change, childId);
+  const stored = await findChildRow(change, 'goals', id);
+  if (stored) await updateRow(change, 'goals', stored, edits);
+  else await createRow(change, 'goals', { ...edits, id, childId, status: 'open' });
+  await refreshStatus(change, id);
+}
+
+export async function removeGoal(change: FamilyChange, id: string): Promise<void> {
+  const erased = await eraseOnce(change, 'goals', id);
+  if (!erased) return;
+  for (const step of await stepsOf(change, erased)) await eraseRow(change, 'goalSteps', step);
+}
+
+export async function saveGoalStep(
+  change: FamilyChange,
+  id: string,
+  { goalId, ...edits }: GoalStepDraft,
+): Promise<void> {
+  const { childId } = await requireRow(change, 'goals', goalId);
+  await requireChild(change, childId);
+  const stored = await findChildRow(change, 'goalSteps', id);
+  const step = stored
+    ? await updateRow(change, 'goalSteps', stored, edits)
+    : await createRow(change, 'goalSteps', { ...edits, id, goalId, childId });
+  await refreshStatus(change, step.goalId);
+}
+
+export async function removeGoalStep(change: FamilyChange, id: string): Promise<void> {
+  const erased = await eraseOnce(change, 'goalSteps', id);
+  if (erased) await refreshStatus(change, erased.goalId);
+}

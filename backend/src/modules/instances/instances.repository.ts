@@ -1,0 +1,18 @@
+import type { DayRange } from '@aile-panosu/core';
+import type { Db, InstanceRecord } from '../../config/tables';
+
+/** Hidden ones too. */
+export function listInstances(
+  db: Db,
+  childId: string,
+  { from, to }: DayRange,
+): Promise<InstanceRecord[]> {
+  return db
+    .selectFrom('instances')
+    .selectAll()
+    .where('childId', '=', childId)
+    .where('date', '>=', from)
+    .where('date', '<=', to)
+    .orderBy('date')
+    .execute();
+}

@@ -1,0 +1,91 @@
+import {
+  applyMark,
+  instanceIdOf,
+  isScheduledOn,
+  openInstance,
+  type Day,
+  type DayRange,
+  type Instant,
+  type Mark,
+  type Task,
+  type TaskInstance,
+} from '@aile-panosu/core';
+import type { FamilyRecord, InstanceRecord } from '../../config/tables';
+import { dayInZone } from '../../utils/clock';
+import { Refusal } from '../../utils/refusal';
+import { isHidden, toWire, type FamilyChange } from '../changes/change';
+import { findRow, insertRows, updateRow } from '../changes/rows.repository';
+import { requireChild, requireRow } from '../changes/rows.service';
+import { recordProgress } from '../progress/progress.service';
+import { listInstances } from './instances.repository';
+
+/** After a move to a zone further west, today stays put until the new calendar catches up. */
+function familyDayOf(instant: Instant, { timeZone, today, settledAt }: FamilyRecord): Day {
+  return instant >= settledAt ? today : dayInZone(instant, timeZone);
+}
+
+const isAfter = (at: Instant, limit: Instant | null): boolean => limit !== null && at > limit;
+
+async function requireInstance(
+  change: FamilyChange,
+  id: string,
+  { taskId, date }: Mark,
+): Promise<InstanceRecord> {
+  const instance = await findRow(change, 'instances', id);
+  if (instance?.taskId === taskId && instance.date === date) return instance;
+  if (id !== instanceIdOf(taskId, date)) throw new Refusal('validation', { id: 'invalid' });
+  const task = await requireRow(change, 'tasks', taskId);
+  await requireChild(change, task.childId);
+  throw new Refusal('not_scheduled');
+}
+
+export async function markInstance(
+  change: FamilyChange,
+  id: string,
+  mark: Mark,
+  parentId: string,
+): Promise<void> {
+  const { family, now } = change;
+  const at = mark.at < now ? mark.at : now;
+  const stored = await requireInstance(change, id, mark);
+  const child = await requireRow(change, 'children', stored.childId);
+  if (isAfter(at, child.deletedAt)) throw new Refusal('not_found');
+  if (isHidden(stored) && isAfter(at, stored.droppedAt)) throw new Refusal('not_scheduled');
+
+  const dayOf = (instant: Instant): Day => familyDayOf(instant, family);
+  const context = { today: family.today, balance: child.pointsBalance, parentId, dayOf };
+  const outcome = applyMark(stored, { status: mark.status, at }, context);
+  if ('refusal' in outcome) throw new Refusal(outcome.refusal);
+
+  // The rule copies the columns that it does not know.
+  const marked = outcome.instance as InstanceRecord;
+  // Phones have shown it until now, so taps made until now still count.
+  const patch = isHidden(marked) && !isHidden(stored) ? { ...marked, droppedAt: now } : marked;
+  const saved = await updateRow(change, 'instances', stored, patch);
+  await recordProgress(change, child, { from: stored.date, before: [stored], after: [saved] });
+}
+
+/** Makes today's instance of a task appear or drop, as the task now asks. */
+export async function alignToday(change: FamilyChange, task: Task): Promise<void> {
+  const { today } = change.family;
+  const stored = await findRow(change, 'instances', instanceIdOf(task.id, today));
+  const isDue = isScheduledOn(task, today);
+  if (isDue === (stored?.droppedAt === null)) return;
+
+  const added = { excused: true, droppedAt: null };
+  const after = stored
+    ? [await updateRow(change, 'instances', stored, isDue ? added : { droppedAt: change.now })]
+    : await insertRows(change, 'instances', [{ ...openInstance(task, today, today), ...added }]);
+  const child = await requireChild(change, task.childId);
+  await recordProgress(change, child, { from: today, before: stored && [stored], after });
+}
+
+export async function readInstances(
+  change: FamilyChange,
+  { childId, ...range }: DayRange & { childId: string },
+): Promise<{ instances: TaskInstance[] }> {
+  await requireChild(change, childId);
+  const records = await listInstances(change.db, childId, range);
+  const shown = records.filter((record) => !isHidden(record));
+  return { instances: shown.map((record) => toWire('instances', record)) };
+}

@@ -1,0 +1,99 @@
+import type { Server } from 'node:http';
+import { LIVE_CLOSE_CODES, type LiveMessage } from '@aile-panosu/core';
+import { WebSocketServer, type WebSocket } from 'ws';
+import { z } from 'zod';
+import type { Backend } from '../../context';
+import { logFault } from '../../utils/log';
+import { Refusal } from '../../utils/refusal';
+import { identifyCaller } from '../accounts/signIns.service';
+import { withFamily } from '../changes/changes.service';
+import { createAudience, type Audience } from './live.audience';
+
+const SIGN_IN_WITHIN_MS = 5000;
+const HEARTBEAT_MS = 30_000;
+/** A phone sends nothing but its token. */
+const LARGEST_MESSAGE_BYTES = 1024;
+const CLOSE_CODES = { goingAway: 1001, tooSlow: 1008, fault: 1011 } as const;
+
+const greetingSchema = z.object({ token: z.string() });
+
+function readToken(greeting: string): string {
+  try {
+    return greetingSchema.parse(JSON.parse(greeting)).token;
+  } catch {
+    throw new Refusal('unauthorized');
+  }
+}
+
+async function admit(
+  backend: Backend,
+  audience: Audience,
+  socket: WebSocket,
+  greeting: string,
+): Promise<void> {
+  const token = readToken(greeting);
+  const caller = await identifyCaller(backend, token);
+  if (socket.readyState !== socket.OPEN) return;
+  // Listen first and read afterwards, so that no change and no sign-out falls between the two.
+  const startDelivery = audience.add(socket, caller);
+  await identifyCaller(backend, token);
+  const cursor = await withFamily({ backend, caller }, (change) => change.cursor);
+  socket.send(JSON.stringify({ type: 'ready', cursor } satisfies LiveMessage));
+  startDelivery();
+}
+
+/** Serves `/live`. Returns the function that closes every socket. */
+export function serveLiveSockets(server: Server, backend: Backend): () => void {
+  const sockets = new WebSocketServer({
+    noServer: true,
+    path: '/live',
+    maxPayload: LARGEST_MESSAGE_BYTES,
+  });
+  const audience = createAudience();
+  const awaitingPong = new WeakSet<WebSocket>();
+
+  function turnAway(socket: WebSocket, error: unknown): void {
+    if (error instanceof Refusal && (error.code === 'unauthorized' || error.code === 'no_family')) {
+      return socket.close(LIVE_CLOSE_CODES[error.code]);
+    }
+    logFault(backend.log, error, 'a live sign-in');
+    socket.close(CLOSE_CODES.fault);
+  }
+
+  function welcome(socket: WebSocket): void {
+    // Not `unauthorized`: a slow network must not sign a parent out.
+    const deadline = setTimeout(() => socket.close(CLOSE_CODES.tooSlow), SIGN_IN_WITHIN_MS);
+    socket.on('close', () => clearTimeout(deadline));
+    // The library closes the socket itself after a bad or oversized frame.
+    socket.on('error', () => clearTimeout(deadline));
+    socket.on('pong', () => awaitingPong.delete(socket));
+    socket.once('message', (greeting: Buffer) => {
+      clearTimeout(deadline);
+      admit(backend, audience, socket, greeting.toString()).catch((error: unknown) =>
+        turnAway(socket, error),
+      );
+    });
+  }
+
+  const heartbeat = setInterval(() => {
+    for (const socket of sockets.clients) {
+      if (awaitingPong.has(socket)) socket.terminate();
+      else socket.ping();
+      awaitingPong.add(socket);
+    }
+  }, HEARTBEAT_MS);
+
+  backend.publisher.subscribe(audience.deliver);
+  server.on('upgrade', (request, stream, head) =>
+    sockets.handleUpgrade(request, stream, head, welcome),
+  );
+
+  return () => {
+    clearInterval(heartbeat);
+    sockets.close();
+    for (const socket of sockets.clients) {
+      socket.close(CLOSE_CODES.goingAway);
+      socket.terminate();
+    }
+  };
+}

@@ -1,0 +1,11 @@
+import { fieldRules, NOTE_TYPES } from '@aile-panosu/core';
+import { z } from 'zod';
+import { idField, instantField, textField } from '../../utils/validation';
+
+export const noteSchema = z.object({
+  childId: idField,
+  type: z.enum(NOTE_TYPES),
+  date: instantField,
+  text: textField(fieldRules.note),
+  remind: z.boolean(),
+});

@@ -1,0 +1,38 @@
+import { inTransaction, type Backend } from '../../context';
+import { HOUR_MS } from '../../utils/clock';
+import { logFault } from '../../utils/log';
+import { endIdleSignIns } from '../accounts/signIns.service';
+import { runChange } from '../changes/changes.service';
+import { listFamiliesWithChildDeletedBy } from '../children/children.repository';
+import { purgeCutoff, purgeOverdueChildren } from '../children/purge.service';
+import { findFamily } from '../families/families.repository';
+
+async function sweep(backend: Backend): Promise<void> {
+  await endIdleSignIns(backend);
+  for (const id of await listFamiliesWithChildDeletedBy(backend.database.db, purgeCutoff())) {
+    await inTransaction(backend, async (unit) => {
+      await unit.lock(id);
+      const family = await findFamily(unit.db, 'id', id);
+      if (family) await runChange(unit, family, purgeOverdueChildren);
+    });
+  }
+}
+
+/**
+ * Erases what has outlived its time, now and every hour, whether or not anyone opens the app.
+ * Returns the function that stops it.
+ */
+export function startRetentionSweeps(backend: Backend): () => Promise<void> {
+  let latest = Promise.resolve();
+  function queueSweep(): void {
+    latest = latest
+      .then(() => sweep(backend))
+      .catch((error: unknown) => logFault(backend.log, error, 'the retention sweep'));
+  }
+  queueSweep();
+  const timer = setInterval(queueSweep, HOUR_MS);
+  return () => {
+    clearInterval(timer);
+    return latest;
+  };
+}

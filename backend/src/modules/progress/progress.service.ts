@@ -1,0 +1,49 @@
+import { BLANK_TALLY, tallyOf, type Day, type Streaks, type Tally } from '@aile-panosu/core';
+import type { ChildRecord, InstanceRecord } from '../../config/tables';
+import { isHidden, type FamilyChange } from '../changes/change';
+import { updateRow } from '../changes/rows.repository';
+import { requireChild } from '../changes/rows.service';
+import { awardBadges } from './badges.service';
+import { findStreaks } from './progress.repository';
+import { addTallies, refoldStreaks } from './streaks.service';
+
+interface Turnover {
+  /** The earliest day whose part in a streak may have changed. */
+  from: Day;
+  /** The instances that were written, as they were and as they are now. */
+  before?: InstanceRecord[];
+  after?: InstanceRecord[];
+}
+
+/** Brings a child's balance, counts, streaks and badges in step with their instances. */
+export async function recordProgress(
+  change: FamilyChange,
+  child: ChildRecord,
+  { from, before = [], after = [] }: Turnover,
+): Promise<void> {
+  const shifts = new Map<Day, Tally>();
+  const totals: Partial<ChildRecord> = {};
+
+  function count(instance: InstanceRecord, sign: 1 | -1): void {
+    if (isHidden(instance)) return;
+    const { date, status, area, pointsAwarded } = instance;
+    shifts.set(date, addTallies(shifts.get(date) ?? BLANK_TALLY, tallyOf([instance]), sign));
+    if (status !== 'done') return;
+    totals.pointsBalance = (totals.pointsBalance ?? child.pointsBalance) + sign * pointsAwarded;
+    for (const counter of ['doneCount', `${area}Done`] as const) {
+      totals[counter] = (totals[counter] ?? child[counter]) + sign;
+    }
+  }
+
+  for (const instance of before) count(instance, -1);
+  for (const instance of after) count(instance, 1);
+
+  const bestStreak = await refoldStreaks(change, child.id, from, shifts);
+  const updated = await updateRow(change, 'children', child, totals);
+  await awardBadges(change, child, updated, bestStreak);
+}
+
+export async function readStreaks(change: FamilyChange, childId: string): Promise<Streaks> {
+  await requireChild(change, childId);
+  return findStreaks(change.db, childId);
+}

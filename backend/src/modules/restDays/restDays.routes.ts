@@ -1,0 +1,9 @@
+import type { ApiRoute } from '../../context';
+import { putRoute, rowRoute } from '../changes/changes.routes';
+import { childDaysSchema } from '../instances/instances.validator';
+import { removeRestDays, saveRestDays } from './restDays.service';
+
+export const restDayRoutes: ApiRoute[] = [
+  putRoute('/rest-days', childDaysSchema, saveRestDays),
+  rowRoute('delete', '/rest-days/:id', removeRestDays),
+];

@@ -1,0 +1,72 @@
+import { LIMITS, type RedemptionDraft, type Reward, type RewardDraft } from '@aile-panosu/core';
+import { Refusal } from '../../utils/refusal';
+import { bagRow, type FamilyChange } from '../changes/change';
+import { findRow, updateRow } from '../changes/rows.repository';
+import { createRow, requireChild, requireRoom, requireRow } from '../changes/rows.service';
+import { awardBadges } from '../progress/badges.service';
+import type { Records } from '../../config/tables';
+
+export async function saveReward(
+  change: FamilyChange,
+  id: string,
+  draft: RewardDraft,
+): Promise<Reward> {
+  const stored = await findRow(change, 'rewards', id);
+  if (stored) return updateRow(change, 'rewards', stored, draft);
+  await requireRoom(change, 'rewards', LIMITS.rewardsPerFamily);
+  return createRow(change, 'rewards', { ...draft, id });
+}
+
+async function answerRepeat(change: FamilyChange, request: Records['redemptions']): Promise<void> {
+  bagRow(change.bag, 'children', await requireChild(change, request.childId));
+  bagRow(change.bag, 'redemptions', request);
+}
+
+export async function decideRequest(
+  change: FamilyChange,
+  id: string,
+  status: 'approved' | 'declined',
+  parentId: string,
+): Promise<void> {
+  const request = await requireRow(change, 'redemptions', id);
+  if (request.status === status) return answerRepeat(change, request);
+  const child = await requireChild(change, request.childId);
+  if (request.status !== 'requested') {
+    throw new Refusal('already_decided', { status: request.status });
+  }
+
+  const decision = { status, decidedBy: parentId, decidedAt: change.now };
+  await updateRow(change, 'redemptions', request, decision);
+  const { cost } = request;
+  const points =
+    status === 'approved'
+      ? { pointsSpent: child.pointsSpent + cost }
+      : { pointsBalance: child.pointsBalance + cost, pointsReturned: child.pointsReturned + cost };
+  await awardBadges(change, child, await updateRow(change, 'children', child, points));
+}
+
+/** Sets the cost aside at once. */
+export async function requestReward(
+  change: FamilyChange,
+  { approve, ...draft }: RedemptionDraft,
+  parentId: string,
+): Promise<void> {
+  const repeated = await findRow(change, 'redemptions', draft.id);
+  if (repeated) return answerRepeat(change, repeated);
+
+  const child = await requireChild(change, draft.childId);
+  const { cost, archived } = await requireRow(change, 'rewards', draft.rewardId);
+  if (archived) throw new Refusal('not_found');
+  if (child.pointsBalance < cost) throw new Refusal('not_enough_points');
+
+  await createRow(change, 'redemptions', {
+    ...draft,
+    cost,
+    status: 'requested',
+    createdAt: change.now,
+    decidedBy: null,
+    decidedAt: null,
+  });
+  await updateRow(change, 'children', child, { pointsBalance: child.pointsBalance - cost });
+  if (approve) await decideRequest(change, draft.id, 'approved', parentId);
+}

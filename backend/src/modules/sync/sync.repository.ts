@@ -1,0 +1,83 @@
+import { firstCachedDay } from '@aile-panosu/core';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import type { InstanceRecord, Tables } from '../../config/tables';
+import type { FamilyChange } from '../changes/change';
+import { anyTable, CHILD_KINDS, type AnyTables } from '../changes/rows.repository';
+
+/** Every kind of row but the family's own. */
+export const MEMBER_KINDS = ['parents', 'children', 'rewards', ...CHILD_KINDS] as const;
+type SyncedTable = (typeof MEMBER_KINDS)[number] | 'tombstones';
+
+export interface SyncScope {
+  since: number;
+  /** A first sync leaves out old instances, and the rows of deleted children. */
+  isFirst: boolean;
+}
+
+function presentChildIds({
+  db,
+  family,
+}: FamilyChange): SelectQueryBuilder<Tables, 'children', { id: string }> {
+  return db
+    .selectFrom('children')
+    .select('children.id')
+    .where('children.familyId', '=', family.id)
+    .where('children.deletedAt', 'is', null);
+}
+
+function changedRows(
+  change: FamilyChange,
+  table: SyncedTable,
+  { since, isFirst }: SyncScope,
+): SelectQueryBuilder<AnyTables, string, object> {
+  const changed = anyTable(change.db).selectFrom<string>(table).where('seq', '>', since);
+  if (!isFirst || !CHILD_KINDS.some((kind) => kind === table)) {
+    return changed.where('familyId', '=', change.family.id);
+  }
+  // Without the family's id, the database goes by child and day and skips the years before.
+  return changed
+    .where('childId', 'in', presentChildIds(change))
+    .$if(table === 'instances', (query) =>
+      query.where('date', '>=', firstCachedDay(change.family.today)),
+    );
+}
+
+/** The change number of the table's nth changed row, if it has that many. */
+export async function findNthSeq(
+  change: FamilyChange,
+  table: SyncedTable,
+  scope: SyncScope,
+  nth: number,
+): Promise<number | undefined> {
+  const row = await changedRows(change, table, scope)
+    .select('seq')
+    .orderBy('seq')
+    .limit(1)
+    .offset(nth - 1)
+    .executeTakeFirst();
+  return row?.seq as number | undefined;
+}
+
+export async function listChanged<Table extends SyncedTable>(
+  change: FamilyChange,
+  table: Table,
+  scope: SyncScope,
+  upTo: number,
+): Promise<Tables[Table][]> {
+  const rows: unknown[] = await changedRows(change, table, scope)
+    .where('seq', '<=', upTo)
+    .selectAll()
+    .execute();
+  return rows as Tables[Table][];
+}
+
+/** Claims that have waited for longer than a phone keeps other instances. */
+export function listOldClaims(change: FamilyChange): Promise<InstanceRecord[]> {
+  return change.db
+    .selectFrom('instances')
+    .selectAll()
+    .where('childId', 'in', presentChildIds(change))
+    .where('status', '=', sql.lit('claimed'))
+    .where('date', '<', firstCachedDay(change.family.today))
+    .execute();
+}

@@ -1,0 +1,45 @@
+import type { ChangeSet } from '@aile-panosu/core';
+import { bagRemoval, bagRow, changeSetOf, type FamilyChange, type RowBag } from '../changes/change';
+import {
+  findNthSeq,
+  listChanged,
+  listOldClaims,
+  MEMBER_KINDS,
+  type SyncScope,
+} from './sync.repository';
+
+/** A page ends with the change that brings one kind to this many rows. It never splits a change. */
+const ROWS_PER_PAGE = 1000;
+
+async function findPageEnd(change: FamilyChange, scope: SyncScope): Promise<number> {
+  let end = change.cursor;
+  for (const table of [...MEMBER_KINDS, 'tombstones'] as const) {
+    end = Math.min(end, (await findNthSeq(change, table, scope, ROWS_PER_PAGE)) ?? end);
+  }
+  return end;
+}
+
+export async function readChangesSince(
+  change: FamilyChange,
+  { since, initial }: { since: number; initial: boolean },
+): Promise<ChangeSet> {
+  const bag: RowBag = new Map();
+  // A phone that is ahead holds a database from before a restore. The epoch tells it so.
+  if (since >= change.cursor) return { ...changeSetOf(change, bag), since: change.cursor };
+
+  const scope = { since, isFirst: initial || since === 0 };
+  const cursor = await findPageEnd(change, scope);
+  const more = cursor < change.cursor;
+
+  const { family } = change;
+  if (since < family.seq && family.seq <= cursor) bagRow(bag, 'families', family);
+  for (const kind of MEMBER_KINDS) {
+    for (const record of await listChanged(change, kind, scope, cursor)) bagRow(bag, kind, record);
+  }
+  for (const gone of await listChanged(change, 'tombstones', scope, cursor)) bagRemoval(bag, gone);
+  // On the last page, or one that is confirmed between two pages would wait on the phone for ever.
+  if (scope.isFirst && !more) {
+    for (const claim of await listOldClaims(change)) bagRow(bag, 'instances', claim);
+  }
+  return { ...changeSetOf(change, bag), since, cursor, more };
+}

@@ -1,0 +1,27 @@
+import { AREAS, fieldRules, LIMITS, SLOTS } from '@aile-panosu/core';
+import { z } from 'zod';
+import { countField, idField, textField } from '../../utils/validation';
+
+export const taskSchema = z.object({
+  childId: idField,
+  title: textField(fieldRules.title),
+  icon: textField(fieldRules.icon).optional(),
+  area: z.enum(AREAS),
+  points: countField(fieldRules.points),
+  slot: z.enum(SLOTS),
+  weekdays: z
+    .array(z.int().min(1, 'out_of_range').max(7, 'out_of_range'))
+    .refine((days) => days.length > 0, 'required')
+    .transform((days) => [...new Set(days)].sort()),
+  reminderTime: z.iso.time({ precision: -1 }).nullish(),
+  active: z.boolean(),
+});
+
+export const taskListSchema = z.object({
+  // The length is checked first, so that a long list of junk is refused quickly.
+  tasks: z
+    .array(z.unknown())
+    .refine((tasks) => tasks.length > 0, 'required')
+    .refine((tasks) => tasks.length <= LIMITS.tasksPerChild, 'too_long')
+    .pipe(z.array(taskSchema.extend({ id: idField }))),
+});

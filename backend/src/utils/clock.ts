@@ -1,0 +1,20 @@
+import { wallClockAt, type Day, type Instant } from '@aile-panosu/core';
+import { tzOffset } from '@date-fns/tz';
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+/** The present instant, or one that many milliseconds from it. */
+export function instantNow(shiftMs = 0): Instant {
+  return new Date(Date.now() + shiftMs).toISOString();
+}
+
+export function utcOffsetAt(instant: Instant, timeZone: string): number {
+  // The library keeps a formatter for every spelling of a zone that it is given.
+  return tzOffset(timeZone.toLowerCase(), new Date(instant));
+}
+
+export function dayInZone(instant: Instant, timeZone: string): Day {
+  return wallClockAt(instant, utcOffsetAt(instant, timeZone)).day;
+}

@@ -1,0 +1,52 @@
+import { fieldRules, type FieldRule } from '@aile-panosu/core';
+import { z } from 'zod';
+import { Refusal } from './refusal';
+
+/** Keeps the reply to a body full of mistakes small. */
+const MOST_PROBLEMS = 50;
+
+/** A field that is tidied and judged by one of the rules that the app's forms use too. */
+function ruled<Value>(base: z.ZodType<Value>, rule: FieldRule<Value>): z.ZodType<Value> {
+  return base.transform((input, context) => {
+    const checked = rule(input);
+    if ('value' in checked) return checked.value;
+    context.issues.push({ code: 'custom', message: checked.problem, input });
+    return z.NEVER;
+  });
+}
+
+export const textField = (rule: FieldRule<string>): z.ZodType<string> => ruled(z.string(), rule);
+export const countField = (rule: FieldRule<number>): z.ZodType<number> => ruled(z.number(), rule);
+
+export const idField = z.uuid().toLowerCase();
+
+/** Any ISO 8601 instant, rewritten in the one form that sorts as text. */
+export const instantField = ruled(
+  z.string().pipe(z.iso.datetime({ offset: true, error: 'not_date' })),
+  (input) => {
+    const value = new Date(input).toISOString();
+    const day = fieldRules.day(value.slice(0, 10));
+    return 'value' in day ? { value } : day;
+  },
+);
+
+const nameProblem: z.core.$ZodErrorMap = ({ input }) =>
+  input === undefined ? 'required' : 'invalid';
+
+/** The checked input, or a `validation` refusal that names each field's problem. */
+export function readInput<Value>(schema: z.ZodType<Value>, input: unknown): Value {
+  const result = schema.safeParse(input ?? {}, { error: nameProblem });
+  if (result.success) return result.data;
+  const problems = result.error.issues.slice(0, MOST_PROBLEMS).map(({ path, message }) => {
+    // A bad item in a list of plain values is a problem of the list.
+    const field = path.join('.').replace(/\.\d+$/, '') || 'body';
+    return [field, message] as const;
+  });
+  throw new Refusal('validation', Object.fromEntries(problems));
+}
+
+const idParams = z.object({ id: idField });
+
+export function readId(params: unknown): string {
+  return readInput(idParams, params).id;
+}
