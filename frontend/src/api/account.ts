@@ -1,5 +1,5 @@
 import type { AboutServer, OwnParent, SignIn } from '@aile-panosu/core';
-import { call, callPublic } from './client';
+import { call, callPublic, callWithToken } from './client';
 
 export type OwnParentPatch = Partial<
   Pick<OwnParent, 'displayName' | 'childModePinHash' | 'notesConsent'>
@@ -16,7 +16,7 @@ export const postSignIn = (email: string, password: string): Promise<SignIn> =>
 export const postRecovery = (email: string, code: string, password: string): Promise<SignIn> =>
   callPublic('POST', '/auth/recover', { email, code, password });
 
-export const postSignOut = (): Promise<unknown> => call('POST', '/auth/logout');
+export const postSignOut = (): Promise<unknown> => callWithToken('POST', '/auth/logout');
 
 export const getMe = (): Promise<{ parent: OwnParent }> => call('GET', '/me');
 
@@ -35,4 +35,4 @@ export const deleteMe = (
   email: string,
   password: string,
   eraseAccount: boolean,
-): Promise<unknown> => call('DELETE', '/me', { email, password, eraseAccount });
+): Promise<unknown> => callWithToken('DELETE', '/me', { email, password, eraseAccount });

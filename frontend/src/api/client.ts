@@ -55,17 +55,26 @@ export async function callPublic<Data>(
   return unwrap(response);
 }
 
-/** A call as the signed-in parent. A reply that outlives its sign-in reaches no later one. */
-export async function call<Data>(method: Method, url: string, body?: object): Promise<Data> {
+/** Used alone only by a call that ends the sign-in, since its reply still counts after that. */
+export async function callWithToken<Data>(
+  method: Method,
+  url: string,
+  body?: object,
+): Promise<Data> {
   const token = link?.token();
   if (!token) throw new CallFailure('unauthorized');
   try {
-    const data = await callPublic<Data>(method, url, body, { Authorization: `Bearer ${token}` });
-    if (link?.token() !== token) throw new CallFailure('unauthorized');
-    return data;
+    return await callPublic<Data>(method, url, body, { Authorization: `Bearer ${token}` });
   } catch (error) {
-    if (link?.token() !== token) throw new CallFailure('unauthorized');
-    if (failedWith(error, 'unauthorized')) link.onUnauthorized();
+    if (failedWith(error, 'unauthorized') && link?.token() === token) link.onUnauthorized();
     throw error;
   }
+}
+
+/** A call as the signed-in parent. A reply that outlives its sign-in reaches no later one. */
+export function call<Data>(method: Method, url: string, body?: object): Promise<Data> {
+  const token = link?.token();
+  return callWithToken<Data>(method, url, body).finally(() => {
+    if (link?.token() !== token) throw new CallFailure('unauthorized');
+  });
 }

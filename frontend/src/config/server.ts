@@ -3,7 +3,7 @@ import { pageOrigin } from './pageOrigin';
 const LOOPBACK = /^http:\/\/(localhost|127(\.\d{1,3}){3}|\[::1\])(:\d+)?(\/|$)/i;
 
 // Expo fills this in at build time, and only where it is spelled out like this.
-const configured = process.env.EXPO_PUBLIC_API_URL as string | undefined;
+const configured = process.env.EXPO_PUBLIC_API_URL;
 
 export const serverAddress = (configured?.trim() || pageOrigin || '').replace(/\/+$/, '');
 

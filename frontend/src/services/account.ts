@@ -14,7 +14,7 @@ import { CallFailure, failedWith, ignoreCallFailure } from '../api/callFailure';
 import { postFamily, postJoin, type Membership } from '../api/families';
 import { eraseMarksOf } from '../storage/storedMarks';
 import { useAccountStore } from '../store/accountStore';
-import { phoneTimeZone } from './device/timeZone';
+import { phoneTimeZone } from './device/phoneClock';
 import { beginSignIn, endSignIn, refreshOwnParent, setOwnParent } from './signInState';
 import { trySync } from './sync/changes';
 

@@ -1,12 +1,13 @@
 import { slotAt, wallClockAt, type ChangeSet, type Day, type WallClock } from '@aile-panosu/core';
 import { useClockStore } from '../store/clockStore';
 import { useFamilyStore, utcOffsetOf } from '../store/familyStore';
+import { phoneNow } from './device/phoneClock';
 
 const MINUTE_MS = 60_000;
 
 /** The time on the server's clock, as well as the phone knows it. */
 export function serverNow(): number {
-  return Date.now() + useClockStore.getState().skewMs;
+  return phoneNow() + useClockStore.getState().skewMs;
 }
 
 function familyClockAt(instant: number): WallClock {
@@ -35,11 +36,11 @@ export function alignClock(): void {
  * receiving, so the correction is the least that fits, and a slow reply spoils nothing.
  */
 export async function timeCall(request: () => Promise<ChangeSet>): Promise<ChangeSet> {
-  const sentAt = Date.now();
+  const sentAt = phoneNow();
   const changes = await request();
   const readAt = Date.parse(changes.now);
   useClockStore.setState(({ skewMs }) => ({
-    skewMs: Math.max(readAt - Date.now(), Math.min(readAt - sentAt, skewMs)),
+    skewMs: Math.max(readAt - phoneNow(), Math.min(readAt - sentAt, skewMs)),
   }));
   return changes;
 }

@@ -9,7 +9,7 @@ export function watchNetwork(onChange: (hasNetwork: boolean) => void): void {
   let known: string | undefined;
   NetInfo.addEventListener(({ type, isConnected }) => {
     const hasNetwork = isConnected !== false;
-    const network = hasNetwork ? type : 'none';
+    const network: string = hasNetwork ? type : 'none';
     const isNews = known === undefined ? !hasNetwork : network !== known;
     known = network;
     if (isNews) onChange(hasNetwork);

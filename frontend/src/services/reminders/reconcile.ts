@@ -2,7 +2,7 @@ import { useClockStore } from '../../store/clockStore';
 import { useFamilyStore, utcOffsetOf } from '../../store/familyStore';
 import { useReminderStore } from '../../store/reminderStore';
 import { readFamilyView, useViewStore } from '../../store/viewStore';
-import { phoneTimeZone } from '../device/timeZone';
+import { phoneNow, phoneTimeZone } from '../device/phoneClock';
 import { inTurn } from '../inTurn';
 import { deviceNotifier } from './deviceNotifier';
 import { planReminders, type Reminder } from './plan';
@@ -15,7 +15,7 @@ let timer: ReturnType<typeof setTimeout> | undefined;
 function currentPlan(): Reminder[] {
   return planReminders(readFamilyView(), {
     // The system fires reminders by the phone's own clock.
-    now: Date.now(),
+    now: phoneNow(),
     today: useClockStore.getState().today,
     utcOffsetMinutes: utcOffsetOf(useFamilyStore.getState()),
     phoneTimeZone: phoneTimeZone(),

@@ -1,3 +1,0 @@
-export function phoneTimeZone(): string {
-  return new Intl.DateTimeFormat().resolvedOptions().timeZone;
-}
