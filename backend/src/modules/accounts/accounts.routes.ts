@@ -65,7 +65,7 @@ export const accountRoutes: ApiRoute[] = [
     method: 'post',
     path: '/me/password/check',
     tightLimit: 'account',
-    async answer(call) {
+    answer: async (call) => {
       await confirmPassword(call, readInput(passwordCheckSchema, call.body).password);
       return { parent: await saveProfile(call, { childModePinHash: null }) };
     },

@@ -13,7 +13,7 @@ export function putRoute<Draft>(
   return {
     method: 'put',
     path: `${collection}/:id`,
-    answer(call) {
+    answer: (call) => {
       const id = readId(call.params);
       const draft = readInput(schema, call.body);
       return changeFamily(call, (change) => save(change, id, draft, call.caller.userId));
@@ -30,7 +30,7 @@ export function rowRoute(
   return {
     method,
     path,
-    answer(call) {
+    answer: (call) => {
       const id = readId(call.params);
       return changeFamily(call, (change) => act(change, id, call.caller.userId));
     },

@@ -84,7 +84,7 @@ export async function insertRows<Kind extends OwnedKind>(
     const chunk: object[] = records.slice(start, start + ROWS_PER_INSERT);
     const { numInsertedOrUpdatedRows } = await anyTable(change.db)
       .insertInto<string>(kind)
-      .values(chunk as Columns[])
+      .values(chunk)
       .onConflict((conflict) => conflict.column('id').doNothing())
       .executeTakeFirstOrThrow();
     if (Number(numInsertedOrUpdatedRows) < chunk.length) throw new Refusal('not_found');

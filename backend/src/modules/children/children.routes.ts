@@ -12,7 +12,7 @@ export const childRoutes: ApiRoute[] = [
   {
     method: 'delete',
     path: '/children/:id',
-    answer(call) {
+    answer: (call) => {
       const { purge } = readInput(childRemovalSchema, call.query);
       return changeFamily(call, (change) => removeChild(change, readId(call.params), purge));
     },

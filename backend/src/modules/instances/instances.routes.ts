@@ -12,7 +12,7 @@ export const instanceRoutes: ApiRoute[] = [
   {
     method: 'get',
     path: '/instances',
-    answer(call) {
+    answer: (call) => {
       const query = readInput(instanceQuerySchema, call.query);
       return withFamily(call, (change) => readInstances(change, query));
     },

@@ -10,7 +10,7 @@ export const rewardRoutes: ApiRoute[] = [
   {
     method: 'post',
     path: '/redemptions',
-    answer(call) {
+    answer: (call) => {
       const draft = readInput(redemptionSchema, call.body);
       return changeFamily(call, (change) => requestReward(change, draft, call.caller.userId));
     },

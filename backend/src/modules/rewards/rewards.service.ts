@@ -1,10 +1,10 @@
 import { LIMITS, type RedemptionDraft, type Reward, type RewardDraft } from '@aile-panosu/core';
+import type { Records } from '../../config/tables';
 import { Refusal } from '../../utils/refusal';
 import { bagRow, type FamilyChange } from '../changes/change';
 import { findRow, updateRow } from '../changes/rows.repository';
 import { createRow, requireChild, requireRoom, requireRow } from '../changes/rows.service';
 import { awardBadges } from '../progress/badges.service';
-import type { Records } from '../../config/tables';
 
 export async function saveReward(
   change: FamilyChange,

@@ -17,7 +17,7 @@ export const syncRoutes: ApiRoute[] = [
   {
     method: 'get',
     path: '/sync',
-    answer(call) {
+    answer: (call) => {
       const query = readInput(syncQuerySchema, call.query);
       return withFamily(call, (change) => readChangesSince(change, query));
     },

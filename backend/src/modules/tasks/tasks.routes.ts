@@ -11,7 +11,7 @@ export const taskRoutes: ApiRoute[] = [
   {
     method: 'put',
     path: '/tasks',
-    answer(call) {
+    answer: (call) => {
       const { tasks } = readInput(taskListSchema, call.body);
       return changeFamily(call, async (change) => {
         for (const { id, ...draft } of tasks) await saveTask(change, id, draft);
