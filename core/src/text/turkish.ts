@@ -1,5 +1,5 @@
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
-const PUNCTUATION = /[.,;:!?()"“”\-–—]/g;
+const PUNCTUATION = /[.,;:!?()/_"“”\-–—]/g;
 /** Zero-width spaces and direction marks, which chat apps put around copied text. */
 const INVISIBLES = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
 
@@ -40,10 +40,11 @@ function searchForWord(word: string): KeyTest {
   const softened = SOFTENING_STEM.test(word) ? word.slice(0, -1) + SOFTENED[word.slice(-1)] : word;
   // People search for "okuma" or "okumak", and a task's title ends in the bare verb, "oku".
   const verb = word.replace(/m[ae]k?$/, '');
-  return (key) => key.includes(word) || key.includes(softened) || key.endsWith(` ${verb}`);
+  return (key) =>
+    [word, softened].some((start) => ` ${key}`.includes(` ${start}`)) || key.endsWith(` ${verb}`);
 }
 
-/** A test for search keys: every word of the query occurs, in any order. */
+/** A test for search keys: every word of the query starts a word of the key, in any order. */
 export function searchFor(query: string): KeyTest {
   const tests = searchKeyOf(query).split(' ').map(searchForWord);
   return (key) => tests.every((occursIn) => occursIn(key));

@@ -28,7 +28,8 @@ describe('search', () => {
 
   test.each([
     ['diş ipi', 'Dişlerini fırçala'],
-    ['top', 'Otobüste yer ver'],
+    ['oda', 'Banyodan sonra saçını kurula'],
+    ['at', 'Adını yaz'],
     ['kart', 'Kardeşinle oyna'],
     ['okuma', 'Okul çantanı hazırla'],
     ['elma', 'Ayrılırken el salla'],

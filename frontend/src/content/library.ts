@@ -10,6 +10,8 @@ export interface TaskTemplate {
   ageGroups: AgeBand[];
   defaultPoints: number;
   defaultSlot: Slot;
+  /** Topics that a parent may search for and the title does not name. Never shown. */
+  keywordsTr?: string;
 }
 
 export interface TaskPackage {
@@ -33,7 +35,8 @@ export const TASK_PACKAGES: readonly TaskPackage[] = packages;
 
 const SEARCHABLE = TASK_TEMPLATES.map((template) => ({
   template,
-  key: searchKeyOf(template.titleTr),
+  // The title goes last, where the search looks for its verb.
+  key: searchKeyOf(`${template.keywordsTr ?? ''} ${template.titleTr}`),
 }));
 
 /** The templates that pass every part of the filter, the most commonly wanted first. */

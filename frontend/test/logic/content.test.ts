@@ -111,7 +111,6 @@ describe('finding templates', () => {
     ['oda toplama', 'Odanı topla'],
     ['odev', 'Ödevini yap'],
     ['su içme', 'Uyanınca bir bardak su iç'],
-    ['spor', 'Sabah sporunu yap'],
     [' okuma  kitap ', '20 dakika kitap oku'],
     ['BULASIK', 'Bulaşık makinesini boşalt'],
     ['kagit', 'Biten tuvalet kâğıdını yenile'],
@@ -121,6 +120,19 @@ describe('finding templates', () => {
     const titles = titlesOf(findTemplates({ query }));
     expect(titles).toContain(title);
     expect(titles.length).toBeLessThan(12);
+  });
+
+  test.each([
+    ['hijyen', 'Duş al'],
+    ['temizlik', 'Odanı süpür'],
+    ['düzen', 'Montunu askıya as'],
+    ['ev işi', 'Çöpü çıkar'],
+    ['spor', 'Futbol oyna'],
+    ['nezaket', 'Komşuna selam ver'],
+  ])('the topic %j finds %j, whose title does not name it', (query, title) => {
+    const titles = titlesOf(findTemplates({ query }));
+    expect(titles).toContain(title);
+    expect(titles).not.toContain('Ödevini yap');
   });
 
   test('the query, the age and the area narrow together', () => {
