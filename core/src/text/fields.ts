@@ -10,6 +10,7 @@ export type FieldProblem =
   | 'bad_character'
   | 'not_email'
   | 'not_date'
+  | 'not_time'
   | 'in_future'
   | 'out_of_range'
   | 'password_too_long';
@@ -74,6 +75,9 @@ const day: FieldRule<string> = (value) => {
     : { problem: 'not_date' };
 };
 
+const time: FieldRule<string> = (value) =>
+  /^([01]\d|2[0-3]):[0-5]\d$/.test(value) ? { value } : { problem: 'not_time' };
+
 /** Each input's rule, for the app's forms and the server's validators alike. */
 export const fieldRules = {
   name: required(textRule(LIMITS.nameLength, tidyLine)),
@@ -89,6 +93,7 @@ export const fieldRules = {
   ),
   password,
   day,
+  time,
   points: countRule(LIMITS.taskPoints),
   cost: countRule(LIMITS.rewardCost),
 } as const;

@@ -1,0 +1,19 @@
+import type { Child, Redemption } from '../model/entities';
+
+export interface PointsAccount {
+  earned: number;
+  /** In requests that wait for a parent. */
+  setAside: number;
+  spent: number;
+  /** Set aside once, and given back. It is part of the balance again. */
+  returned: number;
+}
+
+/** Explains a balance: it is what was earned, less what is set aside and what was spent. */
+export function pointsAccountOf(child: Child, redemptions: readonly Redemption[]): PointsAccount {
+  const setAside = redemptions
+    .filter(({ childId, status }) => childId === child.id && status === 'requested')
+    .reduce((sum, { cost }) => sum + cost, 0);
+  const { pointsBalance, pointsSpent: spent, pointsReturned: returned } = child;
+  return { earned: pointsBalance + setAside + spent, setAside, spent, returned };
+}
