@@ -20,8 +20,3 @@ void turkish.use(initReactI18next).init({
 
 /** For code outside React. Components use `useTranslation`. */
 export const translate = turkish.t;
-
-/** 1 is Pzt, 7 is Paz. */
-export function weekdayName(weekday: number): string {
-  return translate('weekdaysShort', { returnObjects: true })[weekday - 1] ?? '';
-}

@@ -1,0 +1,61 @@
+import { Nunito_500Medium } from '@expo-google-fonts/nunito/500Medium';
+import { Nunito_700Bold } from '@expo-google-fonts/nunito/700Bold';
+import { Nunito_900Black } from '@expo-google-fonts/nunito/900Black';
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { loadAsync } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useColorScheme } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ConfirmationSheet } from './src/components/feedback/ConfirmationSheet';
+import { CrashGuard } from './src/components/feedback/CrashGuard';
+import { GestureRoot } from './src/components/layout/GestureRoot';
+import { ScreenTrees } from './src/navigation/ScreenTrees';
+import { restoreChildMode } from './src/services/childMode';
+import { followInviteLinks } from './src/services/inviteLinks';
+import { openApp } from './src/services/lifecycle';
+import { restoreVisits } from './src/store/visitStore';
+import { DARK_PALETTE, LIGHT_PALETTE, PaletteContext, typeface } from './src/theme';
+
+const FONTS = {
+  [typeface.regular]: Nunito_500Medium,
+  [typeface.bold]: Nunito_700Bold,
+  [typeface.black]: Nunito_900Black,
+  ...Ionicons.font,
+};
+
+void SplashScreen.preventAutoHideAsync();
+
+// None of these waits for the server.
+const opening = Promise.allSettled([
+  loadAsync(FONTS),
+  openApp(),
+  restoreChildMode(),
+  followInviteLinks(),
+  restoreVisits(),
+]);
+
+export function App(): ReactElement {
+  const palette = useColorScheme() === 'dark' ? DARK_PALETTE : LIGHT_PALETTE;
+  const [isOpen, setOpen] = useState(false);
+
+  useEffect(() => {
+    void opening.then(() => {
+      setOpen(true);
+      SplashScreen.hide();
+    });
+  }, []);
+
+  return (
+    <GestureRoot>
+      <SafeAreaProvider>
+        <PaletteContext value={palette}>
+          <StatusBar style="auto" />
+          <CrashGuard>{isOpen && <ScreenTrees />}</CrashGuard>
+          <ConfirmationSheet />
+        </PaletteContext>
+      </SafeAreaProvider>
+    </GestureRoot>
+  );
+}

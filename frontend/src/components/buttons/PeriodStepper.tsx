@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { Column, Row } from '../layout/Flow';
+import { Copy } from '../text/Copy';
+import { RoundButton } from './RoundButton';
+
+interface Props {
+  title: string;
+  earlierLabel: string;
+  laterLabel: string;
+  /** The present period: there is no stepping into the future. */
+  isLatest: boolean;
+  onStep: (step: -1 | 1) => void;
+}
+
+export function PeriodStepper({
+  title,
+  earlierLabel,
+  laterLabel,
+  isLatest,
+  onStep,
+}: Props): ReactElement {
+  return (
+    <Row gap="sm">
+      <RoundButton icon="chevron-back" label={earlierLabel} onPress={() => onStep(-1)} />
+      <Column grow aria-live="polite">
+        <Copy variant="strong" centered>
+          {title}
+        </Copy>
+      </Column>
+      <RoundButton
+        icon="chevron-forward"
+        label={laterLabel}
+        disabled={isLatest}
+        onPress={() => onStep(1)}
+      />
+    </Row>
+  );
+}

@@ -1,0 +1,48 @@
+import { showNumber } from '@aile-panosu/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { corner, extent, raisedSurface, space, themedStyles } from '../../theme';
+import { Row } from '../layout/Flow';
+import { Copy } from '../text/Copy';
+import { Glyph } from '../text/Glyph';
+
+interface Props {
+  points: number;
+  /** A balance is the large white pill; a cost or a task's points is the small yellow one. */
+  variant?: 'balance' | 'cost';
+}
+
+export function StarPill({ points, variant = 'cost' }: Props): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isBalance = variant === 'balance';
+  return (
+    <Row
+      accessible
+      role="img"
+      aria-label={t('common.points', { points })}
+      gap="xs"
+      style={styles[variant]}
+    >
+      <Glyph name="star" tone="starEdge" size={isBalance ? 20 : 14} />
+      <Copy variant={isBalance ? 'heading' : 'label'} maxFontSizeMultiplier={1.3}>
+        {showNumber(points)}
+      </Copy>
+    </Row>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  balance: {
+    ...raisedSurface(palette),
+    minHeight: extent.touch,
+    paddingHorizontal: space.md,
+    borderRadius: corner.round,
+  },
+  cost: {
+    paddingHorizontal: space.sm + 2,
+    paddingVertical: space.xs,
+    borderRadius: corner.round,
+    backgroundColor: palette.starSoft,
+  },
+}));

@@ -1,0 +1,35 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { extent, PASTELS, space } from '../../theme';
+import { PictureTile } from '../cards/PictureTile';
+import { Column } from '../layout/Flow';
+import { Copy } from '../text/Copy';
+
+interface Props {
+  emoji: string;
+  title: string;
+  body?: string;
+  /** The buttons that lead to the next step. */
+  children?: ReactNode;
+}
+
+export function EmptyState({ emoji, title, body, children }: Props): ReactElement {
+  return (
+    <Column centered style={styles.frame}>
+      <PictureTile emoji={emoji} size={88} color={PASTELS.yellow} />
+      <Copy variant="heading" centered>
+        {title}
+      </Copy>
+      {body !== undefined && (
+        <Copy tone="muted" centered>
+          {body}
+        </Copy>
+      )}
+      {children}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { alignSelf: 'center', width: '100%', maxWidth: extent.sheet, paddingVertical: space.xl },
+});

@@ -1,0 +1,69 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsWide } from '../../hooks/useIsWide';
+import { usePrefersStillness } from '../../hooks/usePrefersStillness';
+import { corner, extent, space, themedStyles } from '../../theme';
+import { RoundButton } from '../buttons/RoundButton';
+import { Section } from '../layout/Section';
+
+interface Props {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/**
+ * A dialog, open for as long as it is rendered. It covers notices, so it shows its own failures,
+ * and iOS presents only one at a time, so it asks for no further confirmation.
+ */
+export function Sheet({ title, onClose, children }: Props): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  const isWide = useIsWide();
+  const animation = usePrefersStillness() ? 'none' : 'fade';
+  const closeButton = <RoundButton icon="close" label={t('common.close')} onPress={onClose} />;
+  return (
+    <Modal
+      aria-label={title}
+      transparent
+      statusBarTranslucent
+      animationType={animation}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, isWide && styles.centered]}>
+        <View
+          style={[styles.sheet, { marginTop: top + space.sm, marginBottom: bottom + space.sm }]}
+        >
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <Section title={title} action={closeButton}>
+              <View style={styles.body}>{children}</View>
+            </Section>
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  scrim: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingHorizontal: space.sm,
+    backgroundColor: palette.scrim,
+  },
+  centered: { justifyContent: 'center' },
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: extent.sheet,
+    borderRadius: corner.card,
+    backgroundColor: palette.page,
+  },
+  content: { padding: space.lg + space.xs },
+  body: { gap: space.md },
+}));

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Panel } from '../cards/Panel';
+import { Copy } from '../text/Copy';
+import { CheckRow } from './CheckRow';
+import { FieldFrame } from './FieldFrame';
+import { useField, type FieldProps } from './useField';
+
+/** The separate, unticked consent that a parent's first note needs. While shown, it must be ticked. */
+export function ConsentField<Values extends FieldValues>(
+  field: Pick<FieldProps<Values, boolean>, 'control' | 'name'>,
+): ReactElement {
+  const { t } = useTranslation();
+  const { value, onChange, frame } = useField<Values, boolean>({
+    ...field,
+    label: t('consent.title'),
+    rule: (isTicked) => (isTicked ? null : t('consent.needed')),
+  });
+  return (
+    <Panel>
+      <FieldFrame {...frame}>
+        <Copy variant="small" tone="muted">
+          {t('consent.body')}
+        </Copy>
+        <CheckRow label={t('consent.agree')} value={value} onChange={onChange} />
+      </FieldFrame>
+    </Panel>
+  );
+}

@@ -1,0 +1,24 @@
+import type { ReactElement, Ref } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+import { usePalette } from '../../theme';
+import { useBoxStyles } from './boxStyles';
+
+interface Props extends TextInputProps {
+  label: string;
+  isRefused?: boolean;
+  ref?: Ref<TextInput>;
+}
+
+/** A bare input, for a search. In a form, use `TextField`. */
+export function TextBox({ label, isRefused, style, ...input }: Props): ReactElement {
+  const styles = useBoxStyles();
+  return (
+    <TextInput
+      aria-label={label}
+      placeholderTextColor={usePalette().muted}
+      maxFontSizeMultiplier={2}
+      {...input}
+      style={[styles.box, input.multiline && styles.tall, isRefused && styles.refused, style]}
+    />
+  );
+}

@@ -1,0 +1,10 @@
+import type { Day } from '@aile-panosu/core';
+
+export interface MomentInputProps {
+  mode: 'date' | 'time';
+  label: string;
+  /** `2027-01-10` or `19:30`; empty while nothing is chosen. */
+  value: string;
+  onChange: (value: string) => void;
+  latest?: Day;
+}

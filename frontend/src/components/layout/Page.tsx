@@ -1,0 +1,52 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useNavigation } from '@react-navigation/native';
+import { useContext, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useIsWide } from '../../hooks/useIsWide';
+import { RoundButton } from '../buttons/RoundButton';
+import { Copy } from '../text/Copy';
+import { Column, Row } from './Flow';
+import { PageFrame, type PageFrameProps } from './PageFrame';
+
+interface Props extends Omit<PageFrameProps, 'header' | 'isAboveTabs'> {
+  title: string;
+  subtitle?: string;
+  /** At the top right. */
+  actions?: ReactNode;
+  /** Filters and switches, which stay under the title. */
+  controls?: ReactNode;
+}
+
+/** A screen of a navigator: titled, and with a way back unless it is a tab. */
+export function Page({ title, subtitle, actions, controls, ...frame }: Props): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const isWide = useIsWide();
+  const header = (
+    <>
+      <Row gap="sm">
+        {!isTab && (
+          <RoundButton
+            icon="arrow-back"
+            label={t('common.back')}
+            onPress={() => navigation.goBack()}
+          />
+        )}
+        <Column gap="none" grow>
+          <Copy variant={isTab ? 'title' : 'heading'} level={1} numberOfLines={2}>
+            {title}
+          </Copy>
+          {subtitle !== undefined && (
+            <Copy variant="small" tone="muted" numberOfLines={2}>
+              {subtitle}
+            </Copy>
+          )}
+        </Column>
+        {actions}
+      </Row>
+      {controls}
+    </>
+  );
+  return <PageFrame header={header} isAboveTabs={isTab && !isWide} {...frame} />;
+}

@@ -1,0 +1,72 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
+import { extent, space, themedStyles } from '../../theme';
+
+export interface PageFrameProps {
+  /** Stays above what scrolls. */
+  header?: ReactNode;
+  /** Stays below what scrolls, and above the keyboard. */
+  footer?: ReactNode;
+  /** False where the content is a list that scrolls by itself. */
+  scrolls?: boolean;
+  /** Lets the page grow to several columns on a wide screen. */
+  isSpread?: boolean;
+  /** A tab bar below already keeps clear of the home bar. */
+  isAboveTabs?: boolean;
+  children: ReactNode;
+}
+
+const UPPER_EDGES: Edge[] = ['top', 'left', 'right'];
+
+/** The ground of every screen: safe area, keyboard, scrolling and a readable width. */
+export function PageFrame({
+  header,
+  footer,
+  scrolls = true,
+  isSpread,
+  isAboveTabs,
+  children,
+}: PageFrameProps): ReactElement {
+  const styles = useStyles();
+  const measure = [styles.measure, isSpread && styles.spread];
+  return (
+    <SafeAreaView role="main" edges={isAboveTabs ? UPPER_EDGES : undefined} style={styles.page}>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        {header && <View style={[measure, styles.header]}>{header}</View>}
+        {scrolls ? (
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[measure, styles.content]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[measure, styles.fill]}>{children}</View>
+        )}
+        {footer && (
+          <View style={styles.footerEdge}>
+            <View style={[styles.measure, styles.footer]}>{footer}</View>
+          </View>
+        )}
+      </KeyboardAvoidingView>
+    </SafeAreaView>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  page: { flex: 1, backgroundColor: palette.page },
+  fill: { flex: 1 },
+  measure: {
+    width: '100%',
+    maxWidth: extent.column,
+    alignSelf: 'center',
+    paddingHorizontal: space.lg,
+  },
+  spread: { maxWidth: extent.spread },
+  header: { paddingTop: space.md, paddingBottom: space.sm, gap: space.sm },
+  content: { flexGrow: 1, gap: space.lg, paddingTop: space.sm, paddingBottom: space.xxl },
+  footerEdge: { borderTopWidth: extent.line, borderColor: palette.border },
+  footer: { paddingVertical: space.md, gap: space.sm },
+}));

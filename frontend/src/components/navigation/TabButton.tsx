@@ -1,0 +1,89 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { corner, extent, space, themedStyles } from '../../theme';
+import { Tappable } from '../buttons/Tappable';
+import { Copy } from '../text/Copy';
+import { Glyph, type GlyphName } from '../text/Glyph';
+
+type Outlined<Name> = Name extends `${infer Filled}-outline` ? Filled : never;
+
+interface Props {
+  icon: Outlined<GlyphName>;
+  label: string;
+  spokenLabel: string;
+  count: number;
+  isChosen: boolean;
+  isInSidebar: boolean;
+  onPress: () => void;
+}
+
+export function TabButton({
+  icon,
+  label,
+  spokenLabel,
+  count,
+  isChosen,
+  isInSidebar,
+  onPress,
+}: Props): ReactElement {
+  const styles = useStyles();
+  const restingTone = isInSidebar ? 'onFill' : 'muted';
+  const tone = isChosen ? 'accent' : restingTone;
+  return (
+    <Tappable
+      role="tab"
+      aria-label={spokenLabel}
+      aria-selected={isChosen}
+      onPress={onPress}
+      style={isInSidebar ? [styles.inSidebar, isChosen && styles.lit] : styles.inBar}
+    >
+      <View>
+        <Glyph name={isChosen ? icon : `${icon}-outline`} size={26} tone={tone} />
+        {count > 0 && (
+          <View style={styles.count}>
+            <Copy variant="caption" tone="onPastel" allowFontScaling={false} centered>
+              {count}
+            </Copy>
+          </View>
+        )}
+      </View>
+      <Copy
+        variant={isInSidebar ? 'strong' : 'caption'}
+        tone={tone}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.2}
+      >
+        {label}
+      </Copy>
+    </Tappable>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  inBar: {
+    flexGrow: 1,
+    flexBasis: 0,
+    alignItems: 'center',
+    gap: 2,
+    paddingTop: space.sm + 2,
+    paddingBottom: space.sm,
+  },
+  inSidebar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: extent.picture,
+    paddingHorizontal: space.lg,
+    borderRadius: corner.button,
+  },
+  lit: { backgroundColor: palette.card },
+  count: {
+    position: 'absolute',
+    top: -space.xs,
+    right: -space.sm - 2,
+    minWidth: 20,
+    padding: 2,
+    borderRadius: corner.round,
+    backgroundColor: palette.star,
+  },
+}));

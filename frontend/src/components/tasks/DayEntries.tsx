@@ -1,0 +1,34 @@
+import { isRestDay, type Child, type Day } from '@aile-panosu/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRestDays, type TaskEntry } from '../../hooks/data';
+import { Callout } from '../feedback/Callout';
+import { Copy } from '../text/Copy';
+import { EntryRow } from './EntryRow';
+import { SlotGroups } from './SlotGroups';
+
+interface Props {
+  child: Child;
+  day: Day;
+  entries: readonly TaskEntry[];
+  emptyText: string;
+}
+
+/** One child's tasks of one day, ready to tick. */
+export function DayEntries({ child, day, entries, emptyText }: Props): ReactElement {
+  const { t } = useTranslation();
+  const isResting = isRestDay(day, useRestDays(child.id));
+  return (
+    <>
+      {isResting && <Callout icon="leaf" text={t('entry.restDay')} />}
+      {entries.length === 0 && <Copy tone="muted">{emptyText}</Copy>}
+      <SlotGroups
+        items={entries}
+        slotOf={({ task }) => task.slot}
+        renderItem={(entry) => (
+          <EntryRow key={entry.instance.id} entry={entry} birthDate={child.birthDate} />
+        )}
+      />
+    </>
+  );
+}

@@ -1,0 +1,65 @@
+import type { Day } from '@aile-panosu/core';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { TaskEntry } from '../../hooks/data';
+import { markInstance } from '../../services/marks';
+import { confirmWithPraise } from '../../services/praise';
+import { corner, space, themedStyles } from '../../theme';
+import { Tappable } from '../buttons/Tappable';
+import { ListRow } from '../cards/ListRow';
+import { TickMark } from '../fields/TickMark';
+import { TaskPicture } from './TaskPicture';
+
+const TICK_STATES = {
+  pending: 'open',
+  missed: 'open',
+  claimed: 'waiting',
+  done: 'ticked',
+} as const;
+
+interface Props {
+  entry: TaskEntry;
+  /** Suits the praise to the child's age. */
+  birthDate: Day;
+}
+
+/** One tap marks it done, the next undoes that. */
+export const EntryRow = memo(function EntryRow({
+  entry: { instance, task },
+  birthDate,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { status, points } = instance;
+  const isDone = status === 'done';
+  const state = status === 'claimed' || status === 'missed' ? [t(`entry.${status}`)] : [];
+  return (
+    <Tappable
+      role="checkbox"
+      aria-checked={isDone}
+      aria-label={[t('entry.label', { title: task.title, points }), ...state].join(', ')}
+      accessibilityHint={isDone ? undefined : t('entry.tickHint')}
+      onPress={() =>
+        isDone ? markInstance(instance, 'pending') : confirmWithPraise(instance, birthDate)
+      }
+      style={[styles.row, isDone && styles.done]}
+    >
+      <ListRow
+        leading={<TaskPicture task={task} />}
+        title={task.title}
+        detail={[t('common.points', { points }), ...state].join(' · ')}
+        trailing={<TickMark state={TICK_STATES[status]} />}
+      />
+    </Tappable>
+  );
+});
+
+const useStyles = themedStyles((palette) => ({
+  row: {
+    marginHorizontal: -space.sm,
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs + 1,
+    borderRadius: corner.tile + 2,
+  },
+  done: { backgroundColor: palette.growthSoft },
+}));

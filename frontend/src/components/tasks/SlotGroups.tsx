@@ -1,0 +1,33 @@
+import { SLOTS, type Slot } from '@aile-panosu/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SLOT_ICONS } from '../../theme';
+import { Column, Row } from '../layout/Flow';
+import { Copy } from '../text/Copy';
+import { Glyph } from '../text/Glyph';
+
+interface Props<Item> {
+  items: readonly Item[];
+  slotOf: (item: Item) => Slot;
+  renderItem: (item: Item) => ReactElement;
+}
+
+/** From morning to night, each slot that has something, under its name. */
+export function SlotGroups<Item>({ items, slotOf, renderItem }: Props<Item>): ReactElement[] {
+  const { t } = useTranslation();
+  return SLOTS.flatMap((slot) => {
+    const inSlot = items.filter((item) => slotOf(item) === slot);
+    if (inSlot.length === 0) return [];
+    return (
+      <Column key={slot} role="group" aria-label={t(`slot.${slot}`)} gap="xs">
+        <Row gap="sm">
+          <Glyph name={SLOT_ICONS[slot]} size={16} tone="accent" />
+          <Copy variant="label" tone="accent">
+            {t(`slot.${slot}`)}
+          </Copy>
+        </Row>
+        {inSlot.map(renderItem)}
+      </Column>
+    );
+  });
+}

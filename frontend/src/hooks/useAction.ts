@@ -1,0 +1,45 @@
+import { useRef, useState } from 'react';
+import { CallFailure } from '../api/callFailure';
+import { translate } from '../locales/i18n';
+import { showNotice } from '../store/noticeStore';
+
+export function failureTextOf(error: unknown): string {
+  return translate(`failure.${error instanceof CallFailure ? error.code : 'server_fault'}`);
+}
+
+export interface Action<Inputs extends unknown[]> {
+  /** Never rejects. A second tap while it runs does nothing. */
+  run: (...inputs: Inputs) => Promise<void>;
+  isBusy: boolean;
+  failure: string | null;
+}
+
+/**
+ * Work that needs the server, with its spinner and its failure in Turkish.
+ * Where the screen has no place for the failure, `asNotice` shows it as a toast.
+ */
+export function useAction<Inputs extends unknown[]>(
+  work: (...inputs: Inputs) => Promise<unknown>,
+  { asNotice = false } = {},
+): Action<Inputs> {
+  const isRunning = useRef(false);
+  const [isBusy, setBusy] = useState(false);
+  const [failure, setFailure] = useState<string | null>(null);
+
+  async function run(...inputs: Inputs): Promise<void> {
+    if (isRunning.current) return;
+    isRunning.current = true;
+    setBusy(true);
+    setFailure(null);
+    try {
+      await work(...inputs);
+    } catch (error) {
+      if (asNotice) showNotice(failureTextOf(error), 'problem');
+      else setFailure(failureTextOf(error));
+    }
+    isRunning.current = false;
+    setBusy(false);
+  }
+
+  return { run, isBusy, failure };
+}

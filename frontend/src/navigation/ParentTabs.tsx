@@ -1,0 +1,36 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { CrashGuard } from '../components/feedback/CrashGuard';
+import { TabBar } from '../components/navigation/TabBar';
+import type { TabRoutes } from '../config/routes';
+import { useIsWide } from '../hooks/useIsWide';
+import { BoardScreen } from '../screens/board/BoardScreen';
+import { LibraryScreen } from '../screens/library/LibraryScreen';
+import { ReportsScreen } from '../screens/reports/ReportsScreen';
+import { StoreScreen } from '../screens/rewards/StoreScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+
+const Tabs = createBottomTabNavigator<TabRoutes>();
+
+export function ParentTabs(): ReactElement {
+  const isWide = useIsWide();
+  return (
+    <Tabs.Navigator
+      tabBar={(bar) => <TabBar {...bar} />}
+      screenOptions={{
+        headerShown: false,
+        freezeOnBlur: true,
+        tabBarPosition: isWide ? 'left' : 'bottom',
+      }}
+      screenLayout={({ navigation, children }) => (
+        <CrashGuard onLeave={() => navigation.navigate('Board')}>{children}</CrashGuard>
+      )}
+    >
+      <Tabs.Screen name="Board" component={BoardScreen} />
+      <Tabs.Screen name="Library" component={LibraryScreen} />
+      <Tabs.Screen name="Store" component={StoreScreen} />
+      <Tabs.Screen name="Reports" component={ReportsScreen} />
+      <Tabs.Screen name="Settings" component={SettingsScreen} />
+    </Tabs.Navigator>
+  );
+}

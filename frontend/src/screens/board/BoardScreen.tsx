@@ -1,0 +1,90 @@
+import { showDay } from '@aile-panosu/core';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PillButton } from '../../components/buttons/PillButton';
+import { RoundButton } from '../../components/buttons/RoundButton';
+import { Callout } from '../../components/feedback/Callout';
+import { NoChildrenYet } from '../../components/feedback/NoChildrenYet';
+import { Spinner } from '../../components/feedback/Spinner';
+import { Row } from '../../components/layout/Flow';
+import { Page } from '../../components/layout/Page';
+import { useChildren, useHasSynced, useToday } from '../../hooks/data';
+import { useConnectionStore } from '../../store/connectionStore';
+import { BoardFilters, type BoardFilter } from './components/BoardFilters';
+import { BoardLinks } from './components/BoardLinks';
+import { ChildDayCard } from './components/ChildDayCard';
+import { WaitingClaims } from './components/WaitingClaims';
+import { WelcomeBack } from './components/WelcomeBack';
+import { YesterdayStrip } from './components/YesterdayStrip';
+
+const NO_FILTER: BoardFilter = { childId: null, slot: null };
+
+export function BoardScreen(): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const hasSynced = useHasSynced();
+  const hasChildren = useChildren().length > 0;
+  const isOnline = useConnectionStore((state) => state.isOnline);
+
+  // A new day starts with no filter, or last night's would hide the morning.
+  if (hasSynced && hasChildren) return <FamilyBoard key={today} />;
+  const waiting = isOnline ? (
+    <Spinner />
+  ) : (
+    <Callout icon="cloud-offline" text={t('board.offlineFirst')} />
+  );
+  return (
+    <Page title={t('tabs.Board')} subtitle={showDay(today, 'recent')}>
+      {hasSynced ? <NoChildrenYet /> : waiting}
+    </Page>
+  );
+}
+
+function FamilyBoard(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const today = useToday();
+  const children = useChildren();
+  const isOnline = useConnectionStore((state) => state.isOnline);
+  const [{ childId, slot }, setFilter] = useState(NO_FILTER);
+  const chosen = children.find(({ id }) => id === childId);
+
+  const actions = (
+    <>
+      <RoundButton
+        icon="document-text-outline"
+        label={t('board.notes')}
+        onPress={() => navigation.navigate('Notes', chosen && { childId: chosen.id })}
+      />
+      <PillButton
+        size="compact"
+        icon="happy"
+        label={t('board.childMode')}
+        onPress={() => navigation.navigate('ChildModeEntry')}
+      />
+    </>
+  );
+  return (
+    <Page
+      isSpread={children.length > 1}
+      title={t('tabs.Board')}
+      subtitle={showDay(today, 'recent')}
+      actions={actions}
+      controls={
+        <BoardFilters filter={{ childId: chosen?.id ?? null, slot }} onChange={setFilter} />
+      }
+      // Below the list, so that a signal that comes and goes never moves a row under a thumb.
+      footer={!isOnline && <Callout icon="cloud-offline" text={t('board.offline')} />}
+    >
+      <WelcomeBack otherwise={<YesterdayStrip />} />
+      <WaitingClaims />
+      <Row gap="lg" wrap style={{ alignItems: 'flex-start' }}>
+        {(chosen ? [chosen] : children).map((child) => (
+          <ChildDayCard key={child.id} child={child} slot={slot} />
+        ))}
+      </Row>
+      <BoardLinks />
+    </Page>
+  );
+}

@@ -1,0 +1,50 @@
+import { SLOTS, type Slot } from '@aile-panosu/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { childChoiceOf } from '../../../components/buttons/ChildChips';
+import { ChipRow } from '../../../components/buttons/ChipRow';
+import { SegmentSwitch } from '../../../components/buttons/SegmentSwitch';
+import { useChildren, useDayEntries, useToday } from '../../../hooks/data';
+
+/** Fewer tasks than this fit on one screen. */
+const SLOT_FILTER_FROM = 7;
+
+export interface BoardFilter {
+  childId: string | null;
+  slot: Slot | null;
+}
+
+interface Props {
+  filter: BoardFilter;
+  onChange: (filter: BoardFilter) => void;
+}
+
+/** Two taps reach one child's evening, however large the family. */
+export function BoardFilters({ filter, onChange }: Props): ReactElement {
+  const { t } = useTranslation();
+  const children = useChildren();
+  const isLongDay = useDayEntries(useToday()).length >= SLOT_FILTER_FROM;
+  return (
+    <>
+      {children.length > 1 && (
+        <ChipRow
+          label={t('common.child')}
+          choices={[{ value: null, label: t('board.everyone') }, ...children.map(childChoiceOf)]}
+          value={filter.childId}
+          onChange={(childId) => onChange({ ...filter, childId })}
+        />
+      )}
+      {(isLongDay || filter.slot !== null) && (
+        <SegmentSwitch
+          label={t('board.slots')}
+          choices={[
+            { value: null, label: t('common.all') },
+            ...SLOTS.map((value) => ({ value, label: t(`slot.${value}`) })),
+          ]}
+          value={filter.slot}
+          onChange={(slot) => onChange({ ...filter, slot })}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,119 @@
+import { isAllDone, tallyOf, type Child, type Slot } from '@aile-panosu/core';
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { BalanceButton } from '../../../components/buttons/BalanceButton';
+import { PillButton } from '../../../components/buttons/PillButton';
+import { Tappable } from '../../../components/buttons/Tappable';
+import { ChildIcon } from '../../../components/cards/ChildIcon';
+import { Panel } from '../../../components/cards/Panel';
+import { Column, Row } from '../../../components/layout/Flow';
+import { FillBar } from '../../../components/progress/FillBar';
+import { DayEntries } from '../../../components/tasks/DayEntries';
+import { Copy } from '../../../components/text/Copy';
+import { Glyph } from '../../../components/text/Glyph';
+import { useDayEntries, useTasks, useToday } from '../../../hooks/data';
+import { corner, extent, space, tintOf } from '../../../theme';
+
+interface Props {
+  child: Child;
+  /** Null shows the whole day. */
+  slot: Slot | null;
+}
+
+export const ChildDayCard = memo(function ChildDayCard({ child, slot }: Props): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const today = useToday();
+  const entries = useDayEntries(today, child.id);
+  const hasTasks = useTasks(child.id).length > 0;
+  const tally = tallyOf(entries.map(({ instance }) => instance));
+  const forChild = { childId: child.id };
+  const freeText = t(entries.length > 0 ? 'board.freeSlot' : 'board.freeDay');
+  const link = { size: 'compact', about: child.name, grow: true } as const;
+
+  return (
+    <Panel role="group" aria-label={child.name} style={styles.card}>
+      <Column gap="sm" style={[styles.band, { backgroundColor: tintOf(child.color, 0.2) }]}>
+        <Row gap="sm">
+          <Tappable
+            aria-label={t('board.profileOf', { name: child.name })}
+            onPress={() => navigation.navigate('ChildProfile', forChild)}
+            style={styles.who}
+          >
+            <ChildIcon child={child} size={48} />
+            <Copy variant="heading" numberOfLines={2}>
+              {child.name}
+            </Copy>
+            <Glyph name="chevron-forward" size={18} tone="muted" />
+          </Tappable>
+          <BalanceButton child={child} />
+        </Row>
+        {tally.scheduled > 0 && (
+          <Row gap="sm">
+            <Column grow>
+              <FillBar
+                value={tally.done}
+                total={tally.scheduled}
+                color={child.color}
+                track="card"
+                height={12}
+                label={t('board.progress', { ...tally })}
+              />
+            </Column>
+            {isAllDone(tally) && <Glyph name="checkmark-circle" size={18} tone="growth" />}
+            <Copy variant="strong">{`${tally.done}/${tally.scheduled}`}</Copy>
+          </Row>
+        )}
+      </Column>
+      <DayEntries
+        child={child}
+        day={today}
+        entries={entries.filter(({ task }) => slot === null || task.slot === slot)}
+        emptyText={hasTasks ? freeText : t('board.noTasks')}
+      />
+      <Row gap="sm" wrap>
+        <PillButton
+          {...link}
+          variant="soft"
+          icon="add"
+          label={t('board.addTask')}
+          onPress={() => navigation.navigate('TaskEditor', forChild)}
+        />
+        {hasTasks ? (
+          <PillButton
+            {...link}
+            variant="plain"
+            label={t('board.allTasks')}
+            onPress={() => navigation.navigate('TaskList', forChild)}
+          />
+        ) : (
+          <PillButton
+            {...link}
+            label={t('board.packages')}
+            onPress={() =>
+              navigation.navigate('Tabs', {
+                screen: 'Library',
+                params: { ...forChild, tab: 'packages' },
+              })
+            }
+          />
+        )}
+      </Row>
+    </Panel>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, flexShrink: 1, flexBasis: 300, maxWidth: extent.column },
+  band: {
+    margin: -space.lg,
+    marginBottom: 0,
+    padding: space.lg,
+    paddingBottom: space.md,
+    borderTopLeftRadius: corner.card - extent.line,
+    borderTopRightRadius: corner.card - extent.line,
+  },
+  who: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+});

@@ -1,0 +1,94 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PillButton } from '../../../components/buttons/PillButton';
+import { ListRow } from '../../../components/cards/ListRow';
+import { Panel } from '../../../components/cards/Panel';
+import { StarPill } from '../../../components/cards/StarPill';
+import { WaitingRow } from '../../../components/cards/WaitingRow';
+import { Row } from '../../../components/layout/Flow';
+import { TaskPicture } from '../../../components/tasks/TaskPicture';
+import { Copy } from '../../../components/text/Copy';
+import { useChildren, useClaims, useToday, type TaskEntry } from '../../../hooks/data';
+import { nameOfDay } from '../../../locales/dayNames';
+import { markInstance } from '../../../services/marks';
+import { confirmWithPraise } from '../../../services/praise';
+import { showNotice } from '../../../store/noticeStore';
+
+const SHOWN_AT_FIRST = 3;
+
+export function WaitingClaims(): ReactElement | null {
+  const { t } = useTranslation();
+  const today = useToday();
+  const entries = useClaims();
+  const claims = useChildren().flatMap((child) =>
+    entries
+      .filter(({ instance }) => instance.childId === child.id)
+      .map((entry) => ({ ...entry, child })),
+  );
+  const [isUnfolded, setUnfolded] = useState(false);
+  if (claims.length === 0) return null;
+
+  const shown = isUnfolded ? claims : claims.slice(0, SHOWN_AT_FIRST);
+  const folded = claims.length - shown.length;
+  const confirm = ({ instance, child }: (typeof claims)[number]): void =>
+    confirmWithPraise(instance, child.birthDate);
+
+  function handBack({ instance }: TaskEntry): void {
+    if (markInstance(instance, 'returned')) showNotice(t('claims.handedBack'));
+  }
+
+  return (
+    <Panel role="group" aria-label={t('claims.title')} ground="waitingSoft">
+      <Copy variant="heading" level={2}>
+        {t('claims.title')}
+      </Copy>
+      {shown.map((claim) => {
+        const { instance, task, child } = claim;
+        const button = {
+          size: 'compact',
+          grow: true,
+          about: `${child.name}, ${task.title}`,
+        } as const;
+        const summary = (
+          <ListRow
+            leading={<TaskPicture task={task} />}
+            title={task.title}
+            detail={`${child.name} · ${nameOfDay(instance.date, today)}`}
+            trailing={<StarPill points={instance.points} />}
+          />
+        );
+        return (
+          <WaitingRow key={instance.id} summary={summary}>
+            <PillButton
+              {...button}
+              variant="soft"
+              label={t('claims.handBack')}
+              onPress={() => handBack(claim)}
+            />
+            <PillButton {...button} label={t('claims.confirm')} onPress={() => confirm(claim)} />
+          </WaitingRow>
+        );
+      })}
+      {claims.length > 1 && (
+        <Row gap="sm" wrap>
+          {folded > 0 && (
+            <PillButton
+              grow
+              size="compact"
+              variant="plain"
+              label={t('claims.showMore', { n: folded })}
+              onPress={() => setUnfolded(true)}
+            />
+          )}
+          <PillButton
+            grow
+            size="compact"
+            icon="checkmark-done"
+            label={t('claims.confirmAll')}
+            onPress={() => claims.forEach(confirm)}
+          />
+        </Row>
+      )}
+    </Panel>
+  );
+}

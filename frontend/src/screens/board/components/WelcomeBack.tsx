@@ -1,0 +1,103 @@
+import { absenceOf, type Absence, type Day } from '@aile-panosu/core';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../../../components/buttons/ActionButton';
+import { PillButton } from '../../../components/buttons/PillButton';
+import { Panel } from '../../../components/cards/Panel';
+import { Row } from '../../../components/layout/Flow';
+import { Copy } from '../../../components/text/Copy';
+import { useCachedEntries, useRestDays, useToday } from '../../../hooks/data';
+import { useAction } from '../../../hooks/useAction';
+import { useDraftIds } from '../../../hooks/useDraftIds';
+import { nameOfRange } from '../../../locales/dayNames';
+import { saveRestDay } from '../../../services/edits';
+import { showNotice } from '../../../store/noticeStore';
+import { noteVisit, useVisitStore } from '../../../store/visitStore';
+
+interface Props {
+  /** What shows in the card's place when the family has not been away. */
+  otherwise: ReactElement;
+}
+
+/** The cached weeks are searched only until the day's first visit is noted, not on every tap. */
+export function WelcomeBack({ otherwise }: Props): ReactElement {
+  const today = useToday();
+  const lastVisit = useVisitStore((state) => state.lastVisit);
+  if (lastVisit === today) return otherwise;
+  return <FirstVisit lastVisit={lastVisit} today={today} otherwise={otherwise} />;
+}
+
+function FirstVisit({
+  otherwise,
+  lastVisit,
+  today,
+}: Props & { lastVisit: Day | null; today: Day }): ReactElement {
+  const instances = useCachedEntries().map(({ instance }) => instance);
+  const absence = absenceOf(instances, useRestDays(), { lastVisit, today });
+  const wasAway = absence !== null;
+  useEffect(() => {
+    if (!wasAway) noteVisit(today);
+  }, [wasAway, today]);
+  return absence ? (
+    <AbsenceCard absence={absence} onAnswered={() => noteVisit(today)} />
+  ) : (
+    otherwise
+  );
+}
+
+function AbsenceCard({
+  absence: { childIds, ...days },
+  onAnswered,
+}: {
+  absence: Absence;
+  onAnswered: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const idFor = useDraftIds();
+  const rest = useAction(async () => {
+    await Promise.all(childIds.map((childId) => saveRestDay(idFor(childId), { childId, ...days })));
+    showNotice(t('entry.restDay'));
+  });
+
+  function tickThoseDays(): void {
+    onAnswered();
+    navigation.navigate('DayList', { day: days.from });
+  }
+
+  return (
+    <Panel>
+      <Copy variant="heading" level={2}>
+        {t('away.title')}
+      </Copy>
+      <Copy>{t('away.body', { days: nameOfRange(days) })}</Copy>
+      <Row gap="sm" wrap>
+        <PillButton
+          grow
+          size="compact"
+          variant="soft"
+          icon="checkmark"
+          label={t('away.tick')}
+          onPress={tickThoseDays}
+        />
+        <ActionButton
+          grow
+          size="compact"
+          variant="soft"
+          icon="leaf"
+          label={t('away.rest')}
+          action={rest}
+        />
+        <PillButton
+          grow
+          size="compact"
+          variant="soft"
+          icon="arrow-forward"
+          label={t('away.goOn')}
+          onPress={onAnswered}
+        />
+      </Row>
+    </Panel>
+  );
+}

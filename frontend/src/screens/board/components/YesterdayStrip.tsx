@@ -1,0 +1,41 @@
+import { shiftDay, untickedOf } from '@aile-panosu/core';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Tappable } from '../../../components/buttons/Tappable';
+import { Copy } from '../../../components/text/Copy';
+import { Glyph } from '../../../components/text/Glyph';
+import { useDayEntries, useRestDays, useToday } from '../../../hooks/data';
+import { corner, space, themedStyles } from '../../../theme';
+
+/** An offer, with no count: the app never totals what went unticked. */
+export function YesterdayStrip(): ReactElement | null {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const day = shiftDay(useToday(), -1);
+  const instances = useDayEntries(day).map(({ instance }) => instance);
+  if (untickedOf(instances, useRestDays()).length === 0) return null;
+  return (
+    <Tappable onPress={() => navigation.navigate('DayList', { day })} style={styles.strip}>
+      <Glyph name="calendar-outline" size={18} tone="muted" />
+      <Copy variant="small" tone="muted" style={styles.text}>
+        {t('board.yesterday')}
+      </Copy>
+      <Glyph name="chevron-forward" size={16} tone="muted" />
+    </Tappable>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  strip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs + 2,
+    paddingHorizontal: space.md,
+    borderRadius: corner.tile,
+    borderWidth: 1,
+    borderColor: palette.border,
+  },
+  text: { flex: 1 },
+}));

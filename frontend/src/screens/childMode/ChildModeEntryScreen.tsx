@@ -1,0 +1,3 @@
+export function ChildModeEntryScreen(): null {
+  return null;
+}

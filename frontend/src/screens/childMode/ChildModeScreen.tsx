@@ -1,0 +1,3 @@
+export function ChildModeScreen(): null {
+  return null;
+}

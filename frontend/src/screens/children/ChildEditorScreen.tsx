@@ -1,0 +1,129 @@
+import { birthDateRule, fieldRules, LIMITS, tidyText, type Child } from '@aile-panosu/core';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { DeleteButton } from '../../components/buttons/DeleteButton';
+import { ChildIcon } from '../../components/cards/ChildIcon';
+import { GonePage } from '../../components/feedback/GonePage';
+import { ConsentField } from '../../components/fields/ConsentField';
+import { MomentField } from '../../components/fields/MomentField';
+import { TextField } from '../../components/fields/TextField';
+import { TILE_PICTURE_SIZE, TileField } from '../../components/fields/TileField';
+import { EditorPage } from '../../components/layout/EditorPage';
+import type { RouteProps } from '../../config/routes';
+import { useChildren, useToday } from '../../hooks/data';
+import { useDraftIds } from '../../hooks/useDraftIds';
+import { useEditor } from '../../hooks/useEditor';
+import { useNotesConsent } from '../../hooks/useNotesConsent';
+import { removeChild, saveChild } from '../../services/edits';
+import { CHILD_COLORS, CHILD_ICONS, corner } from '../../theme';
+import { StyleSheet, View } from 'react-native';
+
+const COLOR_NAMES = Object.keys(CHILD_COLORS) as (keyof typeof CHILD_COLORS)[];
+
+export function ChildEditorScreen({ route }: RouteProps<'ChildEditor'>): ReactElement {
+  const children = useChildren();
+  const childId = route.params?.childId;
+  const child = children.find(({ id }) => id === childId);
+  return childId && !child ? <GonePage /> : <ChildForm child={child} siblings={children} />;
+}
+
+/** A colour and an icon that no sibling has, while there is one. */
+function freshLook(siblings: readonly Child[]): Pick<Child, 'color' | 'icon'> {
+  const isFree = (look: string): boolean =>
+    !siblings.some(({ color, icon }) => look === color || look === icon);
+  return {
+    color: Object.values(CHILD_COLORS).find(isFree) ?? CHILD_COLORS.lavender,
+    icon: CHILD_ICONS.find(isFree) ?? CHILD_ICONS[0],
+  };
+}
+
+function ChildForm({
+  child,
+  siblings,
+}: {
+  child?: Child;
+  siblings: readonly Child[];
+}): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const today = useToday();
+  const draftId = useDraftIds();
+  const consent = useNotesConsent(child?.note);
+  const { name, birthDate, color, icon, note } = child ?? {
+    name: '',
+    birthDate: '',
+    note: '',
+    ...freshLook(siblings),
+  };
+
+  const { control, submit } = useEditor(
+    { name, birthDate, color, icon, note, consents: false },
+    async ({ consents, ...draft }) => {
+      if (consents) await consent.give();
+      // An untouched note is left out, so that it stays its writer's.
+      const ownNote = tidyText(draft.note) === note ? undefined : draft.note;
+      await saveChild(child?.id ?? draftId(), { ...draft, note: ownNote });
+    },
+  );
+  const [chosenColor, typedNote] = useWatch({ control, name: ['color', 'note'] });
+
+  const colors = COLOR_NAMES.map((colorName) => ({
+    value: CHILD_COLORS[colorName],
+    label: t(`childEditor.colors.${colorName}`),
+    picture: <View style={[styles.swatch, { backgroundColor: CHILD_COLORS[colorName] }]} />,
+  }));
+  const icons = CHILD_ICONS.map((value) => ({
+    value,
+    label: t(`childEditor.icons.${value}`),
+    picture: <ChildIcon child={{ color: chosenColor, icon: value }} size={TILE_PICTURE_SIZE} />,
+  }));
+
+  return (
+    <EditorPage title={t(child ? 'childEditor.editTitle' : 'childEditor.newTitle')} submit={submit}>
+      <TextField
+        control={control}
+        name="name"
+        label={t('childEditor.name')}
+        rule={fieldRules.name}
+        autoCapitalize="words"
+        autoComplete="off"
+      />
+      <MomentField
+        control={control}
+        name="birthDate"
+        mode="date"
+        label={t('childEditor.birthDate')}
+        hint={t('childEditor.birthDateHint')}
+        latest={today}
+        rule={birthDateRule(today)}
+      />
+      <TileField control={control} name="color" label={t('childEditor.color')} choices={colors} />
+      <TileField control={control} name="icon" label={t('childEditor.icon')} choices={icons} />
+      <TextField
+        control={control}
+        name="note"
+        label={t('childEditor.note')}
+        hint={t('childEditor.noteHint')}
+        rule={fieldRules.optionalNote}
+        multiline
+      />
+      {consent.isNeededFor(typedNote) && <ConsentField control={control} name="consents" />}
+      {child && (
+        <DeleteButton
+          label={t('childEditor.delete')}
+          question={t('childEditor.deleteQuestion', { name })}
+          consequence={t('childEditor.deleteConsequence', { days: LIMITS.purgeAfterDays })}
+          onDelete={() =>
+            removeChild(child.id, false).then(() => navigation.dispatch(StackActions.popToTop()))
+          }
+        />
+      )}
+    </EditorPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  swatch: { width: TILE_PICTURE_SIZE, height: TILE_PICTURE_SIZE, borderRadius: corner.field + 1 },
+});

@@ -1,0 +1,73 @@
+import type { Child, RestDay } from '@aile-panosu/core';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../../components/buttons/ActionButton';
+import { ChildIcon } from '../../components/cards/ChildIcon';
+import { ListRow } from '../../components/cards/ListRow';
+import { Panel } from '../../components/cards/Panel';
+import { Page } from '../../components/layout/Page';
+import { Section } from '../../components/layout/Section';
+import { Copy } from '../../components/text/Copy';
+import type { RouteProps } from '../../config/routes';
+import { useChildren, useRestDays, useToday } from '../../hooks/data';
+import { useAction } from '../../hooks/useAction';
+import { nameOfRange } from '../../locales/dayNames';
+import { removeRestDay } from '../../services/edits';
+import { LongList } from '../../components/layout/LongList';
+import { RestDayForm } from './components/RestDayForm';
+
+export function RestDaysScreen({ route }: RouteProps<'RestDays'>): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const restDays = useRestDays();
+  const listed = useChildren()
+    .flatMap((child) =>
+      restDays.filter(({ childId }) => childId === child.id).map((rest) => ({ rest, child })),
+    )
+    .sort((a, b) => b.rest.from.localeCompare(a.rest.from));
+  // Each saved range gets a fresh form, and so fresh ids.
+  const [savedCount, setSavedCount] = useState(0);
+
+  return (
+    <Page title={t('rest.title')}>
+      <Copy tone="muted">{t('rest.intro')}</Copy>
+      <RestDayForm
+        key={savedCount}
+        day={route.params?.day ?? today}
+        onSaved={() => setSavedCount(savedCount + 1)}
+      />
+      {listed.length > 0 && (
+        <Section title={t('rest.listed')}>
+          <Panel>
+            <LongList
+              items={listed}
+              renderItem={(item) => <RestDayRow key={item.rest.id} {...item} />}
+            />
+          </Panel>
+        </Section>
+      )}
+    </Page>
+  );
+}
+
+function RestDayRow({ rest, child }: { rest: RestDay; child: Child }): ReactElement {
+  const { t } = useTranslation();
+  const removal = useAction(() => removeRestDay(rest.id), { asNotice: true });
+  const days = nameOfRange(rest, 'numeric');
+  return (
+    <ListRow
+      leading={<ChildIcon child={child} size={36} />}
+      title={child.name}
+      detail={days}
+      trailing={
+        <ActionButton
+          size="compact"
+          variant="plain"
+          label={t('rest.remove')}
+          about={`${child.name}, ${days}`}
+          action={removal}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,3 @@
+export function GoalEditorScreen(): null {
+  return null;
+}

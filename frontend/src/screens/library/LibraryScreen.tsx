@@ -1,0 +1,3 @@
+export function LibraryScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function NoteEditorScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PinChangeScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ChildProfileScreen(): null {
+  return null;
+}

@@ -1,0 +1,72 @@
+import { fieldRules, readWholeNumber, type RewardDraft } from '@aile-panosu/core';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Panel } from '../../components/cards/Panel';
+import { PLAIN_REWARD_PICTURE } from '../../components/cards/RewardPicture';
+import { GonePage } from '../../components/feedback/GonePage';
+import { PictureField } from '../../components/fields/PictureField';
+import { TextField } from '../../components/fields/TextField';
+import { ToggleField } from '../../components/fields/ToggleRow';
+import { EditorPage } from '../../components/layout/EditorPage';
+import type { RouteProps } from '../../config/routes';
+import { REWARD_PICTURES } from '../../content/pictures';
+import { SUGGESTED_REWARDS } from '../../content/suggestedRewards';
+import { useRewards } from '../../hooks/data';
+import { useDraftIds } from '../../hooks/useDraftIds';
+import { useEditor } from '../../hooks/useEditor';
+import { saveReward } from '../../services/edits';
+
+const BLANK_IDEA = { titleTr: '', cost: 50, icon: PLAIN_REWARD_PICTURE };
+
+export function RewardEditorScreen({ route }: RouteProps<'RewardEditor'>): ReactElement {
+  const { rewardId, suggestionId } = route.params ?? {};
+  const reward = useRewards().find(({ id }) => id === rewardId);
+  if (rewardId) return reward ? <RewardForm rewardId={rewardId} draft={reward} /> : <GonePage />;
+  const { titleTr, cost, icon } =
+    SUGGESTED_REWARDS.find(({ id }) => id === suggestionId) ?? BLANK_IDEA;
+  return <RewardForm draft={{ title: titleTr, cost, icon, archived: false }} />;
+}
+
+function RewardForm({ rewardId, draft }: { rewardId?: string; draft: RewardDraft }): ReactElement {
+  const { t } = useTranslation();
+  const draftId = useDraftIds();
+  const [{ title, cost, icon, archived }] = useState(draft);
+  const { control, submit } = useEditor({ title, cost: String(cost), icon, archived }, (typed) =>
+    saveReward(rewardId ?? draftId(), { ...typed, cost: readWholeNumber(typed.cost) }),
+  );
+
+  return (
+    <EditorPage
+      title={t(rewardId ? 'rewardEditor.editTitle' : 'rewardEditor.newTitle')}
+      submit={submit}
+    >
+      <TextField
+        control={control}
+        name="title"
+        label={t('rewardEditor.title')}
+        placeholder={t('rewardEditor.titleExample')}
+        rule={fieldRules.title}
+      />
+      <TextField
+        control={control}
+        name="cost"
+        label={t('rewardEditor.cost')}
+        hint={rewardId && t('rewardEditor.costHint')}
+        rule={(typed) => fieldRules.cost(readWholeNumber(typed))}
+        inputMode="numeric"
+        selectTextOnFocus
+      />
+      <PictureField control={control} name="icon" pictures={REWARD_PICTURES} initial={icon} />
+      {rewardId !== undefined && (
+        <Panel>
+          <ToggleField
+            control={control}
+            name="archived"
+            label={t('rewardEditor.archived')}
+            hint={t('rewardEditor.archivedHint')}
+          />
+        </Panel>
+      )}
+    </EditorPage>
+  );
+}

@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BalanceButton } from '../../components/buttons/BalanceButton';
+import { PillButton } from '../../components/buttons/PillButton';
+import { ChildIcon } from '../../components/cards/ChildIcon';
+import { Panel } from '../../components/cards/Panel';
+import { Column, Row } from '../../components/layout/Flow';
+import { Page } from '../../components/layout/Page';
+import { Copy } from '../../components/text/Copy';
+import { useChildren } from '../../hooks/data';
+import { extent } from '../../theme';
+import { DecidedRequests } from './components/DecidedRequests';
+import { RewardShelves } from './components/RewardShelves';
+import { WaitingRequests } from './components/WaitingRequests';
+
+export function StoreScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const children = useChildren();
+  const addButton = (
+    <PillButton
+      size="compact"
+      icon="add"
+      label={t('store.add')}
+      onPress={() => navigation.navigate('RewardEditor')}
+    />
+  );
+
+  return (
+    <Page title={t('store.title')} actions={addButton}>
+      <WaitingRequests />
+      {children.length > 0 && (
+        <Panel ground="accentFill" gap="sm">
+          {children.map((child) => (
+            <Row key={child.id}>
+              <ChildIcon child={child} size={extent.touch} />
+              <Column grow>
+                <Copy variant="heading" tone="onFill" numberOfLines={2}>
+                  {child.name}
+                </Copy>
+              </Column>
+              <BalanceButton child={child} />
+            </Row>
+          ))}
+        </Panel>
+      )}
+      <RewardShelves />
+      <DecidedRequests />
+    </Page>
+  );
+}

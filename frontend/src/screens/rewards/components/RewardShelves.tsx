@@ -1,0 +1,81 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PillButton } from '../../../components/buttons/PillButton';
+import { SegmentSwitch } from '../../../components/buttons/SegmentSwitch';
+import { ListRow } from '../../../components/cards/ListRow';
+import { Panel } from '../../../components/cards/Panel';
+import { RewardPicture } from '../../../components/cards/RewardPicture';
+import { EmptyState } from '../../../components/feedback/EmptyState';
+import { Column, Row } from '../../../components/layout/Flow';
+import { LongList } from '../../../components/layout/LongList';
+import { Glyph } from '../../../components/text/Glyph';
+import { useChildren, useRewards } from '../../../hooks/data';
+import { RedeemSheet } from './RedeemSheet';
+import { RewardIdeas } from './RewardIdeas';
+
+/** Ideas stay on offer until the shelf has this many rewards. */
+const WELL_STOCKED = 3;
+
+export function RewardShelves(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const hasChildren = useChildren().length > 0;
+  const rewards = useRewards();
+  const [wantsArchive, setWantsArchive] = useState(false);
+  const [redeemedId, setRedeemedId] = useState<string | null>(null);
+
+  const hasArchive = rewards.some(({ archived }) => archived);
+  const isArchive = wantsArchive && hasArchive;
+  const shelf = rewards.filter(({ archived }) => archived === isArchive);
+  const redeemed = shelf.find(({ id }) => id === redeemedId);
+  const shelves = [
+    { value: false, label: t('store.onShelf') },
+    { value: true, label: t('store.archived') },
+  ];
+
+  return (
+    <Column>
+      {hasArchive && (
+        <SegmentSwitch
+          label={t('store.shelves')}
+          choices={shelves}
+          value={isArchive}
+          onChange={setWantsArchive}
+        />
+      )}
+      {shelf.length === 0 && (
+        <EmptyState emoji="🎁" title={t('store.empty')} body={t('store.emptyBody')} />
+      )}
+      <LongList
+        items={shelf}
+        renderItem={(reward) => (
+          <Panel key={reward.id}>
+            <Row>
+              <Column grow>
+                <ListRow
+                  leading={<RewardPicture reward={reward} />}
+                  title={reward.title}
+                  detail={t('common.points', { points: reward.cost })}
+                  trailing={<Glyph name="pencil" size={16} tone="muted" />}
+                  onPress={() => navigation.navigate('RewardEditor', { rewardId: reward.id })}
+                />
+              </Column>
+              {hasChildren && !isArchive && (
+                <PillButton
+                  size="compact"
+                  variant="soft"
+                  label={t('store.redeem')}
+                  about={reward.title}
+                  onPress={() => setRedeemedId(reward.id)}
+                />
+              )}
+            </Row>
+          </Panel>
+        )}
+      />
+      {!isArchive && shelf.length < WELL_STOCKED && <RewardIdeas rewards={rewards} />}
+      {redeemed && <RedeemSheet reward={redeemed} onClose={() => setRedeemedId(null)} />}
+    </Column>
+  );
+}

@@ -1,0 +1,3 @@
+export function DeletedChildrenScreen(): null {
+  return null;
+}

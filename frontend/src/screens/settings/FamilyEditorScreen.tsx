@@ -1,0 +1,3 @@
+export function FamilyEditorScreen(): null {
+  return null;
+}

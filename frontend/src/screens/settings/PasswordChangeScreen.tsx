@@ -1,0 +1,3 @@
+export function PasswordChangeScreen(): null {
+  return null;
+}

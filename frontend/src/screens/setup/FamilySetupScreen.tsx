@@ -1,0 +1,3 @@
+export function FamilySetupScreen(): null {
+  return null;
+}

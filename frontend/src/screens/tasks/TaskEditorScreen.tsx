@@ -1,0 +1,119 @@
+import { AREAS, fieldRules, SLOTS, type Task } from '@aile-panosu/core';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { childChoiceOf } from '../../components/buttons/ChildChips';
+import { DeleteButton } from '../../components/buttons/DeleteButton';
+import { Panel } from '../../components/cards/Panel';
+import { GonePage } from '../../components/feedback/GonePage';
+import { NoChildrenYet } from '../../components/feedback/NoChildrenYet';
+import { ChoiceField } from '../../components/fields/ChoiceField';
+import { PictureField } from '../../components/fields/PictureField';
+import { SeveralField } from '../../components/fields/SeveralField';
+import { TextField } from '../../components/fields/TextField';
+import { ToggleField } from '../../components/fields/ToggleRow';
+import { EditorPage } from '../../components/layout/EditorPage';
+import { Page } from '../../components/layout/Page';
+import type { RouteProps } from '../../config/routes';
+import { TASK_TEMPLATES } from '../../content/library';
+import { TASK_PICTURES } from '../../content/pictures';
+import { useChildren, useCurrentSlot, useTask } from '../../hooks/data';
+import { useDraftIds } from '../../hooks/useDraftIds';
+import { useEditor } from '../../hooks/useEditor';
+import { removeTask, saveTasks } from '../../services/edits';
+import { showNotice } from '../../store/noticeStore';
+import { PointsField } from './components/PointsField';
+import { ReminderFields } from './components/ReminderFields';
+import { WeekdaysField } from './components/WeekdaysField';
+import { draftsOf, valuesOfNewTask, valuesOfTask, type TaskValues } from './taskForm';
+
+export function TaskEditorScreen({ route }: RouteProps<'TaskEditor'>): ReactElement {
+  const { t } = useTranslation();
+  const { taskId, childId, templateId } = route.params ?? {};
+  const children = useChildren();
+  const presentSlot = useCurrentSlot();
+  const task = useTask(taskId);
+
+  if (taskId) return task ? <TaskForm task={task} values={valuesOfTask(task)} /> : <GonePage />;
+  if (children.length === 0) {
+    return (
+      <Page title={t('taskEditor.newTitle')}>
+        <NoChildrenYet />
+      </Page>
+    );
+  }
+  const childIds = children
+    .map(({ id }) => id)
+    .filter((id) => id === childId || children.length === 1);
+  const template = TASK_TEMPLATES.find(({ id }) => id === templateId);
+  return <TaskForm values={valuesOfNewTask(childIds, presentSlot, template)} />;
+}
+
+function TaskForm({ task, values }: { task?: Task; values: TaskValues }): ReactElement {
+  const { t } = useTranslation();
+  const children = useChildren();
+  const idFor = useDraftIds();
+  const [initial] = useState(values);
+  const form = useEditor(initial, async (typed) => {
+    await saveTasks(
+      draftsOf(typed).map((draft) => ({ ...draft, id: task?.id ?? idFor(draft.childId) })),
+    );
+    showNotice(t('taskEditor.saved'));
+  });
+  const { control, submit, leave } = form;
+
+  return (
+    <EditorPage
+      title={t(task ? 'taskEditor.editTitle' : 'taskEditor.newTitle')}
+      subtitle={children.find(({ id }) => id === task?.childId)?.name}
+      submit={submit}
+    >
+      {!task && (
+        <SeveralField
+          control={control}
+          name="childIds"
+          label={t('taskEditor.who')}
+          choices={children.map(childChoiceOf)}
+        />
+      )}
+      <TextField
+        control={control}
+        name="title"
+        label={t('taskEditor.title')}
+        placeholder={t('taskEditor.titleExample')}
+        rule={fieldRules.title}
+      />
+      <PointsField form={form} task={task} />
+      <ChoiceField
+        control={control}
+        name="slot"
+        label={t('taskEditor.slot')}
+        choices={SLOTS.map((value) => ({ value, label: t(`slot.${value}`) }))}
+      />
+      <WeekdaysField form={form} />
+      <ChoiceField
+        control={control}
+        name="area"
+        label={t('taskEditor.area')}
+        choices={AREAS.map((value) => ({ value, label: t(`area.${value}`) }))}
+      />
+      <PictureField control={control} name="icon" pictures={TASK_PICTURES} initial={initial.icon} />
+      <Panel>
+        <ReminderFields form={form} />
+        <ToggleField
+          control={control}
+          name="active"
+          label={t('taskEditor.active')}
+          hint={t('taskEditor.activeHint')}
+        />
+      </Panel>
+      {task && (
+        <DeleteButton
+          label={t('taskEditor.delete')}
+          question={t('taskEditor.deleteQuestion')}
+          consequence={t('taskEditor.deleteConsequence')}
+          onDelete={() => removeTask(task.id).then(leave)}
+        />
+      )}
+    </EditorPage>
+  );
+}

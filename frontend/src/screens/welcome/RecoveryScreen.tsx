@@ -1,0 +1,3 @@
+export function RecoveryScreen(): null {
+  return null;
+}

@@ -1,0 +1,15 @@
+import { ageOn, type Day, type TaskInstance } from '@aile-panosu/core';
+import { translate } from '../locales/i18n';
+import { pickLine } from '../locales/pickLine';
+import { showNotice } from '../store/noticeStore';
+import { markInstance } from './marks';
+
+const OLDER_FROM_AGE = 9;
+
+/** Marks it done, and hands the parent a sentence to say aloud. */
+export function confirmWithPraise(instance: TaskInstance, birthDate: Day): void {
+  if (!markInstance(instance, 'done')) return;
+  const age = ageOn(birthDate, instance.date) < OLDER_FROM_AGE ? 'younger' : 'older';
+  const line = pickLine(translate(`praise.${age}.${instance.area}`, { returnObjects: true }));
+  showNotice(translate('praise.sayAloud', { line }), 'praise');
+}

@@ -1,0 +1,20 @@
+import { failedWith } from '../api/callFailure';
+import type { Decision } from '../api/rewards';
+import { translate } from '../locales/i18n';
+import { showNotice } from '../store/noticeStore';
+import { readFamilyView } from '../store/viewStore';
+import { decideRequest } from './edits';
+
+/** Decides a request and says how it ended, also where the other parent decided first. */
+export async function answerRequest(id: string, decision: Decision): Promise<void> {
+  const wording = await decideRequest(id, decision).then(
+    () => 'decided' as const,
+    (error: unknown) => {
+      if (failedWith(error, 'already_decided')) return 'decidedByOther' as const;
+      throw error;
+    },
+  );
+  const status = readFamilyView().redemptions.find((request) => request.id === id)?.status;
+  const isKnown = status === 'approved' || status === 'declined';
+  showNotice(translate(isKnown ? `store.${wording}.${status}` : 'failure.already_decided'));
+}
