@@ -1,0 +1,95 @@
+import { test as base, expect, type Browser, type Page } from '@playwright/test';
+import { wallClockAt } from '@aile-panosu/core';
+import { sendMark, signUpFounder } from '../../backend/test/support/client';
+import { startBuiltServer } from './builtServer';
+import { openPhoneLine } from './phoneLine';
+import { signInAs, tab } from './steps';
+
+export * from '../../backend/test/support/client';
+export * from './steps';
+export { expect };
+
+/** Every test starts on this Wednesday, at 18:00 in Istanbul. */
+export const FIRST_DAY = '2027-01-13';
+const ISTANBUL_OFFSET_MINUTES = 180;
+const inIstanbul = (day: string, time: string) => `${day}T${time}+03:00`;
+
+/** A browser with its own storage and its own line to the server. */
+export type Phone = Page & Record<'goOffline' | 'goOnline' | 'restart', () => Promise<void>>;
+
+async function createWorld(browser: Browser, settings: object) {
+  const server = await startBuiltServer(inIstanbul(FIRST_DAY, '18:00'), settings);
+  const phones = [];
+
+  async function openPhone(path = '/', options = {}): Promise<Phone> {
+    const line = await openPhoneLine(server.url);
+    const context = await browser.newContext({
+      baseURL: line.url,
+      reducedMotion: 'reduce',
+      ...options,
+    });
+    phones.push({ line, context });
+    await context.clock.setSystemTime(server.now());
+    const page = await context.newPage();
+    await page.goto(path);
+    return Object.assign(page, {
+      async goOffline() {
+        line.cut();
+        await context.setOffline(true);
+      },
+      async goOnline() {
+        line.mend();
+        await context.setOffline(false);
+      },
+      async restart() {
+        await context.setOffline(false);
+        await page.reload();
+        await page.getByRole('main').first().waitFor();
+        await context.setOffline(line.isCut());
+      },
+    });
+  }
+
+  return {
+    server,
+    openPhone,
+    today: () => wallClockAt(server.now().getTime(), ISTANBUL_OFFSET_MINUTES).day,
+    /** An API client for the founder of a new family. */
+    founder: (founding = {}) => signUpFounder(server.url, founding),
+    /** A mark through the API, tapped at the world's present time. */
+    mark: (parent, task, day: string, status = 'done') =>
+      sendMark(parent, task.id, day, status, server.now().toISOString()),
+
+    /** A phone that shows this parent's Board. */
+    async phoneOf(parent, options = {}) {
+      const phone = await openPhone('/', options);
+      await signInAs(phone, parent.credentials);
+      await expect(tab(phone, 'Pano')).toBeVisible();
+      await expect(phone.getByRole('progressbar')).toBeHidden();
+      return phone;
+    },
+
+    /** Moves the clocks of the server and of every phone. A phone notices when it restarts. */
+    async travelTo(day: string, time = '18:00') {
+      await server.travelTo(inIstanbul(day, time));
+      await Promise.all(phones.map(({ context }) => context.clock.setSystemTime(server.now())));
+    },
+
+    async close() {
+      await Promise.all(phones.map(({ context, line }) => context.close().then(line.close)));
+      await server.close();
+    },
+  };
+}
+
+export const test = base.extend<{
+  serverSettings: object;
+  world: Awaited<ReturnType<typeof createWorld>>;
+}>({
+  serverSettings: [{}, { option: true }],
+  world: async ({ browser, serverSettings }, use) => {
+    const world = await createWorld(browser, serverSettings);
+    await use(world);
+    await world.close();
+  },
+});
