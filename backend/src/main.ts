@@ -1,17 +1,24 @@
 import { fileURLToPath } from 'node:url';
-import { config as loadEnvFile } from 'dotenv';
+import { Command } from 'commander';
+import { printRecoveryCode } from './commands/recoveryCode';
+import { serveUntilStopped } from './commands/serve';
 import { readSettings } from './config/settings';
-import { startServer } from './server';
 
-/** `dist/web`, as seen from this source file or from the bundle `dist/server.js`. */
-const WEB_BUILD = import.meta.url.endsWith('.ts') ? '../../dist/web' : './web';
+/** This file runs as the bundle `dist/server.js`, which has the web build beside it. */
+const WEB_BUILD = fileURLToPath(new URL('./web', import.meta.url));
+
+const program = new Command('aile-panosu').action(async () => {
+  const { url } = await serveUntilStopped(readSettings(process.env), WEB_BUILD);
+  console.log(`Aile Panosu is ready at ${url}`);
+});
+
+program
+  .command('recovery-code <email>')
+  .description('make a one-time code with which a parent sets a new password')
+  .action((email: string) => printRecoveryCode(readSettings(process.env).database, email));
 
 try {
-  loadEnvFile({ quiet: true });
-  const webFolder = fileURLToPath(new URL(WEB_BUILD, import.meta.url));
-  const server = await startServer(readSettings(process.env), { webFolder });
-  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void server.close());
-  console.log(`Aile Panosu is ready at ${server.url}`);
+  await program.parseAsync();
 } catch (error) {
   console.error(error instanceof Error ? error.message : error);
   process.exitCode = 1;
