@@ -1,6 +1,6 @@
 import type { Child, TaskInstance } from '../model/entities';
 import type { Mark } from '../model/wire';
-import { wallClockAt } from '../rules/days';
+import { firstCachedDay, wallClockAt } from '../rules/days';
 import { applyMark, type MarkRefusal } from '../rules/marks';
 import type { FamilyCache } from './familyCache';
 
@@ -31,7 +31,12 @@ export function previewMark(
   if (!child) return { refusal: 'not_found' };
 
   const sameDay = cache.days[date] ?? [];
-  const before = sameDay.find((row) => row.id === id) ?? mark.instance;
+  const known = sameDay.find((row) => row.id === id);
+  // The server drops only open instances, so there is nothing left to take back from one.
+  const isDropped = !known && date >= firstCachedDay(cache.today);
+  if (isDropped && (mark.status === 'pending' || mark.status === 'returned')) return { cache };
+
+  const before = known ?? mark.instance;
   const outcome = applyMark(before, mark, {
     today: cache.today,
     balance: child.pointsBalance,

@@ -54,5 +54,5 @@ export function keepReminders(): void {
     if (view.children.length < before.view.children.length) void deviceNotifier.dismissFired();
     reconcileSoon();
   });
-  reconcileSoon();
+  void reconcileReminders();
 }

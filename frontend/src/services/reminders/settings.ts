@@ -6,11 +6,7 @@ import { reconcileReminders } from './reconcile';
 const IS_ON_KEY = 'aile.remindersOn';
 
 export async function loadReminderSettings(): Promise<void> {
-  const [isOn, permission] = await Promise.all([
-    readRecord<boolean>(IS_ON_KEY),
-    deviceNotifier.permission(),
-  ]);
-  useReminderStore.setState({ isOn: isOn ?? true, permission });
+  useReminderStore.setState({ isOn: (await readRecord<boolean>(IS_ON_KEY)) ?? true });
 }
 
 /** Switches reminders for this phone only. */

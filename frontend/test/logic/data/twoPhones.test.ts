@@ -1,0 +1,253 @@
+import { randomUUID } from 'node:crypto';
+import { EVERY_DAY, NO_ROWS, SCHOOL_WEEK, shiftDay } from '@aile-panosu/core';
+import fc from 'fast-check';
+import { expect, test, vi } from 'vitest';
+import {
+  expectBadgesKept,
+  expectExactBalances,
+  expectLateTapsCounted,
+  expectNoPointsTaken,
+} from './support/promises';
+import {
+  addRow,
+  jumpTo,
+  MONDAY,
+  newFamily,
+  passSeconds,
+  phoneOf,
+  settle,
+  setUpWorld,
+  syncAll,
+} from './support/world';
+
+setUpWorld();
+
+const pick = (list, number) => list[number % list.length];
+const balancesOf = ({ children }) => children.map(({ pointsBalance }) => pointsBalance);
+const sorted = (rows) =>
+  rows.toSorted((a, b) => (a.id ?? a.userId).localeCompare(b.id ?? b.userId));
+const inOrder = (rows) =>
+  Object.fromEntries(Object.entries(rows).map(([kind, list]) => [kind, sorted(list)]));
+const rowsOf = ({ lists, days }) => inOrder({ ...lists, instances: Object.values(days).flat() });
+const serverRows = async ({ founder }) =>
+  inOrder({ ...NO_ROWS, instances: [], ...(await syncAll(founder)) });
+
+/** A call that may be refused, find no network, or wait for a reply that is held back. */
+function attempt(call) {
+  call.catch((error) => expect(error.name).toBe('CallFailure'));
+  return settle();
+}
+
+/** Taps one of the last few instances on which the screen offers this mark. */
+const tap =
+  (status, isOffered) =>
+  ({ taps, rows }, phone, [which]) => {
+    const shown = Object.values(phone.view().entriesByDay).flatMap((day) =>
+      day.map((entry) => entry.instance),
+    );
+    const instance = pick(shown.filter((row) => isOffered(row.status)).slice(-5), which);
+    if (!instance || !phone.app.markInstance(instance, status)) return;
+    const wasScheduled = rows.instances.some(({ id }) => id === instance.id);
+    taps.push({ ...phone.unsent().at(-1), wasScheduled });
+  };
+
+const FAULTY_CALLS = ['PUT /instances', 'PUT /instances', 'POST /redemptions', 'GET /sync'];
+
+const STEPS = {
+  tick: tap('done', (status) => status !== 'done'),
+  undo: tap('pending', (status) => status === 'done'),
+  claim: tap('claimed', (status) => status === 'pending'),
+  handBack: tap('returned', (status) => status === 'claimed'),
+
+  request: ({ children, rewards }, phone, [a, b]) =>
+    attempt(
+      phone.app.requestReward({
+        id: randomUUID(),
+        childId: pick(children, a).id,
+        rewardId: pick(rewards, b).id,
+        approve: b % 5 === 0,
+      }),
+    ),
+
+  async decide(_, phone, [a, b]) {
+    const request = pick(
+      phone.view().redemptions.filter(({ decidedAt }) => !decidedAt),
+      a,
+    );
+    if (request)
+      await attempt(phone.app.decideRequest(request.id, pick(['approve', 'decline'], b)));
+  },
+
+  async editTask(_, phone, [a, b]) {
+    const task = pick(phone.view().tasks, a);
+    if (!task) return;
+    const draft = {
+      ...task,
+      points: 1 + (b % 20),
+      active: b % 3 > 0,
+      weekdays: pick([EVERY_DAY, EVERY_DAY, SCHOOL_WEEK, [2, 4, 6]], b),
+    };
+    await attempt(
+      b % 13 === 1 ? phone.app.removeTask(task.id) : phone.app.saveTask(task.id, draft),
+    );
+  },
+
+  /** Promise 6. */
+  async restDay(world, phone, [a, b]) {
+    const childId = pick(world.children, a).id;
+    const readStreaks = () => world.founder.get(`/children/${childId}/streaks`);
+    const before = await readStreaks();
+    const from = shiftDay(world.today, (b % 5) - 3);
+    await attempt(
+      phone.app.saveRestDay(randomUUID(), { childId, from, to: shiftDay(from, b % 2) }),
+    );
+    const after = await readStreaks();
+    expect(after.current).toBeGreaterThanOrEqual(before.current);
+    expect(after.best).toBeGreaterThanOrEqual(before.best);
+    expect(balancesOf(await serverRows(world))).toEqual(balancesOf(world.rows));
+  },
+
+  /** Promise 1. */
+  async midnight(world, _, [a]) {
+    world.today = shiftDay(world.today, pick([1, 1, 1, 2], a));
+    jumpTo(world.today, '07:30');
+    expect(balancesOf(await serverRows(world))).toEqual(balancesOf(world.rows));
+    for (const phone of world.phones) {
+      const before = balancesOf(phone.view());
+      await phone.setInFront(true);
+      expect(phone.today()).toBe(world.today);
+      if (!phone.hasNetwork) expect(balancesOf(phone.view())).toEqual(before);
+    }
+  },
+
+  /** Promise 4: a call that the server took reaches it once more, perhaps days later. */
+  async repeat(world, phone, [a]) {
+    const counted = phone.wire.calls.filter(
+      ({ line, wasAccepted }) => wasAccepted && /^PUT \/instances|redemptions/.test(line),
+    );
+    const call = pick(counted, a);
+    if (!call) return;
+    await phone.owner.send(...call.line.split(' '), call.body);
+    const { children, redemptions } = world.rows;
+    expect(await serverRows(world)).toMatchObject({ children, redemptions });
+  },
+
+  switchNetwork: (_, phone) => phone.setNetwork(!phone.hasNetwork),
+  reconnect: (_, phone) => phone.setNetwork(true),
+  crash: (world, phone) => phone.start().then(() => watchScreens(world, phone)),
+  loseReply: (_, { wire }, [a]) => wire.loseNextReply(pick(FAULTY_CALLS, a)),
+  delayReply: ({ delayed }, { wire }, [a]) =>
+    delayed.push(wire.holdNextReply(pick(FAULTY_CALLS, a))),
+  delayPushes: ({ delayed }, { wire }) => void (wire.heldPushes = delayed),
+  /** The phone gives up on a call that reaches the server later all the same. */
+  delayCall: ({ delayed }, { wire }, [a]) =>
+    wire.onNext(pick(FAULTY_CALLS, a), (send) => {
+      delayed.push(send);
+      throw new Error('gave up');
+    }),
+  async deliverLate({ delayed }, _, numbers) {
+    for (const number of numbers) await delayed.splice(number % delayed.length, 1)[0]?.();
+  },
+};
+
+const WEIGHTS = {
+  tick: 10,
+  undo: 5,
+  claim: 3,
+  handBack: 2,
+  request: 3,
+  decide: 2,
+  editTask: 3,
+  midnight: 3,
+  repeat: 2,
+  switchNetwork: 3,
+  reconnect: 2,
+  deliverLate: 3,
+};
+
+const anyStep = fc.record({
+  name: fc.constantFrom(
+    ...Object.keys(STEPS).flatMap((name) => Array(WEIGHTS[name] ?? 1).fill(name)),
+  ),
+  phone: fc.nat(1),
+  numbers: fc.tuple(fc.nat(999), fc.nat(999)),
+});
+
+function watchScreens({ screens }, phone) {
+  screens.push(phone.app.useViewStore.getState().preview);
+  phone.app.useViewStore.subscribe(({ preview }) => screens.push(preview));
+}
+
+async function newWorld() {
+  jumpTo(MONDAY, '12:00');
+  const { founder, partner, child } = await newFamily();
+  const sibling = await addRow(founder, 'children', { name: 'Can' });
+  await addRow(founder, 'tasks', { childId: sibling.id, points: 7 });
+  const world = {
+    founder,
+    children: [child, sibling],
+    rewards: [await addRow(founder, 'rewards', { cost: 6 }), await addRow(founder, 'rewards')],
+    phones: [
+      await phoneOf(founder, { owner: founder }),
+      await phoneOf(partner, { owner: partner }),
+    ],
+    today: MONDAY,
+    taps: [],
+    delayed: [],
+    screens: [],
+    rows: await serverRows({ founder }),
+  };
+  for (const phone of world.phones) watchScreens(world, phone);
+  return world;
+}
+
+async function expectPromisesKept(world) {
+  await passSeconds(1);
+  const before = world.rows;
+  world.rows = await serverRows(world);
+  expectExactBalances(world.rows);
+  for (const screen of world.screens.splice(0)) expectExactBalances(rowsOf(screen));
+  expectNoPointsTaken(before, world.rows, world.taps);
+  expectLateTapsCounted(
+    world.rows,
+    world.taps,
+    world.phones.flatMap((phone) => phone.unsent()),
+  );
+  expectBadgesKept(before, world.rows);
+}
+
+async function live(steps) {
+  const world = await newWorld();
+  for (const { name, phone, numbers } of steps) {
+    await STEPS[name](world, world.phones[phone], numbers);
+    await expectPromisesKept(world);
+  }
+
+  for (const phone of world.phones) phone.wire.mend();
+  for (const end of [
+    ...world.delayed,
+    ...world.phones.map((phone) => () => phone.setNetwork(true)),
+  ]) {
+    await end();
+    await expectPromisesKept(world);
+  }
+  for (const phone of world.phones) {
+    expect([rowsOf(phone.cache()), phone.unsent()]).toEqual([world.rows, []]);
+    await phone.setNetwork(false);
+    await phone.start();
+    expect([rowsOf(phone.cache()), phone.unsent()]).toEqual([world.rows, []]);
+    phone.kill();
+  }
+  await settle();
+  vi.clearAllTimers();
+}
+
+test('whatever two phones and their networks do, promises 1 to 6 hold and both end equal to the server', async () => {
+  const anyLife = fc.array(anyStep, { minLength: 80, maxLength: 80 });
+  await fc.assert(fc.asyncProperty(anyLife, live), {
+    seed: 20270111,
+    numRuns: 8,
+    unbiased: true,
+    endOnFailure: true,
+  });
+}, 300_000);
