@@ -9,7 +9,7 @@ import { noteContact, useConnectionStore } from '../../store/connectionStore';
 import { useFamilyStore } from '../../store/familyStore';
 import { refreshOwnParent } from '../signInState';
 import { createBackoff } from './backoff';
-import { sendChange, takeChanges, trySync } from './changes';
+import { sendChange, syncFamily, takeChanges, trySync } from './changes';
 import { trySendQueue } from './queue';
 
 const POLL_MS = 10_000;
@@ -53,7 +53,8 @@ function startPolling(): void {
     ticks += 1;
     const { isLive, isOnline } = useConnectionStore.getState();
     const isCurrent = isLive && isOnline && useFamilyStore.getState().cache !== null;
-    if (!isCurrent || ticks % TICKS_PER_LIVE_POLL === 0) void trySync();
+    if (isCurrent && ticks % TICKS_PER_LIVE_POLL !== 0) return;
+    syncFamily().then(trySendQueue, ignoreCallFailure);
   }, POLL_MS);
 }
 

@@ -1,10 +1,5 @@
 import type { ChangeSet, QueuedMark } from '@aile-panosu/core';
-import {
-  CallFailure,
-  failedWith,
-  ignoreCallFailure,
-  type FailureCode,
-} from '../../api/callFailure';
+import { CallFailure, ignoreCallFailure, type FailureCode } from '../../api/callFailure';
 import { putMark } from '../../api/instances';
 import { translate } from '../../locales/i18n';
 import { eraseMarks, markKeyOf, readMarks, writeMark } from '../../storage/storedMarks';
@@ -73,7 +68,7 @@ async function deliver(mark: QueuedMark): Promise<void> {
     }
     backoff.reset();
   } catch (error) {
-    if (!failedWith(error, 'unauthorized')) backoff.retryLater();
+    backoff.retryLater();
     throw error;
   } finally {
     delivery = undefined;
@@ -96,7 +91,7 @@ export function enqueue(mark: QueuedMark): void {
   // A mark that cannot be stored is safe only once the server has it.
   writeMark(mark)
     .catch(sendQueue)
-    .catch(() => showNotice(translate('failure.offline'), 'problem'));
+    .catch(() => showNotice(translate('failure.not_stored'), 'problem'));
   trySendQueue();
 }
 

@@ -125,6 +125,32 @@ describe('sending', () => {
     expect(await serverBalance(founder)).toBe(10);
   });
 
+  test('the first poll that gets through sends the queue, however long the outage was', async () => {
+    const { phone, teeth } = await familyWithPhone();
+    Object.assign(phone.wire, { isCut: true, blocksSockets: true }).dropSockets();
+    // Each tap is a failed try, so the next one is now half a minute away.
+    for (let taps = 0; taps < 7; taps += 1) {
+      phone.mark(teeth);
+      await settle();
+    }
+    phone.wire.isCut = false;
+    await passSeconds(10);
+    expect(phone.unsent()).toEqual([]);
+  });
+
+  test("a slow reply to one parent's mark does not strand the next parent's", async () => {
+    const { phone, partner, teeth, bed } = await familyWithPhone();
+    const release = phone.wire.holdNextReply(MARK);
+    phone.mark(teeth);
+    await settle();
+    await phone.app.signOut();
+    await phone.signInAs(partner);
+    phone.mark(bed);
+    release();
+    await passSeconds(1);
+    expect(await serverBalance(partner)).toBe(20);
+  });
+
   test('the queue goes before a reward request that needs its points', async () => {
     const { phone, founder, child, teeth, bed } = await familyWithPhone();
     const reward = await addRow(founder, 'rewards', { cost: 15 });
