@@ -4,6 +4,7 @@ import Sqlite from 'better-sqlite3';
 import { Kysely, SqliteDialect } from 'kysely';
 import type { DbConnection } from './connection';
 import { groupCommits } from './sqliteGroupCommit';
+import { createScrubber } from './sqliteScrub';
 import { withStatementCache } from './sqliteStatements';
 import type { Tables } from './tables';
 
@@ -30,11 +31,14 @@ export function connectSqlite(file: string): DbConnection {
   const db = new Kysely<Tables>({
     dialect: new SqliteDialect({ database: withStatementCache(sqlite) }),
   });
-  const transact = groupCommits(sqlite, db);
+  const scrubber = createScrubber(sqlite);
+  const transact = groupCommits(sqlite, db, scrubber);
 
   async function close(): Promise<void> {
     // Lets the transactions that are already waiting go first.
-    await transact(() => Promise.resolve()).finally(() => db.destroy());
+    await transact(() => Promise.resolve())
+      .then(() => scrubber.runIfDue({ isLastChance: true }))
+      .finally(() => db.destroy());
   }
 
   return { db, transact, close };

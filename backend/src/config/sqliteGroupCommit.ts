@@ -1,5 +1,6 @@
 import type Sqlite from 'better-sqlite3';
 import type { DbConnection, DbTransaction } from './connection';
+import type { Scrubber } from './sqliteScrub';
 import type { Db } from './tables';
 
 interface Job {
@@ -8,29 +9,21 @@ interface Job {
   fail: (error: unknown) => void;
 }
 
-/** Empties the WAL, which still holds deleted text. False while another process is reading. */
-function truncateWal(sqlite: Sqlite.Database): boolean {
-  const patience = sqlite.pragma('busy_timeout', { simple: true }) as number;
-  sqlite.pragma('busy_timeout = 0');
-  try {
-    return sqlite.pragma('wal_checkpoint(TRUNCATE)', { simple: true }) === 0;
-  } finally {
-    sqlite.pragma(`busy_timeout = ${patience}`);
-  }
-}
-
 /**
  * Transactions that arrive together share one commit, and so one sync to disk. Each runs in a
  * savepoint, so that it fails alone. The group holds the only connection, so no other read sees its
  * rows early, and no caller hears anything before the commit.
  */
-export function groupCommits(sqlite: Sqlite.Database, root: Db): DbConnection['transact'] {
+export function groupCommits(
+  sqlite: Sqlite.Database,
+  root: Db,
+  scrubber: Scrubber,
+): DbConnection['transact'] {
   const begin = sqlite.prepare('begin immediate');
   const commit = sqlite.prepare('commit');
   const savepoint = sqlite.prepare('savepoint job');
   const release = sqlite.prepare('release job');
   const waiting: Job[] = [];
-  let isScrubDue = false;
 
   async function runJob({ run, fail }: Job, transaction: DbTransaction): Promise<() => void> {
     savepoint.run();
@@ -49,7 +42,7 @@ export function groupCommits(sqlite: Sqlite.Database, root: Db): DbConnection['t
       db,
       // Jobs run one after another, so there is never anyone to wait for.
       lock: () => Promise.resolve(),
-      scrub: () => (isScrubDue = true),
+      scrub: scrubber.request,
     };
     const answers = [];
     begin.run();
@@ -59,7 +52,7 @@ export function groupCommits(sqlite: Sqlite.Database, root: Db): DbConnection['t
     } finally {
       if (sqlite.inTransaction) sqlite.exec('rollback');
     }
-    if (isScrubDue) isScrubDue = !truncateWal(sqlite);
+    scrubber.runIfDue();
     for (const answer of answers) answer();
   }
 

@@ -1,4 +1,4 @@
-import { fieldRules, type FieldRule } from '@aile-panosu/core';
+import type { FieldRule } from '@aile-panosu/core';
 import { z } from 'zod';
 import { Refusal } from './refusal';
 
@@ -25,8 +25,7 @@ export const instantField = ruled(
   z.string().pipe(z.iso.datetime({ offset: true, error: 'not_date' })),
   (input) => {
     const value = new Date(input).toISOString();
-    const day = fieldRules.day(value.slice(0, 10));
-    return 'value' in day ? { value } : day;
+    return /^\d{4}-/.test(value) ? { value } : { problem: 'not_date' };
   },
 );
 

@@ -29,7 +29,8 @@ export async function decideRequest(
   parentId: string,
 ): Promise<void> {
   const request = await requireRow(change, 'redemptions', id);
-  if (request.status === status) return answerRepeat(change, request);
+  const isOwnRepeat = request.status === status && request.decidedBy === parentId;
+  if (isOwnRepeat) return answerRepeat(change, request);
   const child = await requireChild(change, request.childId);
   if (request.status !== 'requested') {
     throw new Refusal('already_decided', { status: request.status });

@@ -1,0 +1,149 @@
+import { randomUUID } from 'node:crypto';
+import { mkdtempSync, readdirSync, readFileSync, rmSync, statSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { shiftDay } from '@aile-panosu/core';
+import Sqlite from 'better-sqlite3';
+import fc from 'fast-check';
+import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
+import { issueRecoveryCode } from '../src/modules/accounts/recovery.service';
+import { MON, setClock, setUpHousehold } from './support/household';
+import { listenAs } from './support/liveClient';
+import { DRAFTS, signUpParent, startTestServer, TEST_PASSWORD } from './support/testServer';
+
+const SECRET = 'Gülşahnur';
+
+let folder, server, home;
+beforeEach(async () => {
+  vi.useFakeTimers({ toFake: ['Date', 'setInterval', 'clearInterval'] });
+  setClock(MON);
+  folder = mkdtempSync(join(tmpdir(), 'aile-panosu-'));
+  server = await startTestServer({ database: { engine: 'sqlite', file: join(folder, 'db') } });
+  home = await setUpHousehold(server);
+  await home.founder.put('/me', { notesConsent: true });
+});
+afterEach(async () => {
+  await server.close();
+  rmSync(folder, { recursive: true });
+  vi.useRealTimers();
+});
+
+const files = () => readdirSync(folder).map((name) => join(folder, name));
+/** The database and its WAL. The third file is only an index in shared memory. */
+const bytesOnDisk = () =>
+  Buffer.concat(['db', 'db-wal'].map((name) => readFileSync(join(folder, name))));
+const isOnDisk = (text) => bytesOnDisk().includes(text);
+
+async function addSecretChild() {
+  const { id: childId } = await home.add('children', { name: SECRET, note: SECRET });
+  await home.mark(await home.add('tasks', { childId, title: SECRET }), MON);
+  await home.add('notes', { childId, text: SECRET.repeat(500) });
+  const goal = await home.add('goals', { childId, title: SECRET });
+  await home.add('goal-steps', { goalId: goal.id, title: SECRET });
+  return `/children/${childId}`;
+}
+
+/** Each writes the secret, and returns the step that erases it. */
+const ERASURES = {
+  async 'erasing a child'() {
+    const path = await addSecretChild();
+    return () => home.founder.delete(`${path}?purge=true`);
+  },
+  async 'the 30-day purge, with nobody calling'() {
+    await home.founder.delete(await addSecretChild());
+    return async () => {
+      const purged = new Promise((resolve) => server.backend.publisher.subscribe(resolve));
+      setClock(shiftDay(MON, 30), '07:30');
+      vi.advanceTimersByTime(3_600_000);
+      await purged;
+    };
+  },
+  async 'deleting a note'() {
+    const note = await home.add('notes', { text: SECRET });
+    return () => home.founder.delete(`/notes/${note.id}`);
+  },
+  async 'rewriting a note'() {
+    const note = await home.add('notes', { text: SECRET });
+    return () => home.edit('notes', note, { text: 'Yeni' });
+  },
+  async "clearing a child's note"() {
+    await home.edit('children', home.child, { note: SECRET });
+    return () => home.edit('children', home.child, { note: '' });
+  },
+  async 'withdrawing the consent to notes'() {
+    await home.edit('children', home.child, { note: SECRET });
+    return () => home.founder.put('/me', { notesConsent: false });
+  },
+  async 'leaving a family'() {
+    await home.partner.put('/me', { displayName: SECRET });
+    return () => home.partner.delete('/me', home.partner.credentials);
+  },
+  async 'erasing a family'() {
+    await home.partner.delete('/me', home.partner.credentials);
+    await addSecretChild();
+    await home.add('rewards', { title: SECRET });
+    await home.edit('families', home.founder.family, { name: SECRET });
+    return () => home.founder.delete('/me', home.founder.credentials);
+  },
+};
+
+describe('no trace is left in the files', () => {
+  test.each(Object.entries(ERASURES))('after %s', async (_, write) => {
+    const erase = await write();
+    expect(isOnDisk(SECRET)).toBe(true);
+    await erase();
+    expect(isOnDisk(SECRET)).toBe(false);
+  });
+
+  test('after erasing an account', async () => {
+    const parent = await signUpParent(server.url);
+    expect(isOnDisk(parent.credentials.email)).toBe(true);
+    await parent.delete('/me', { ...parent.credentials, eraseAccount: true });
+    expect(isOnDisk(parent.credentials.email)).toBe(false);
+  });
+
+  test('of rows that have moved between pages', async () => {
+    const sizes = fc.sample(fc.noBias(fc.nat(400)), { seed: 1, numRuns: 120 });
+    const notes = [];
+    for (const [index, size] of sizes.entries()) {
+      const label = `<${index}>`;
+      notes.push({
+        ...(await home.add('notes', { text: label.repeat(size / 4 + 1) })),
+        label,
+        size,
+      });
+    }
+    for (const { id, label } of notes.sort((a, b) => (a.size % 7) - (b.size % 7))) {
+      await home.founder.delete(`/notes/${id}`);
+      expect(isOnDisk(label + label), label).toBe(false);
+    }
+  });
+
+  test('once a backup that was reading has let go', async () => {
+    const erase = await ERASURES['erasing a child']();
+    const reader = new Sqlite(join(folder, 'db'), { readonly: true });
+    reader.exec('begin; select count(*) from children');
+    await erase();
+    reader.close();
+    await home.balance();
+    expect(isOnDisk(SECRET)).toBe(false);
+  });
+});
+
+test('the files hold no password, token or recovery code, and are private', async () => {
+  const { code } = await issueRecoveryCode(server.backend.database, home.founder.credentials.email);
+  expect([TEST_PASSWORD, home.founder.token, code].filter(isOnDisk)).toEqual([]);
+  expect(files().map((file) => statSync(file).mode & 0o777)).toEqual([0o600, 0o600, 0o600]);
+});
+
+test('calls that change nothing write nothing', async () => {
+  const task = await home.earn(10);
+  const before = bytesOnDisk();
+  await home.founder.post('/instances/ensure');
+  await home.mark(task, MON);
+  await home.edit('tasks', task);
+  await home.founder.send('PUT', `/tasks/${task.id}`, { ...DRAFTS.tasks, childId: randomUUID() });
+  await home.founder.put('/me', { displayName: '', notesConsent: true, childModePinHash: null });
+  await Promise.all([home.balance(), home.streaks(), home.instances(MON), listenAs(home.partner)]);
+  expect(bytesOnDisk().equals(before)).toBe(true);
+});
