@@ -1,0 +1,41 @@
+import type { ChangeSet, SignIn } from '@aile-panosu/core';
+import type { DbConnection } from '../../backend/src/config/connection';
+import type { ApiRoute, Backend } from '../../backend/src/context';
+import { signUp } from '../../backend/src/modules/accounts/passwords.service';
+import { identifyCaller } from '../../backend/src/modules/accounts/signIns.service';
+import { createLocalPublisher } from '../../backend/src/modules/live/live.publisher';
+import { SIGNED_IN_ROUTES } from '../../backend/src/routes';
+import { createLog } from '../../backend/src/utils/log';
+
+const PASSWORD = 'ailepanosu';
+const CHEAPEST_PASSWORD_COST = 4;
+
+export interface DirectClient extends Pick<SignIn, 'token'> {
+  credentials: { email: string; password: string };
+  /** `id` fills the `:id` of the route's path. */
+  call: <Data = ChangeSet>(
+    route: `${ApiRoute['method']} /${string}`,
+    request: { id?: string } & Record<string, unknown>,
+  ) => Promise<Data>;
+}
+
+/** A new account that calls the API's own routes without HTTP, which is several times faster. */
+export async function signUpDirectly(database: DbConnection, email: string): Promise<DirectClient> {
+  const backend: Backend = {
+    database,
+    publisher: createLocalPublisher(),
+    log: createLog('error'),
+    about: { publicUrl: '', operator: { name: null, contact: null, hostingCountry: null } },
+    passwordCost: CHEAPEST_PASSWORD_COST,
+  };
+  const credentials = { email, password: PASSWORD };
+  const { token } = await signUp(backend, credentials);
+
+  const call: DirectClient['call'] = async (name, body) => {
+    const route = SIGNED_IN_ROUTES.find(({ method, path }) => `${method} ${path}` === name);
+    if (!route) throw new Error(`The API has no route ${name}.`);
+    const caller = await identifyCaller(backend, token);
+    return route.answer({ backend, caller, params: { id: body.id }, query: {}, body }) as never;
+  };
+  return { credentials, token, call };
+}
