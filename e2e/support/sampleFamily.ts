@@ -43,3 +43,10 @@ export async function addSampleFamily(parent) {
   }
   return { children, rewards: await addInOrder(parent, 'rewards', REWARDS) };
 }
+
+/** A new family with Elif, who has one daily task of 10 points. */
+export async function startWithOneTask(world) {
+  const parent = await world.founder();
+  const child = await addRow(parent, 'children');
+  return { parent, child, task: await addRow(parent, 'tasks', { childId: child.id }) };
+}

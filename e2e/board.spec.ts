@@ -1,0 +1,128 @@
+import { addSampleFamily, startWithOneTask } from './support/sampleFamily';
+import {
+  addRow,
+  button,
+  expect,
+  expectAccessible,
+  expectBalance,
+  FIRST_DAY,
+  group,
+  signUpPartner,
+  syncAll,
+  tab,
+  taskRow,
+  test,
+  text,
+} from './support/world';
+
+const BRUSHING = 'Dişlerini fırçala';
+
+test('check 4: a tick credits 10 points on both phones, and an undo takes them back', async ({
+  world,
+}) => {
+  const { parent } = await startWithOneTask(world);
+  const phone = await world.phoneOf(parent);
+  const otherPhone = await world.phoneOf(await signUpPartner(parent));
+  await expectBalance(phone, 'Elif', 0);
+
+  await taskRow(phone, BRUSHING).click();
+  await expect(text(phone, 'Söyleyebilirsiniz')).toBeVisible();
+  for (const each of [phone, otherPhone]) {
+    await expectBalance(each, 'Elif', 10);
+    await expect(text(each, '1/1')).toBeVisible();
+  }
+
+  await taskRow(otherPhone, BRUSHING).click();
+  for (const each of [phone, otherPhone]) {
+    await expectBalance(each, 'Elif', 0);
+    await expect(taskRow(each, BRUSHING)).not.toBeChecked();
+  }
+});
+
+test('check 11: a tick made offline reaches the other phone once, after reconnecting', async ({
+  world,
+}) => {
+  const { parent } = await startWithOneTask(world);
+  const phone = await world.phoneOf(parent);
+  const otherPhone = await world.phoneOf(await signUpPartner(parent));
+
+  await phone.goOffline();
+  await taskRow(phone, BRUSHING).click();
+  await expectBalance(phone, 'Elif', 10);
+  await expect(text(phone, 'Bağlantı yok')).toBeVisible();
+  expect((await syncAll(parent)).instances).toMatchObject([{ status: 'pending' }]);
+
+  await phone.goOnline();
+  await expect(taskRow(otherPhone, BRUSHING)).toBeChecked();
+  await expectBalance(otherPhone, 'Elif', 10);
+  await expect(text(phone, 'Bağlantı yok')).toBeHidden();
+  expect((await syncAll(parent)).instances).toMatchObject([{ status: 'done' }]);
+});
+
+test('an offline tick outlasts a restart and midnight, and counts for its own day', async ({
+  world,
+}) => {
+  const { parent, child } = await startWithOneTask(world);
+  const phone = await world.phoneOf(parent);
+  await phone.goOffline();
+  await taskRow(phone, BRUSHING).click();
+
+  await world.travelTo('2027-01-14', '07:30');
+  await phone.restart();
+  await expect(text(phone, '14 Ocak Perşembe')).toBeVisible();
+  await expect(taskRow(phone, BRUSHING)).not.toBeChecked();
+  await expectBalance(phone, 'Elif', 10);
+
+  await phone.goOnline();
+  const statuses = async () =>
+    Object.fromEntries((await syncAll(parent)).instances.map(({ date, status }) => [date, status]));
+  await expect.poll(statuses).toEqual({ [FIRST_DAY]: 'done', '2027-01-14': 'pending' });
+  expect(await parent.get(`/children/${child.id}/streaks`)).toEqual({ current: 1, best: 1 });
+});
+
+test('an undo is refused, with the reason, once its points are in a reward', async ({ world }) => {
+  const { parent, task } = await startWithOneTask(world);
+  await addRow(parent, 'rewards', { cost: 10 });
+  await world.mark(parent, task, FIRST_DAY);
+  const phone = await world.phoneOf(parent);
+  await tab(phone, 'Ödüller').click();
+  await button(phone, 'Kullan: Parkta piknik').click();
+  await button(phone, 'Kullan: Elif').click();
+
+  await tab(phone, 'Pano').click();
+  await taskRow(phone, BRUSHING).click();
+  await expect(text(phone, 'Bu puanlar bir ödül için kullanıldığından')).toBeVisible();
+  await expect(taskRow(phone, BRUSHING)).toBeChecked();
+  await expectBalance(phone, 'Elif', 0);
+});
+
+test("two taps find one child's evening among three children and 30 tasks", async ({ world }) => {
+  const parent = await world.founder();
+  await addSampleFamily(parent);
+  const phone = await world.phoneOf(parent);
+  await expect(phone.getByRole('checkbox')).toHaveCount(30);
+  await expectAccessible(phone);
+
+  await phone.getByRole('radio', { name: 'Deniz' }).click();
+  await tab(phone, 'Akşam').click();
+  await expect(phone.getByRole('checkbox')).toHaveCount(3);
+  await expect(taskRow(group(phone, 'Deniz'), 'Çiçekleri sula')).toBeInViewport();
+});
+
+test('a screen that crashes says so in Turkish and leads back', async ({ world }) => {
+  const { parent } = await startWithOneTask(world);
+  const phone = await world.phoneOf(parent);
+  // Whatever is drawn next meets a broken number formatter.
+  await phone.evaluate(() => {
+    const { prototype } = Intl.NumberFormat;
+    const working = Object.getOwnPropertyDescriptor(prototype, 'format');
+    Object.defineProperty(prototype, 'format', { get: () => null });
+    window.mendNumbers = () => Object.defineProperty(prototype, 'format', working) && null;
+  });
+  await button(phone, 'Elif: 0 puan').click();
+  await expect(text(phone, 'Bu sayfa açılırken bir sorun çıktı')).toBeVisible();
+
+  await phone.evaluate(() => window.mendNumbers());
+  await button(phone, 'Geri dön').click();
+  await expect(taskRow(phone, BRUSHING)).toBeVisible();
+});

@@ -1,0 +1,111 @@
+import { addSampleFamily, startWithOneTask } from './support/sampleFamily';
+import {
+  button,
+  expect,
+  expectAccessible,
+  expectBalance,
+  field,
+  FIRST_DAY,
+  group,
+  taskRow,
+  test,
+  text,
+} from './support/world';
+
+const YESTERDAY_STRIP = /Dünden işaretlemek/;
+const WELCOME_BACK = 'Yeniden hoş geldiniz.';
+
+/** A family that ticked its one task on the first day and then went quiet until `returnDay`. */
+async function comeBackOn(world, returnDay) {
+  const { parent, child, task } = await startWithOneTask(world);
+  await world.mark(parent, task, FIRST_DAY);
+  const phone = await world.phoneOf(parent);
+  await world.travelTo(returnDay);
+  await phone.restart();
+  const streak = async () => (await parent.get(`/children/${child.id}/streaks`)).current;
+  return { phone, streak };
+}
+
+test("last night's claims wait, and are confirmed singly, handed back or confirmed together", async ({
+  world,
+}) => {
+  const parent = await world.founder();
+  const [can] = (await addSampleFamily(parent)).children;
+  await world.travelTo(FIRST_DAY, '23:50');
+  for (const task of can.tasks.slice(0, 5)) await world.mark(parent, task, FIRST_DAY, 'claimed');
+  await world.travelTo('2027-01-14', '07:30');
+  const phone = await world.phoneOf(parent);
+  await expectBalance(phone, 'Can', 0);
+  await button(phone, '2 görev daha göster').click();
+  await expect(text(phone, 'Can · Dün')).toHaveCount(5);
+  await expectAccessible(phone);
+
+  await button(phone, 'Onayla: Can, Yüzünü yıka').click();
+  await expectBalance(phone, 'Can', 3);
+  await expect(text(phone, 'Söyleyebilirsiniz')).toBeVisible();
+  await button(phone, 'Birlikte bakalım: Can, Yatağını topla').click();
+  await button(phone, 'Hepsini onayla').click();
+  await expectBalance(phone, 'Can', 3 + 5 + 2 + 8);
+  await expect(group(phone, 'Onay bekleyenler')).toBeHidden();
+});
+
+test("yesterday's task is one tap away, earns its full points and mends the streak", async ({
+  world,
+}) => {
+  const { phone, streak } = await comeBackOn(world, '2027-01-15');
+  expect(await streak()).toBe(0);
+  await button(phone, YESTERDAY_STRIP).click();
+  await expectAccessible(phone);
+  await taskRow(phone, 'İşaretlenmedi').click();
+  await expectBalance(phone, 'Elif', 20);
+  await expect.poll(streak).toBe(2);
+
+  await button(phone, 'Önceki gün').click();
+  await taskRow(phone, 'Dişlerini fırçala').click();
+  await expect(text(phone, 'Bu puanlar artık çocuğunuzun.')).toBeVisible();
+  await button(phone, 'Geri').click();
+  await expectBalance(phone, 'Elif', 20);
+  await expect(button(phone, YESTERDAY_STRIP)).toBeHidden();
+});
+
+test('a rest day set afterwards keeps the streak, and can be removed', async ({ world }) => {
+  const { phone, streak } = await comeBackOn(world, '2027-01-15');
+  await button(phone, 'Dinlenme günleri').click();
+  await field(phone, 'İlk gün').fill('16.1.2027');
+  await button(phone, 'Dinlenme günü ekle').click();
+  await expect(text(phone, 'Son gün, ilk günden önce olamaz.')).toBeVisible();
+
+  await field(phone, 'İlk gün').fill('14/01/2027');
+  await button(phone, 'Dinlenme günü ekle').click();
+  await expect.poll(streak).toBe(1);
+  await expectAccessible(phone);
+  await button(phone, 'Kaldır: Elif, 14.01.2027 – 15.01.2027').click();
+  await expect.poll(streak).toBe(0);
+});
+
+test.describe('after three days away, one card', () => {
+  test('calls them rest days', async ({ world }) => {
+    const { phone, streak } = await comeBackOn(world, '2027-01-17');
+    await expect(text(phone, '14 Ocak – 16 Ocak')).toBeVisible();
+    await expectAccessible(phone);
+    await button(phone, 'Dinlenme günü say').click();
+    await expect(text(phone, WELCOME_BACK)).toBeHidden();
+    expect(await streak()).toBe(1);
+  });
+
+  test('opens the first of them for ticking', async ({ world }) => {
+    const { phone } = await comeBackOn(world, '2027-01-17');
+    await button(phone, 'O günleri işaretle').click();
+    await expect(text(phone, '14 Ocak Perşembe')).toBeVisible();
+    await taskRow(phone, 'Dişlerini fırçala').click();
+    await expectBalance(phone, 'Elif', 20);
+  });
+
+  test('goes on from today, and does not ask again', async ({ world }) => {
+    const { phone } = await comeBackOn(world, '2027-01-17');
+    await button(phone, 'Bugünden devam et').click();
+    await phone.restart();
+    await expectBalance(phone, 'Elif', 10);
+    await expect(text(phone, WELCOME_BACK)).toBeHidden();
+  });
+});
