@@ -21,12 +21,10 @@ export function limitRate(
     windowMs,
     limit: Math.ceil(calls * factor),
     ...(countBy === 'account' && { keyGenerator: (_, response) => callerOf(response).userId }),
+    standardHeaders: 'draft-7',
     legacyHeaders: false,
     // Its checks print a warning whenever a client sends a forwarding header of its own.
     validate: false,
-    handler(_request, response, next) {
-      response.setHeader('Retry-After', windowMs / 1000);
-      next(new Refusal('rate_limited'));
-    },
+    handler: (_request, _response, next) => next(new Refusal('rate_limited')),
   });
 }

@@ -78,6 +78,7 @@ const STATEMENTS = [
     ...SMALL_CHILD_TABLES,
   ]),
   ...indexEach('by_child', '"childId"', SMALL_CHILD_TABLES),
+  'create index "signIns_by_account" on "signIns" ("userId")',
   'create index instances_by_day on instances ("childId", date)',
   `create index instances_claimed on instances ("childId", date) where status = 'claimed'`,
   'create index children_deleted on children ("deletedAt") where "deletedAt" is not null',

@@ -24,8 +24,7 @@ export async function listFamiliesWithChildDeletedBy(db: Db, cutoff: Instant): P
   const rows = await db
     .selectFrom('children')
     .select('familyId')
-    .distinct()
     .where('deletedAt', '<=', cutoff)
     .execute();
-  return rows.map(({ familyId }) => familyId);
+  return [...new Set(rows.map(({ familyId }) => familyId))];
 }
