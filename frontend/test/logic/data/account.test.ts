@@ -80,7 +80,8 @@ describe('opening', () => {
   });
 
   test('an older reading of the account does not undo a newer edit', async () => {
-    const { phone } = await familyWithPhone();
+    const { phone, founder } = await familyWithPhone();
+    await founder.put('/me', { childModePinHash: 'old' });
     const release = phone.wire.holdNextReply('GET /me');
     await phone.setInFront(true);
     await phone.app.updateOwnParent({ childModePinHash: 'new' });
