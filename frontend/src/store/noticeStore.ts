@@ -1,8 +1,8 @@
 import { create } from 'zustand';
 
-export type NoticeTone = 'info' | 'praise' | 'problem';
+type NoticeTone = 'info' | 'praise' | 'problem';
 
-export interface Notice {
+interface Notice {
   id: number;
   text: string;
   tone: NoticeTone;
