@@ -45,6 +45,21 @@ function followDevice(): void {
   watchOtherTabs(() => void loadStoredMarks().then(trySendQueue));
 }
 
+async function readStorage(): Promise<void> {
+  await restoreSignIn();
+  const { parent } = useAccountStore.getState();
+  await Promise.all([keepCache(parent), loadStoredMarks(), loadReminderSettings()]);
+}
+
+function startBackgroundWork(): void {
+  followAccount();
+  followDevice();
+  catchUp();
+  runClock(followMidnight);
+  keepReminders();
+  eraseOfferedFiles();
+}
+
 async function open(): Promise<void> {
   linkClient({
     token: () => useAccountStore.getState().token,
@@ -52,16 +67,8 @@ async function open(): Promise<void> {
     onContact: noteContact,
     onUnauthorized: () => void endSignIn(),
   });
-  await restoreSignIn();
-  const { parent } = useAccountStore.getState();
-  await Promise.all([keepCache(parent), loadStoredMarks(), loadReminderSettings()]);
-
-  followAccount();
-  followDevice();
-  catchUp();
-  runClock(followMidnight);
-  keepReminders();
-  eraseOfferedFiles();
+  // Even with its storage unreadable, the app can work from the server.
+  await readStorage().finally(startBackgroundWork);
 }
 
 /** Resolves once what the phone has stored is in the stores. No request holds it up. */

@@ -72,6 +72,18 @@ describe('opening', () => {
     expect([phone.parent(), phone.keychain.size, phone.wire.calls]).toEqual([null, 0, []]);
   });
 
+  test('storage that cannot be read does not keep the app from syncing', async () => {
+    const { phone, teeth } = await familyWithPhone();
+    const { keys } = phone.disk;
+    phone.disk.keys = () => {
+      throw new Error('unreadable');
+    };
+    await expect(phone.start()).rejects.toThrow('unreadable');
+    phone.disk.keys = keys;
+    await settle();
+    expect(phone.statusOf(teeth)).toBe('pending');
+  });
+
   test('a PIN set on another device arrives on resume', async () => {
     const { phone, founder } = await familyWithPhone();
     await founder.put('/me', { childModePinHash: 'from-the-tablet' });
