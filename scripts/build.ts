@@ -1,6 +1,7 @@
 import { buildSync } from 'esbuild';
-import { readdirSync, statSync } from 'node:fs';
+import { readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { brotliCompressSync, gzipSync } from 'node:zlib';
 import { runStep } from './run';
 
 const WEB_SOURCES = [
@@ -20,6 +21,16 @@ function lastChangeIn(path: string): number {
   );
 }
 
+/** The server sends these as they are, so that no request pays for compression. */
+function precompress(folder: string): void {
+  const names = readdirSync(folder, { recursive: true, encoding: 'utf8' });
+  for (const name of names.filter((it) => /\.(js|ttf)$/.test(it))) {
+    const content = readFileSync(join(folder, name));
+    writeFileSync(join(folder, `${name}.gz`), gzipSync(content, { level: 9 }));
+    writeFileSync(join(folder, `${name}.br`), brotliCompressSync(content));
+  }
+}
+
 console.log('Building the server.');
 buildSync({
   entryPoints: ['backend/src/main.ts'],
@@ -31,8 +42,7 @@ buildSync({
   external: ['bcrypt', 'better-sqlite3', 'pg-native'],
   // The bundled CommonJS packages call `require`, which a module lacks.
   banner: {
-    js: `#!/usr/bin/env node
-import { createRequire as requireFrom } from 'node:module';
+    js: `import { createRequire as requireFrom } from 'node:module';
 const require = requireFrom(import.meta.url);`,
   },
 });
@@ -44,4 +54,5 @@ if (lastChangeIn('dist/web/index.html') < Math.max(...WEB_SOURCES.map(lastChange
     // The served app always talks to the address that it came from.
     { EXPO_PUBLIC_API_URL: '' },
   );
+  precompress('dist/web');
 }

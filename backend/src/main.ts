@@ -1,25 +1,45 @@
 import { fileURLToPath } from 'node:url';
 import { Command } from 'commander';
+import { version } from '../../package.json';
+import { backUp } from './commands/backup';
+import { describeDatabase } from './commands/databaseAccess';
+import { readOperatorSettings, SETTINGS_FILE } from './commands/operatorSettings';
 import { printRecoveryCode } from './commands/recoveryCode';
+import { restoreBackup } from './commands/restore';
+import { runCommand } from './commands/runCommand';
 import { serveUntilStopped } from './commands/serve';
-import { readSettings } from './config/settings';
+import { describeSettings } from './config/settings';
 
 /** This file runs as the bundle `dist/server.js`, which has the web build beside it. */
 const WEB_BUILD = fileURLToPath(new URL('./web', import.meta.url));
 
-const program = new Command('aile-panosu').action(async () => {
-  const { url } = await serveUntilStopped(readSettings(process.env), WEB_BUILD);
-  console.log(`Aile Panosu is ready at ${url}`);
-});
+const SETTINGS_HEADING = `\nSettings, from the environment or else from ${SETTINGS_FILE}:`;
+
+const program = new Command('aile-panosu')
+  .description('With no command, serves the API and the web app.')
+  .version(version)
+  .addHelpText('after', [SETTINGS_HEADING, ...describeSettings()].join('\n  '))
+  .showHelpAfterError()
+  .action(async () => {
+    const settings = readOperatorSettings();
+    const { url } = await serveUntilStopped(settings, WEB_BUILD);
+    console.log(`The data is in ${describeDatabase(settings.database)}`);
+    console.log(`Aile Panosu is ready at ${url}`);
+  });
+
+program
+  .command('backup <file>')
+  .description('copy all data to a new file; the server may be running')
+  .action((file: string) => backUp(readOperatorSettings().database, file));
+
+program
+  .command('restore <file>')
+  .description('replace all data with a backup; stop the server first')
+  .action((file: string) => restoreBackup(readOperatorSettings().database, file));
 
 program
   .command('recovery-code <email>')
-  .description('make a one-time code with which a parent sets a new password')
-  .action((email: string) => printRecoveryCode(readSettings(process.env).database, email));
+  .description('make a one-time code for a forgotten password')
+  .action((email: string) => printRecoveryCode(readOperatorSettings().database, email));
 
-try {
-  await program.parseAsync();
-} catch (error) {
-  console.error(error instanceof Error ? error.message : error);
-  process.exitCode = 1;
-}
+await runCommand(() => program.parseAsync());

@@ -1,19 +1,16 @@
-import { once } from 'node:events';
-import { createServer, type Server } from 'node:http';
-import { isIPv6, type AddressInfo } from 'node:net';
 import type { DestinationStream } from 'pino';
 import { buildApp } from './app';
 import { openDatabase } from './config/database';
+import { createListener, drain, listen, trackUpgrades } from './config/listener';
 import type { Settings } from './config/settings';
 import type { Backend } from './context';
 import { createLocalPublisher } from './modules/live/live.publisher';
+import { connectRelay, type Relay } from './modules/live/live.relay';
 import { serveLiveSockets } from './modules/live/live.sockets';
 import { startRetentionSweeps } from './modules/privacy/retention.service';
 import { createLog } from './utils/log';
 
 const PASSWORD_COST = 12;
-const SHUTDOWN_GRACE_MS = 5000;
-const IDLE_CHECK_MS = 50;
 
 /** What the starting code decides, and the environment cannot. */
 export interface ServerOptions {
@@ -28,34 +25,37 @@ export interface RunningServer {
   close: () => Promise<void>;
 }
 
-/** Lets the calls under way finish, for a while. */
-async function drain(server: Server): Promise<void> {
-  const idleCheck = setInterval(() => server.closeIdleConnections(), IDLE_CHECK_MS);
-  const deadline = setTimeout(() => server.closeAllConnections(), SHUTDOWN_GRACE_MS);
-  await once(server.close(), 'close');
-  clearInterval(idleCheck);
-  clearTimeout(deadline);
-}
-
 export async function startServer(
   settings: Settings,
   { webFolder, passwordCost = PASSWORD_COST, logDestination }: ServerOptions = {},
 ): Promise<RunningServer> {
+  const log = createLog(settings.logLevel, logDestination);
+  const server = createListener(settings);
   const database = await openDatabase(settings.database);
-  const server = createServer();
-  try {
-    await once(server.listen(settings.port, settings.host), 'listening');
-  } catch (error) {
+  let relay: Relay | undefined;
+  let url: string;
+
+  async function disconnect(): Promise<void> {
+    await relay?.close();
     await database.close();
+  }
+
+  try {
+    if (settings.database.engine === 'postgres') {
+      // A phone whose socket is cut signs in again and syncs, so it misses nothing.
+      const onGap = trackUpgrades(server);
+      relay = await connectRelay({ url: settings.database.url, db: database.db, log, onGap });
+    }
+    url = await listen(server, settings);
+  } catch (error) {
+    await disconnect();
     throw error;
   }
 
-  const host = isIPv6(settings.host) ? `[${settings.host}]` : settings.host;
-  const url = `http://${host}:${(server.address() as AddressInfo).port}`;
   const backend: Backend = {
     database,
-    publisher: createLocalPublisher(),
-    log: createLog(settings.logLevel, logDestination),
+    publisher: relay ?? createLocalPublisher(),
+    log,
     about: { publicUrl: settings.publicUrl ?? url, operator: settings.operator },
     passwordCost,
   };
@@ -66,7 +66,7 @@ export async function startServer(
   async function shutDown(): Promise<void> {
     closeSockets();
     await Promise.all([drain(server), stopSweeps()]);
-    await database.close();
+    await disconnect();
   }
 
   let closing: Promise<void> | undefined;

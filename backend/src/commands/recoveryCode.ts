@@ -1,6 +1,6 @@
 import type { DatabaseLocation } from '../config/database';
 import { issueRecoveryCode } from '../modules/accounts/recovery.service';
-import { withExistingDatabase } from './existingDatabase';
+import { withExistingDatabase } from './databaseAccess';
 
 export async function printRecoveryCode(location: DatabaseLocation, email: string): Promise<void> {
   const issued = await withExistingDatabase(location, (database) =>

@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Settings } from '../config/settings';
 import { startServer, type RunningServer } from '../server';
+import { runCommand } from './runCommand';
 
 /** Serves the API and the web build until the process is asked to stop. */
 export async function serveUntilStopped(
@@ -12,6 +13,8 @@ export async function serveUntilStopped(
     throw new Error('The web app is not built yet. Run `npm run build` first.');
   }
   const server = await startServer(settings, { webFolder });
-  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void server.close());
+  // A connection that never finished its TLS handshake would keep the process alive.
+  const stop = (): Promise<never> => server.close().then(() => process.exit());
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void runCommand(stop));
   return server;
 }

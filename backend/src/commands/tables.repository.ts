@@ -27,12 +27,16 @@ const ROWS_PER_BATCH = 500;
 
 type Row = Record<string, unknown>;
 
-export async function countRows(db: Db, table: string): Promise<number> {
+async function countRows(db: Db, table: string): Promise<number> {
   const { count } = await anyTable(db)
     .selectFrom(table)
     .select(({ fn }) => fn.countAll().as('count'))
     .executeTakeFirstOrThrow();
   return Number(count);
+}
+
+export async function describeContents(db: Db): Promise<string> {
+  return `families: ${await countRows(db, 'families')}, accounts: ${await countRows(db, 'accounts')}`;
 }
 
 export async function countMigrations(db: Db): Promise<number> {

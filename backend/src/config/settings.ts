@@ -1,4 +1,4 @@
-import { join, resolve } from 'node:path';
+import { isAbsolute, join } from 'node:path';
 import type { OperatorDetails } from '@aile-panosu/core';
 import envPaths from 'env-paths';
 import type { LevelWithSilent } from 'pino';
@@ -8,6 +8,7 @@ import type { DatabaseLocation } from './database';
 export interface Settings {
   host: string;
   port: number;
+  tls: { certFile: string; keyFile: string } | null;
   database: DatabaseLocation;
   /** Null means the served address. */
   publicUrl: string | null;
@@ -17,30 +18,84 @@ export interface Settings {
   operator: OperatorDetails;
 }
 
-const LOOPBACK = /^(localhost|::1|127(\.\d{1,3}){3})$/;
+export const USER_FOLDERS = envPaths('aile-panosu', { suffix: '' });
+
+export function isLoopback(host: string): boolean {
+  return /^(localhost|::1|\[::1\]|127(\.\d{1,3}){3})$/i.test(host);
+}
+
+function isSafeOrigin(address: string): boolean {
+  const url = URL.parse(address);
+  if (url?.pathname !== '/' || url.search !== '' || url.hash !== '') return false;
+  return url.protocol === 'https:' || (url.protocol === 'http:' && isLoopback(url.hostname));
+}
+
+const FIELDS = {
+  HOST: z.string().default('127.0.0.1').describe('address to listen on (127.0.0.1)'),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(3000).describe('port (3000)'),
+  TLS_CERT: z.string().optional().describe('PEM file with the certificate chain, for HTTPS'),
+  TLS_KEY: z.string().optional().describe('PEM file with its private key'),
+  TRUST_PROXY: z.coerce
+    .number('Must be the number of proxies, such as 1')
+    .int()
+    .min(0)
+    .default(0)
+    .describe('number of proxies in front, where one ends TLS (0)'),
+  PUBLIC_URL: z
+    .string()
+    .refine(isSafeOrigin, 'Must be an https address with no path, such as https://pano.example.com')
+    .optional()
+    .describe('base of share links (the served address)'),
+  DATA_DIR: z
+    .string()
+    .refine(isAbsolute, 'Must be a full path, so that the data is the same from every folder')
+    .default(USER_FOLDERS.data)
+    .describe(`folder of the SQLite file (${USER_FOLDERS.data})`),
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'Must start with postgres://')
+    .optional()
+    .describe('postgres://… to use PostgreSQL instead'),
+  RATE_LIMIT_FACTOR: z.coerce
+    .number()
+    .positive()
+    .default(1)
+    .describe('multiplies every rate limit (1)'),
+  LOG_LEVEL: z
+    .string()
+    .toLowerCase()
+    .pipe(z.enum(['debug', 'info', 'warn', 'error', 'silent']))
+    .default('info')
+    .describe('debug, info, warn, error or silent (info)'),
+  OPERATOR_NAME: z.string().optional().describe('who runs this server, for the privacy page'),
+  OPERATOR_CONTACT: z.string().optional().describe('where parents reach the operator'),
+  HOSTING_COUNTRY: z.string().optional().describe('where the data is kept'),
+};
+
+/** Checked even where another setting is bad, so that one message lists them all. */
+const always = (name: keyof typeof FIELDS, message: string): z.core.$ZodCustomParams => ({
+  path: [name],
+  message,
+  when: () => true,
+});
 
 const environmentSchema = z
-  .object({
-    HOST: z.string().default('127.0.0.1'),
-    PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
-    DATA_DIR: z.string().default(envPaths('aile-panosu', { suffix: '' }).data),
-    DATABASE_URL: z
-      .string()
-      .regex(/^postgres(ql)?:\/\//, 'Must start with postgres://')
-      .optional(),
-    PUBLIC_URL: z.url({ protocol: /^https?$/ }).optional(),
-    TRUST_PROXY: z.coerce.number().int().min(0).default(0),
-    RATE_LIMIT_FACTOR: z.coerce.number().positive().default(1),
-    LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
-    OPERATOR_NAME: z.string().optional(),
-    OPERATOR_CONTACT: z.string().optional(),
-    HOSTING_COUNTRY: z.string().optional(),
-  })
-  .refine(({ HOST, TRUST_PROXY }) => LOOPBACK.test(HOST) || TRUST_PROXY > 0, {
-    path: ['HOST'],
-    message: 'Traffic beyond loopback must be encrypted: set TRUST_PROXY behind a TLS proxy',
-    when: () => true,
-  });
+  .object(FIELDS)
+  .refine(
+    ({ TLS_CERT, TLS_KEY }) => !TLS_CERT === !TLS_KEY,
+    always('TLS_CERT', 'Set both TLS_CERT and TLS_KEY, or neither'),
+  )
+  .refine(
+    ({ HOST, TLS_CERT, TRUST_PROXY }) => isLoopback(HOST) || TLS_CERT || TRUST_PROXY > 0,
+    always(
+      'HOST',
+      'Traffic beyond loopback must be encrypted: set TLS_CERT and TLS_KEY, or TRUST_PROXY behind a proxy that ends TLS',
+    ),
+  );
+
+export function describeSettings(): string[] {
+  return Object.entries(FIELDS).map(([name, field]) => `${name.padEnd(19)}${field.description}`);
+}
 
 /** Throws one error that lists every bad setting. An empty value counts as not set. */
 export function readSettings(environment: Record<string, string | undefined>): Settings {
@@ -55,10 +110,11 @@ export function readSettings(environment: Record<string, string | undefined>): S
   return {
     host: data.HOST,
     port: data.PORT,
+    tls: data.TLS_CERT && data.TLS_KEY ? { certFile: data.TLS_CERT, keyFile: data.TLS_KEY } : null,
     database: data.DATABASE_URL
       ? { engine: 'postgres', url: data.DATABASE_URL }
-      : { engine: 'sqlite', file: join(resolve(data.DATA_DIR), 'aile-panosu.sqlite') },
-    publicUrl: data.PUBLIC_URL?.replace(/\/+$/, '') ?? null,
+      : { engine: 'sqlite', file: join(data.DATA_DIR, 'aile-panosu.sqlite') },
+    publicUrl: data.PUBLIC_URL ? new URL(data.PUBLIC_URL).origin : null,
     trustedProxyHops: data.TRUST_PROXY,
     rateLimitFactor: data.RATE_LIMIT_FACTOR,
     logLevel: data.LOG_LEVEL,

@@ -1,18 +1,23 @@
 import { relative } from 'node:path';
 import express, { type Request, type RequestHandler } from 'express';
+import servePrecompressed from 'express-static-gzip';
 import helmet from 'helmet';
+import { isLoopback } from '../config/settings';
 import { Refusal } from '../utils/refusal';
 
 /** Expo puts a hash of the content into the name of each script, font and picture. */
 const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/;
 
+/** Packed files all have one date, so the pages of two releases would look alike to a cache. */
+const NO_VALIDATORS = { etag: false, lastModified: false };
+
 /** The web app may load from and talk to its own server only. */
-export const securityHeaders: RequestHandler = helmet({
+const confinePage = helmet({
   contentSecurityPolicy: {
     useDefaults: false,
     directives: {
       defaultSrc: ["'self'"],
-      // react-native-web writes its styles into the page.
+      // react-native-web and expo-font write their styles into the page.
       styleSrc: ["'self'", "'unsafe-inline'"],
       imgSrc: ["'self'", 'data:'],
       objectSrc: ["'none'"],
@@ -21,7 +26,19 @@ export const securityHeaders: RequestHandler = helmet({
       frameAncestors: ["'none'"],
     },
   },
+  strictTransportSecurity: false,
 });
+
+/** The operator's other subdomains are not ours to decide for. */
+const insistOnHttps = helmet.strictTransportSecurity({ includeSubDomains: false });
+
+export const securityHeaders: RequestHandler = (request, response, next) => {
+  // On localhost, HSTS would bind every other program on this computer too.
+  const isPublicHttps = request.secure && !isLoopback(request.hostname);
+  confinePage(request, response, () =>
+    isPublicHttps ? insistOnHttps(request, response, next) : next(),
+  );
+};
 
 function asksForPage(request: Request): boolean {
   return (
@@ -34,19 +51,25 @@ function asksForPage(request: Request): boolean {
 
 /** Serves the web build's files, and its one page for each of the app's own addresses. */
 export function serveWebApp(folder: string): RequestHandler {
-  const files = express.static(folder, {
-    redirect: false,
-    setHeaders(response, file) {
-      const isHashed = HASHED_NAME.test(relative(folder, file));
-      response.setHeader(
-        'Cache-Control',
-        isHashed ? 'public, max-age=31536000, immutable' : 'no-cache',
-      );
+  const files = servePrecompressed(folder, {
+    enableBrotli: true,
+    orderPreference: ['br'],
+    serveStatic: {
+      ...NO_VALIDATORS,
+      redirect: false,
+      setHeaders(response, file) {
+        const isHashed = HASHED_NAME.test(relative(folder, file));
+        response.setHeader(
+          'Cache-Control',
+          isHashed ? 'public, max-age=31536000, immutable' : 'no-cache',
+        );
+      },
     },
   });
   const page: RequestHandler = (request, response) => {
     if (!asksForPage(request)) throw new Refusal('not_found');
-    response.sendFile('index.html', { root: folder, headers: { 'Cache-Control': 'no-cache' } });
+    const headers = { 'Cache-Control': 'no-cache' };
+    response.sendFile('index.html', { ...NO_VALIDATORS, root: folder, headers });
   };
   return express.Router().use(files, page);
 }

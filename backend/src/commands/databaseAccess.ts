@@ -1,4 +1,6 @@
 import { existsSync } from 'node:fs';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { join } from 'node:path';
 import type { DbConnection } from '../config/connection';
 import { openDatabase, type DatabaseLocation } from '../config/database';
 import { connectPostgres } from '../config/postgres';
@@ -10,6 +12,12 @@ export function describeDatabase(location: DatabaseLocation): string {
   return location.engine === 'sqlite'
     ? location.file
     : location.url.replace(/\/\/.*@/, '//').replace(/\?.*/, '');
+}
+
+export function connectAsItIs(location: DatabaseLocation): DbConnection {
+  return location.engine === 'sqlite'
+    ? connectSqlite(location.file)
+    : connectPostgres(location.url);
 }
 
 export async function closeAfter<Result>(
@@ -30,17 +38,24 @@ export async function withExistingDatabase<Result>(
 ): Promise<Result> {
   const place = describeDatabase(location);
   const absent = `There is no Aile Panosu database at ${place}. Check DATA_DIR and DATABASE_URL.`;
-  const isSqlite = location.engine === 'sqlite';
-  if (isSqlite && !existsSync(location.file)) throw new Error(absent);
+  if (location.engine === 'sqlite' && !existsSync(location.file)) throw new Error(absent);
 
   const blank = await openDatabase({ engine: 'sqlite', file: IN_MEMORY });
   const known = await closeAfter(blank, ({ db }) => countMigrations(db));
-  const database = isSqlite ? connectSqlite(location.file) : connectPostgres(location.url);
-  return closeAfter(database, async ({ db }) => {
-    const applied = await countMigrations(db);
+  return closeAfter(connectAsItIs(location), async (database) => {
+    const applied = await countMigrations(database.db);
     if (applied === 0) throw new Error(absent);
     if (applied === known) return work(database);
     const age = applied > known ? 'a newer' : 'an older';
     throw new Error(`${place} belongs to ${age} release of Aile Panosu. Use that one's command.`);
   });
+}
+
+/** Lends a file name in a private folder, which is removed afterwards. */
+export async function withScratchFile<Result>(
+  parent: string,
+  work: (file: string) => Promise<Result>,
+): Promise<Result> {
+  const folder = await mkdtemp(join(parent, 'aile-panosu-unfinished-'));
+  return work(join(folder, 'copy.sqlite')).finally(() => rm(folder, { recursive: true }));
 }

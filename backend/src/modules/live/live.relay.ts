@@ -1,0 +1,77 @@
+import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
+import type { Logger } from 'pino';
+import type { Db } from '../../config/tables';
+import { logFault } from '../../utils/log';
+import { listenOnChannel } from './live.channel';
+import { createLocalPublisher, type LiveEvent, type Publisher } from './live.publisher';
+
+const CHANNEL = 'aile_panosu_live';
+/** A notification holds less than 8000 bytes. */
+const SIGN_INS_PER_NOTICE = 100;
+
+interface Notice {
+  sender: string;
+  event: LiveEvent;
+}
+
+interface RelayOptions {
+  url: string;
+  db: Db;
+  log: Logger;
+  /** Called when events of other processes may have been missed. */
+  onGap: () => void;
+}
+
+export interface Relay extends Publisher {
+  close: () => Promise<void>;
+}
+
+/**
+ * What other processes are told. A change travels without its rows, as the empty set that follows
+ * it: a phone sees that it is behind and asks `/sync`. So a notice is small and holds no family text.
+ */
+function forOtherProcesses(event: LiveEvent): LiveEvent[] {
+  if (event.type === 'changes') {
+    const { changeSet } = event;
+    const empty = { ...changeSet, since: changeSet.cursor, rows: {}, removed: [] };
+    return [{ ...event, changeSet: empty }];
+  }
+  const parts: LiveEvent[] = [];
+  for (let start = 0; start < event.signInIds.length; start += SIGN_INS_PER_NOTICE) {
+    parts.push({ ...event, signInIds: event.signInIds.slice(start, start + SIGN_INS_PER_NOTICE) });
+  }
+  return parts;
+}
+
+/** A publisher that reaches every server process on one PostgreSQL database. */
+export async function connectRelay({ url, db, log, onGap }: RelayOptions): Promise<Relay> {
+  const local = createLocalPublisher();
+  const sender = randomUUID();
+  const outbox: string[] = [];
+  let sending = Promise.resolve();
+  const onFault = (fault: unknown): void => logFault(log, fault, 'the relay of live events');
+
+  function onPayload(payload: string): void {
+    const notice = JSON.parse(payload) as Notice;
+    if (notice.sender !== sender) local.publish(notice.event);
+  }
+
+  async function emptyOutbox(): Promise<void> {
+    if (outbox.length === 0) return;
+    await sql`select pg_notify(${CHANNEL}, unnest(${outbox.splice(0)}::text[]))`.execute(db);
+  }
+
+  const stopListening = await listenOnChannel(url, CHANNEL, { onPayload, onGap, onFault });
+  return {
+    subscribe: local.subscribe,
+    publish(own) {
+      local.publish(own);
+      for (const event of forOtherProcesses(own)) {
+        outbox.push(JSON.stringify({ sender, event } satisfies Notice));
+      }
+      sending = sending.then(emptyOutbox).catch(onFault);
+    },
+    close: () => sending.then(stopListening),
+  };
+}
