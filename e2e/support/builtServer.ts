@@ -1,39 +1,29 @@
-import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { createInterface } from 'node:readline';
+import { launch } from '../../backend/test/operations/support/serverProcess';
+
+const execArgv = ['--import', new URL('./movableClock.js', import.meta.url).href];
 
 /** What `npm start` serves, as its own process on its own SQLite file, starting at `now`. */
-export async function startBuiltServer(now: string, settings = {}) {
+export async function startBuiltServer(now: string, overrides = {}) {
   const dataDir = await mkdtemp(join(tmpdir(), 'aile-panosu-'));
+  const settings = {
+    DATA_DIR: dataDir,
+    LOG_LEVEL: 'error',
+    RATE_LIMIT_FACTOR: '1000',
+    ...overrides,
+  };
   let shiftMs = Date.parse(now) - Date.now();
-  let child;
+  let server;
 
-  async function start(port) {
-    child = fork(new URL('../../dist/server.js', import.meta.url), {
-      cwd: dataDir,
-      execArgv: ['--import', new URL('./movableClock.js', import.meta.url).href],
-      env: {
-        PORT: port,
-        DATA_DIR: dataDir,
-        LOG_LEVEL: 'error',
-        RATE_LIMIT_FACTOR: '1000',
-        CLOCK_SHIFT_MS: String(shiftMs),
-        ...settings,
-      },
-      stdio: ['ignore', 'pipe', 'inherit', 'ipc'],
+  function start(port) {
+    server = launch(dataDir, { PORT: port, CLOCK_SHIFT_MS: shiftMs, ...settings }, [], {
+      execArgv,
     });
-    for await (const line of createInterface(child.stdout)) {
-      const [address] = line.match(/https?:\/\/\S+/) ?? [];
-      if (address) return address;
-    }
-    throw new Error('The server did not start. Has `npm run build` run?');
-  }
-
-  async function stop() {
-    if (child.kill()) await once(child, 'exit');
+    server.child.stderr.pipe(process.stderr);
+    return server.ready();
   }
 
   const url = await start('0');
@@ -43,10 +33,17 @@ export async function startBuiltServer(now: string, settings = {}) {
     now: () => new Date(Date.now() + shiftMs),
     async travelTo(instant: string) {
       shiftMs = Date.parse(instant) - Date.now();
-      child.send(shiftMs);
-      await once(child, 'message');
+      server.child.send(shiftMs);
+      await once(server.child, 'message');
     },
-    restart: () => stop().then(() => start(new URL(url).port)),
-    close: () => stop().then(() => rm(dataDir, { recursive: true })),
+    /** Runs one of the operator's commands on this server's data. */
+    run: (...args: string[]) =>
+      launch(dataDir, { CLOCK_SHIFT_MS: shiftMs, ...settings }, args, { execArgv }).ended,
+    async restart(whileStopped?: () => Promise<unknown>) {
+      await server.stop();
+      await whileStopped?.();
+      return start(new URL(url).port);
+    },
+    close: () => server.stop().then(() => rm(dataDir, { recursive: true })),
   };
 }

@@ -54,9 +54,9 @@ async function fillPostgres(target: DbConnection, fill: Fill): Promise<void> {
 }
 
 /** One transaction, so a failure at any point leaves the present data as it was. */
-function replaceDatabase(location: DatabaseLocation, source: Db): Promise<void> {
+async function replaceDatabase(location: DatabaseLocation, source: Db): Promise<void> {
   const fillAlone = location.engine === 'sqlite' ? fillSqlite : fillPostgres;
-  return closeAfter(connectAsItIs(location), (target) =>
+  await closeAfter(connectAsItIs(location), (target) =>
     fillAlone(target, async (db) => {
       await replaceAllRows(source, db);
       await renewEpochs(db);
