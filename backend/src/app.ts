@@ -3,7 +3,7 @@ import compression from 'compression';
 import cors from 'cors';
 import express, { type Express, type RequestHandler } from 'express';
 import type { Settings } from './config/settings';
-import type { ApiRoute, Backend } from './context';
+import type { ApiRoute, Backend, SignedInCall } from './context';
 import { answerFailures } from './middleware/failures';
 import { limitRate } from './middleware/rateLimits';
 import { logRequests } from './middleware/requestLog';
@@ -21,8 +21,15 @@ const refuseUnknown: RequestHandler = () => {
 };
 
 function answerWith({ answer }: ApiRoute, backend: Backend): RequestHandler {
-  return async ({ params, query, body }, response) => {
-    const call = { backend, caller: callerOf(response), params, query, body: body as unknown };
+  return async (request, response) => {
+    const call: SignedInCall = {
+      backend,
+      caller: callerOf(response),
+      params: request.params,
+      query: request.query,
+      body: request.body,
+      readOrigin: () => `${request.protocol}://${request.host}`,
+    };
     const reply: Reply<object> = { ok: true, data: (await answer(call)) ?? {} };
     response.setHeader('Cache-Control', 'no-store').json(reply);
   };

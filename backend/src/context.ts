@@ -1,4 +1,4 @@
-import type { AboutServer } from '@aile-panosu/core';
+import type { OperatorDetails } from '@aile-panosu/core';
 import type { Logger } from 'pino';
 import type { DbConnection, DbTransaction } from './config/connection';
 import type { LiveEvent, Publisher } from './modules/live/live.publisher';
@@ -8,7 +8,8 @@ export interface Backend {
   database: DbConnection;
   publisher: Publisher;
   log: Logger;
-  about: AboutServer;
+  /** Without a `publicUrl`, links lead to the address that the caller used. */
+  about: { publicUrl: string | null; operator: OperatorDetails };
   /** bcrypt's cost. */
   passwordCost: number;
 }
@@ -24,6 +25,8 @@ export interface PublicCall {
   params: unknown;
   query: unknown;
   body: unknown;
+  /** The server's address as the caller sees it. */
+  readOrigin: () => string;
 }
 
 export interface SignedInCall extends PublicCall {

@@ -15,7 +15,7 @@ const SECRET = 'Gülşahnur';
 
 let folder, server, home;
 beforeEach(async () => {
-  vi.useFakeTimers({ toFake: ['Date', 'setInterval', 'clearInterval'] });
+  vi.useFakeTimers({ toFake: ['Date', 'performance', 'setInterval', 'clearInterval'] });
   setClock(MON);
   folder = mkdtempSync(join(tmpdir(), 'aile-panosu-'));
   server = await startTestServer({ database: { engine: 'sqlite', file: join(folder, 'db') } });
@@ -103,7 +103,8 @@ describe('no trace is left in the files', () => {
   });
 
   test('of rows that have moved between pages', async () => {
-    const sizes = fc.sample(fc.noBias(fc.nat(400)), { seed: 1, numRuns: 120 });
+    // With this seed, `secure_delete` alone leaves a copy behind.
+    const sizes = fc.sample(fc.noBias(fc.nat(400)), { seed: 22, numRuns: 120 });
     const notes = [];
     for (const [index, size] of sizes.entries()) {
       const label = `<${index}>`;
