@@ -93,7 +93,7 @@ describe('a signed-in parent', () => {
       status: 403,
       error: { code: 'wrong_password' },
     });
-    expect((await check(TEST_PASSWORD)).status).toBe(200);
+    expect(await check(TEST_PASSWORD)).toEqual({ status: 200, ok: true, data: {} });
   });
 
   test('changes the password, which ends their other sign-ins', async () => {

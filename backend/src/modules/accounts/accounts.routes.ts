@@ -65,9 +65,7 @@ export const accountRoutes: ApiRoute[] = [
     method: 'post',
     path: '/me/password/check',
     tightLimit: 'account',
-    answer: async (call) => {
-      await confirmPassword(call, readInput(passwordCheckSchema, call.body).password);
-      return { parent: await saveProfile(call, { childModePinHash: null }) };
-    },
+    answer: (call) =>
+      confirmPassword(call, readInput(passwordCheckSchema, call.body).password).then(() => ({})),
   },
 ];

@@ -12,10 +12,10 @@ export const childRoutes: ApiRoute[] = [
   {
     method: 'delete',
     path: '/children/:id',
-    answer: (call) => {
-      const { purge } = readInput(childRemovalSchema, call.query);
-      return changeFamily(call, (change) => removeChild(change, readId(call.params), purge));
-    },
+    answer: (call) =>
+      changeFamily(call, (change) =>
+        removeChild(change, readId(call.params), readInput(childRemovalSchema, call.query).purge),
+      ),
   },
   {
     method: 'get',

@@ -1,7 +1,6 @@
 import type { ApiRoute } from '../../context';
-import { readInput } from '../../utils/validation';
-import { putRoute } from '../changes/changes.routes';
-import { changeFamily, withFamily } from '../changes/changes.service';
+import { putRoute, queryRoute } from '../changes/changes.routes';
+import { changeFamily } from '../changes/changes.service';
 import { markInstance, readInstances } from './instances.service';
 import { instanceQuerySchema, markSchema } from './instances.validator';
 
@@ -9,12 +8,5 @@ export const instanceRoutes: ApiRoute[] = [
   putRoute('/instances', markSchema, markInstance),
   // Every change starts by settling the family's days, so there is nothing left to do.
   { method: 'post', path: '/instances/ensure', answer: (call) => changeFamily(call, () => {}) },
-  {
-    method: 'get',
-    path: '/instances',
-    answer: (call) => {
-      const query = readInput(instanceQuerySchema, call.query);
-      return withFamily(call, (change) => readInstances(change, query));
-    },
-  },
+  queryRoute('/instances', instanceQuerySchema, readInstances),
 ];

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import type { ApiRoute } from '../../context';
-import { readInput } from '../../utils/validation';
-import { withFamily } from '../changes/changes.service';
+import { queryRoute } from '../changes/changes.routes';
 import { readChangesSince } from './sync.service';
 
 const syncQuerySchema = z.object({
@@ -13,13 +12,4 @@ const syncQuerySchema = z.object({
   initial: z.stringbool().default(false),
 });
 
-export const syncRoutes: ApiRoute[] = [
-  {
-    method: 'get',
-    path: '/sync',
-    answer: (call) => {
-      const query = readInput(syncQuerySchema, call.query);
-      return withFamily(call, (change) => readChangesSince(change, query));
-    },
-  },
-];
+export const syncRoutes: ApiRoute[] = [queryRoute('/sync', syncQuerySchema, readChangesSince)];
