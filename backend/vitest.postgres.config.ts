@@ -1,5 +1,5 @@
 import { mergeConfig } from 'vitest/config';
-import everyday from './vitest.config';
+import everyday from './vitest.config.ts';
 
 if (!process.env.TEST_DATABASE_URL) throw new Error('Set TEST_DATABASE_URL, or run .ci/postgres.');
 
