@@ -1,3 +1,53 @@
-export function RecoveryScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { failedWith } from '../../api/callFailure';
+import { ActionButton } from '../../components/buttons/ActionButton';
+import { OperatorCard } from '../../components/cards/OperatorCard';
+import { EmailField, PasswordField } from '../../components/fields/AccountFields';
+import { CodeField } from '../../components/fields/CodeField';
+import { Page } from '../../components/layout/Page';
+import { Copy } from '../../components/text/Copy';
+import { useSubmitForm } from '../../hooks/useSubmitForm';
+import { recoverAccount } from '../../services/account';
+
+const BLANK = { email: '', code: '', password: '' };
+
+export function RecoveryScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { control, setError, submit } = useSubmitForm(BLANK, recover);
+
+  async function recover({ email, code, password }: typeof BLANK): Promise<void> {
+    try {
+      await recoverAccount(email, code, password);
+    } catch (error) {
+      // The usual words for this refusal speak of a password.
+      if (!failedWith(error, 'wrong_credentials')) throw error;
+      setError('code', { message: t('welcome.recovery.mismatch') }, { shouldFocus: true });
+    }
+  }
+
+  return (
+    <Page
+      title={t('welcome.forgot')}
+      footer={<ActionButton label={t('welcome.recovery.submit')} action={submit} />}
+    >
+      <Copy>{t('welcome.recovery.explanation')}</Copy>
+      <OperatorCard details={['name', 'contact']} />
+      <EmailField control={control} name="email" />
+      <CodeField
+        control={control}
+        name="code"
+        label={t('welcome.recovery.code')}
+        placeholder={t('welcome.recovery.pattern')}
+        rule={(typed) => (typed.trim() ? null : t('fieldProblem.required'))}
+      />
+      <PasswordField
+        control={control}
+        name="password"
+        label={t('settings.password.next')}
+        isNew
+        onSubmitEditing={() => void submit.run()}
+      />
+    </Page>
+  );
 }

@@ -1,24 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { ActionButton } from '../../components/buttons/ActionButton';
 import { PillButton } from '../../components/buttons/PillButton';
+import { PrivacyLink } from '../../components/buttons/PrivacyLink';
 import { SegmentSwitch } from '../../components/buttons/SegmentSwitch';
-import { AppMark } from '../../components/cards/AppMark';
 import { Panel } from '../../components/cards/Panel';
+import { WaitingInvitation } from '../../components/feedback/WaitingInvitation';
 import { EmailField, PasswordField } from '../../components/fields/AccountFields';
-import { Column, Row } from '../../components/layout/Flow';
-import { PageFrame } from '../../components/layout/PageFrame';
-import { Copy } from '../../components/text/Copy';
+import { EntryPage } from '../../components/layout/EntryPage';
+import { Row } from '../../components/layout/Flow';
 import { useSubmitForm } from '../../hooks/useSubmitForm';
 import { signIn, signUp } from '../../services/account';
-import { extent } from '../../theme';
+import { useSetupStore } from '../../store/setupStore';
 
 export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [isNew, setNew] = useState(true);
+  const wasSignedOut = useSetupStore((state) => state.wasSignedOut);
+  const [isNew, setNew] = useState(!wasSignedOut);
   const { control, submit } = useSubmitForm({ email: '', password: '' }, ({ email, password }) =>
     (isNew ? signUp : signIn)(email, password),
   );
@@ -28,55 +28,34 @@ export function WelcomeScreen(): ReactElement {
   ];
 
   return (
-    <PageFrame>
-      <Column gap="lg" style={styles.middle}>
-        <Column gap="xs" centered>
-          <AppMark size={88} />
-          <Copy variant="display" level={1} centered>
-            {t('appName')}
-          </Copy>
-          <Copy tone="muted" centered>
-            {t('welcome.tagline')}
-          </Copy>
-        </Column>
-        <Panel gap="lg">
-          <SegmentSwitch
-            label={t('welcome.mode')}
-            choices={modes}
-            value={isNew}
-            onChange={setNew}
-          />
-          <EmailField control={control} name="email" />
-          <PasswordField
-            control={control}
-            name="password"
-            label={t('common.password')}
-            isNew={isNew}
-            onSubmitEditing={() => void submit.run()}
-          />
-          <ActionButton label={t(isNew ? 'welcome.signUp' : 'welcome.signIn')} action={submit} />
-        </Panel>
-        <Row gap="none" wrap centered>
-          {!isNew && (
-            <PillButton
-              variant="plain"
-              size="compact"
-              label={t('welcome.forgot')}
-              onPress={() => navigation.navigate('Recovery')}
-            />
-          )}
+    <EntryPage
+      title={t('appName')}
+      lead={t(wasSignedOut ? 'welcome.signedOut' : 'welcome.tagline')}
+    >
+      <WaitingInvitation text={t('welcome.invited')} />
+      <Panel gap="lg">
+        <SegmentSwitch label={t('welcome.mode')} choices={modes} value={isNew} onChange={setNew} />
+        <EmailField control={control} name="email" />
+        <PasswordField
+          control={control}
+          name="password"
+          label={t('common.password')}
+          isNew={isNew}
+          onSubmitEditing={() => void submit.run()}
+        />
+        <ActionButton label={t(isNew ? 'welcome.signUp' : 'welcome.signIn')} action={submit} />
+      </Panel>
+      <Row gap="none" wrap centered>
+        {!isNew && (
           <PillButton
             variant="plain"
             size="compact"
-            label={t('welcome.privacy')}
-            onPress={() => navigation.navigate('Privacy')}
+            label={t('welcome.forgot')}
+            onPress={() => navigation.navigate('Recovery')}
           />
-        </Row>
-      </Column>
-    </PageFrame>
+        )}
+        <PrivacyLink />
+      </Row>
+    </EntryPage>
   );
 }
-
-const styles = StyleSheet.create({
-  middle: { margin: 'auto', width: '100%', maxWidth: extent.sheet },
-});

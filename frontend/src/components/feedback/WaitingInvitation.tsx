@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { handToPhoneApp } from '../../services/device/links';
+import { useInvitationStore } from '../../store/invitationStore';
+import { PillButton } from '../buttons/PillButton';
+import { Callout } from './Callout';
+
+/** Shows only after an invitation link was opened. */
+export function WaitingInvitation({ text }: { text: string }): ReactElement | null {
+  const { t } = useTranslation();
+  const code = useInvitationStore((state) => state.code);
+  if (code === null) return null;
+  return (
+    <Callout icon="mail-open" text={text}>
+      {handToPhoneApp && (
+        <PillButton
+          variant="plain"
+          size="compact"
+          icon="phone-portrait-outline"
+          label={t('setup.invitation.openInApp')}
+          onPress={() => handToPhoneApp?.(code)}
+        />
+      )}
+    </Callout>
+  );
+}

@@ -1,0 +1,14 @@
+import { useEffect } from 'react';
+import { translate } from '../locales/i18n';
+import { dropInvitation, useInvitationStore } from '../store/invitationStore';
+import { showNotice } from '../store/noticeStore';
+
+/** For the screens of a parent with a family. A link opened in child mode waits for them. */
+export function useInvitationNotice(): void {
+  const code = useInvitationStore((state) => state.code);
+  useEffect(() => {
+    if (code === null) return;
+    showNotice(translate('setup.invitation.alreadyMember'), 'problem');
+    dropInvitation();
+  }, [code]);
+}

@@ -1,0 +1,66 @@
+import { readInviteCode, type Family } from '@aile-panosu/core';
+import { useEffect, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../../../components/buttons/ActionButton';
+import { SegmentSwitch } from '../../../components/buttons/SegmentSwitch';
+import { Panel } from '../../../components/cards/Panel';
+import { CodeField } from '../../../components/fields/CodeField';
+import { FamilyNameField, OwnNameField } from '../../../components/fields/FamilyFields';
+import { useSubmitForm } from '../../../hooks/useSubmitForm';
+import { foundAndShowCode, joinWithTypedCode } from '../../../services/familySetup';
+import { useInvitationStore } from '../../../store/invitationStore';
+
+/** One form for both ways, so that switching between them keeps what was typed. */
+export function SetupForm({ onFounded }: { onFounded: (family: Family) => void }): ReactElement {
+  const { t } = useTranslation();
+  const invited = useInvitationStore((state) => state.code);
+  const { control, setValue, submit } = useSubmitForm(
+    { isJoining: invited !== null, name: '', code: invited ?? '', displayName: '' },
+    ({ isJoining, name, code, displayName }) =>
+      isJoining
+        ? joinWithTypedCode(code, displayName)
+        : foundAndShowCode(name, displayName).then(onFounded),
+  );
+  const isJoining = useWatch({ control, name: 'isJoining' });
+  const ways = [
+    { value: false, label: t('setup.foundTab') },
+    { value: true, label: t('setup.joinTab') },
+  ];
+
+  // On a phone, a link can arrive while the form is open.
+  useEffect(() => {
+    if (invited === null) return;
+    setValue('isJoining', true);
+    setValue('code', invited, { shouldValidate: true });
+  }, [invited, setValue]);
+
+  return (
+    <Panel gap="lg">
+      <SegmentSwitch
+        label={t('setup.way')}
+        choices={ways}
+        value={isJoining}
+        onChange={(chosen) => setValue('isJoining', chosen)}
+      />
+      {isJoining ? (
+        <CodeField
+          control={control}
+          name="code"
+          label={t('setup.code.label')}
+          hint={t('setup.code.hint')}
+          placeholder={t('setup.code.pattern')}
+          rule={(typed) => (readInviteCode(typed) ? null : t('setup.code.misshapen'))}
+        />
+      ) : (
+        <FamilyNameField control={control} name="name" />
+      )}
+      <OwnNameField
+        control={control}
+        name="displayName"
+        onSubmitEditing={() => void submit.run()}
+      />
+      <ActionButton label={t(isJoining ? 'setup.join' : 'setup.found')} action={submit} />
+    </Panel>
+  );
+}
