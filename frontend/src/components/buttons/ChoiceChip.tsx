@@ -13,6 +13,8 @@ export interface Choice<Value> {
 interface Props extends Omit<Choice<unknown>, 'value'> {
   isChosen: boolean;
   role?: 'radio' | 'checkbox';
+  /** Narrow, with its tick underneath, so that a week fits on one line. */
+  isDense?: boolean;
   onPress: () => void;
 }
 
@@ -21,6 +23,7 @@ export function ChoiceChip({
   picture,
   isChosen,
   role = 'radio',
+  isDense,
   onPress,
 }: Props): ReactElement {
   const styles = useStyles();
@@ -31,13 +34,20 @@ export function ChoiceChip({
       aria-label={label}
       aria-checked={isChosen}
       onPress={onPress}
-      style={[styles.chip, Boolean(picture) && styles.pictured, isChosen && styles.chosen]}
+      style={[
+        styles.chip,
+        Boolean(picture) && styles.pictured,
+        isDense && styles.dense,
+        isChosen && styles.chosen,
+      ]}
     >
       {picture}
-      <Copy variant="label" tone={tone} numberOfLines={1}>
+      <Copy variant="label" tone={tone} numberOfLines={1} maxFontSizeMultiplier={isDense ? 1.3 : 2}>
         {label}
       </Copy>
-      {isChosen && role === 'checkbox' && <Glyph name="checkmark" size={16} tone={tone} />}
+      {role === 'checkbox' && (
+        <Glyph name={isChosen ? 'checkmark' : 'ellipse-outline'} size={16} tone={tone} />
+      )}
     </Tappable>
   );
 }
@@ -56,5 +66,13 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.card,
   },
   pictured: { paddingLeft: space.xs + 2 },
+  dense: {
+    flex: 1,
+    flexDirection: 'column',
+    gap: 0,
+    paddingHorizontal: 0,
+    paddingVertical: space.xs + 2,
+    borderRadius: corner.tile,
+  },
   chosen: { backgroundColor: palette.accentFill, borderColor: palette.accent },
 }));

@@ -8,6 +8,7 @@ import { useField, type FieldProps } from './useField';
 
 interface Props<Values extends FieldValues, Value> extends FieldProps<Values, Value[]> {
   choices: readonly Choice<Value>[];
+  isDense?: boolean;
   /** Shortcuts, above the chips. */
   children?: ReactNode;
 }
@@ -18,6 +19,7 @@ const atLeastOne = (chosen: unknown[]): string | null =>
 /** One or more of the choices, kept in the order in which they are offered. */
 export function SeveralField<Values extends FieldValues, Value>({
   choices,
+  isDense,
   children,
   ...field
 }: Props<Values, Value>): ReactElement {
@@ -35,12 +37,13 @@ export function SeveralField<Values extends FieldValues, Value>({
   return (
     <FieldFrame {...frame}>
       {children}
-      <Row role="group" aria-label={frame.label} gap="sm" wrap>
+      <Row role="group" aria-label={frame.label} gap="sm" wrap style={isDense && { gap: 3 }}>
         {choices.map(({ value, ...chip }) => (
           <ChoiceChip
             key={String(value)}
             {...chip}
             role="checkbox"
+            isDense={isDense}
             isChosen={chosen.includes(value)}
             onPress={() => toggle(value)}
           />

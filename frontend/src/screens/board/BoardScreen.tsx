@@ -49,6 +49,7 @@ function FamilyBoard(): ReactElement {
   const isOnline = useConnectionStore((state) => state.isOnline);
   const [{ childId, slot }, setFilter] = useState(NO_FILTER);
   const chosen = children.find(({ id }) => id === childId);
+  const filter = { childId: chosen?.id ?? null, slot };
 
   const actions = (
     <>
@@ -71,14 +72,12 @@ function FamilyBoard(): ReactElement {
       title={t('tabs.Board')}
       subtitle={showDay(today, 'recent')}
       actions={actions}
-      controls={
-        <BoardFilters filter={{ childId: chosen?.id ?? null, slot }} onChange={setFilter} />
-      }
+      controls={<BoardFilters filter={filter} onChange={setFilter} />}
       // Below the list, so that a signal that comes and goes never moves a row under a thumb.
       footer={!isOnline && <Callout icon="cloud-offline" text={t('board.offline')} />}
     >
       <WelcomeBack otherwise={<YesterdayStrip />} />
-      <WaitingClaims />
+      <WaitingClaims {...filter} />
       <Row gap="lg" wrap style={{ alignItems: 'flex-start' }}>
         {(chosen ? [chosen] : children).map((child) => (
           <ChildDayCard key={child.id} child={child} slot={slot} />

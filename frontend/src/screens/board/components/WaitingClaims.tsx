@@ -13,13 +13,16 @@ import { nameOfDay } from '../../../locales/dayNames';
 import { markInstance } from '../../../services/marks';
 import { confirmWithPraise } from '../../../services/praise';
 import { showNotice } from '../../../store/noticeStore';
+import type { BoardFilter } from './BoardFilters';
 
 const SHOWN_AT_FIRST = 3;
 
-export function WaitingClaims(): ReactElement | null {
+export function WaitingClaims({ childId, slot }: BoardFilter): ReactElement | null {
   const { t } = useTranslation();
   const today = useToday();
-  const entries = useClaims();
+  const entries = useClaims().filter(
+    ({ task }) => (childId ?? task.childId) === task.childId && (slot ?? task.slot) === task.slot,
+  );
   const claims = useChildren().flatMap((child) =>
     entries
       .filter(({ instance }) => instance.childId === child.id)

@@ -11,6 +11,7 @@ import { Column, Row } from '../../../components/layout/Flow';
 import { LongList } from '../../../components/layout/LongList';
 import { Glyph } from '../../../components/text/Glyph';
 import { useChildren, useRewards } from '../../../hooks/data';
+import { space } from '../../../theme';
 import { RedeemSheet } from './RedeemSheet';
 import { RewardIdeas } from './RewardIdeas';
 
@@ -50,8 +51,8 @@ export function RewardShelves(): ReactElement {
       <LongList
         items={shelf}
         renderItem={(reward) => (
-          <Panel key={reward.id}>
-            <Row>
+          <Panel key={reward.id} style={{ padding: space.md }}>
+            <Row gap="sm">
               <Column grow>
                 <ListRow
                   leading={<RewardPicture reward={reward} />}

@@ -17,6 +17,7 @@ export function WeekdaysField({ form }: { form: UseFormReturn<TaskValues> }): Re
       name="weekdays"
       label={t('taskEditor.weekdays')}
       choices={days}
+      isDense
     >
       <Row gap="sm" wrap>
         {REPEAT_PATTERNS.map(({ key, weekdays }) => (
