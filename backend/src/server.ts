@@ -56,7 +56,7 @@ export async function startServer(
     database,
     publisher: relay ?? createLocalPublisher(),
     log,
-    about: { publicUrl: settings.publicUrl ?? url, operator: settings.operator },
+    about: { publicUrl: settings.publicUrl, operator: settings.operator },
     passwordCost,
   };
   server.on('request', buildApp(backend, settings, webFolder));

@@ -25,7 +25,7 @@ export async function signUpDirectly(database: DbConnection, email: string): Pro
     database,
     publisher: createLocalPublisher(),
     log: createLog('error'),
-    about: { publicUrl: '', operator: { name: null, contact: null, hostingCountry: null } },
+    about: { publicUrl: null, operator: { name: null, contact: null, hostingCountry: null } },
     passwordCost: CHEAPEST_PASSWORD_COST,
   };
   const credentials = { email, password: PASSWORD };

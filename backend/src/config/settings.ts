@@ -10,7 +10,7 @@ export interface Settings {
   port: number;
   tls: { certFile: string; keyFile: string } | null;
   database: DatabaseLocation;
-  /** Null means the served address. */
+  /** Null means the address at which the caller reached the server. */
   publicUrl: string | null;
   trustedProxyHops: number;
   rateLimitFactor: number;
@@ -45,7 +45,7 @@ const FIELDS = {
     .string()
     .refine(isSafeOrigin, 'Must be an https address with no path, such as https://pano.example.com')
     .optional()
-    .describe('base of share links (the served address)'),
+    .describe('base of share links (the address that the app calls)'),
   DATA_DIR: z
     .string()
     .refine(isAbsolute, 'Must be a full path, so that the data is the same from every folder')
