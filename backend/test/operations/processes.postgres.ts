@@ -124,8 +124,9 @@ test.each(['fast', 'immediate'])(
 
     await cluster.stop(mode);
     expect(await clientOf(first.url).send('GET', '/health')).toMatchObject({ status: 500 });
-    expect(await stopWriting()).toBeGreaterThan(0);
     await cluster.start();
+    await busy.waitForMarks(50);
+    expect(await stopWriting()).toBeGreaterThan(0);
     await busy.expectNothingLost(second.url);
 
     await family.mark(first.url);
