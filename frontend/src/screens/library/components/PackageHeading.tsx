@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '../../../components/cards/ListRow';
+import { PictureTile } from '../../../components/cards/PictureTile';
+import type { TaskPackage } from '../../../content/library';
+import { nameOfWeekdays } from '../../../locales/weekdayNames';
+
+export function PackageHeading({ pack }: { pack: TaskPackage }): ReactElement {
+  const { t } = useTranslation();
+  const size = t('library.tasks', { n: pack.templateIds.length });
+  return (
+    <ListRow
+      leading={<PictureTile emoji={pack.icon} />}
+      title={pack.titleTr}
+      detail={`${size} · ${nameOfWeekdays(pack.weekdays)}`}
+    />
+  );
+}

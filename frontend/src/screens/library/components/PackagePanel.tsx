@@ -1,0 +1,45 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PillButton } from '../../../components/buttons/PillButton';
+import { Panel } from '../../../components/cards/Panel';
+import { StarPill } from '../../../components/cards/StarPill';
+import { Column, Row } from '../../../components/layout/Flow';
+import { TaskPicture } from '../../../components/tasks/TaskPicture';
+import { Copy } from '../../../components/text/Copy';
+import { templatesOf, type TaskPackage } from '../../../content/library';
+import { PackageHeading } from './PackageHeading';
+import { PackageSheet } from './PackageSheet';
+
+interface Props {
+  pack: TaskPackage;
+  childId?: string;
+}
+
+export function PackagePanel({ pack, childId }: Props): ReactElement {
+  const { t } = useTranslation();
+  const [isAsking, setAsking] = useState(false);
+  return (
+    <Panel role="group" aria-label={pack.titleTr}>
+      <PackageHeading pack={pack} />
+      <Column gap="xs">
+        {templatesOf(pack).map((template) => (
+          <Row key={template.id} gap="sm">
+            <TaskPicture task={template} size={32} />
+            <Column grow>
+              <Copy variant="small">{template.titleTr}</Copy>
+            </Column>
+            <StarPill points={template.defaultPoints} />
+          </Row>
+        ))}
+      </Column>
+      <PillButton
+        size="compact"
+        icon="add"
+        label={t('library.addPackage')}
+        about={pack.titleTr}
+        onPress={() => setAsking(true)}
+      />
+      {isAsking && <PackageSheet pack={pack} childId={childId} onClose={() => setAsking(false)} />}
+    </Panel>
+  );
+}

@@ -1,0 +1,125 @@
+import {
+  AGE_GROUPS,
+  ageBandOn,
+  AREAS,
+  type AgeBand,
+  type Area,
+  type Child,
+} from '@aile-panosu/core';
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+import { ChipRow } from '../../../components/buttons/ChipRow';
+import { PillButton } from '../../../components/buttons/PillButton';
+import { RoundButton } from '../../../components/buttons/RoundButton';
+import { EmptyState } from '../../../components/feedback/EmptyState';
+import { TextBox } from '../../../components/fields/TextBox';
+import { Column, Row } from '../../../components/layout/Flow';
+import { Copy } from '../../../components/text/Copy';
+import { findTemplates, type TaskTemplate } from '../../../content/library';
+import { useToday } from '../../../hooks/data';
+import { corner, space } from '../../../theme';
+import { TemplateRow } from './TemplateRow';
+
+interface Filter {
+  query: string;
+  ageGroup: AgeBand | null;
+  area: Area | null;
+}
+
+const NO_FILTER: Filter = { query: '', ageGroup: null, area: null };
+
+/** Opened for a child, it starts at that child's age. */
+export function TemplateBrowser({ child }: { child?: Child }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const today = useToday();
+  const list = useRef<FlatList<TaskTemplate>>(null);
+  const [filter, setFilter] = useState(
+    child ? { ...NO_FILTER, ageGroup: ageBandOn(child.birthDate, today) } : NO_FILTER,
+  );
+  const templates = useMemo(() => findTemplates(filter), [filter]);
+
+  function refine(change: Partial<Filter>): void {
+    setFilter({ ...filter, ...change });
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
+  const chips = (
+    <Column gap="sm">
+      <ChipRow
+        label={t('library.ageGroup')}
+        choices={[
+          { value: null, label: t('library.everyAge') },
+          ...AGE_GROUPS.map((value) => ({ value, label: t(`library.ages.${value}`) })),
+        ]}
+        value={filter.ageGroup}
+        onChange={(ageGroup) => refine({ ageGroup })}
+      />
+      <ChipRow
+        label={t('taskEditor.area')}
+        choices={[
+          { value: null, label: t('library.everyArea') },
+          ...AREAS.map((value) => ({ value, label: t(`area.${value}`) })),
+        ]}
+        value={filter.area}
+        onChange={(area) => refine({ area })}
+      />
+      <Copy variant="small" tone="muted" aria-live="polite">
+        {t('library.tasks', { n: templates.length })}
+      </Copy>
+    </Column>
+  );
+  const nothingFound = (
+    <EmptyState emoji="🔎" title={t('library.notFound')} body={t('library.notFoundBody')}>
+      <PillButton variant="soft" label={t('library.showAll')} onPress={() => refine(NO_FILTER)} />
+      <PillButton
+        variant="plain"
+        label={t('library.writeOwn')}
+        onPress={() => navigation.navigate('TaskEditor', child && { childId: child.id })}
+      />
+    </EmptyState>
+  );
+
+  return (
+    <Column gap="sm" grow>
+      <Row gap="sm">
+        <TextBox
+          label={t('library.search')}
+          placeholder={t('library.searchExample')}
+          value={filter.query}
+          onChangeText={(query) => refine({ query })}
+          enterKeyHint="search"
+          autoCapitalize="none"
+          autoCorrect={false}
+          style={styles.search}
+        />
+        {filter.query !== '' && (
+          <RoundButton
+            icon="close"
+            label={t('library.clearSearch')}
+            onPress={() => refine({ query: '' })}
+          />
+        )}
+      </Row>
+      <FlatList
+        ref={list}
+        data={templates}
+        renderItem={({ item }) => <TemplateRow template={item} childId={child?.id} />}
+        ListHeaderComponent={chips}
+        ListEmptyComponent={nothingFound}
+        windowSize={5}
+        keyboardShouldPersistTaps="handled"
+        style={styles.toPageEdges}
+        contentContainerStyle={styles.rows}
+      />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { borderRadius: corner.chip, paddingHorizontal: space.lg },
+  toPageEdges: { marginHorizontal: -space.lg },
+  rows: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.xxl },
+});
