@@ -1,3 +1,64 @@
-export function GoalEditorScreen(): null {
-  return null;
+import { fieldRules, type Child, type Goal } from '@aile-panosu/core';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DeleteButton } from '../../components/buttons/DeleteButton';
+import { GonePage } from '../../components/feedback/GonePage';
+import { TextField } from '../../components/fields/TextField';
+import { EditorPage } from '../../components/layout/EditorPage';
+import type { RouteProps } from '../../config/routes';
+import { useChild, useGoals, useGoalSteps, useToday } from '../../hooks/data';
+import { useDraftIds } from '../../hooks/useDraftIds';
+import { useEditor } from '../../hooks/useEditor';
+import { removeGoal } from '../../services/edits';
+import { goalSaverFor } from '../../services/goalSaving';
+import { GoalDateFields } from './components/GoalDateFields';
+import { StepFields } from './components/StepFields';
+import { valuesOfGoal, valuesOfNewGoal } from './goalForm';
+
+export function GoalEditorScreen({ route }: RouteProps<'GoalEditor'>): ReactElement {
+  const { childId, goalId } = route.params;
+  const child = useChild(childId);
+  const goal = useGoals(childId).find(({ id }) => id === goalId);
+  return !child || (goalId && !goal) ? <GonePage /> : <GoalForm child={child} goal={goal} />;
+}
+
+function GoalForm({ child, goal }: { child: Child; goal?: Goal }): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const draftId = useDraftIds();
+  const goalId = goal?.id ?? draftId();
+  const storedSteps = useGoalSteps(goalId);
+  const [initial] = useState(() =>
+    goal ? valuesOfGoal(goal, storedSteps) : valuesOfNewGoal(today),
+  );
+  const [save] = useState(() => goalSaverFor(goalId, initial.steps));
+  const form = useEditor(initial, ({ steps, ...draft }) =>
+    save({ ...draft, childId: child.id }, steps),
+  );
+
+  return (
+    <EditorPage
+      title={t(goal ? 'goals.editTitle' : 'goals.newTitle')}
+      subtitle={child.name}
+      submit={form.submit}
+    >
+      <TextField
+        control={form.control}
+        name="title"
+        label={t('goals.title')}
+        placeholder={t('goals.titleExample')}
+        rule={fieldRules.title}
+      />
+      <GoalDateFields form={form} initial={initial} />
+      <StepFields control={form.control} storedSteps={storedSteps} />
+      {goal && (
+        <DeleteButton
+          label={t('goals.delete')}
+          question={t('goals.deleteQuestion')}
+          consequence={t('goals.deleteConsequence')}
+          onDelete={() => removeGoal(goal.id).then(form.leave)}
+        />
+      )}
+    </EditorPage>
+  );
 }

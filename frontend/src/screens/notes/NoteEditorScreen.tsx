@@ -1,3 +1,106 @@
-export function NoteEditorScreen(): null {
-  return null;
+import { fieldRules, NOTE_TYPES, type Child, type Note } from '@aile-panosu/core';
+import { useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { DeleteButton } from '../../components/buttons/DeleteButton';
+import { Panel } from '../../components/cards/Panel';
+import { GonePage } from '../../components/feedback/GonePage';
+import { ChoiceField } from '../../components/fields/ChoiceField';
+import { ConsentField } from '../../components/fields/ConsentField';
+import { MomentField } from '../../components/fields/MomentField';
+import { ReminderToggle } from '../../components/fields/ReminderToggle';
+import { TextField } from '../../components/fields/TextField';
+import { EditorPage } from '../../components/layout/EditorPage';
+import type { RouteProps } from '../../config/routes';
+import { useChild, useNotes } from '../../hooks/data';
+import { useDraftIds } from '../../hooks/useDraftIds';
+import { useEditor } from '../../hooks/useEditor';
+import { useNotesConsent } from '../../hooks/useNotesConsent';
+import { useZoneClock } from '../../hooks/useZoneClock';
+import { serverNow } from '../../services/clock';
+import { removeNote, saveNote } from '../../services/edits';
+
+export function NoteEditorScreen({ route }: RouteProps<'NoteEditor'>): ReactElement {
+  const { childId, noteId } = route.params;
+  const child = useChild(childId);
+  const note = useNotes(childId).find(({ id }) => id === noteId);
+  return !child || (noteId && !note) ? <GonePage /> : <NoteForm child={child} note={note} />;
+}
+
+function NoteForm({ child, note }: { child: Child; note?: Note }): ReactElement {
+  const { t } = useTranslation();
+  const draftId = useDraftIds();
+  const consent = useNotesConsent(note?.text);
+  const { wallClockOf, instantOf } = useZoneClock();
+  const [initial] = useState(() => ({
+    type: note?.type ?? 'observation',
+    text: note?.text ?? '',
+    remind: note?.remind ?? false,
+    consents: false,
+    ...wallClockOf(note?.date ?? serverNow()),
+  }));
+
+  const { control, submit, leave } = useEditor(initial, async (typed) => {
+    if (typed.consents) await consent.give();
+    await saveNote(note?.id ?? draftId(), {
+      childId: child.id,
+      type: typed.type,
+      text: typed.text,
+      date: instantOf(typed),
+      remind: typed.remind && typed.type === 'appointment',
+    });
+  });
+  const [type, text] = useWatch({ control, name: ['type', 'text'] });
+
+  return (
+    <EditorPage
+      title={t(note ? 'notes.editTitle' : 'notes.newTitle')}
+      subtitle={child.name}
+      submit={submit}
+    >
+      <ChoiceField
+        control={control}
+        name="type"
+        label={t('notes.type')}
+        choices={NOTE_TYPES.map((value) => ({ value, label: t(`notes.types.${value}`) }))}
+      />
+      <TextField
+        control={control}
+        name="text"
+        label={t('notes.text')}
+        placeholder={t(`notes.examples.${type}`)}
+        hint={t('childEditor.noteHint')}
+        rule={fieldRules.note}
+        multiline
+      />
+      {consent.isNeededFor(text) && <ConsentField control={control} name="consents" />}
+      <MomentField
+        control={control}
+        name="day"
+        mode="date"
+        label={t('notes.day')}
+        rule={fieldRules.day}
+      />
+      <MomentField
+        control={control}
+        name="time"
+        mode="time"
+        label={t('notes.time')}
+        rule={fieldRules.time}
+      />
+      {type === 'appointment' && (
+        <Panel>
+          <ReminderToggle control={control} name="remind" hint={t('notes.remindHint')} />
+        </Panel>
+      )}
+      {note && (
+        <DeleteButton
+          label={t('notes.delete')}
+          question={t('notes.deleteQuestion')}
+          consequence={t('notes.deleteConsequence')}
+          onDelete={() => removeNote(note.id).then(leave)}
+        />
+      )}
+    </EditorPage>
+  );
 }

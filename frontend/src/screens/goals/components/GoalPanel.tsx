@@ -1,0 +1,84 @@
+import { goalStatusOf, showDay, type Goal, type GoalStep } from '@aile-panosu/core';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PillButton } from '../../../components/buttons/PillButton';
+import { RoundButton } from '../../../components/buttons/RoundButton';
+import { ListRow } from '../../../components/cards/ListRow';
+import { Panel } from '../../../components/cards/Panel';
+import { Callout } from '../../../components/feedback/Callout';
+import { CheckRow } from '../../../components/fields/CheckRow';
+import { Column, Row } from '../../../components/layout/Flow';
+import { FillBar } from '../../../components/progress/FillBar';
+import { Copy } from '../../../components/text/Copy';
+import { useGoalSteps, useToday } from '../../../hooks/data';
+import { useAction } from '../../../hooks/useAction';
+import { saveGoalStep } from '../../../services/edits';
+
+export function GoalPanel({ goal, color }: { goal: Goal; color: string }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const steps = useGoalSteps(goal.id);
+  // Worked out here, since a phone that is offline over midnight has yesterday's status.
+  const status = goalStatusOf(goal.endDate, steps, useToday());
+  const done = steps.filter((step) => step.done).length;
+  const edit = (): void =>
+    navigation.navigate('GoalEditor', { childId: goal.childId, goalId: goal.id });
+  const editLink = { size: 'compact', about: goal.title, onPress: edit } as const;
+
+  return (
+    <Panel role="group" aria-label={goal.title} gap="sm">
+      <ListRow
+        title={goal.title}
+        detail={t('goals.until', {
+          period: t(`goals.periods.${goal.period}`),
+          day: showDay(goal.endDate, 'numeric'),
+        })}
+        trailing={
+          <RoundButton icon="pencil" label={`${t('common.edit')}: ${goal.title}`} onPress={edit} />
+        }
+      />
+      {steps.length === 0 ? (
+        <PillButton {...editLink} variant="soft" icon="add" label={t('goals.addStep')} />
+      ) : (
+        <Column gap="xs">
+          <Row gap="sm">
+            <Column grow>
+              <FillBar
+                value={done}
+                total={steps.length}
+                color={color}
+                label={t('goals.progress', { done, total: steps.length })}
+              />
+            </Column>
+            <Copy variant="strong">{`${done}/${steps.length}`}</Copy>
+          </Row>
+          {steps.map((step) => (
+            <StepTick key={step.id} step={step} />
+          ))}
+        </Column>
+      )}
+      {status === 'achieved' && <Callout tone="praise" text={t('goals.achieved')} />}
+      {status === 'expired' && (
+        <Callout icon="calendar" text={t(done > 0 ? 'goals.expired' : 'goals.waiting', { done })}>
+          <PillButton {...editLink} variant="plain" label={t('goals.newDate')} />
+        </Callout>
+      )}
+    </Panel>
+  );
+}
+
+/** The tick shows at once, and goes back with a notice where the server cannot be reached. */
+function StepTick({ step: { id, ...step } }: { step: GoalStep }): ReactElement {
+  const [wanted, setWanted] = useState(step.done);
+  const tick = useAction(
+    (done: boolean) => {
+      setWanted(done);
+      return saveGoalStep(id, { ...step, done });
+    },
+    { asNotice: true },
+  );
+  return (
+    <CheckRow label={step.title} value={tick.isBusy ? wanted : step.done} onChange={tick.run} />
+  );
+}
