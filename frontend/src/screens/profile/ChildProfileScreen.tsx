@@ -1,3 +1,44 @@
-export function ChildProfileScreen(): null {
-  return null;
+import { ageOn } from '@aile-panosu/core';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BadgeShelf } from '../../components/badges/BadgeShelf';
+import { BalanceButton } from '../../components/buttons/BalanceButton';
+import { SegmentSwitch } from '../../components/buttons/SegmentSwitch';
+import { GonePage } from '../../components/feedback/GonePage';
+import { Page } from '../../components/layout/Page';
+import type { RouteProps } from '../../config/routes';
+import { useChild, useToday } from '../../hooks/data';
+import { GoalList } from '../goals/components/GoalList';
+import { NoteList } from '../notes/components/NoteList';
+import { ChildCalendar } from './components/ChildCalendar';
+import { ChildSummary } from './components/ChildSummary';
+
+const TABS = ['calendar', 'goals', 'notes', 'badges'] as const;
+
+export function ChildProfileScreen({ route }: RouteProps<'ChildProfile'>): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const child = useChild(route.params.childId);
+  const [tab, setTab] = useState<(typeof TABS)[number]>('calendar');
+  if (!child) return <GonePage />;
+
+  return (
+    <Page
+      title={child.name}
+      subtitle={t('common.age', { age: ageOn(child.birthDate, today) })}
+      actions={<BalanceButton child={child} />}
+    >
+      <ChildSummary child={child} />
+      <SegmentSwitch
+        label={t('profile.sections')}
+        choices={TABS.map((value) => ({ value, label: t(`profile.${value}`) }))}
+        value={tab}
+        onChange={setTab}
+      />
+      {tab === 'calendar' && <ChildCalendar child={child} />}
+      {tab === 'goals' && <GoalList child={child} />}
+      {tab === 'notes' && <NoteList childId={child.id} />}
+      {tab === 'badges' && <BadgeShelf childId={child.id} audience="parent" />}
+    </Page>
+  );
 }

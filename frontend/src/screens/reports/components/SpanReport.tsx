@@ -1,0 +1,73 @@
+import {
+  percentOf,
+  showPercent,
+  type Child,
+  type DayRange,
+  type ReportSpan,
+} from '@aile-panosu/core';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PillButton } from '../../../components/buttons/PillButton';
+import { ChildIcon } from '../../../components/cards/ChildIcon';
+import { ListRow } from '../../../components/cards/ListRow';
+import { Panel } from '../../../components/cards/Panel';
+import { AwaitedRead } from '../../../components/feedback/AwaitedRead';
+import { FillBar } from '../../../components/progress/FillBar';
+import { Copy } from '../../../components/text/Copy';
+import { useRangeFigures } from '../../../hooks/useRangeFigures';
+import { nameOfTally } from '../../../locales/figureNames';
+import { extent } from '../../../theme';
+import { AreaReport } from './AreaReport';
+import { WeekGraph } from './WeekGraph';
+
+interface Props {
+  child: Child;
+  span: ReportSpan;
+  range: DayRange;
+}
+
+export function SpanReport({ child, span, range }: Props): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const figures = useRangeFigures(child.id, range);
+  if (!figures.data) return <AwaitedRead read={figures} />;
+
+  const { days, areas, total, points } = figures.data;
+  const percent = percentOf(total);
+  const blankKey = days.every(({ isRest }) => isRest)
+    ? 'entry.restDay'
+    : (`reports.${span}.blank` as const);
+  const tallyKey = total.done > 0 ? 'reports.doneOf' : 'reports.planned';
+
+  return (
+    <>
+      <Panel role="group" aria-label={t('reports.summaryOf', { name: child.name })}>
+        <ListRow
+          leading={<ChildIcon child={child} size={extent.touch} />}
+          title={percent === null ? t(blankKey) : t(tallyKey, { ...total })}
+          detail={points > 0 ? t('points.line.done', { points }) : undefined}
+          trailing={percent !== null && <Copy variant="title">{showPercent(percent)}</Copy>}
+        />
+        {percent !== null && span === 'week' && <WeekGraph days={days} color={child.color} />}
+        {percent !== null && span !== 'week' && (
+          <FillBar
+            value={total.done}
+            total={total.scheduled}
+            color={child.color}
+            label={nameOfTally(total)}
+          />
+        )}
+        {percent !== null && span === 'day' && (
+          <PillButton
+            variant="soft"
+            size="compact"
+            label={t('reports.openDay')}
+            onPress={() => navigation.navigate('DayList', { day: range.from })}
+          />
+        )}
+      </Panel>
+      {percent !== null && span === 'month' && <AreaReport areas={areas} />}
+    </>
+  );
+}
