@@ -15,6 +15,7 @@ export * from './rules/goals';
 export * from './rules/marks';
 export * from './rules/packages';
 export * from './rules/points';
+export * from './rules/purge';
 export * from './rules/reports';
 export * from './rules/schedule';
 export * from './rules/streaks';

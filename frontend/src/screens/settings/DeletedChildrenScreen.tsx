@@ -1,3 +1,41 @@
-export function DeletedChildrenScreen(): null {
-  return null;
+import { LIMITS } from '@aile-panosu/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { Page } from '../../components/layout/Page';
+import { Copy } from '../../components/text/Copy';
+import { useDeletedChildren, useHasSynced } from '../../hooks/data';
+import { DeletedChildCard } from './components/DeletedChildCard';
+import { FirstSyncWait } from './components/FirstSyncWait';
+
+export function DeletedChildrenScreen(): ReactElement {
+  const { t } = useTranslation();
+  const hasSynced = useHasSynced();
+  return (
+    <Page title={t('settings.deleted.title')}>
+      {hasSynced ? <DeletedChildren /> : <FirstSyncWait />}
+    </Page>
+  );
+}
+
+function DeletedChildren(): ReactElement {
+  const { t } = useTranslation();
+  const children = useDeletedChildren();
+  if (children.length === 0) {
+    return (
+      <EmptyState
+        emoji="🍃"
+        title={t('settings.deleted.empty')}
+        body={t('settings.deleted.emptyBody', { days: LIMITS.purgeAfterDays })}
+      />
+    );
+  }
+  return (
+    <>
+      <Copy tone="muted">{t('settings.deleted.explanation')}</Copy>
+      {children.map((child) => (
+        <DeletedChildCard key={child.id} child={child} />
+      ))}
+    </>
+  );
 }

@@ -1,3 +1,45 @@
-export function FamilyEditorScreen(): null {
-  return null;
+import type { Family } from '@aile-panosu/core';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FamilyNameField, OwnNameField } from '../../components/fields/FamilyFields';
+import { EditorPage } from '../../components/layout/EditorPage';
+import { Page } from '../../components/layout/Page';
+import { useFamily } from '../../hooks/data';
+import { useEditor } from '../../hooks/useEditor';
+import { updateOwnParent } from '../../services/account';
+import { saveFamily } from '../../services/edits';
+import { useAccountStore } from '../../store/accountStore';
+import { FirstSyncWait } from './components/FirstSyncWait';
+import { TimeZoneField } from './components/TimeZoneField';
+
+export function FamilyEditorScreen(): ReactElement {
+  const { t } = useTranslation();
+  const family = useFamily();
+  if (family) return <FamilyForm family={family} />;
+  return (
+    <Page title={t('settings.family.edit')}>
+      <FirstSyncWait />
+    </Page>
+  );
+}
+
+function FamilyForm({ family }: { family: Family }): ReactElement {
+  const { t } = useTranslation();
+  const ownName = useAccountStore(({ parent }) => parent?.displayName ?? '');
+  const [opened] = useState({ name: family.name, timeZone: family.timeZone, displayName: ownName });
+  const { control, submit } = useEditor(opened, async (typed) => {
+    // An untouched field keeps what the other parent may have saved meanwhile.
+    const latest = (key: 'name' | 'timeZone'): string =>
+      typed[key] === opened[key] ? family[key] : typed[key];
+    await saveFamily({ name: latest('name'), timeZone: latest('timeZone') });
+    const { displayName } = typed;
+    if (displayName !== opened.displayName) await updateOwnParent({ displayName });
+  });
+  return (
+    <EditorPage title={t('settings.family.edit')} submit={submit}>
+      <FamilyNameField control={control} name="name" />
+      <OwnNameField control={control} name="displayName" />
+      <TimeZoneField control={control} name="timeZone" familyZone={family.timeZone} />
+    </EditorPage>
+  );
 }

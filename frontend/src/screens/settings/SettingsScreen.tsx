@@ -1,3 +1,22 @@
-export function SettingsScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Page } from '../../components/layout/Page';
+import { useFamily } from '../../hooks/data';
+import { AccountSection } from './components/AccountSection';
+import { DataSection } from './components/DataSection';
+import { FamilySection } from './components/FamilySection';
+import { FirstSyncWait } from './components/FirstSyncWait';
+import { ReminderSection } from './components/ReminderSection';
+
+export function SettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const family = useFamily();
+  return (
+    <Page title={t('tabs.Settings')}>
+      {family ? <FamilySection family={family} /> : <FirstSyncWait />}
+      <ReminderSection />
+      <AccountSection />
+      <DataSection />
+    </Page>
+  );
 }

@@ -1,0 +1,74 @@
+import type { Family, Parent } from '@aile-panosu/core';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PillButton } from '../../../components/buttons/PillButton';
+import { InviteCodeCard } from '../../../components/cards/InviteCodeCard';
+import { Panel } from '../../../components/cards/Panel';
+import { Section } from '../../../components/layout/Section';
+import { useParents } from '../../../hooks/data';
+import { useAction } from '../../../hooks/useAction';
+import { renewInviteCode } from '../../../services/edits';
+import { useAccountStore } from '../../../store/accountStore';
+import { askToConfirm } from '../../../store/confirmationStore';
+import { showNotice } from '../../../store/noticeStore';
+import { SettingRow } from './SettingRow';
+
+export function FamilySection({ family }: { family: Family }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const parents = useParents();
+  const ownId = useAccountStore(({ parent }) => parent?.userId);
+  const renewal = useAction(
+    () => renewInviteCode().then(() => showNotice(t('settings.code.renewed'))),
+    { asNotice: true },
+  );
+
+  async function confirmAndRenew(): Promise<void> {
+    const question = {
+      title: t('settings.code.question'),
+      body: t('settings.code.consequence'),
+      confirmLabel: t('settings.code.renew'),
+    };
+    if (await askToConfirm(question)) await renewal.run();
+  }
+
+  function nameOf({ userId, displayName: name }: Parent): string {
+    if (userId !== ownId) return name || t('settings.family.other');
+    return name ? t('settings.family.youNamed', { name }) : t('settings.family.you');
+  }
+
+  return (
+    <Section title={family.name}>
+      <Panel>
+        {parents.map((parent) => (
+          <SettingRow
+            key={parent.userId}
+            icon="person-circle"
+            title={nameOf(parent)}
+            detail={t(`settings.family.role.${parent.role ?? 'partner'}`)}
+          />
+        ))}
+        <SettingRow
+          icon="create-outline"
+          title={t('settings.family.edit')}
+          detail={t('settings.family.editDetail')}
+          onPress={() => navigation.navigate('FamilyEditor')}
+        />
+      </Panel>
+      <InviteCodeCard
+        code={family.inviteCode}
+        explanation={t(parents.length > 1 ? 'settings.code.seatsTaken' : 'settings.code.seatFree')}
+      >
+        <PillButton
+          grow
+          variant="soft"
+          icon="refresh"
+          label={t('settings.code.renew')}
+          isBusy={renewal.isBusy}
+          onPress={confirmAndRenew}
+        />
+      </InviteCodeCard>
+    </Section>
+  );
+}
