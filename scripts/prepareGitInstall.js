@@ -19,7 +19,13 @@ function undoGlobalLink() {
 
 if (basename(process.cwd()).startsWith('git-clone')) {
   if (process.env.npm_config_global) undoGlobalLink();
-  // Building needs no native module, so none is compiled.
-  const env = { ...process.env, npm_config_global: 'false', npm_config_ignore_scripts: 'true' };
+  const env = {
+    ...process.env,
+    // The outer install's flags would be inherited, and a project's install refuses them.
+    npm_config_global: 'false',
+    npm_config_allow_scripts: '',
+    // Building needs no native module, so none is compiled.
+    npm_config_ignore_scripts: 'true',
+  };
   execSync('node scripts/install.js && npm run build', { stdio: 'inherit', env });
 }

@@ -12,6 +12,6 @@ export function findHomeAddress(interfaces: NodeJS.Dict<NetworkInterfaceInfo[]>)
 
 /** `--clear`, since Metro's cache may hold another server's address. */
 export function expoCommandFor(serverUrl: string): string {
-  const settings = `EXPO_PUBLIC_API_URL=${serverUrl} EXPO_NO_TELEMETRY=1`;
+  const settings = `EXPO_PUBLIC_API_URL=${serverUrl} EXPO_OFFLINE=1 EXPO_NO_TELEMETRY=1`;
   return `${settings} npm exec --workspace frontend -- expo start --go --clear`;
 }

@@ -1,4 +1,4 @@
-import { existsSync } from 'node:fs';
+import { statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { resolve } from 'node:path';
 import Sqlite from 'better-sqlite3';
@@ -14,8 +14,9 @@ import { describeContents, renewEpochs, replaceAllRows } from './tables.reposito
 const STILL_SERVING = 'A server is still running on this database. Stop it, then restore again.';
 
 /** The copy is what gets upgraded, so that the operator's file stays as it is. */
-async function checkAndCopy(file: string, copy: string): Promise<void> {
-  if (!existsSync(file)) throw new Error('there is no such file');
+async function openCheckedCopy(file: string, copy: string): Promise<DbConnection> {
+  if (!statSync(file, { throwIfNoEntry: false })?.isFile())
+    throw new Error('there is no such file');
   const backup = new Sqlite(file, { readonly: true });
   try {
     const isWhole = backup.pragma('integrity_check', { simple: true }) === 'ok';
@@ -27,6 +28,7 @@ async function checkAndCopy(file: string, copy: string): Promise<void> {
   } finally {
     backup.close();
   }
+  return openDatabase({ engine: 'sqlite', file: copy });
 }
 
 type Fill = (db: Db) => Promise<void>;
@@ -73,18 +75,17 @@ function withAdvice(cause: NodeJS.ErrnoException, place: string): Error {
 export async function restoreBackup(location: DatabaseLocation, path: string): Promise<void> {
   const file = resolve(path);
   const place = describeDatabase(location);
-  const contents = await withScratchFile(tmpdir(), async (copy) => {
-    const source = await checkAndCopy(file, copy)
-      .then(() => openDatabase({ engine: 'sqlite', file: copy }))
-      .catch((cause: Error) => {
-        throw new Error(`Nothing was changed. Cannot restore ${file}: ${cause.message}`, { cause });
-      });
-    return closeAfter(source, async ({ db }) => {
-      await replaceDatabase(location, db).catch((cause: Error) => {
-        throw withAdvice(cause, place);
-      });
-      return describeContents(db);
+  // The open copy stays readable once its name is gone, so an interrupted restore leaves none behind.
+  const source = await withScratchFile(tmpdir(), (copy) => openCheckedCopy(file, copy)).catch(
+    (cause: Error) => {
+      throw new Error(`Nothing was changed. Cannot restore ${file}: ${cause.message}`, { cause });
+    },
+  );
+  const contents = await closeAfter(source, async ({ db }) => {
+    await replaceDatabase(location, db).catch((cause: Error) => {
+      throw withAdvice(cause, place);
     });
+    return describeContents(db);
   });
   console.log(`Restored ${file} to ${place} (${contents}).`);
   console.log('Start the server. Phones catch up by themselves.');

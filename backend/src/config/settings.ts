@@ -54,6 +54,11 @@ const FIELDS = {
   DATABASE_URL: z
     .string()
     .regex(/^postgres(ql)?:\/\//, 'Must start with postgres://')
+    // An address for a Unix socket may have a user and no host.
+    .refine(
+      (url) => URL.canParse(url.replace('@/', '@socket/')),
+      'Must be a URL, with any #, / or ? in the password percent-encoded',
+    )
     .optional()
     .describe('postgres://… to use PostgreSQL instead'),
   RATE_LIMIT_FACTOR: z.coerce

@@ -94,6 +94,7 @@ test.each([
   [{ PUBLIC_URL: 'pano.example.com' }, 'PUBLIC_URL: Must be an https address'],
   [{ DATA_DIR: './data' }, 'DATA_DIR: Must be a full path'],
   [{ DATABASE_URL: 'mysql://db' }, 'DATABASE_URL: Must start with postgres://'],
+  [{ DATABASE_URL: 'postgres://pano:a#b@db/pano' }, 'in the password percent-encoded'],
 ])('the settings %o are refused', (settings, words) => {
   expect(() => readSettings(settings)).toThrow(words);
 });
