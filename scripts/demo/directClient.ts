@@ -35,7 +35,8 @@ export async function signUpDirectly(database: DbConnection, email: string): Pro
     const route = SIGNED_IN_ROUTES.find(({ method, path }) => `${method} ${path}` === name);
     if (!route) throw new Error(`The API has no route ${name}.`);
     const caller = await identifyCaller(backend, token);
-    return route.answer({ backend, caller, params: { id: body.id }, query: {}, body }) as never;
+    const request = { params: { id: body.id }, query: {}, body, readOrigin: () => '' };
+    return route.answer({ ...request, backend, caller }) as never;
   };
   return { credentials, token, call };
 }

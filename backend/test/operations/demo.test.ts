@@ -3,21 +3,26 @@ import { readdir } from 'node:fs/promises';
 import { ageOn } from '@aile-panosu/core';
 import { expect, onTestFinished, test } from 'vitest';
 import { makeHistory } from '../../../scripts/demo/history';
-import { expoCommandFor, findHomeAddress } from '../../../scripts/demo/homeNetwork';
+import { findHomeAddress } from '../../../scripts/demo/homeNetwork';
 import { clientOf, startTestServer, syncAll } from '../support/testServer';
 import { createInstallation } from './support/installation';
 import { follow } from './support/serverProcess';
 
-test('`npm run demo` prints a sign-in to a lived-in family, and leaves nothing behind', async () => {
+const NODE_OPTIONS = `--import ${new URL('./support/pretendHomeNetwork.js', import.meta.url)}`;
+
+async function startDemo(...flags) {
   const { home, settings } = await createInstallation();
-  const options = {
-    cwd: new URL('../../..', import.meta.url),
-    env: { ...process.env, ...settings },
-  };
+  const env = { ...process.env, ...settings, NODE_OPTIONS };
   // Without its build step, which would replace the files that other tests are running.
-  const demo = follow(spawn('npm', ['run', 'demo', '--ignore-scripts'], options));
+  const args = ['run', 'demo', '--ignore-scripts', '--', ...flags];
+  const demo = follow(spawn('npm', args, { cwd: new URL('../../..', import.meta.url), env }));
   onTestFinished(() => demo.stop());
-  const url = await demo.ready();
+  return { home, demo, url: await demo.ready() };
+}
+
+test('`npm run demo` prints a sign-in to a lived-in family, and leaves nothing behind', async () => {
+  const { home, demo, url } = await startDemo();
+  expect(demo.output()).toContain('Asked to listen on 127.0.0.1');
 
   const [, email, password] = demo.output().match(/E-mail: +(\S+).*Password: +(\S+)/s);
   const { token } = await clientOf(url).post('/auth/login', { email, password });
@@ -57,15 +62,14 @@ test('a history depends on its seed alone', async () => {
   expect(await figuresOf(2, 'c@example.com')).not.toEqual(first);
 });
 
-test("Expo Go is sent to this computer's home address, and never to a public one", () => {
-  const outside = { lo: [{ address: '127.0.0.1' }], eth0: [{ address: '203.0.113.7' }] };
-  expect(() => findHomeAddress(outside)).toThrow('no home network');
-  const atHome = {
-    ...outside,
-    docker0: [{ address: '172.17.0.1' }],
-    wlan0: [{ address: '192.168.1.20' }],
-  };
-  expect(expoCommandFor(`http://${findHomeAddress(atHome)}:3001`)).toMatch(
-    /^EXPO_PUBLIC_API_URL=http:\/\/192\.168\.1\.20:3001 .* expo start/,
-  );
+test('with --lan, the demo serves the home network and prints the command for Expo', async () => {
+  const { demo, url } = await startDemo('--lan');
+  expect(demo.output()).toContain('Asked to listen on 0.0.0.0');
+  const forPhones = `http://192.168.1.20:${new URL(url).port}`;
+  expect(demo.output()).toMatch(new RegExp(`EXPO_PUBLIC_API_URL=${forPhones} .* expo start --go`));
+});
+
+test('a computer with only a public address is on no home network', () => {
+  const interfaces = { lo: [{ address: '127.0.0.1' }], eth0: [{ address: '203.0.113.7' }] };
+  expect(() => findHomeAddress(interfaces)).toThrow('no home network');
 });
