@@ -42,6 +42,11 @@ const MARKING_TIMES: Record<Slot, TimeOfDay> = {
   night: '21:00',
 };
 const ODDS = { wholeDay: 0.45, taskOnOtherDays: 0.7, approval: 0.85 };
+const TODAY_SO_FAR: MarkStatus[][] = [
+  ['done', 'done'],
+  ['done', 'done', 'done', 'claimed'],
+  ['done', 'claimed'],
+];
 const SATURDAY = 6;
 const DAYS_BETWEEN_NOTES = 7;
 const DAYS_BETWEEN_REST_DAYS = 90;
@@ -116,10 +121,12 @@ async function livePastDay(story: Story, daysAgo: number): Promise<void> {
 /** Leaves something for a parent to do: open tasks, claims, a request, a goal under way. */
 async function beginToday(story: Story): Promise<void> {
   const { founder, children, rewards, balances, today } = story;
-  for (const { tasks } of children) {
-    const [first, second] = SLOTS.flatMap((slot) => tasks.filter((task) => task.slot === slot));
-    if (first) await mark(story, first.id, today, 'done');
-    if (second) await mark(story, second.id, today, 'claimed');
+  for (const [child, { tasks }] of children.entries()) {
+    const inOrder = SLOTS.flatMap((slot) => tasks.filter((task) => task.slot === slot));
+    for (const [index, { id }] of inOrder.entries()) {
+      const status = nthOf(TODAY_SO_FAR, child)[index];
+      if (status) await mark(story, id, today, status);
+    }
   }
 
   const childId = nthOf(children, 1).id;

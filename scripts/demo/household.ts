@@ -38,9 +38,12 @@ export interface Household {
 export const nthOf = <Item>(items: readonly Item[], index: number): Item =>
   items[index % items.length] as Item;
 
-/** The library's first suggestions, taken from each area in turn. */
+/** From each area in turn. Those that begin at this age come first, so that siblings differ. */
 function pickTemplates(ageGroup: AgeBand, count: number): TaskTemplate[] {
-  const byArea = AREAS.map((area) => findTemplates({ ageGroup, area }));
+  const rankOf = ({ ageGroups }: TaskTemplate): number => Number(ageGroups[0] !== ageGroup);
+  const byArea = AREAS.map((area) =>
+    findTemplates({ ageGroup, area }).sort((a, b) => rankOf(a) - rankOf(b)),
+  );
   return Array.from({ length: count }, (_, index) =>
     nthOf(nthOf(byArea, index), Math.floor(index / AREAS.length)),
   );
