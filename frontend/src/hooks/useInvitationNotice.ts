@@ -2,13 +2,16 @@ import { useEffect } from 'react';
 import { translate } from '../locales/i18n';
 import { dropInvitation, useInvitationStore } from '../store/invitationStore';
 import { showNotice } from '../store/noticeStore';
+import { useFamily } from './data';
 
 /** For the screens of a parent with a family. A link opened in child mode waits for them. */
 export function useInvitationNotice(): void {
   const code = useInvitationStore((state) => state.code);
+  const ownCode = useFamily()?.inviteCode;
   useEffect(() => {
-    if (code === null) return;
-    showNotice(translate('setup.invitation.alreadyMember'), 'problem');
+    if (!code || !ownCode) return;
+    if (code === ownCode) showNotice(translate('setup.invitation.ownFamily'));
+    else showNotice(translate('setup.invitation.alreadyMember'), 'problem');
     dropInvitation();
-  }, [code]);
+  }, [code, ownCode]);
 }

@@ -10,6 +10,7 @@ import { WaitingInvitation } from '../../components/feedback/WaitingInvitation';
 import { EmailField, PasswordField } from '../../components/fields/AccountFields';
 import { EntryPage } from '../../components/layout/EntryPage';
 import { Row } from '../../components/layout/Flow';
+import { useActionOfTab } from '../../hooks/useActionOfTab';
 import { useSubmitForm } from '../../hooks/useSubmitForm';
 import { signIn, signUp } from '../../services/account';
 import { useSetupStore } from '../../store/setupStore';
@@ -19,9 +20,10 @@ export function WelcomeScreen(): ReactElement {
   const navigation = useNavigation();
   const wasSignedOut = useSetupStore((state) => state.wasSignedOut);
   const [isNew, setNew] = useState(!wasSignedOut);
-  const { control, submit } = useSubmitForm({ email: '', password: '' }, ({ email, password }) =>
+  const { control, ...form } = useSubmitForm({ email: '', password: '' }, ({ email, password }) =>
     (isNew ? signUp : signIn)(email, password),
   );
+  const submit = useActionOfTab(isNew, form.submit);
   const modes = [
     { value: true, label: t('welcome.newTab') },
     { value: false, label: t('welcome.returningTab') },

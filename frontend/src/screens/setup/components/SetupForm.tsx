@@ -7,6 +7,7 @@ import { SegmentSwitch } from '../../../components/buttons/SegmentSwitch';
 import { Panel } from '../../../components/cards/Panel';
 import { CodeField } from '../../../components/fields/CodeField';
 import { FamilyNameField, OwnNameField } from '../../../components/fields/FamilyFields';
+import { useActionOfTab } from '../../../hooks/useActionOfTab';
 import { useSubmitForm } from '../../../hooks/useSubmitForm';
 import { foundAndShowCode, joinWithTypedCode } from '../../../services/familySetup';
 import { useInvitationStore } from '../../../store/invitationStore';
@@ -15,7 +16,7 @@ import { useInvitationStore } from '../../../store/invitationStore';
 export function SetupForm({ onFounded }: { onFounded: (family: Family) => void }): ReactElement {
   const { t } = useTranslation();
   const invited = useInvitationStore((state) => state.code);
-  const { control, setValue, submit } = useSubmitForm(
+  const { control, setValue, ...form } = useSubmitForm(
     { isJoining: invited !== null, name: '', code: invited ?? '', displayName: '' },
     ({ isJoining, name, code, displayName }) =>
       isJoining
@@ -23,6 +24,7 @@ export function SetupForm({ onFounded }: { onFounded: (family: Family) => void }
         : foundAndShowCode(name, displayName).then(onFounded),
   );
   const isJoining = useWatch({ control, name: 'isJoining' });
+  const submit = useActionOfTab(isJoining, form.submit);
   const ways = [
     { value: false, label: t('setup.foundTab') },
     { value: true, label: t('setup.joinTab') },
