@@ -1,0 +1,108 @@
+import { execFileSync } from 'node:child_process';
+import {
+  button,
+  clientOf,
+  expect,
+  expectAccessible,
+  field,
+  signInAs,
+  signUpAs,
+  tab,
+  test,
+  TEST_PASSWORD,
+  text,
+} from './support/world';
+
+const NEW_PASSWORD = 'bambaşka bir şifre';
+
+async function askOperatorForCode({ server }, email) {
+  // The command runs on the real clock, and its code lasts a day.
+  await server.travelTo(new Date().toISOString());
+  const printed = execFileSync(process.execPath, ['dist/server.js', 'recovery-code', email], {
+    env: { DATA_DIR: server.dataDir },
+  });
+  return String(printed).match(/Recovery code: (\S+)/)[1];
+}
+
+test('sign-up outlasts a lost connection, and a Turkish keyboard finds the same account', async ({
+  world,
+}) => {
+  const phone = await world.openPhone();
+  await expect(button(phone, 'Kayıt ol')).toBeVisible();
+  await phone.goOffline();
+  await signUpAs(phone, { email: ' Ali@ICLOUD.com ', password: TEST_PASSWORD });
+  await expect(text(phone, 'Bağlantı yok.')).toBeVisible();
+  await expectAccessible(phone);
+
+  await phone.goOnline();
+  await button(phone, 'Kayıt ol').click();
+  await expect(text(phone, /^ali@icloud\.com$/)).toBeVisible();
+  await button(phone, 'Çıkış yap').click();
+
+  await tab(phone, 'Yeni hesap').click();
+  await signUpAs(phone, { email: 'alı@ıcloud.com', password: NEW_PASSWORD });
+  await expect(text(phone, 'Bu e-postayla bir hesap zaten var.')).toBeVisible();
+  await signInAs(phone, { email: 'ALİ@icloud.com', password: NEW_PASSWORD });
+  await expect(text(phone, 'E-posta ile şifre eşleşmedi.')).toBeVisible();
+  await signInAs(phone, { email: 'ALİ@icloud.com', password: TEST_PASSWORD });
+  await expect(button(phone, 'Aileyi oluştur')).toBeVisible();
+});
+
+test('a new password sends the other phones back to sign-in, by socket or by 401', async ({
+  world,
+}) => {
+  const parent = await world.founder();
+  const phone = await world.phoneOf(parent);
+  const listening = await world.phoneOf(parent);
+  const away = await world.phoneOf(parent);
+  await away.goOffline();
+
+  await tab(phone, 'Ayarlar').click();
+  await button(phone, 'Şifreyi değiştir').click();
+  await field(phone, 'Şimdiki şifre').fill('yanlış şifre');
+  await field(phone, 'Yeni şifre').fill(NEW_PASSWORD);
+  await button(phone, 'Kaydet').click();
+  await expect(text(phone, 'Şifre eşleşmedi.')).toBeVisible();
+  await expectAccessible(phone);
+  await field(phone, 'Şimdiki şifre').fill(TEST_PASSWORD);
+  await button(phone, 'Kaydet').click();
+  await expect(text(phone, 'Şifreniz değişti.')).toBeVisible();
+
+  await away.goOnline();
+  for (const other of [listening, away]) {
+    await expect(text(other, 'Oturumunuz kapandı.')).toBeVisible();
+    await expect(button(other, 'Giriş yap')).toBeVisible();
+  }
+  await signInAs(away, { ...parent.credentials, password: NEW_PASSWORD });
+  await expect(tab(away, 'Pano')).toBeVisible();
+  await expect(text(phone, parent.family.inviteCode)).toBeVisible();
+});
+
+test.describe('on a server that names its operator', () => {
+  test.use({ serverSettings: { OPERATOR_CONTACT: 'destek@example.com' } });
+
+  test("a forgotten password is replaced with the operator's code", async ({ world }) => {
+    const { email } = (await world.founder()).credentials;
+    const phone = await world.openPhone();
+    await tab(phone, 'Hesabım var').click();
+    await button(phone, 'Şifremi unuttum').click();
+    await expect(text(phone, 'destek@example.com')).toBeVisible();
+
+    await field(phone, 'E-posta').fill(email);
+    await field(phone, 'Kurtarma kodu').fill('AAAA-BBBB-CCCC');
+    await field(phone, 'Yeni şifre').fill(NEW_PASSWORD);
+    await button(phone, 'Şifreyi yenile').click();
+    await expect(text(phone, 'Kod bu e-postayla eşleşmedi')).toBeVisible();
+    await expectAccessible(phone);
+
+    const code = await askOperatorForCode(world, email);
+    await field(phone, 'Kurtarma kodu').fill(code.toLowerCase().replaceAll('-', ' '));
+    await button(phone, 'Şifreyi yenile').click();
+    await expect(tab(phone, 'Pano')).toBeVisible();
+
+    const signIn = (password) =>
+      clientOf(world.server.url).send('POST', '/auth/login', { email, password });
+    expect(await signIn(TEST_PASSWORD)).toMatchObject({ status: 401 });
+    expect(await signIn(NEW_PASSWORD)).toMatchObject({ ok: true });
+  });
+});
