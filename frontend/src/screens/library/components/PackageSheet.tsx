@@ -1,4 +1,4 @@
-import { weekdayOf, type Child } from '@aile-panosu/core';
+import { weekdayOf } from '@aile-panosu/core';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -29,6 +29,14 @@ export function PackageSheet({ pack, childId, onClose }: Props): ReactElement {
   const children = useChildren();
   const [chosenId, choose] = useState(childId);
   const child = children.find(({ id }) => id === chosenId || children.length === 1);
+  const [outcome, setOutcome] = useState<PackageOutcome>();
+  const add = useAction(async () => setOutcome(child && (await addPackage(pack, child.id))));
+
+  function chooseChild(id?: string): void {
+    if (add.isBusy) return;
+    choose(id);
+    setOutcome(undefined);
+  }
 
   function openBoard(): void {
     onClose();
@@ -40,51 +48,52 @@ export function PackageSheet({ pack, childId, onClose }: Props): ReactElement {
     navigation.navigate('ChildEditor');
   }
 
+  if (children.length === 0) {
+    return (
+      <Sheet title={t('taskEditor.who')} onClose={onClose}>
+        <PillButton icon="add" label={t('noChildren.add')} onPress={addFirstChild} />
+      </Sheet>
+    );
+  }
   return (
     <Sheet title={t('taskEditor.who')} onClose={onClose}>
       <PackageHeading pack={pack} />
-      {children.length === 0 ? (
-        <PillButton icon="add" label={t('noChildren.add')} onPress={addFirstChild} />
+      <ChipRow
+        wrap
+        label={t('common.child')}
+        choices={children.map(childChoiceOf)}
+        value={child?.id}
+        onChange={chooseChild}
+      />
+      {child && outcome ? (
+        <>
+          <OutcomeNote pack={pack} name={child.name} {...outcome} />
+          <PillButton label={t('library.toBoard')} onPress={openBoard} />
+        </>
       ) : (
-        <ChipRow
-          wrap
-          label={t('common.child')}
-          choices={children.map(childChoiceOf)}
-          value={child?.id}
-          onChange={choose}
-        />
+        <ActionButton label={t('common.add')} disabled={!child} action={add} />
       )}
-      {child && <Addition key={child.id} pack={pack} child={child} onOpenBoard={openBoard} />}
     </Sheet>
   );
 }
 
-interface AdditionProps {
+interface NoteProps extends PackageOutcome {
   pack: TaskPackage;
-  child: Child;
-  onOpenBoard: () => void;
+  name: string;
 }
 
-function Addition({ pack, child, onOpenBoard }: AdditionProps): ReactElement {
+function OutcomeNote({ pack, name, added, kept, paused }: NoteProps): ReactElement {
   const { t } = useTranslation();
   const runsToday = pack.weekdays.includes(weekdayOf(useToday()));
-  const [outcome, setOutcome] = useState<PackageOutcome>();
-  const add = useAction(() => addPackage(pack, child.id).then(setOutcome));
-  if (!outcome) return <ActionButton label={t('common.add')} action={add} />;
-
-  const { added, kept, paused } = outcome;
   const lines = [
-    t(added > 0 ? 'library.added' : 'library.allThere', { name: child.name, n: added }),
+    t(added > 0 ? 'library.added' : 'library.allThere', { name, n: added }),
     added > 0 && kept > 0 && t('library.someThere', { n: kept }),
     added > 0 && !runsToday && t('library.notToday'),
     paused > 0 && t('library.paused', { n: paused }),
   ];
   return (
-    <>
-      <Column role="alert">
-        <Callout tone="praise" text={lines.filter(Boolean).join(' ')} />
-      </Column>
-      <PillButton label={t('library.toBoard')} onPress={onOpenBoard} />
-    </>
+    <Column role="alert">
+      <Callout tone="praise" text={lines.filter(Boolean).join(' ')} />
+    </Column>
   );
 }

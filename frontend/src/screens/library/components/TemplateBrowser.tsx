@@ -121,5 +121,5 @@ export function TemplateBrowser({ child }: { child?: Child }): ReactElement {
 const styles = StyleSheet.create({
   search: { borderRadius: corner.chip, paddingHorizontal: space.lg },
   toPageEdges: { marginHorizontal: -space.lg },
-  rows: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.xxl },
+  rows: { paddingHorizontal: space.lg, paddingBottom: space.xxl },
 });

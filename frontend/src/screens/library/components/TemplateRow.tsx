@@ -21,7 +21,7 @@ export const TemplateRow = memo(function TemplateRow({ template, childId }: Prop
   const ages = template.ageGroups.map((band) => t(`library.ages.${band}`)).join(', ');
   const params = { templateId: template.id, ...(childId && { childId }) };
   return (
-    <Tappable onPress={() => navigation.navigate('TaskEditor', params)}>
+    <Tappable onPress={() => navigation.navigate('TaskEditor', params)} style={styles.row}>
       <Panel style={styles.panel}>
         <ListRow
           leading={<TaskPicture task={template} />}
@@ -35,5 +35,6 @@ export const TemplateRow = memo(function TemplateRow({ template, childId }: Prop
 });
 
 const styles = StyleSheet.create({
+  row: { marginTop: space.sm },
   panel: { padding: space.md, paddingVertical: space.sm, borderRadius: corner.chip },
 });

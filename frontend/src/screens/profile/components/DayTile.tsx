@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { Column } from '../../../components/layout/Flow';
 import { Copy } from '../../../components/text/Copy';
 import { Glyph } from '../../../components/text/Glyph';
@@ -39,8 +40,10 @@ export function DayTile({ color, percent, isRest, isToday, dayOfMonth }: Props):
           {dayOfMonth}
         </Copy>
       )}
-      {isRest && <Glyph name="leaf" size={13} tone={percent === null ? 'growth' : ink} />}
-      {!isRest && percent === 100 && <Glyph name="checkmark" size={13} tone={ink} />}
+      <View style={dayOfMonth !== undefined && styles.corner}>
+        {isRest && <Glyph name="leaf" size={13} tone={percent === null ? 'growth' : ink} />}
+        {!isRest && percent === 100 && <Glyph name="checkmark" size={13} tone={ink} />}
+      </View>
     </Column>
   );
 }
@@ -48,6 +51,7 @@ export function DayTile({ color, percent, isRest, isToday, dayOfMonth }: Props):
 const useStyles = themedStyles((palette) => ({
   tile: { minHeight: 40, borderRadius: corner.field },
   sample: { width: 18, height: 18, borderRadius: corner.field / 2 },
+  corner: { position: 'absolute', top: 0, left: '50%', marginLeft: space.xs },
   outlined: { borderWidth: 1, borderColor: palette.outline },
   today: {
     overflow: 'hidden',

@@ -5,8 +5,7 @@ import {
   type DayRange,
   type ReportSpan,
 } from '@aile-panosu/core';
-import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PillButton } from '../../../components/buttons/PillButton';
 import { ChildIcon } from '../../../components/cards/ChildIcon';
@@ -14,6 +13,7 @@ import { ListRow } from '../../../components/cards/ListRow';
 import { Panel } from '../../../components/cards/Panel';
 import { AwaitedRead } from '../../../components/feedback/AwaitedRead';
 import { FillBar } from '../../../components/progress/FillBar';
+import { AnyDayEntries } from '../../../components/tasks/AnyDayEntries';
 import { Copy } from '../../../components/text/Copy';
 import { useRangeFigures } from '../../../hooks/useRangeFigures';
 import { nameOfTally } from '../../../locales/figureNames';
@@ -29,7 +29,7 @@ interface Props {
 
 export function SpanReport({ child, span, range }: Props): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const [isDayOpen, setDayOpen] = useState(false);
   const figures = useRangeFigures(child.id, range);
   if (!figures.data) return <AwaitedRead read={figures} />;
 
@@ -38,6 +38,7 @@ export function SpanReport({ child, span, range }: Props): ReactElement {
   const blankKey = days.every(({ isRest }) => isRest)
     ? 'entry.restDay'
     : (`reports.${span}.blank` as const);
+  const hasDayTasks = span === 'day' && (percent !== null || points > 0);
   const tallyKey = total.done > 0 ? 'reports.doneOf' : 'reports.planned';
 
   return (
@@ -58,14 +59,16 @@ export function SpanReport({ child, span, range }: Props): ReactElement {
             label={nameOfTally(total)}
           />
         )}
-        {percent !== null && span === 'day' && (
+        {hasDayTasks && (
           <PillButton
             variant="soft"
             size="compact"
-            label={t('reports.openDay')}
-            onPress={() => navigation.navigate('DayList', { day: range.from })}
+            icon={isDayOpen ? 'chevron-up' : 'chevron-down'}
+            label={t(isDayOpen ? 'reports.hideTasks' : 'reports.showTasks')}
+            onPress={() => setDayOpen(!isDayOpen)}
           />
         )}
+        {hasDayTasks && isDayOpen && <AnyDayEntries child={child} day={range.from} />}
       </Panel>
       {percent !== null && span === 'month' && <AreaReport areas={areas} />}
     </>
