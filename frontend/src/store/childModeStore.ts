@@ -1,3 +1,16 @@
+import { NO_WRONG_TRIES, type Told, type WrongTries } from '@aile-panosu/core';
 import { create } from 'zustand';
 
-export const useChildModeStore = create<{ childId: string | null }>(() => ({ childId: null }));
+interface ChildModeState {
+  /** The child who has the phone. Null while a parent has it. */
+  childId: string | null;
+  wrongTries: WrongTries;
+}
+
+export const useChildModeStore = create<ChildModeState>(() => ({
+  childId: null,
+  wrongTries: NO_WRONG_TRIES,
+}));
+
+/** What this phone has told each child, by the child's id. */
+export const useToldStore = create<Record<string, Told>>(() => ({}));

@@ -1,3 +1,33 @@
-export function ChildModeEntryScreen(): null {
-  return null;
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { NoChildrenYet } from '../../components/feedback/NoChildrenYet';
+import { Spinner } from '../../components/feedback/Spinner';
+import { Page } from '../../components/layout/Page';
+import { useChildren, useHasSynced } from '../../hooks/data';
+import { enterChildMode } from '../../services/childMode';
+import { NewPin } from '../pin/components/NewPin';
+import { useHasPin } from '../pin/components/PinCheck';
+import { WhoseTurn } from './components/WhoseTurn';
+
+/** Asks only for what is not known yet: which child, and a PIN to come back with. */
+export function ChildModeEntryScreen(): ReactElement {
+  const { t } = useTranslation();
+  const children = useChildren();
+  const hasSynced = useHasSynced();
+  const hasPin = useHasPin();
+  const [pickedId, pick] = useState<string>();
+  const childId = children.find(({ id }) => children.length === 1 || id === pickedId)?.id;
+
+  useEffect(() => {
+    if (childId && hasPin) enterChildMode(childId);
+  }, [childId, hasPin]);
+
+  function step(): ReactElement {
+    if (!hasSynced) return <Spinner />;
+    if (children.length === 0) return <NoChildrenYet />;
+    if (!childId) return <WhoseTurn onPick={pick} />;
+    return hasPin ? <Spinner /> : <NewPin />;
+  }
+
+  return <Page title={t('childMode.title')}>{step()}</Page>;
 }

@@ -1,0 +1,33 @@
+import { SLOTS, type Day, type Slot, type TaskInstance } from '../model/entities';
+import { daysBetween } from './days';
+import { isAllDone, tallyOf } from './tallies';
+
+const WELCOME_BACK_AFTER_DAYS = 3;
+
+export type DayMood = 'allDone' | 'allClaimed' | 'claimed' | 'rest' | 'free' | 'back' | 'hello';
+
+interface ChildVisit {
+  today: Day;
+  lastVisit: Day;
+  isRest: boolean;
+  /** The instance that the child tapped last. */
+  tappedId: string | null;
+}
+
+/** What there is to say to a child about today. Nothing here speaks of what is left to do. */
+export function dayMoodOf(instances: readonly TaskInstance[], visit: ChildVisit): DayMood {
+  const tally = tallyOf(instances);
+  const claims = instances.filter(({ status }) => status === 'claimed');
+  if (isAllDone(tally)) return 'allDone';
+  if (claims.length > 0 && claims.length + tally.done === tally.scheduled) return 'allClaimed';
+  if (claims.some(({ id }) => id === visit.tappedId)) return 'claimed';
+  if (visit.isRest) return 'rest';
+  if (tally.scheduled === 0) return 'free';
+  return daysBetween(visit.lastVisit, visit.today) >= WELCOME_BACK_AFTER_DAYS ? 'back' : 'hello';
+}
+
+/** The present slot, those to come, and then the earlier ones, which are still open. */
+export function slotsFrom(present: Slot): Slot[] {
+  const index = SLOTS.indexOf(present);
+  return [...SLOTS.slice(index), ...SLOTS.slice(0, index)];
+}

@@ -1,0 +1,113 @@
+import type { TaskEntry } from '../cache/entries';
+import type { FamilyView } from '../cache/familyView';
+import type { BadgeKey, Day, Instant, Redemption } from '../model/entities';
+import { firstCachedDay, wallClockAt } from './days';
+import { isAllDone, tallyOf } from './tallies';
+
+/** What one phone has told one child. */
+export interface Told {
+  /** Whatever happened before this day is no longer news. */
+  from: Day;
+  lastVisit: Day;
+  /** By the day of telling, which is never before the day of happening. */
+  keysByDay: Record<Day, string[]>;
+}
+
+interface NewsOf<Kind, Subject> {
+  kind: Kind;
+  keys: string[];
+  subjects: Subject[];
+}
+
+/** All that is untold of one kind, so that twenty confirmations are one celebration. */
+export type News =
+  | NewsOf<'confirmed', TaskEntry>
+  | NewsOf<'finished', Day>
+  | NewsOf<'badge', BadgeKey>
+  | NewsOf<'declined' | 'approved', Redemption>;
+
+interface Happening<Subject> {
+  /** Names the thing and not its time, so that an undo and a new tick are the same happening. */
+  key: string;
+  at: Instant | null;
+  subject: Subject;
+}
+
+/** Enough of a UUID to tell a few weeks' rows apart. */
+const keyOf = (id: string): string => id.slice(-12);
+
+function finishedDay(day: Day, entries: TaskEntry[]): Happening<Day> {
+  const instances = entries.map(({ instance }) => instance);
+  const ticks = isAllDone(tallyOf(instances)) ? instances.map(({ doneAt }) => doneAt) : [];
+  return { key: day, at: ticks.sort().at(-1) ?? null, subject: day };
+}
+
+/**
+ * The record after a visit in which these keys were told. A first visit starts from today, and
+ * the record reaches no further back than the cache does, so it never grows.
+ */
+export function toldAfter(before: Told | undefined, today: Day, keys: string[] = []): Told {
+  const oldest = firstCachedDay(today);
+  const from = before?.from ?? today;
+  const recent = Object.entries(before?.keysByDay ?? {}).filter(([day]) => day >= oldest);
+  const ofToday = [...new Set([...(before?.keysByDay[today] ?? []), ...keys])];
+  return {
+    from: from > oldest ? from : oldest,
+    lastVisit: today,
+    keysByDay: { ...Object.fromEntries(recent), [today]: ofToday },
+  };
+}
+
+/** What to tell the child next. A declined request comes before an approved one, to end well. */
+export function nextNews(
+  view: Pick<FamilyView, 'entriesByDay' | 'badges' | 'redemptions'>,
+  told: Told,
+  { childId, today, utcOffsetMinutes }: { childId: string; today: Day; utcOffsetMinutes: number },
+): News | null {
+  const toldKeys = new Set(Object.values(told.keysByDay).flat());
+
+  function untold<Kind, Subject>(
+    kind: Kind,
+    happenings: Happening<Subject>[],
+  ): NewsOf<Kind, Subject> | null {
+    const fresh = happenings.filter(
+      ({ key, at }) =>
+        at !== null && !toldKeys.has(key) && wallClockAt(at, utcOffsetMinutes).day >= told.from,
+    );
+    if (fresh.length === 0) return null;
+    return {
+      kind,
+      keys: fresh.map(({ key }) => key),
+      subjects: fresh.map(({ subject }) => subject),
+    };
+  }
+
+  const isOwn = (row: { childId: string }): boolean => row.childId === childId;
+  const days = Object.entries(view.entriesByDay).map(([day, entries]) => ({
+    day,
+    entries: entries.filter(({ instance }) => isOwn(instance)),
+  }));
+  const ticks = days
+    .flatMap(({ entries }) => entries)
+    .map((entry) => ({ key: keyOf(entry.instance.id), at: entry.instance.doneAt, subject: entry }));
+  // Of an older day the cache holds only some tasks, so it cannot say that all are done.
+  const firstWholeDay = firstCachedDay(today);
+  const finishes = days
+    .filter(({ day }) => day >= firstWholeDay)
+    .map(({ day, entries }) => finishedDay(day, entries));
+  const awards = view.badges
+    .filter(isOwn)
+    .map(({ badgeKey, awardedAt }) => ({ key: badgeKey, at: awardedAt, subject: badgeKey }));
+  const decisions = (status: Redemption['status']): Happening<Redemption>[] =>
+    view.redemptions
+      .filter((row) => isOwn(row) && row.status === status)
+      .map((row) => ({ key: keyOf(row.id), at: row.decidedAt, subject: row }));
+
+  return (
+    untold('confirmed', ticks) ??
+    untold('finished', finishes) ??
+    untold('badge', awards) ??
+    untold('declined', decisions('declined')) ??
+    untold('approved', decisions('approved'))
+  );
+}

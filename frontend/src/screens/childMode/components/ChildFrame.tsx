@@ -1,0 +1,105 @@
+import type { Child } from '@aile-panosu/core';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Tappable } from '../../../components/buttons/Tappable';
+import { ChildIcon } from '../../../components/cards/ChildIcon';
+import { StarPill } from '../../../components/cards/StarPill';
+import { Column, Row } from '../../../components/layout/Flow';
+import { Copy } from '../../../components/text/Copy';
+import { Glyph } from '../../../components/text/Glyph';
+import { corner, extent, space, themedStyles, tintOf } from '../../../theme';
+
+/** Below this height the sky scrolls away, or it would leave no room for the tasks. */
+const SKY_STAYS_FROM = 620;
+const SHORT_NAME_LENGTH = 7;
+
+interface Props {
+  child: Child;
+  /** Each part starts at its top. */
+  part: string;
+  /** Hidden and not unmounted, so that the child comes back to the same place. */
+  isCovered: boolean;
+  scene: ReactNode;
+  tabs: ReactNode;
+  onDoor: () => void;
+  children: ReactNode;
+}
+
+/** A sky in the child's colour from edge to edge, the part that scrolls, and the tabs. */
+export function ChildFrame({
+  child,
+  part,
+  isCovered,
+  scene,
+  tabs,
+  onDoor,
+  children,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { top, left, right } = useSafeAreaInsets();
+  const { height, fontScale } = useWindowDimensions();
+  const skyStays = height / fontScale >= SKY_STAYS_FROM;
+
+  const sky = (
+    <View style={[styles.sky, { paddingTop: top, backgroundColor: tintOf(child.color, 0.32) }]}>
+      <Row gap="sm" style={[styles.measure, styles.nameRow]}>
+        <ChildIcon child={child} size={extent.field} />
+        <Column grow>
+          <Copy
+            variant={child.name.length > SHORT_NAME_LENGTH ? 'strong' : 'title'}
+            level={1}
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.2}
+          >
+            {child.name}
+          </Copy>
+        </Column>
+        <StarPill variant="balance" points={child.pointsBalance} />
+        <Tappable aria-label={t('childMode.door')} onPress={onDoor} style={styles.door}>
+          <Glyph name="exit-outline" size={26} tone="muted" />
+        </Tappable>
+      </Row>
+      {scene}
+    </View>
+  );
+
+  return (
+    <View
+      style={[styles.page, { paddingLeft: left, paddingRight: right }, isCovered && styles.covered]}
+    >
+      <Column role="main" gap="none" grow>
+        {skyStays && sky}
+        <ScrollView key={part} tabIndex={0}>
+          {!skyStays && sky}
+          <Column gap="lg" style={[styles.measure, styles.content]}>
+            {children}
+          </Column>
+        </ScrollView>
+      </Column>
+      {tabs}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  page: { flex: 1, backgroundColor: palette.page },
+  covered: { display: 'none' },
+  sky: {
+    overflow: 'hidden',
+    borderBottomLeftRadius: corner.bar,
+    borderBottomRightRadius: corner.bar,
+  },
+  measure: { width: '100%', maxWidth: extent.column, alignSelf: 'center' },
+  nameRow: { paddingLeft: space.lg, paddingVertical: space.xs },
+  door: {
+    width: extent.childTouch,
+    height: extent.childTouch,
+    marginLeft: -space.sm,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  content: { paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.xl },
+}));

@@ -1,0 +1,93 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Tappable } from '../../../components/buttons/Tappable';
+import { PictureTile } from '../../../components/cards/PictureTile';
+import { TabButton } from '../../../components/navigation/TabButton';
+import { Copy } from '../../../components/text/Copy';
+import { corner, extent, raisedSurface, space, themedStyles, tintOf } from '../../../theme';
+import { isSober, type Reader } from '../reader';
+
+const PARTS = [
+  { name: 'today', emoji: '🌻', icon: 'checkmark-circle' },
+  { name: 'store', emoji: '🎁', icon: 'gift' },
+  { name: 'badges', emoji: '🏅', icon: 'ribbon' },
+] as const;
+export type ChildPart = (typeof PARTS)[number]['name'];
+
+interface Props extends Reader {
+  part: ChildPart;
+  onChange: (part: ChildPart) => void;
+}
+
+export function ChildTabs({ child, band, part, onChange }: Props): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  const lit = { backgroundColor: tintOf(child.color, 0.32), borderColor: child.color };
+
+  const buttons = PARTS.map(({ name, emoji, icon }) => {
+    const label = t(`childMode.parts.${name}`);
+    const isChosen = name === part;
+    const choose = (): void => onChange(name);
+    return isSober(band) ? (
+      <TabButton
+        key={name}
+        icon={icon}
+        label={label}
+        spokenLabel={label}
+        count={0}
+        isChosen={isChosen}
+        isInSidebar={false}
+        onPress={choose}
+      />
+    ) : (
+      <Tappable
+        key={name}
+        role="tab"
+        aria-label={label}
+        aria-selected={isChosen}
+        onPress={choose}
+        style={[styles.pictureTab, isChosen && lit]}
+      >
+        <View style={styles.picture}>
+          <PictureTile emoji={emoji} size={extent.button} color={null} />
+        </View>
+        <Copy variant="label" maxFontSizeMultiplier={1.2}>
+          {label}
+        </Copy>
+      </Tappable>
+    );
+  });
+
+  return (
+    <View role="navigation" style={[styles.tray, { marginBottom: Math.max(bottom, space.sm) }]}>
+      <View role="tablist" aria-label={t('tabs.label')} style={styles.tabs}>
+        {buttons}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  tray: { alignItems: 'center', paddingHorizontal: space.sm },
+  tabs: {
+    ...raisedSurface(palette),
+    flexDirection: 'row',
+    width: '100%',
+    maxWidth: extent.column,
+    minHeight: extent.childTouch + space.md,
+    padding: space.xs,
+    borderRadius: corner.bar,
+  },
+  pictureTab: {
+    flex: 1,
+    alignItems: 'center',
+    paddingVertical: space.xs,
+    borderRadius: corner.button,
+    borderWidth: 2,
+    borderColor: 'transparent',
+  },
+  picture: { marginVertical: -space.sm },
+}));

@@ -1,0 +1,54 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, Path } from 'react-native-svg';
+import { corner, motion, PASTELS, tintOf } from '../../../theme';
+import { PopIn } from './PopIn';
+
+const SIZE = 280;
+const SPARKLE = 'M0-10Q2-2 10 0Q2 2 0 10Q-2 2-10 0Q-2-2 0-10Z';
+const PETAL = 'M0-9Q9 0 0 9Q-9 0 0-9Z';
+const CONFETTI = [...Object.values(PASTELS), ...Object.values(PASTELS)];
+
+interface Props {
+  color: string;
+  isFestive: boolean;
+  children: ReactNode;
+}
+
+/** A picture in two rings of light, with petals and sparkles around it for good news. */
+export function Halo({ color, isFestive, children }: Props): ReactElement {
+  const glow = { backgroundColor: tintOf(color, 0.2) };
+  return (
+    <View aria-hidden style={[styles.middle, isFestive && styles.roomy]}>
+      {isFestive && (
+        <PopIn delayMs={motion.quickMs} style={StyleSheet.absoluteFill}>
+          <Svg viewBox="-140 -140 280 280" width={SIZE} height={SIZE}>
+            {CONFETTI.map((fill, index) => {
+              const transform = `rotate(${index * 126}) translate(0 ${114 + ((index * 7) % 16)})`;
+              return index % 3 === 2 ? (
+                <Circle key={index} r={4} fill={fill} transform={transform} />
+              ) : (
+                <Path
+                  key={index}
+                  d={index % 3 ? PETAL : SPARKLE}
+                  fill={fill}
+                  transform={transform}
+                />
+              );
+            })}
+          </Svg>
+        </PopIn>
+      )}
+      <PopIn style={[styles.middle, styles.outerRing, glow]}>
+        <View style={[styles.middle, styles.innerRing, glow]}>{children}</View>
+      </PopIn>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  middle: { alignItems: 'center', justifyContent: 'center' },
+  roomy: { width: SIZE, height: SIZE },
+  outerRing: { width: 200, height: 200, borderRadius: corner.round },
+  innerRing: { width: 164, height: 164, borderRadius: corner.round },
+});

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PillButton } from '../../../components/buttons/PillButton';
+import { PictureTile } from '../../../components/cards/PictureTile';
+import { MomentPage } from './MomentPage';
+
+const PICTURES = { gone: '👋', loading: '🌱', crash: '🧩' };
+
+interface Props {
+  cause: keyof typeof PICTURES;
+  onDoor: () => void;
+}
+
+/** Stands in where the child's own page cannot show. It never says that a profile was deleted. */
+export function AskFamilyPage({ cause, onDoor }: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <MomentPage
+      picture={<PictureTile emoji={PICTURES[cause]} size={160} color={null} />}
+      title={t(`childMode.${cause}.title`)}
+      sentence={t(`childMode.${cause}.body`)}
+      answers={
+        <PillButton
+          size="child"
+          variant="soft"
+          icon="people"
+          label={t('childMode.door')}
+          onPress={onDoor}
+        />
+      }
+    />
+  );
+}

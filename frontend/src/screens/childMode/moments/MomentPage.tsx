@@ -1,0 +1,51 @@
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { Column } from '../../../components/layout/Flow';
+import { PageFrame } from '../../../components/layout/PageFrame';
+import { Copy } from '../../../components/text/Copy';
+import { PASTELS } from '../../../theme';
+import { Halo } from '../drawings/Halo';
+
+interface Props {
+  picture: ReactNode;
+  color?: string;
+  isFestive?: boolean;
+  title: string;
+  sentence: string;
+  answers: ReactNode;
+  children?: ReactNode;
+}
+
+/** One thing on the whole screen: a picture in a halo, a large title and a sentence. */
+export function MomentPage({
+  picture,
+  color = PASTELS.yellow,
+  isFestive = false,
+  title,
+  sentence,
+  answers,
+  children,
+}: Props): ReactElement {
+  useEffect(
+    () => AccessibilityInfo.announceForAccessibility(`${title} ${sentence}`),
+    [title, sentence],
+  );
+  return (
+    <PageFrame footer={answers}>
+      <Column centered style={styles.stage}>
+        <Halo color={color} isFestive={isFestive}>
+          {picture}
+        </Halo>
+        <Copy variant="display" level={1} maxFontSizeMultiplier={1.3} centered>
+          {title}
+        </Copy>
+        <Copy role="status" variant="heading" tone="muted" centered style={styles.sentence}>
+          {sentence}
+        </Copy>
+        {children}
+      </Column>
+    </PageFrame>
+  );
+}
+
+const styles = StyleSheet.create({ stage: { flexGrow: 1 }, sentence: { maxWidth: '100%' } });

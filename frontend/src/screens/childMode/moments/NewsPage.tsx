@@ -1,0 +1,56 @@
+import type { News, Reward } from '@aile-panosu/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BadgeMedal } from '../../../components/badges/BadgeMedal';
+import { RewardPicture } from '../../../components/cards/RewardPicture';
+import { Glyph } from '../../../components/text/Glyph';
+import { useRewards, useToday } from '../../../hooks/data';
+import { Bouquet } from '../drawings/Bouquet';
+import { SmilingStar } from '../drawings/StarFlower';
+import { isSober, type Reader } from '../reader';
+import { useLine } from '../useLine';
+import { MomentPage } from './MomentPage';
+import { NewsDetails } from './NewsDetails';
+import { OnwardButton } from './OnwardButton';
+
+function rewardsIn(news: News, rewards: Reward[]): Reward[] {
+  if (news.kind !== 'approved' && news.kind !== 'declined') return [];
+  return rewards.filter(({ id }) => news.subjects.some(({ rewardId }) => rewardId === id));
+}
+
+function pictureFor(news: News, [reward]: Reward[], isPlain: boolean): ReactElement {
+  if (news.kind === 'badge' && news.subjects[0])
+    return <BadgeMedal badgeKey={news.subjects[0]} isEarned size={148} />;
+  if (news.kind === 'approved' && reward) return <RewardPicture reward={reward} size={132} />;
+  if (news.kind === 'finished')
+    return isPlain ? <Glyph name="checkmark-done" size={88} tone="growth" /> : <Bouquet />;
+  return isPlain ? <Glyph name="star" size={88} tone="starEdge" /> : <SmilingStar size={128} />;
+}
+
+interface Props extends Reader {
+  news: News;
+  onClose: () => void;
+}
+
+/** A celebration, or the quiet word that a request's points have come back. */
+export function NewsPage({ child, band, news, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const rewards = rewardsIn(news, useRewards());
+  const finishesToday = news.kind === 'finished' && news.subjects.includes(today);
+  const sentence = useLine(finishesToday ? 'allDone' : news.kind, band);
+  const isPlain = isSober(band);
+  const isFestive = !isPlain && news.kind !== 'declined';
+  return (
+    <MomentPage
+      picture={pictureFor(news, rewards, isPlain)}
+      color={isFestive ? undefined : child.color}
+      isFestive={isFestive}
+      title={t(`childMode.news.${isPlain ? 'sober' : 'bright'}.${news.kind}`)}
+      sentence={sentence}
+      answers={<OnwardButton onPress={onClose} />}
+    >
+      <NewsDetails news={news} rewards={rewards} />
+    </MomentPage>
+  );
+}

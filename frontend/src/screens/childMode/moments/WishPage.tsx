@@ -1,0 +1,99 @@
+import type { Reward } from '@aile-panosu/core';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { failedWith } from '../../../api/callFailure';
+import { PillButton } from '../../../components/buttons/PillButton';
+import { PictureTile } from '../../../components/cards/PictureTile';
+import { RewardPicture } from '../../../components/cards/RewardPicture';
+import { StarPill } from '../../../components/cards/StarPill';
+import { Callout } from '../../../components/feedback/Callout';
+import { useRedemptions } from '../../../hooks/data';
+import { useAction } from '../../../hooks/useAction';
+import { requestReward } from '../../../services/edits';
+import { newId } from '../../../services/ids';
+import type { Reader } from '../reader';
+import { useLine } from '../useLine';
+import { MomentPage } from './MomentPage';
+import { OnwardButton } from './OnwardButton';
+
+type Hitch = 'offline' | 'saveMore' | 'withdrawn' | 'other';
+
+function hitchOf(error: unknown): Hitch {
+  if (failedWith(error, 'offline', 'timeout')) return 'offline';
+  if (failedWith(error, 'not_enough_points')) return 'saveMore';
+  return failedWith(error, 'not_found') ? 'withdrawn' : 'other';
+}
+
+interface Props extends Reader {
+  reward: Reward;
+  onClose: () => void;
+}
+
+/** Asks with the reward's picture, a thumb and a back arrow, and then says that the request went. */
+export function WishPage({ child, band, reward, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const [id] = useState(newId);
+  const [hitch, setHitch] = useState<Hitch | null>(null);
+  const askedLine = useLine('asked', band);
+  // Read from the cache, so that a request whose reply was lost still shows as sent.
+  const status = useRedemptions(child.id).find((request) => request.id === id)?.status;
+  const asking = useAction(async () => {
+    setHitch(null);
+    await requestReward({ id, rewardId: reward.id, childId: child.id }).catch((error: unknown) =>
+      setHitch(hitchOf(error)),
+    );
+  });
+
+  useEffect(() => {
+    if (status === 'approved' || status === 'declined') onClose();
+  }, [status, onClose]);
+
+  if (status) {
+    return (
+      <MomentPage
+        key="asked"
+        picture={<PictureTile emoji="⏳" size={160} color={null} />}
+        color={child.color}
+        title={t('childMode.wish.sent')}
+        sentence={askedLine}
+        answers={<OnwardButton onPress={onClose} />}
+      >
+        <RewardPicture reward={reward} size={72} />
+      </MomentPage>
+    );
+  }
+
+  const answers = (
+    <>
+      <Callout
+        tone="problem"
+        icon={hitch === 'offline' ? 'cloud-offline' : 'leaf'}
+        text={hitch && t(`childMode.wish.${hitch}`)}
+      />
+      <PillButton
+        size="child"
+        icon="thumbs-up"
+        label={t('childMode.wish.yes')}
+        isBusy={asking.isBusy}
+        onPress={asking.run}
+      />
+      <PillButton
+        size="child"
+        variant="soft"
+        icon="arrow-undo"
+        label={t('childMode.wish.no')}
+        onPress={onClose}
+      />
+    </>
+  );
+  return (
+    <MomentPage
+      picture={<RewardPicture reward={reward} size={132} />}
+      title={t('childMode.wish.question')}
+      sentence={reward.title}
+      answers={answers}
+    >
+      <StarPill variant="balance" points={reward.cost} />
+    </MomentPage>
+  );
+}

@@ -1,0 +1,47 @@
+import { dayMoodOf, isRestDay, showDay, type Day } from '@aile-panosu/core';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Column } from '../../../components/layout/Flow';
+import { Copy } from '../../../components/text/Copy';
+import { useDayEntries, useRestDays, useToday } from '../../../hooks/data';
+import { extent, space } from '../../../theme';
+import { isSober, type Reader } from '../reader';
+import { useLine } from '../useLine';
+import { Garden } from './Garden';
+
+interface Props extends Reader {
+  lastVisit: Day;
+  tappedId: string | null;
+}
+
+/** The day's line, which also answers each "Yaptım!". */
+export function DayGreeting({ child, band, lastVisit, tappedId }: Props): ReactElement {
+  const today = useToday();
+  const instances = useDayEntries(today, child.id).map(({ instance }) => instance);
+  const isRest = isRestDay(today, useRestDays(child.id));
+  const line = useLine(
+    dayMoodOf(instances, { today, lastVisit, isRest, tappedId }),
+    band,
+    tappedId,
+  );
+
+  if (!isSober(band)) return <Garden instances={instances} color={child.color} line={line} />;
+  return (
+    <Column gap="none" style={styles.plain}>
+      <Copy variant="small">{showDay(today, 'recent')}</Copy>
+      <Copy role="status" aria-live="polite" variant="heading">
+        {line}
+      </Copy>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  plain: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: extent.column,
+    padding: space.lg,
+    paddingTop: 0,
+  },
+});

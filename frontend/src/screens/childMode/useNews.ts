@@ -1,0 +1,36 @@
+import { nextNews, toldAfter, type Day, type News } from '@aile-panosu/core';
+import { useEffect, useMemo, useState } from 'react';
+import { useUtcOffset } from '../../hooks/data';
+import { noteTold } from '../../services/childMode';
+import { useToldStore } from '../../store/childModeStore';
+import { useViewStore } from '../../store/viewStore';
+
+interface Telling {
+  news: News | null;
+  dismiss: () => void;
+  /** The child's visit before this one. */
+  lastVisit: Day;
+}
+
+/**
+ * The news of one visit. The phone remembers it as soon as it shows, so that a restart repeats
+ * nothing; the visit keeps it until it is dismissed, so that more of its kind can still join it.
+ */
+export function useNews(childId: string, today: Day, isHeld: boolean): Telling {
+  const view = useViewStore((state) => state.view);
+  const utcOffsetMinutes = useUtcOffset();
+  const [before] = useState(() => useToldStore.getState()[childId]);
+  const [dismissed, setDismissed] = useState(() => toldAfter(before, today));
+
+  const news = useMemo(
+    () => (isHeld ? null : nextNews(view, dismissed, { childId, today, utcOffsetMinutes })),
+    [isHeld, view, dismissed, childId, today, utcOffsetMinutes],
+  );
+  useEffect(() => noteTold(childId, today, news?.keys), [childId, today, news]);
+
+  return {
+    news,
+    dismiss: () => setDismissed(toldAfter(dismissed, today, news?.keys)),
+    lastVisit: before?.lastVisit ?? today,
+  };
+}

@@ -1,0 +1,113 @@
+import { PIN_LENGTH } from '@aile-panosu/core';
+import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Tappable } from '../../../components/buttons/Tappable';
+import { Callout } from '../../../components/feedback/Callout';
+import { Column, Row } from '../../../components/layout/Flow';
+import { Copy } from '../../../components/text/Copy';
+import { Glyph } from '../../../components/text/Glyph';
+import { watchHardwareKeys } from '../../../services/device/hardwareKeys';
+import { corner, extent, raisedSurface, space, themedStyles } from '../../../theme';
+
+const ERASE = 'Backspace';
+const KEYS = [...'1234567890', ERASE];
+const KEY_WIDTH = 84;
+
+interface Props {
+  title: string;
+  hint: string;
+  /** Takes the hint's place, so that the keys stay where they are. */
+  problem: string | null;
+  disabled: boolean;
+  onComplete: (pin: string) => void;
+  children?: ReactNode;
+}
+
+export function PinPad({
+  title,
+  hint,
+  problem,
+  disabled,
+  onComplete,
+  children,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [digits, setDigits] = useState('');
+
+  function press(key: string): void {
+    if (disabled || !KEYS.includes(key)) return;
+    const typed = key === ERASE ? digits.slice(0, -1) : digits + key;
+    setDigits(typed.length < PIN_LENGTH ? typed : '');
+    if (typed.length === PIN_LENGTH) onComplete(typed);
+  }
+
+  const onHardwareKey = useEffectEvent(press);
+  useEffect(() => watchHardwareKeys((key) => onHardwareKey(key)), []);
+
+  return (
+    <Column centered style={styles.frame}>
+      <Copy variant="title" level={2} centered>
+        {title}
+      </Copy>
+      <Column centered style={styles.message}>
+        <Callout tone="problem" text={problem} />
+        {problem === null && (
+          <Copy tone="muted" centered>
+            {hint}
+          </Copy>
+        )}
+      </Column>
+      <Row accessible role="img" aria-label={t('pin.typed', { digits: digits.length })} gap="lg">
+        {Array.from({ length: PIN_LENGTH }, (_, index) => (
+          <View key={index} style={[styles.dot, index < digits.length && styles.filled]} />
+        ))}
+      </Row>
+      <Row wrap style={styles.keys}>
+        {KEYS.map((key) => (
+          <Tappable
+            key={key}
+            aria-label={key === ERASE ? t('pin.erase') : key}
+            disabled={disabled}
+            onPress={() => press(key)}
+            style={[styles.key, key !== ERASE && styles.raised]}
+          >
+            {key === ERASE ? (
+              <Glyph name="backspace-outline" size={30} tone="accent" />
+            ) : (
+              <Copy variant="title">{key}</Copy>
+            )}
+          </Tappable>
+        ))}
+      </Row>
+      {children}
+    </Column>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  frame: { flexGrow: 1 },
+  message: { minHeight: extent.childTouch, alignSelf: 'stretch' },
+  dot: {
+    width: 20,
+    height: 20,
+    borderRadius: corner.round,
+    borderWidth: 2,
+    borderColor: palette.outline,
+  },
+  filled: { backgroundColor: palette.accent, borderColor: palette.accent },
+  keys: {
+    width: 3 * KEY_WIDTH + 2 * space.md + 1,
+    justifyContent: 'flex-end',
+    marginTop: space.md,
+  },
+  key: {
+    width: KEY_WIDTH,
+    minHeight: extent.childTouch + space.xs,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: corner.button,
+  },
+  raised: raisedSurface(palette),
+}));

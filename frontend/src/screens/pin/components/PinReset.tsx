@@ -1,0 +1,36 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../../../components/buttons/ActionButton';
+import { Panel } from '../../../components/cards/Panel';
+import { PasswordField } from '../../../components/fields/AccountFields';
+import { Copy } from '../../../components/text/Copy';
+import { useSubmitForm } from '../../../hooks/useSubmitForm';
+import { checkPassword } from '../../../services/account';
+import { NewPin } from './NewPin';
+
+/** The account's password, and then a new PIN. */
+export function PinReset({ onSaved }: { onSaved: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const [isParent, setParent] = useState(false);
+  const { control, submit } = useSubmitForm({ password: '' }, async ({ password }) => {
+    await checkPassword(password);
+    setParent(true);
+  });
+
+  if (isParent) return <NewPin onSaved={onSaved} />;
+  return (
+    <Panel>
+      <Copy variant="heading" level={2}>
+        {t('pin.passwordTitle')}
+      </Copy>
+      <PasswordField
+        control={control}
+        name="password"
+        label={t('common.password')}
+        hint={t('pin.passwordHint')}
+        onSubmitEditing={() => void submit.run()}
+      />
+      <ActionButton label={t('pin.continue')} action={submit} />
+    </Panel>
+  );
+}
