@@ -2,6 +2,7 @@ import { LIMITS, type Reply } from '@aile-panosu/core';
 import compression from 'compression';
 import cors from 'cors';
 import express, { type Express, type RequestHandler } from 'express';
+import { createExpressApp } from './config/httpMessages';
 import type { Settings } from './config/settings';
 import type { ApiRoute, Backend, SignedInCall } from './context';
 import { answerFailures } from './middleware/failures';
@@ -38,7 +39,7 @@ function answerWith({ answer }: ApiRoute, backend: Backend): RequestHandler {
 /** `webFolder` holds the app's web build. Without one, only the API is served. */
 export function buildApp(backend: Backend, settings: Settings, webFolder?: string): Express {
   const { rateLimitFactor, trustedProxyHops } = settings;
-  const app = express().disable('etag').disable('x-powered-by');
+  const app = createExpressApp().disable('etag').disable('x-powered-by');
   app.set('trust proxy', trustedProxyHops);
 
   function mount(route: ApiRoute): void {

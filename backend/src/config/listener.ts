@@ -5,15 +5,20 @@ import { createServer as createTlsServer } from 'node:https';
 import { isIPv6, type AddressInfo } from 'node:net';
 import type { Duplex } from 'node:stream';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { EXPRESS_MESSAGES } from './httpMessages';
 import type { Settings } from './settings';
 
 const SHUTDOWN_GRACE_MS = 5000;
 const IDLE_CHECK_MS = 50;
 
 export function createListener({ tls }: Settings): Server {
-  if (!tls) return createServer();
+  if (!tls) return createServer(EXPRESS_MESSAGES);
   try {
-    return createTlsServer({ cert: readFileSync(tls.certFile), key: readFileSync(tls.keyFile) });
+    return createTlsServer({
+      ...EXPRESS_MESSAGES,
+      cert: readFileSync(tls.certFile),
+      key: readFileSync(tls.keyFile),
+    });
   } catch (cause) {
     const { message } = cause as Error;
     throw new Error(`TLS_CERT and TLS_KEY must be a PEM certificate and its key: ${message}`, {
