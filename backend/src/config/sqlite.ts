@@ -13,6 +13,8 @@ export const IN_MEMORY = ':memory:';
 const PRAGMAS = [
   'journal_mode = WAL',
   'synchronous = FULL',
+  // Every commit is still synced. Copying to the main file less often writes a busy page once.
+  'wal_autocheckpoint = 8000',
   'foreign_keys = ON',
   'secure_delete = ON',
   'temp_store = MEMORY',
