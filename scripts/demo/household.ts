@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
   ageBandOn,
-  AREAS,
   EVERY_DAY,
   shiftDay,
   type AgeBand,
@@ -38,20 +37,15 @@ export interface Household {
 export const nthOf = <Item>(items: readonly Item[], index: number): Item =>
   items[index % items.length] as Item;
 
-/** From each area in turn. Those that begin at this age come first, so that siblings differ. */
-function pickTemplates(ageGroup: AgeBand, count: number): TaskTemplate[] {
-  const rankOf = ({ ageGroups }: TaskTemplate): number => Number(ageGroups[0] !== ageGroup);
-  const byArea = AREAS.map((area) =>
-    findTemplates({ ageGroup, area }).sort((a, b) => rankOf(a) - rankOf(b)),
-  );
-  return Array.from({ length: count }, (_, index) =>
-    nthOf(nthOf(byArea, index), Math.floor(index / AREAS.length)),
-  );
+/** The child's own routine, and after it the library's first suggestions for their age. */
+function listTemplates(ageGroup: AgeBand, routine: string[]): TaskTemplate[] {
+  const rankOf = ({ id }: TaskTemplate): number => Number(!routine.includes(id));
+  return findTemplates({ ageGroup }).sort((a, b) => rankOf(a) - rankOf(b));
 }
 
 async function addChild(
   { call }: DirectClient,
-  { age, ...profile }: (typeof sample.children)[number],
+  { age, routine, ...profile }: (typeof sample.children)[number],
   taskCount: number,
   { from, to }: DayRange,
 ): Promise<SampleChild> {
@@ -60,7 +54,8 @@ async function addChild(
   // A long history makes the youngest older.
   const birthDate = born < from ? born : from;
   await call('put /children/:id', { ...profile, id, birthDate });
-  const tasks = pickTemplates(ageBandOn(birthDate, to), taskCount).map((template) => ({
+  const templates = listTemplates(ageBandOn(birthDate, to), routine).slice(0, taskCount);
+  const tasks = templates.map((template) => ({
     id: randomUUID(),
     childId: id,
     title: template.titleTr,
