@@ -48,7 +48,8 @@ function finishedDay(day: Day, entries: TaskEntry[]): Happening<Day> {
  */
 export function toldAfter(before: Told | undefined, today: Day, keys: string[] = []): Told {
   const oldest = firstCachedDay(today);
-  const from = before?.from ?? today;
+  // A visit made while the phone's clock ran ahead must not silence the days in between.
+  const from = before && before.from < today ? before.from : today;
   const recent = Object.entries(before?.keysByDay ?? {}).filter(([day]) => day >= oldest);
   const ofToday = [...new Set([...(before?.keysByDay[today] ?? []), ...keys])];
   return {

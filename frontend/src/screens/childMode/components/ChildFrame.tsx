@@ -1,7 +1,7 @@
 import type { Child } from '@aile-panosu/core';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Tappable } from '../../../components/buttons/Tappable';
 import { ChildIcon } from '../../../components/cards/ChildIcon';
@@ -44,7 +44,8 @@ export function ChildFrame({
   const skyStays = height / fontScale >= SKY_STAYS_FROM;
 
   const sky = (
-    <View style={[styles.sky, { paddingTop: top, backgroundColor: tintOf(child.color, 0.32) }]}>
+    <View style={[styles.sky, { paddingTop: top }]}>
+      <View style={[StyleSheet.absoluteFill, { backgroundColor: tintOf(child.color, 0.36) }]} />
       <Row gap="sm" style={[styles.measure, styles.nameRow]}>
         <ChildIcon child={child} size={extent.field} />
         <Column grow>
@@ -59,7 +60,7 @@ export function ChildFrame({
         </Column>
         <StarPill variant="balance" points={child.pointsBalance} />
         <Tappable aria-label={t('childMode.door')} onPress={onDoor} style={styles.door}>
-          <Glyph name="exit-outline" size={26} tone="muted" />
+          <Glyph name="exit-outline" size={26} />
         </Tappable>
       </Row>
       {scene}
@@ -89,6 +90,7 @@ const useStyles = themedStyles((palette) => ({
   covered: { display: 'none' },
   sky: {
     overflow: 'hidden',
+    backgroundColor: palette.card,
     borderBottomLeftRadius: corner.bar,
     borderBottomRightRadius: corner.bar,
   },

@@ -9,7 +9,7 @@ import { Column } from '../../../components/layout/Flow';
 import { Copy } from '../../../components/text/Copy';
 import { Glyph } from '../../../components/text/Glyph';
 import { useChildren, useToday } from '../../../hooks/data';
-import { extent, tintOf } from '../../../theme';
+import { extent } from '../../../theme';
 
 export function WhoseTurn({ onPick }: { onPick: (childId: string) => void }): ReactElement {
   const { t } = useTranslation();
@@ -22,7 +22,7 @@ export function WhoseTurn({ onPick }: { onPick: (childId: string) => void }): Re
       </Copy>
       {children.map((child) => (
         <Tappable key={child.id} aria-label={child.name} onPress={() => onPick(child.id)}>
-          <Panel style={{ borderColor: child.color, backgroundColor: tintOf(child.color, 0.16) }}>
+          <Panel style={{ borderColor: child.color }}>
             <ListRow
               leading={<ChildIcon child={child} size={extent.childTouch} />}
               title={child.name}

@@ -24,7 +24,7 @@ export function Halo({ color, isFestive, children }: Props): ReactElement {
         <PopIn delayMs={motion.quickMs} style={StyleSheet.absoluteFill}>
           <Svg viewBox="-140 -140 280 280" width={SIZE} height={SIZE}>
             {CONFETTI.map((fill, index) => {
-              const transform = `rotate(${index * 126}) translate(0 ${114 + ((index * 7) % 16)})`;
+              const transform = `rotate(${(index * 360) / CONFETTI.length}) translate(0 ${114 + ((index * 7) % 16)})`;
               return index % 3 === 2 ? (
                 <Circle key={index} r={4} fill={fill} transform={transform} />
               ) : (

@@ -4,26 +4,26 @@ import Svg, { Circle, G, Path } from 'react-native-svg';
 import { CHILD_COLORS, PASTELS, usePalette } from '../../../theme';
 
 const STRETCH = 400;
+const VALLEY_AT = 300;
 const HEIGHT = 110;
 const FAR_HILLS = 'M0 52C50 52 60 28 120 28S200 66 270 66S350 52 401 52V110H0Z';
 const NEAR_HILLS = 'M0 78C60 78 90 86 150 86S250 70 310 70S370 78 401 78V110H0Z';
 const GRASS =
   'M22 100l-3-6m6 6l1-8m3 8l4-5M150 104l-3-6m6 6l2-7M262 101l-3-6m6 6l1-8m3 8l4-5M352 96l-3-6m6 6l2-7';
-const CLOUD = 'M196 44a8 8 0 0 1 2-16a11 11 0 0 1 21-2a9 9 0 0 1 5 18Z';
 
 /** Hills as wide as the screen, with the sun or the moon behind them. */
 export function Meadow({ width, isNight }: { width: number; isNight: boolean }): ReactElement {
   const { growthFill, onFill } = usePalette();
   const stretches = Array.from({ length: Math.ceil(width / STRETCH) }, (_, index) => index);
-  const light = { cx: width - 52, cy: 50, fill: isNight ? onFill : PASTELS.peach };
+  const middleValley = Math.floor(width / 2 / STRETCH) * STRETCH + VALLEY_AT;
+  const light = { cx: middleValley, cy: 64, fill: isNight ? onFill : PASTELS.peach };
   return (
     <View aria-hidden style={styles.ground}>
       <Svg width={width} height={HEIGHT}>
-        <Circle {...light} r={40} opacity={0.3} />
-        <Circle {...light} r={27} />
+        <Circle {...light} r={31} opacity={0.4} />
+        <Circle {...light} r={22} />
         {stretches.map((index) => (
           <G key={index} transform={`translate(${index * STRETCH} 0)`}>
-            <Path d={CLOUD} fill={onFill} opacity={0.75} />
             <Path d={FAR_HILLS} fill={CHILD_COLORS.mint} />
             <Path d={NEAR_HILLS} fill={PASTELS.green} />
             <Path

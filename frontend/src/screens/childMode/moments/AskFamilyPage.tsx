@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PillButton } from '../../../components/buttons/PillButton';
-import { PictureTile } from '../../../components/cards/PictureTile';
 import { MomentPage } from './MomentPage';
 
 const PICTURES = { gone: '👋', loading: '🌱', crash: '🧩' };
@@ -16,7 +15,7 @@ export function AskFamilyPage({ cause, onDoor }: Props): ReactElement {
   const { t } = useTranslation();
   return (
     <MomentPage
-      picture={<PictureTile emoji={PICTURES[cause]} size={160} color={null} />}
+      picture={PICTURES[cause]}
       title={t(`childMode.${cause}.title`)}
       sentence={t(`childMode.${cause}.body`)}
       answers={

@@ -1,5 +1,6 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { PictureTile } from '../../../components/cards/PictureTile';
 import { Column } from '../../../components/layout/Flow';
 import { PageFrame } from '../../../components/layout/PageFrame';
 import { Copy } from '../../../components/text/Copy';
@@ -7,7 +8,8 @@ import { PASTELS } from '../../../theme';
 import { Halo } from '../drawings/Halo';
 
 interface Props {
-  picture: ReactNode;
+  /** A drawing, or an emoji. */
+  picture: ReactElement | string;
   color?: string;
   isFestive?: boolean;
   title: string;
@@ -34,7 +36,11 @@ export function MomentPage({
     <PageFrame footer={answers}>
       <Column centered style={styles.stage}>
         <Halo color={color} isFestive={isFestive}>
-          {picture}
+          {typeof picture === 'string' ? (
+            <PictureTile emoji={picture} size={160} color={null} />
+          ) : (
+            picture
+          )}
         </Halo>
         <Copy variant="display" level={1} maxFontSizeMultiplier={1.3} centered>
           {title}

@@ -2,7 +2,7 @@ import type { News, Reward } from '@aile-panosu/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BadgeMedal } from '../../../components/badges/BadgeMedal';
-import { RewardPicture } from '../../../components/cards/RewardPicture';
+import { PLAIN_REWARD_PICTURE } from '../../../components/cards/RewardPicture';
 import { Glyph } from '../../../components/text/Glyph';
 import { useRewards, useToday } from '../../../hooks/data';
 import { Bouquet } from '../drawings/Bouquet';
@@ -18,10 +18,12 @@ function rewardsIn(news: News, rewards: Reward[]): Reward[] {
   return rewards.filter(({ id }) => news.subjects.some(({ rewardId }) => rewardId === id));
 }
 
-function pictureFor(news: News, [reward]: Reward[], isPlain: boolean): ReactElement {
+function pictureFor(news: News, [reward]: Reward[], isPlain: boolean): ReactElement | string {
   if (news.kind === 'badge' && news.subjects[0])
     return <BadgeMedal badgeKey={news.subjects[0]} isEarned size={148} />;
-  if (news.kind === 'approved' && reward) return <RewardPicture reward={reward} size={132} />;
+  if (news.kind === 'approved') return reward?.icon || PLAIN_REWARD_PICTURE;
+  if (news.kind === 'declined')
+    return isPlain ? <Glyph name="wallet" size={88} tone="accent" /> : '👛';
   if (news.kind === 'finished')
     return isPlain ? <Glyph name="checkmark-done" size={88} tone="growth" /> : <Bouquet />;
   return isPlain ? <Glyph name="star" size={88} tone="starEdge" /> : <SmilingStar size={128} />;

@@ -3,8 +3,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { failedWith } from '../../../api/callFailure';
 import { PillButton } from '../../../components/buttons/PillButton';
-import { PictureTile } from '../../../components/cards/PictureTile';
-import { RewardPicture } from '../../../components/cards/RewardPicture';
+import { PLAIN_REWARD_PICTURE, RewardPicture } from '../../../components/cards/RewardPicture';
 import { StarPill } from '../../../components/cards/StarPill';
 import { Callout } from '../../../components/feedback/Callout';
 import { useRedemptions } from '../../../hooks/data';
@@ -15,6 +14,9 @@ import type { Reader } from '../reader';
 import { useLine } from '../useLine';
 import { MomentPage } from './MomentPage';
 import { OnwardButton } from './OnwardButton';
+
+/** The second half of a double tap on the reward must not answer the question. */
+const DOUBLE_TAP_MS = 500;
 
 type Hitch = 'offline' | 'saveMore' | 'withdrawn' | 'other';
 
@@ -34,6 +36,7 @@ export function WishPage({ child, band, reward, onClose }: Props): ReactElement 
   const { t } = useTranslation();
   const [id] = useState(newId);
   const [hitch, setHitch] = useState<Hitch | null>(null);
+  const [takesAnswer, setTakesAnswer] = useState(false);
   const askedLine = useLine('asked', band);
   // Read from the cache, so that a request whose reply was lost still shows as sent.
   const status = useRedemptions(child.id).find((request) => request.id === id)?.status;
@@ -45,6 +48,11 @@ export function WishPage({ child, band, reward, onClose }: Props): ReactElement 
   });
 
   useEffect(() => {
+    const timer = setTimeout(() => setTakesAnswer(true), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  useEffect(() => {
     if (status === 'approved' || status === 'declined') onClose();
   }, [status, onClose]);
 
@@ -52,7 +60,7 @@ export function WishPage({ child, band, reward, onClose }: Props): ReactElement 
     return (
       <MomentPage
         key="asked"
-        picture={<PictureTile emoji="⏳" size={160} color={null} />}
+        picture="⏳"
         color={child.color}
         title={t('childMode.wish.sent')}
         sentence={askedLine}
@@ -75,6 +83,7 @@ export function WishPage({ child, band, reward, onClose }: Props): ReactElement 
         icon="thumbs-up"
         label={t('childMode.wish.yes')}
         isBusy={asking.isBusy}
+        disabled={!takesAnswer}
         onPress={asking.run}
       />
       <PillButton
@@ -88,7 +97,7 @@ export function WishPage({ child, band, reward, onClose }: Props): ReactElement 
   );
   return (
     <MomentPage
-      picture={<RewardPicture reward={reward} size={132} />}
+      picture={reward.icon || PLAIN_REWARD_PICTURE}
       title={t('childMode.wish.question')}
       sentence={reward.title}
       answers={answers}

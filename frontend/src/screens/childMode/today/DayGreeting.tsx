@@ -1,5 +1,6 @@
 import { dayMoodOf, isRestDay, showDay, type Day } from '@aile-panosu/core';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column } from '../../../components/layout/Flow';
 import { Copy } from '../../../components/text/Copy';
@@ -16,6 +17,7 @@ interface Props extends Reader {
 
 /** The day's line, which also answers each "Yaptım!". */
 export function DayGreeting({ child, band, lastVisit, tappedId }: Props): ReactElement {
+  const { t } = useTranslation();
   const today = useToday();
   const instances = useDayEntries(today, child.id).map(({ instance }) => instance);
   const isRest = isRestDay(today, useRestDays(child.id));
@@ -26,9 +28,13 @@ export function DayGreeting({ child, band, lastVisit, tappedId }: Props): ReactE
   );
 
   if (!isSober(band)) return <Garden instances={instances} color={child.color} line={line} />;
+  const day = showDay(today, 'recent');
+  const points = instances.reduce((sum, { pointsAwarded }) => sum + pointsAwarded, 0);
   return (
     <Column gap="none" style={styles.plain}>
-      <Copy variant="small">{showDay(today, 'recent')}</Copy>
+      <Copy variant="label">
+        {points > 0 ? t('childMode.dayWithPoints', { day, points }) : day}
+      </Copy>
       <Copy role="status" aria-live="polite" variant="heading">
         {line}
       </Copy>

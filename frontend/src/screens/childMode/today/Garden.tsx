@@ -83,7 +83,8 @@ const useStyles = themedStyles((palette) => ({
   bubble: {
     justifyContent: 'center',
     minHeight: extent.button,
-    maxWidth: 360,
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
     paddingHorizontal: space.md,
     paddingVertical: space.xs,
     borderRadius: corner.chip,

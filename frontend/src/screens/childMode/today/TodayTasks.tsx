@@ -9,10 +9,10 @@ import { Column, Row } from '../../../components/layout/Flow';
 import { Copy } from '../../../components/text/Copy';
 import { useClaims, useCurrentSlot, useDayEntries, useToday } from '../../../hooks/data';
 import { markInstance } from '../../../services/marks';
-import { extent, space } from '../../../theme';
+import { space } from '../../../theme';
 import { DoneSoFar } from '../components/DoneSoFar';
 import { isSober, type Reader } from '../reader';
-import { TaskFace } from './TaskFace';
+import { PictureCard, SoberRow } from './TaskFaces';
 
 const SLOT_PICTURES: Record<Slot, string> = {
   morning: '🐓',
@@ -20,7 +20,8 @@ const SLOT_PICTURES: Record<Slot, string> = {
   evening: '🏡',
   night: '🌙',
 };
-const NARROWEST_TILE = 150;
+const NARROWEST_TILE = 160;
+const MOST_ABREAST = 3;
 
 interface Props extends Reader {
   onClaimed: (instanceId: string) => void;
@@ -33,7 +34,8 @@ function ChildTask({ entry, onClaimed, ...reader }: Props & { entry: TaskEntry }
   const state =
     instance.status === 'claimed' || instance.status === 'done' ? instance.status : 'open';
   const label = t(`childMode.taskSpoken.${state}`, { title: task.title, points: instance.points });
-  const face = <TaskFace {...reader} entry={entry} state={state} />;
+  const Face = isSober(reader.band) ? SoberRow : PictureCard;
+  const face = <Face {...reader} entry={entry} state={state} />;
 
   return state === 'open' ? (
     <Tappable
@@ -61,7 +63,7 @@ export function TodayTasks(props: Props): ReactElement {
     ({ instance }) => instance.childId === child.id && instance.date < today,
   ).length;
 
-  const tilesAbreast = Math.floor(Math.min(width, extent.column) / (NARROWEST_TILE * fontScale));
+  const tilesAbreast = Math.min(MOST_ABREAST, Math.floor(width / (NARROWEST_TILE * fontScale)));
   const cellWidth = `${100 / (isSober(band) ? 1 : Math.max(1, tilesAbreast))}%` as const;
 
   const slots = slotsFrom(presentSlot).map((slot) => {
@@ -70,7 +72,11 @@ export function TodayTasks(props: Props): ReactElement {
     return (
       <Column key={slot} gap="xs">
         <Row gap="sm">
-          {!isSober(band) && <PictureTile emoji={SLOT_PICTURES[slot]} color={null} />}
+          {!isSober(band) && (
+            <View style={styles.slotPicture}>
+              <PictureTile emoji={SLOT_PICTURES[slot]} color={null} />
+            </View>
+          )}
           <Copy variant={isSober(band) ? 'strong' : 'heading'} level={2}>
             {t(`slot.${slot}`)}
           </Copy>
@@ -114,4 +120,5 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -space.xs - 1 },
   cell: { padding: space.xs + 1 },
   whole: { flexGrow: 1 },
+  slotPicture: { margin: -space.sm + 2 },
 });
