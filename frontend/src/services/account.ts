@@ -17,6 +17,7 @@ import { useAccountStore } from '../store/accountStore';
 import { phoneTimeZone } from './device/phoneClock';
 import { beginSignIn, endSignIn, refreshOwnParent, setOwnParent } from './signInState';
 import { trySync } from './sync/changes';
+import { sendQueue } from './sync/queue';
 
 export async function signUp(email: string, password: string): Promise<void> {
   await beginSignIn(await postSignUp(email, password));
@@ -87,6 +88,8 @@ export async function checkPassword(password: string): Promise<void> {
 export async function eraseMyData(password: string, eraseAccount: boolean): Promise<void> {
   const { parent } = useAccountStore.getState();
   if (!parent) throw new CallFailure('unauthorized');
+  // The children may stay with the other parent, and then so do their points.
+  await sendQueue();
   await deleteMe(parent.email, password, eraseAccount);
   await leavePhone(parent.userId);
 }

@@ -3,6 +3,7 @@ import { getMe } from '../api/account';
 import { ignoreCallFailure } from '../api/callFailure';
 import { eraseSignIn, readSignIn, writeSignIn } from '../storage/storedSignIn';
 import { useAccountStore } from '../store/accountStore';
+import { withdrawQuestion } from '../store/confirmationStore';
 import { useFamilyStore } from '../store/familyStore';
 import { eraseOfferedFiles } from './device/jsonFile';
 import { inTurn } from './inTurn';
@@ -19,6 +20,7 @@ const saveSignIn = inTurn(() => {
 async function forgetFamily(): Promise<void> {
   useFamilyStore.setState({ cache: null });
   forgetServerReads();
+  withdrawQuestion();
   await Promise.all([saveCache(), reconcileReminders()]);
   eraseOfferedFiles();
 }

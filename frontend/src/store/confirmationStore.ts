@@ -15,9 +15,13 @@ export const useConfirmationStore = create<{ question: OpenQuestion | null }>(()
   question: null,
 }));
 
+export function withdrawQuestion(): void {
+  useConfirmationStore.getState().question?.answer(false);
+}
+
 /** Our own dialog, since `Alert.alert` does nothing on the web. */
 export function askToConfirm(question: Question): Promise<boolean> {
-  useConfirmationStore.getState().question?.answer(false);
+  withdrawQuestion();
   return new Promise((resolve) => {
     const answer = (isConfirmed: boolean): void => {
       useConfirmationStore.setState({ question: null });

@@ -153,6 +153,22 @@ describe('erasing', () => {
     expect(partnerPhone.view().parents).toHaveLength(1);
   });
 
+  test("a leaving parent's unsent tick still reaches the child", async () => {
+    const { phone, partner, teeth } = await familyWithPhone();
+    phone.wire.answerNext('PUT /instances', 502, '');
+    phone.mark(teeth);
+    await settle();
+    await phone.app.eraseMyData(TEST_PASSWORD, true);
+    expect(await serverBalance(partner)).toBe(10);
+  });
+
+  test('a question about the family does not outlast the sign-in', async () => {
+    const { phone } = await familyWithPhone();
+    const answer = phone.app.askToConfirm({ title: 'Elif panodan silinsin mi?' });
+    await phone.app.signOut();
+    expect(await Promise.race([answer, 'still open'])).toBe(false);
+  });
+
   test('a wrong password erases nothing and signs nobody out', async () => {
     const { phone } = await familyWithPhone();
     const wrong = { code: 'wrong_password' };

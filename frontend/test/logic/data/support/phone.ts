@@ -14,6 +14,7 @@ const APP_MODULES = [
   'services/reminders/settings',
   'store/accountStore',
   'store/clockStore',
+  'store/confirmationStore',
   'store/connectionStore',
   'store/familyStore',
   'store/noticeStore',
