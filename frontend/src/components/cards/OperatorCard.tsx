@@ -2,8 +2,7 @@ import type { OperatorDetails } from '@aile-panosu/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAboutServer } from '../../hooks/data';
-import { LoadFailure } from '../feedback/LoadFailure';
-import { Spinner } from '../feedback/Spinner';
+import { AwaitedRead } from '../feedback/AwaitedRead';
 import { Column } from '../layout/Flow';
 import { Copy } from '../text/Copy';
 import { Panel } from './Panel';
@@ -11,9 +10,9 @@ import { Panel } from './Panel';
 /** Who runs this server, as far as its settings say. */
 export function OperatorCard({ details }: { details: (keyof OperatorDetails)[] }): ReactElement {
   const { t } = useTranslation();
-  const { data, failure, retry } = useAboutServer();
-  if (failure) return <LoadFailure failure={failure} retry={retry} />;
-  if (!data) return <Spinner />;
+  const about = useAboutServer();
+  if (!about.data) return <AwaitedRead read={about} />;
+  const { operator } = about.data;
   return (
     <Panel gap="sm">
       {details.map((detail) => (
@@ -21,7 +20,7 @@ export function OperatorCard({ details }: { details: (keyof OperatorDetails)[] }
           <Copy variant="label" tone="muted">
             {t(`privacy.operator.${detail}.label`)}
           </Copy>
-          <Copy selectable>{data.operator[detail] ?? t(`privacy.operator.${detail}.unknown`)}</Copy>
+          <Copy selectable>{operator[detail] ?? t(`privacy.operator.${detail}.unknown`)}</Copy>
         </Column>
       ))}
     </Panel>
