@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { addRow, button, expect, tab } from './world';
 
 export const PIN = '2580';
@@ -5,6 +6,14 @@ export const PIN = '2580';
 export const heading = (phone, name) => phone.getByRole('heading', { name, exact: true });
 export const openTask = (phone, title) => button(phone, new RegExp(`^Yaptım! ${title},`));
 export const dayLine = (phone) => phone.getByRole('status');
+
+const TEXTS = new URL('../../frontend/src/locales/parts/childMode.json', import.meta.url);
+
+/** Matches any of a moment's lines for a child of 6 to 8. */
+export function linesFor(moment: string) {
+  const lines = JSON.parse(readFileSync(TEXTS, 'utf8')).childMode.lines[moment]['6-8'];
+  return new RegExp(`^(${lines.join('|').replace(/[.?]/g, '\\$&')})$`);
+}
 
 export async function tapPin(phone, pin = PIN) {
   for (const digit of pin) await button(phone, digit).click();
