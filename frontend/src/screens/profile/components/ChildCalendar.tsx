@@ -1,5 +1,5 @@
-import { dayBeside, isWithin, monthOf, showDay, type Child } from '@aile-panosu/core';
-import { useState, type ReactElement } from 'react';
+import { dayBeside, isWithin, monthOf, showDay, type Child, type Day } from '@aile-panosu/core';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { PeriodStepper } from '../../../components/buttons/PeriodStepper';
@@ -21,6 +21,8 @@ export function ChildCalendar({ child }: { child: Child }): ReactElement {
   const [month, setMonth] = useState(monthOf(today));
   const [chosenDay, chooseDay] = useState(today);
   const figures = useRangeFigures(child.id, month);
+  // The grid is drawn first, and the day's rows a moment later.
+  const listedDay = useDeferredValue<Day | null>(chosenDay, null);
 
   return (
     <>
@@ -44,15 +46,16 @@ export function ChildCalendar({ child }: { child: Child }): ReactElement {
         )}
         <CalendarLegend color={child.color} />
       </Panel>
-      {isWithin(chosenDay, month) ? (
-        <Section title={nameOfDay(chosenDay, today)}>
+      {listedDay && isWithin(listedDay, month) && (
+        <Section title={nameOfDay(listedDay, today)}>
           <Panel>
-            <AnyDayEntries child={child} day={chosenDay} />
+            <AnyDayEntries child={child} day={listedDay} />
           </Panel>
         </Section>
-      ) : (
+      )}
+      {figures.data && !isWithin(chosenDay, month) && (
         <Copy tone="muted" centered>
-          {figures.data && t('profile.chooseDay')}
+          {t('profile.chooseDay')}
         </Copy>
       )}
     </>

@@ -28,6 +28,7 @@ export function DayTile({ color, percent, isRest, isToday, dayOfMonth }: Props):
         dayOfMonth === undefined ? styles.sample : styles.tile,
         percent === 0 && styles.outlined,
         { backgroundColor: ground },
+        isRest && percent === null && styles.resting,
       ]}
     >
       {dayOfMonth !== undefined && (
@@ -51,7 +52,8 @@ export function DayTile({ color, percent, isRest, isToday, dayOfMonth }: Props):
 const useStyles = themedStyles((palette) => ({
   tile: { minHeight: 40, borderRadius: corner.field },
   sample: { width: 18, height: 18, borderRadius: corner.field / 2 },
-  corner: { position: 'absolute', top: 0, left: '50%', marginLeft: space.xs },
+  corner: { position: 'absolute', top: 1, left: '50%', marginLeft: space.xs - 1 },
+  resting: { backgroundColor: palette.sunken },
   outlined: { borderWidth: 1, borderColor: palette.outline },
   today: {
     overflow: 'hidden',

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { BadgeMedal } from '../../../components/badges/BadgeMedal';
@@ -10,7 +10,8 @@ import { extent } from '../../../theme';
 
 export function EarnedBadges({ childId }: { childId: string }): ReactElement | null {
   const { t } = useTranslation();
-  const awards = useBadges(childId);
+  // Medals are slow to draw, so they follow the report by a moment.
+  const awards = useDeferredValue(useBadges(childId), []);
   if (awards.length === 0) return null;
   return (
     <Panel role="group" aria-label={t('reports.badges')} ground="starSoft" gap="sm">
