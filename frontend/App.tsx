@@ -41,11 +41,13 @@ export function App(): ReactElement {
   const [isOpen, setOpen] = useState(false);
 
   useEffect(() => {
-    void opening.then(() => {
-      setOpen(true);
-      SplashScreen.hide();
-    });
+    void opening.then(() => setOpen(true));
   }, []);
+
+  // Only once the first screen is drawn, or a blank one would flash in between.
+  useEffect(() => {
+    if (isOpen) SplashScreen.hide();
+  }, [isOpen]);
 
   return (
     <GestureRoot>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { extent, PASTELS, tintOf } from '../../theme';
+import { extent, PASTELS, tintOf, usePalette } from '../../theme';
 
 interface Props {
   emoji: string;
@@ -15,12 +15,14 @@ export function PictureTile({
   color = PASTELS.lavender,
 }: Props): ReactElement {
   const shape = { width: size, height: size, borderRadius: size * 0.3 };
+  // Android's own text colour is half transparent, and would fade the emoji.
+  const ink = { fontSize: size * 0.54, color: usePalette().text };
   return (
     <View
       aria-hidden
       style={[styles.tile, shape, color !== null && { backgroundColor: tintOf(color, 0.26) }]}
     >
-      <Text allowFontScaling={false} style={{ fontSize: size * 0.54 }}>
+      <Text allowFontScaling={false} style={ink}>
         {emoji}
       </Text>
     </View>
