@@ -1,0 +1,81 @@
+import { beforeEach, expect, test } from '@jest/globals';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native/pure';
+import { Platform } from 'react-native';
+import { addSmallFamily, syncAll } from './support/family';
+import { device, goBack, happen, launchAs, see, tap, type } from './support/steps';
+
+let parent;
+
+beforeEach(async () => {
+  ({ parent } = await addSmallFamily());
+  await launchAs(parent);
+});
+
+/** Through Android's dialog or the wheel of iOS, which both speak in the phone's own time. */
+async function pick(field, localTime) {
+  const timestamp = Date.parse(localTime);
+  if (Platform.OS === 'android') {
+    device.pickerDialog.mockResolvedValueOnce({ action: 'dateSetAction', timestamp });
+    return tap(field);
+  }
+  await tap(field);
+  const wheel = screen.UNSAFE_getByType('RNDateTimePicker');
+  await happen(() => fireEvent(wheel, 'change', { nativeEvent: { timestamp } }));
+  await tap('Tamam');
+}
+
+async function saveAndReturnTo(title) {
+  await tap('Kaydet');
+  await see('heading', title);
+  return syncAll(parent);
+}
+
+test('a birth date picked just after midnight stays on its day', async () => {
+  await tap('Çocuk ekle');
+  await type('Adı', 'İpek');
+  await pick('Doğum tarihi: Seç', '2020-04-23T00:30:00');
+  await see('button', 'Doğum tarihi: 23.04.2020');
+  const { children } = await saveAndReturnTo('Pano');
+  expect(children.find(({ name }) => name === 'İpek').birthDate).toBe('2020-04-23');
+});
+
+test('a task’s picked time becomes weekly reminders, once the phone has been asked', async () => {
+  await tap('Görev ekle: Elif');
+  await type('Görevin adı', 'Kitap oku');
+  await tap('Hafta sonu');
+  await tap(/^Hatırlat/, 'switch');
+  await pick(/^Hatırlatma saati/, '2027-01-13T20:45:00');
+  await saveAndReturnTo('Pano');
+
+  // The system counts Sunday as 1 and Saturday as 7.
+  const weekend = [1, 7].map((weekday) => ({ type: 'weekly', weekday, hour: 20, minute: 45 }));
+  await waitFor(() => {
+    const triggers = [...device.notifications.values()].map(({ trigger }) => trigger);
+    expect(triggers.sort((a, b) => a.weekday - b.weekday)).toMatchObject(weekend);
+  });
+});
+
+test('an appointment keeps its picked day and time', async () => {
+  await tap('Notlar');
+  await tap('Not ekle');
+  await tap('Randevu', 'radio');
+  await type('Notunuz', 'Diş hekimi');
+  await tap(/açık rıza/, 'checkbox');
+  await pick(/^Tarih/, '2027-04-02T12:00:00');
+  await pick(/^Saat/, '2027-01-13T09:15:00');
+  const { notes } = await saveAndReturnTo('Notlar');
+  expect(notes).toMatchObject([{ type: 'appointment', date: '2027-04-02T06:15:00.000Z' }]);
+});
+
+test('the system’s way back asks before it drops typed text', async () => {
+  await tap('Ödüller', 'tab');
+  await tap('Ödül ekle');
+  await type('Ödülün adı', 'Film gecesi');
+  await goBack();
+  await tap('Vazgeç');
+  expect(screen.getByDisplayValue('Film gecesi')).toBeOnTheScreen();
+
+  await goBack();
+  await tap('Kaydetmeden çık');
+  await see('heading', 'Ödül Dükkânı');
+});

@@ -1,0 +1,107 @@
+import { jest } from '@jest/globals';
+import { EventEmitter } from 'node:events';
+import { AppState, DeviceEventEmitter, Dimensions, Linking, NativeModules } from 'react-native';
+
+/** What a phone's system holds and does, in place of the native modules. */
+const mockDevice = {
+  events: new EventEmitter().setMaxListeners(0),
+  keychain: new Map(),
+  fonts: new Set(),
+  notifications: new Map(),
+  notificationPermission: { granted: false, canAskAgain: true },
+  /** The link with which the system started the app. */
+  openingLink: null,
+  shareSheet: jest.fn(),
+  /** Answers for Android's date and time dialogs. */
+  pickerDialog: jest.fn(),
+
+  openLink: (url) => mockDevice.events.emit('url', { url }),
+  bringToFront: () => mockDevice.events.emit('change', 'active'),
+  setNetwork: (isConnected) => mockDevice.events.emit('network', { type: 'wifi', isConnected }),
+  pressBack: () => DeviceEventEmitter.emit('hardwareBackPress'),
+};
+export { mockDevice as device };
+
+function listen(event, listener) {
+  mockDevice.events.on(event, listener);
+  return { remove: () => mockDevice.events.off(event, listener) };
+}
+
+const SIZE = { width: 375, height: 740, scale: 3, fontScale: 1 };
+Dimensions.set({ window: SIZE, screen: SIZE });
+
+AppState.addEventListener.mockImplementation(listen);
+Linking.addEventListener.mockImplementation(listen);
+Linking.getInitialURL.mockImplementation(async () => mockDevice.openingLink);
+
+Object.assign(NativeModules, {
+  RNCDatePicker: { open: mockDevice.pickerDialog },
+  RNCTimePicker: { open: mockDevice.pickerDialog },
+  RNCMaterialDatePicker: {},
+  RNCMaterialTimePicker: {},
+  ShareModule: { share: async ({ message }) => mockDevice.shareSheet(message) },
+  ActionSheetManager: {
+    showShareActionSheetWithOptions({ message }, _onFailure, onSuccess) {
+      mockDevice.shareSheet(message);
+      onSuccess(true);
+    },
+  },
+});
+
+globalThis.WebSocket = class extends require('ws') {
+  // A phone's socket throws nothing for an error that nobody listens to.
+  ignoresErrors = this.on('error', () => {});
+};
+
+jest.mock('react-native-gesture-handler', () => ({ GestureHandlerRootView: 'GestureRoot' }));
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+jest.mock('@react-native-community/netinfo', () => ({
+  configure() {},
+  refresh() {},
+  addEventListener: (listener) => mockDevice.events.on('network', listener),
+}));
+
+jest.mock('expo-crypto', () => {
+  const { randomBytes, randomUUID } = require('node:crypto');
+  return { randomUUID, getRandomBytes: (length) => Uint8Array.from(randomBytes(length)) };
+});
+
+jest.mock('expo-font', () => ({
+  loadAsync: async (fonts) => Object.keys(fonts).forEach((name) => mockDevice.fonts.add(name)),
+  isLoaded: (name) => mockDevice.fonts.has(name),
+}));
+
+jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
+
+jest.mock('expo-secure-store/build/ExpoSecureStore', () => ({
+  getValueWithKeyAsync: async (key) => mockDevice.keychain.get(key) ?? null,
+  setValueWithKeyAsync: async (text, key) => mockDevice.keychain.set(key, text),
+  deleteValueWithKeyAsync: async (key) => mockDevice.keychain.delete(key),
+}));
+
+jest.mock('expo-notifications', () => ({
+  ...require('expo-notifications/build/Notifications.types'),
+  ...require('expo-notifications/build/NotificationChannelManager.types'),
+  setNotificationHandler() {},
+  setNotificationChannelAsync: async () => {},
+  dismissAllNotificationsAsync: async () => {},
+  getPermissionsAsync: async () => mockDevice.notificationPermission,
+  requestPermissionsAsync: async () => (mockDevice.notificationPermission = { granted: true }),
+  getAllScheduledNotificationsAsync: async () => [...mockDevice.notifications.values()],
+  cancelScheduledNotificationAsync: async (id) => mockDevice.notifications.delete(id),
+  async scheduleNotificationAsync(request) {
+    // The library's own check of a trigger.
+    const { parseTrigger } = require('expo-notifications/build/scheduleNotificationAsync');
+    const trigger = parseTrigger(request.trigger);
+    mockDevice.notifications.set(request.identifier, { ...request, trigger });
+  },
+}));
