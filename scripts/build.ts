@@ -12,6 +12,12 @@ const WEB_SOURCES = [
   ),
 ];
 
+/** Slower to build, and it keeps the app's one script well under 470 kB gzip. */
+const DROP_UNUSED_CODE = {
+  EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1',
+  EXPO_UNSTABLE_TREE_SHAKING: '1',
+};
+
 function lastChangeIn(path: string): number {
   const stats = statSync(path, { throwIfNoEntry: false });
   if (!stats?.isDirectory()) return stats?.mtimeMs ?? 0;
@@ -52,7 +58,7 @@ if (lastChangeIn('dist/web/index.html') < Math.max(...WEB_SOURCES.map(lastChange
     'Building the web app. The first time takes about a minute.',
     'npm exec --workspace frontend -- expo export --platform web --output-dir ../dist/web',
     // The served app always talks to the address that it came from.
-    { EXPO_PUBLIC_API_URL: '' },
+    { EXPO_PUBLIC_API_URL: '', ...DROP_UNUSED_CODE },
   );
   precompress('dist/web');
 }
