@@ -1,4 +1,3 @@
-import { execFileSync } from 'node:child_process';
 import {
   button,
   clientOf,
@@ -14,15 +13,6 @@ import {
 } from './support/world';
 
 const NEW_PASSWORD = 'bambaşka bir şifre';
-
-async function askOperatorForCode({ server }, email) {
-  // The command runs on the real clock, and its code lasts a day.
-  await server.travelTo(new Date().toISOString());
-  const printed = execFileSync(process.execPath, ['dist/server.js', 'recovery-code', email], {
-    env: { DATA_DIR: server.dataDir },
-  });
-  return String(printed).match(/Recovery code: (\S+)/)[1];
-}
 
 test('sign-up outlasts a lost connection, and a Turkish keyboard finds the same account', async ({
   world,
@@ -95,7 +85,8 @@ test.describe('on a server that names its operator', () => {
     await expect(text(phone, 'Kod bu e-postayla eşleşmedi')).toBeVisible();
     await expectAccessible(phone);
 
-    const code = await askOperatorForCode(world, email);
+    const { output } = await world.server.run('recovery-code', email);
+    const [, code] = output.match(/Recovery code: (\S+)/);
     await field(phone, 'Kurtarma kodu').fill(code.toLowerCase().replaceAll('-', ' '));
     await button(phone, 'Şifreyi yenile').click();
     await expect(tab(phone, 'Pano')).toBeVisible();

@@ -1,3 +1,4 @@
+import { elifWithThePhone, expectChildHome, knock } from './support/childMode';
 import {
   button,
   expect,
@@ -165,4 +166,14 @@ test('"Uygulamada aç" hands the code to the phone app', async ({ world }) => {
   const asked = new Promise((resolve) => browser.once('Page.frameRequestedNavigation', resolve));
   await button(phone, 'Uygulamada aç').click({ noWaitAfter: true });
   expect(await asked).toMatchObject({ url: 'ailepanosu://katil/FAMILY-ABCD2345' });
+});
+
+test('a link opened in child mode is answered only once the parent is back', async ({ world }) => {
+  const { phone } = await elifWithThePhone(world);
+  await phone.goto('/katil/FAMILY-ABCD2345');
+  await expectChildHome(phone);
+  expect(await text(phone, /davet/i).count()).toBe(0);
+
+  await knock(phone);
+  await expect(text(phone, 'Zaten bir ailedesiniz.')).toBeVisible();
 });
