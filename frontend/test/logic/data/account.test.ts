@@ -11,6 +11,7 @@ import {
   phoneOf,
   server,
   settle,
+  serverBalance,
   setUpWorld,
   signUpFounder,
   signUpParent,
