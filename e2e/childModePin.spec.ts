@@ -144,3 +144,21 @@ test("a child's deletion opens no adult screen, and an erased family leaves noth
   await signInAs(phone, (await world.founder()).credentials);
   await expect(tab(phone, 'Pano')).toBeVisible();
 });
+
+test('a crash speaks to the child, and the PIN is still the way out', async ({ world }) => {
+  const { phone } = await elifWithThePhone(world);
+  // Makes the badge shelf throw as it is drawn.
+  await phone.evaluate(() => {
+    const { sort } = Array.prototype;
+    Object.assign(Array.prototype, {
+      sort(order) {
+        if (this[0]?.key === 'first_task') throw new Error('A fault while drawing');
+        return sort.call(this, order);
+      },
+    });
+  });
+  await tab(phone, 'Rozetler').click();
+  await expect(text(phone, 'Ailenden yardım isteyebilirsin.')).toBeVisible();
+  await knock(phone);
+  await expect(tab(phone, 'Pano')).toBeVisible();
+});
