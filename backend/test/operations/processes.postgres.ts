@@ -113,7 +113,7 @@ test('a tick made while a process is not listening still reaches its phones', as
 });
 
 test.each(['fast', 'immediate'])(
-  'a %s restart of PostgreSQL under writes loses nothing',
+  'a restart of PostgreSQL (%s) under writes loses nothing',
   async (mode) => {
     const cluster = await startCluster();
     const { first, second, family } = await serveTwice({ DATABASE_URL: cluster.url });
