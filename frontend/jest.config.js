@@ -1,3 +1,4 @@
+// eslint-disable-next-line @typescript-eslint/no-require-imports -- Jest loads this as CommonJS
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 const phoneProject = (platform) => ({

@@ -19,7 +19,8 @@ export function ParentTabs(): ReactElement {
       tabBar={(bar) => <TabBar {...bar} />}
       screenOptions={{
         headerShown: false,
-        freezeOnBlur: true,
+        // Quick taps can leave a frozen tab on top for good (react-native-screens 4.26).
+        freezeOnBlur: false,
         tabBarPosition: isWide ? 'left' : 'bottom',
       }}
       screenLayout={({ navigation, children }) => (

@@ -1,8 +1,8 @@
-import { beforeEach, expect, test } from '@jest/globals';
+import { beforeEach, expect, jest, test } from '@jest/globals';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native/pure';
-import { Platform } from 'react-native';
+import { AccessibilityInfo, DeviceEventEmitter, Keyboard, Platform } from 'react-native';
 import { addSmallFamily, syncAll } from './support/family';
-import { device, goBack, happen, launchAs, see, tap, type } from './support/steps';
+import { device, goBack, happen, launchAs, see, seeText, tap, type } from './support/steps';
 
 let parent;
 
@@ -67,11 +67,24 @@ test('an appointment keeps its picked day and time', async () => {
   expect(notes).toMatchObject([{ type: 'appointment', date: '2027-04-02T06:15:00.000Z' }]);
 });
 
-test('the system’s way back asks before it drops typed text', async () => {
+test('a screen reader hears why a form was not saved', async () => {
+  await tap('Görev ekle: Elif');
+  await tap('Kaydet');
+  await seeText('Bu alanı doldurun.');
+  const heard = AccessibilityInfo.announceForAccessibility.mock.calls.flat();
+  expect(heard).toContain('Bu alanı doldurun.');
+  expect(heard).toContainEqual(expect.stringMatching(/^Kaydetmeden önce/));
+});
+
+test('the system’s way back asks, clear of the keyboard, before it drops typed text', async () => {
+  const closeKeyboard = jest.spyOn(Keyboard, 'dismiss');
   await tap('Ödüller', 'tab');
   await tap('Ödül ekle');
   await type('Ödülün adı', 'Film gecesi');
+  await happen(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: {} }));
+  closeKeyboard.mockClear();
   await goBack();
+  expect(closeKeyboard).toHaveBeenCalled();
   await tap('Vazgeç');
   expect(screen.getByDisplayValue('Film gecesi')).toBeOnTheScreen();
 

@@ -1,6 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWide } from '../../hooks/useIsWide';
 import { usePrefersStillness } from '../../hooks/usePrefersStillness';
@@ -25,6 +25,12 @@ export function Sheet({ title, onClose, children }: Props): ReactElement {
   const isWide = useIsWide();
   const animation = usePrefersStillness() ? 'none' : 'fade';
   const closeButton = <RoundButton icon="close" label={t('common.close')} onPress={onClose} />;
+
+  // The sheet moves only for a keyboard that opens after it.
+  useEffect(() => {
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+  }, []);
+
   return (
     <Modal
       aria-label={title}

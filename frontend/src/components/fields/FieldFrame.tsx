@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useAnnouncement } from '../feedback/useAnnouncement';
 import { Column } from '../layout/Flow';
 import { Copy } from '../text/Copy';
 
@@ -10,6 +11,7 @@ interface Props {
 }
 
 export function FieldFrame({ label, hint, problem, children }: Props): ReactElement {
+  useAnnouncement(problem);
   return (
     <Column gap="sm">
       <Copy variant="label">{label}</Copy>

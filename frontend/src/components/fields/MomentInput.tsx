@@ -54,7 +54,14 @@ export function MomentInput({
       positiveButton: { label: t('common.ok') },
       negativeButton: { label: t('common.cancel') },
     };
-    DateTimePickerAndroid.open({ ...picker, ...buttons, is24Hour: true, firstDayOfWeek: 1 });
+    DateTimePickerAndroid.open({
+      ...picker,
+      ...buttons,
+      is24Hour: true,
+      firstDayOfWeek: 1,
+      // A birth date is a hundred swipes away by month.
+      startOnYearSelection: mode === 'date' && !value,
+    });
   }
 
   function acceptWheel(): void {

@@ -17,6 +17,8 @@ export function TextBox({ label, isRefused, style, ...input }: Props): ReactElem
       aria-label={label}
       placeholderTextColor={usePalette().muted}
       maxFontSizeMultiplier={2}
+      // iOS lifts a box of several lines above the keyboard only if the page does the scrolling.
+      scrollEnabled={!input.multiline}
       {...input}
       style={[styles.box, input.multiline && styles.tall, isRefused && styles.refused, style]}
     />

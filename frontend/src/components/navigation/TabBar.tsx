@@ -44,7 +44,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 
   const frame = isWide
     ? [styles.sidebar, { paddingTop: insets.top + space.lg }]
-    : [styles.bar, { paddingBottom: insets.bottom }];
+    : [
+        styles.bar,
+        { paddingBottom: insets.bottom, marginLeft: insets.left, marginRight: insets.right },
+      ];
   return (
     <View role="navigation" style={frame}>
       {isWide && (

@@ -24,6 +24,7 @@ function faultsOf({ type, props, children }) {
     text && type !== 'Text' && `"${text}" stands outside <Text>`,
     // Android's own text colour is half transparent, and fades emoji too.
     text && !style.color && `"${text}" has no colour`,
+    props.multiline && props.scrollEnabled !== false && 'iOS leaves this box under the keyboard',
   ].filter(Boolean);
 }
 
