@@ -1,3 +1,4 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- Expo loads plugins as CommonJS */
 const {
   AndroidConfig,
   withAndroidManifest,
