@@ -85,7 +85,7 @@ test('five wrong PINs start a growing wait, which the password ends', async ({ w
   await expect(text(phone, /^2 dakika sonra/)).toBeVisible();
   await expect(button(phone, '2')).toBeDisabled();
 
-  await button(phone, "PIN'i unuttum").click();
+  await button(phone, 'PIN’i unuttum').click();
   await field(phone, 'Şifre').fill('bir tahmin');
   await button(phone, 'Devam et').click();
   await expect(text(phone, 'Şifre eşleşmedi')).toBeVisible();

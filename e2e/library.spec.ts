@@ -41,7 +41,7 @@ test('check 8: the morning routine fills the morning slot of the chosen child', 
   await button(phone, 'Ekle').click();
   await expect(text(phone, 'Can için 6 görev eklendi.')).toBeVisible();
   await expectAccessible(phone);
-  await button(phone, 'Pano’ya git').click();
+  await button(phone, 'Panoya git').click();
 
   const morning = group(group(phone, 'Can'), 'Sabah');
   await expect(morning.getByRole('checkbox')).toContainText(MORNING_TITLES);
@@ -148,7 +148,7 @@ test('adding a package again replaces a deleted task and leaves an edited one', 
   const phone = await world.phoneOf(parent);
   await openMorningPackage(phone);
   await button(phone, 'Ekle').click();
-  await button(phone, 'Pano’ya git').click();
+  await button(phone, 'Panoya git').click();
   const [deleted, edited] = await tasksOf(parent);
   const edits = { ...edited, title: 'Ilık su iç', points: 42, active: false };
   await parent.delete(`/tasks/${deleted.id}`);

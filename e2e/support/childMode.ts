@@ -7,7 +7,7 @@ export const heading = (phone, name) => phone.getByRole('heading', { name, exact
 export const openTask = (phone, title) => button(phone, new RegExp(`^Yaptım! ${title},`));
 export const dayLine = (phone) => phone.getByRole('status');
 
-const TEXTS = new URL('../../frontend/src/locales/parts/childMode.json', import.meta.url);
+const TEXTS = new URL('../../frontend/src/locales/tr.json', import.meta.url);
 
 /** Matches any of a moment's lines for a child of 6 to 8. */
 export function linesFor(moment: string) {

@@ -1,6 +1,6 @@
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import tr from './tr';
+import tr from './tr.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

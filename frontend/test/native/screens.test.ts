@@ -48,7 +48,7 @@ test('the library finds a template, and adds a package', async () => {
   await tap(/^Paketi ekle: Sabah/);
   await tap('Can', 'radio');
   await tap('Ekle');
-  await tap('Pano’ya git');
+  await tap('Panoya git');
   await see('button', 'Tüm görevler: Can');
 });
 
