@@ -5,6 +5,7 @@ import {
   shiftDay,
   wallClockAt,
   weekdayOf,
+  zoneClockOf,
   type Child,
   type Day,
   type FamilyView,
@@ -88,10 +89,12 @@ function once(rowId: string, when: Date, text: string): Reminder {
 
 /** A note may hold health data, so its text never reaches the lock screen. */
 function appointmentReminders(view: FamilyView, child: Child, clock: PlanClock): Reminder[] {
+  const timeZone = view.families[0]?.timeZone ?? 'UTC';
   return view.notes
     .filter(({ childId, type, remind }) => childId === child.id && type === 'appointment' && remind)
+    .filter(({ date }) => Date.parse(date) > clock.now)
     .flatMap(({ id, date }) => {
-      const { time } = wallClockAt(date, clock.utcOffsetMinutes);
+      const { time } = zoneClockOf(timeZone, clock.utcOffsetMinutes, clock.now).wallClockOf(date);
       const text = translate('reminders.appointment', { name: child.name, time });
       return APPOINTMENT_LEAD_MINUTES.map((lead) => once(id, subMinutes(date, lead), text));
     })

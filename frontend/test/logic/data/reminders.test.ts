@@ -154,6 +154,20 @@ test("an appointment is announced without the note's text, however many tasks th
   );
 });
 
+test('an appointment after the clocks change is announced with its own hour', async () => {
+  const { phone, founder, child } = await familyWithPhone();
+  await founder.put(`/families/${founder.family.id}`, {
+    name: 'Yılmaz',
+    timeZone: 'Europe/Berlin',
+  });
+  await founder.put('/me', { notesConsent: true });
+  const date = '2027-04-05T12:00:00.000Z';
+  await addRow(founder, 'notes', { childId: child.id, type: 'appointment', date, remind: true });
+  await passSeconds(2);
+  const texts = [...phone.notifier.waiting.values()].map(({ text }) => text);
+  expect(texts).toEqual(Array(2).fill('Elif için randevunuz var. Saat: 14:00'));
+});
+
 describe('reminders as a whole', () => {
   test('none is left after sign-out, fired ones included', async () => {
     const { phone } = await familyWithReminder();
