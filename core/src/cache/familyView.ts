@@ -9,8 +9,12 @@ import {
 } from './familyCache';
 import { reuse, reuseList } from './rows';
 
+export type ChildIdentity = Pick<Child, 'id' | 'name' | 'birthDate' | 'color' | 'icon'>;
+
 /** What screens show: the lists without deleted rows, and without a deleted child's rows. */
 export interface FamilyView extends RowLists {
+  /** The children without their figures, so that a mark leaves these rows as they are. */
+  roster: ChildIdentity[];
   deletedChildren: Child[];
   /** Deleted tasks too, since their past days keep their titles. */
   tasksById: ReadonlyMap<string, Task>;
@@ -22,6 +26,7 @@ export interface FamilyView extends RowLists {
 
 export const BLANK_VIEW: FamilyView = {
   ...NO_ROWS,
+  roster: [],
   deletedChildren: [],
   tasksById: new Map(),
   entriesByDay: {},
@@ -31,6 +36,10 @@ export const BLANK_VIEW: FamilyView = {
 function reuseRows<Row extends { id: string }>(known: Row[], fresh: Row[]): Row[] {
   const byId = new Map(known.map((row) => [row.id, row]));
   return fresh.map((row) => reuse(byId.get(row.id), row));
+}
+
+function identityOf({ id, name, birthDate, color, icon }: Child): ChildIdentity {
+  return { id, name, birthDate, color, icon };
 }
 
 function indexTasks(tasks: Task[], known: FamilyView['tasksById']): FamilyView['tasksById'] {
@@ -55,6 +64,7 @@ export function viewOf(cache: FamilyCache, previous: FamilyView): FamilyView {
   return {
     ...lists,
     children: reuseRows(previous.children, lists.children),
+    roster: reuseRows(previous.roster, lists.children.map(identityOf)),
     tasks: lists.tasks.filter(({ deletedAt }) => deletedAt === null),
     deletedChildren,
     tasksById,

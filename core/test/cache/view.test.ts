@@ -122,6 +122,14 @@ describe('the view', () => {
     expect(kept(answered.children, tapped.children)).toEqual([true, true]);
   });
 
+  test("the roster follows a child's name, and not the points", () => {
+    const { roster } = after({
+      children: [child(1, { pointsBalance: 10, doneCount: 1 }), child(2, { name: 'Çağla' })],
+    });
+    expect(roster[0]).toBe(view.roster[0]);
+    expect(roster[1].name).toBe('Çağla');
+  });
+
   test('a deleted task leaves the list, and its past days keep their title', () => {
     const shown = after({ tasks: [task(2, { deletedAt: NOON })] });
     expect(shown.tasks.map(({ title }) => title)).toEqual(['Görev 1', 'Görev 3']);
@@ -132,6 +140,7 @@ describe('the view', () => {
     const deleted = child(2, { deletedAt: NOON });
     const shown = after({ children: [deleted] });
     expect(shown).toMatchObject({ children: [child(1)], deletedChildren: [deleted], notes: [] });
+    expect(shown.roster).toEqual([view.roster[0]]);
     expect(titles(shown.entriesByDay[YESTERDAY])).toEqual(['Görev 2', 'Görev 1']);
   });
 });

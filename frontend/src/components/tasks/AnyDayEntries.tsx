@@ -1,4 +1,4 @@
-import type { Child, Day } from '@aile-panosu/core';
+import type { ChildIdentity, Day } from '@aile-panosu/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRangeEntries } from '../../hooks/data';
@@ -7,7 +7,7 @@ import { Spinner } from '../feedback/Spinner';
 import { DayEntries } from './DayEntries';
 
 /** The day list for any day so far. One that is older than the cache is read from the server. */
-export function AnyDayEntries({ child, day }: { child: Child; day: Day }): ReactElement {
+export function AnyDayEntries({ child, day }: { child: ChildIdentity; day: Day }): ReactElement {
   const { t } = useTranslation();
   const { entries, isLoading, failure, retry } = useRangeEntries(child.id, { from: day, to: day });
   if (failure) return <LoadFailure failure={failure} retry={retry} />;

@@ -1,4 +1,4 @@
-import { isRestDay, type Child, type Day } from '@aile-panosu/core';
+import { isRestDay, type ChildIdentity, type Day } from '@aile-panosu/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRestDays, type TaskEntry } from '../../hooks/data';
@@ -8,7 +8,7 @@ import { EntryRow } from './EntryRow';
 import { SlotGroups } from './SlotGroups';
 
 interface Props {
-  child: Child;
+  child: ChildIdentity;
   day: Day;
   entries: readonly TaskEntry[];
   emptyText: string;

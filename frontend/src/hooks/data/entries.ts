@@ -37,6 +37,10 @@ export function useDayEntries(day: Day, childId?: string): TaskEntry[] {
   return useView((view) => pick(view, (other) => other === day, childId));
 }
 
+export function useEntryCount(day: Day): number {
+  return useView(({ entriesByDay }) => entriesByDay[day]?.length ?? 0);
+}
+
 export function useCachedEntries(childId?: string): TaskEntry[] {
   const firstDay = useFirstWholeDay();
   return useView((view) => pick(view, (day) => day >= firstDay, childId));

@@ -1,6 +1,7 @@
 import type {
   BadgeAward,
   Child,
+  ChildIdentity,
   Family,
   Goal,
   GoalStep,
@@ -24,6 +25,9 @@ export const useParents = (): Parent[] => useView(({ parents }) => parents);
 
 /** In the order in which they were added. */
 export const useChildren = (): Child[] => useView(({ children }) => children);
+
+/** For whatever shows no points: unlike `useChildren`, a mark does not wake it. */
+export const useRoster = (): ChildIdentity[] => useView(({ roster }) => roster);
 
 export const useDeletedChildren = (): Child[] => useView(({ deletedChildren }) => deletedChildren);
 

@@ -9,7 +9,7 @@ import { NoChildrenYet } from '../../components/feedback/NoChildrenYet';
 import { Spinner } from '../../components/feedback/Spinner';
 import { Row } from '../../components/layout/Flow';
 import { Page } from '../../components/layout/Page';
-import { useChildren, useHasSynced, useToday } from '../../hooks/data';
+import { useRoster, useHasSynced, useToday } from '../../hooks/data';
 import { useConnectionStore } from '../../store/connectionStore';
 import { BoardFilters, type BoardFilter } from './components/BoardFilters';
 import { BoardLinks } from './components/BoardLinks';
@@ -24,7 +24,7 @@ export function BoardScreen(): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const hasSynced = useHasSynced();
-  const hasChildren = useChildren().length > 0;
+  const hasChildren = useRoster().length > 0;
   const isOnline = useConnectionStore((state) => state.isOnline);
 
   // A new day starts with no filter, or last night's would hide the morning.
@@ -45,7 +45,7 @@ function FamilyBoard(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
-  const children = useChildren();
+  const children = useRoster();
   const isOnline = useConnectionStore((state) => state.isOnline);
   const [{ childId, slot }, setFilter] = useState(NO_FILTER);
   const chosen = children.find(({ id }) => id === childId);

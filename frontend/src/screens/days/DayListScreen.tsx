@@ -11,7 +11,7 @@ import { Panel } from '../../components/cards/Panel';
 import { Page } from '../../components/layout/Page';
 import { AnyDayEntries } from '../../components/tasks/AnyDayEntries';
 import type { RouteProps } from '../../config/routes';
-import { useChildren, useToday } from '../../hooks/data';
+import { useRoster, useToday } from '../../hooks/data';
 import { nameOfDay } from '../../locales/dayNames';
 import { extent } from '../../theme';
 
@@ -19,7 +19,7 @@ export function DayListScreen({ route }: RouteProps<'DayList'>): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
-  const children = useChildren();
+  const children = useRoster();
   const asked = fieldRules.day(route.params?.day ?? '');
   const [day, setDay] = useState(
     'value' in asked && asked.value <= today ? asked.value : shiftDay(today, -1),

@@ -8,7 +8,7 @@ import { Panel } from '../../components/cards/Panel';
 import { Column, Row } from '../../components/layout/Flow';
 import { Page } from '../../components/layout/Page';
 import { Copy } from '../../components/text/Copy';
-import { useChildren } from '../../hooks/data';
+import { useRoster } from '../../hooks/data';
 import { extent } from '../../theme';
 import { DecidedRequests } from './components/DecidedRequests';
 import { RewardShelves } from './components/RewardShelves';
@@ -17,7 +17,7 @@ import { WaitingRequests } from './components/WaitingRequests';
 export function StoreScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const children = useChildren();
+  const children = useRoster();
   const addButton = (
     <PillButton
       size="compact"

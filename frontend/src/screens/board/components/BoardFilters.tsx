@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { childChoiceOf } from '../../../components/buttons/ChildChips';
 import { ChipRow } from '../../../components/buttons/ChipRow';
 import { SegmentSwitch } from '../../../components/buttons/SegmentSwitch';
-import { useChildren, useDayEntries, useToday } from '../../../hooks/data';
+import { useEntryCount, useRoster, useToday } from '../../../hooks/data';
 
 /** Fewer tasks than this fit on one screen. */
 const SLOT_FILTER_FROM = 7;
@@ -22,8 +22,8 @@ interface Props {
 /** Two taps reach one child's evening, however large the family. */
 export function BoardFilters({ filter, onChange }: Props): ReactElement {
   const { t } = useTranslation();
-  const children = useChildren();
-  const isLongDay = useDayEntries(useToday()).length >= SLOT_FILTER_FROM;
+  const children = useRoster();
+  const isLongDay = useEntryCount(useToday()) >= SLOT_FILTER_FROM;
   return (
     <>
       {children.length > 1 && (

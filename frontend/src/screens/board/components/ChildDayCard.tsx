@@ -1,4 +1,4 @@
-import { isAllDone, tallyOf, type Child, type Slot } from '@aile-panosu/core';
+import { isAllDone, tallyOf, type ChildIdentity, type Slot } from '@aile-panosu/core';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,7 +17,7 @@ import { useDayEntries, useTasks, useToday } from '../../../hooks/data';
 import { corner, extent, space, tintOf } from '../../../theme';
 
 interface Props {
-  child: Child;
+  child: ChildIdentity;
   /** Null shows the whole day. */
   slot: Slot | null;
 }

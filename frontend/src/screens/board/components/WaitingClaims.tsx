@@ -8,7 +8,7 @@ import { WaitingRow } from '../../../components/cards/WaitingRow';
 import { Row } from '../../../components/layout/Flow';
 import { TaskPicture } from '../../../components/tasks/TaskPicture';
 import { Copy } from '../../../components/text/Copy';
-import { useChildren, useClaims, useToday, type TaskEntry } from '../../../hooks/data';
+import { useRoster, useClaims, useToday, type TaskEntry } from '../../../hooks/data';
 import { nameOfDay } from '../../../locales/dayNames';
 import { markInstance } from '../../../services/marks';
 import { confirmWithPraise } from '../../../services/praise';
@@ -23,7 +23,7 @@ export function WaitingClaims({ childId, slot }: BoardFilter): ReactElement | nu
   const entries = useClaims().filter(
     ({ task }) => (childId ?? task.childId) === task.childId && (slot ?? task.slot) === task.slot,
   );
-  const claims = useChildren().flatMap((child) =>
+  const claims = useRoster().flatMap((child) =>
     entries
       .filter(({ instance }) => instance.childId === child.id)
       .map((entry) => ({ ...entry, child })),

@@ -1,7 +1,7 @@
 import {
   percentOf,
   showPercent,
-  type Child,
+  type ChildIdentity,
   type DayRange,
   type ReportSpan,
 } from '@aile-panosu/core';
@@ -22,7 +22,7 @@ import { AreaReport } from './AreaReport';
 import { WeekGraph } from './WeekGraph';
 
 interface Props {
-  child: Child;
+  child: ChildIdentity;
   span: ReportSpan;
   range: DayRange;
 }

@@ -10,7 +10,7 @@ import { EmptyState } from '../../../components/feedback/EmptyState';
 import { Column, Row } from '../../../components/layout/Flow';
 import { LongList } from '../../../components/layout/LongList';
 import { Glyph } from '../../../components/text/Glyph';
-import { useChildren, useRewards } from '../../../hooks/data';
+import { useRoster, useRewards } from '../../../hooks/data';
 import { space } from '../../../theme';
 import { RedeemSheet } from './RedeemSheet';
 import { RewardIdeas } from './RewardIdeas';
@@ -21,7 +21,7 @@ const WELL_STOCKED = 3;
 export function RewardShelves(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const hasChildren = useChildren().length > 0;
+  const hasChildren = useRoster().length > 0;
   const rewards = useRewards();
   const [wantsArchive, setWantsArchive] = useState(false);
   const [redeemedId, setRedeemedId] = useState<string | null>(null);
