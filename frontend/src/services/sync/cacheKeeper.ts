@@ -7,7 +7,8 @@ import { useFamilyStore } from '../../store/familyStore';
 import { useQueueStore } from '../../store/queueStore';
 import { inTurn } from '../inTurn';
 
-const SAVE_DELAY_MS = 500;
+/** Storing a large cache costs more than a tap, so it waits for a pause in a run of taps. */
+const QUIET_MS = 1000;
 
 /** Accepted by the server, and still stored because the stored cache lacks their effect. */
 const deliveredMarks: QueuedMark[] = [];
@@ -39,7 +40,8 @@ export const saveCache = inTurn(async () => {
 });
 
 function saveCacheSoon(): void {
-  saveTimer ??= setTimeout(() => void saveCache(), SAVE_DELAY_MS);
+  clearTimeout(saveTimer);
+  saveTimer = setTimeout(() => void saveCache(), QUIET_MS);
 }
 
 /** For an app that is leaving the screen, where timers may never fire. */
