@@ -10,12 +10,15 @@ import type { Settings } from './settings';
 
 const SHUTDOWN_GRACE_MS = 5000;
 const IDLE_CHECK_MS = 50;
+/** With Node's own 5 s, a tap after a short pause would pay for a new connection. */
+const KEEP_ALIVE_MS = 65_000;
+const OPTIONS = { ...EXPRESS_MESSAGES, keepAliveTimeout: KEEP_ALIVE_MS };
 
 export function createListener({ tls }: Settings): Server {
-  if (!tls) return createServer(EXPRESS_MESSAGES);
+  if (!tls) return createServer(OPTIONS);
   try {
     return createTlsServer({
-      ...EXPRESS_MESSAGES,
+      ...OPTIONS,
       cert: readFileSync(tls.certFile),
       key: readFileSync(tls.keyFile),
     });
