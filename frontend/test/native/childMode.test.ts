@@ -73,3 +73,10 @@ test('only the PIN leaves child mode: not the back button, a link or a wrong PIN
   await see('heading', 'Pano');
   await seeText(/^Zaten bir ailedesiniz/);
 });
+
+test('the phone is told not to fill in the password that resets the PIN', async () => {
+  await handPhoneToChild('2018-05-04');
+  await tap('Ebeveyn çıkışı');
+  await tap(/unuttum$/);
+  expect(screen.getByLabelText('Şifre')).toHaveProp('autoComplete', 'off');
+});

@@ -72,6 +72,7 @@ test('reports show a day, a week and a month', async () => {
 
 test('Settings leads to its pages and sheets', async () => {
   await tap('Ayarlar', 'tab');
+  await visit(/^Çocuk Modu PIN/, 'Yeni bir PIN belirleyin');
   await visit('Şifreyi değiştir', 'Şifreyi değiştir');
   await visit(/^Gizlilik/, 'Haklarınız neler?');
   await visit(/^Silinen profiller/, 'Silinen profiller');

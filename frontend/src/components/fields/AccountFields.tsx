@@ -41,9 +41,9 @@ export function PasswordField<Values extends FieldValues>({
     <TextField
       {...AS_TYPED}
       hint={isNew ? t('fieldProblem.too_short', { limit: LIMITS.passwordMinLength }) : undefined}
+      autoComplete={isNew ? 'new-password' : 'current-password'}
       {...field}
       rule={isNew ? fieldRules.password : filledIn}
-      autoComplete={isNew ? 'new-password' : 'current-password'}
       secureTextEntry={!isShown}
       trailing={
         <RoundButton

@@ -64,7 +64,8 @@ export function TodayTasks(props: Props): ReactElement {
   ).length;
 
   const tilesAbreast = Math.min(MOST_ABREAST, Math.floor(width / (NARROWEST_TILE * fontScale)));
-  const cellWidth = `${100 / (isSober(band) ? 1 : Math.max(1, tilesAbreast))}%` as const;
+  // On a phone three exact thirds can round to more than the whole, and wrap.
+  const cellWidth = `${99.99 / (isSober(band) ? 1 : Math.max(1, tilesAbreast))}%` as const;
 
   const slots = slotsFrom(presentSlot).map((slot) => {
     const inSlot = entries.filter(({ task }) => task.slot === slot);

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { ActionButton } from '../../../components/buttons/ActionButton';
 import { Panel } from '../../../components/cards/Panel';
 import { PasswordField } from '../../../components/fields/AccountFields';
@@ -7,6 +8,9 @@ import { Copy } from '../../../components/text/Copy';
 import { useSubmitForm } from '../../../hooks/useSubmitForm';
 import { checkPassword } from '../../../services/account';
 import { NewPin } from './NewPin';
+
+/** A child holds the phone, so nothing may offer the saved password. Browsers ignore `off`. */
+const NO_AUTOFILL = Platform.OS === 'web' ? 'new-password' : 'off';
 
 /** The account's password, and then a new PIN. */
 export function PinReset({ onSaved }: { onSaved: () => void }): ReactElement {
@@ -28,6 +32,7 @@ export function PinReset({ onSaved }: { onSaved: () => void }): ReactElement {
         name="password"
         label={t('common.password')}
         hint={t('pin.passwordHint')}
+        autoComplete={NO_AUTOFILL}
         onSubmitEditing={() => void submit.run()}
       />
       <ActionButton label={t('pin.continue')} action={submit} />
