@@ -27,6 +27,10 @@ function listen(event, listener) {
   return { remove: () => mockDevice.events.off(event, listener) };
 }
 
+// The phone's clock agrees with the server's, whenever the tests run.
+const realNow = Date.now;
+Date.now = () => realNow() + Number(process.env.CLOCK_SHIFT_MS);
+
 const SIZE = { width: 375, height: 740, scale: 3, fontScale: 1 };
 Dimensions.set({ window: SIZE, screen: SIZE });
 

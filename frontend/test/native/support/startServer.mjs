@@ -11,6 +11,7 @@ export default async function startServer() {
     EXPO_PUBLIC_API_URL: globalThis.builtServer.url,
     // Leaves Node's fetch in place. Expo's needs a native module.
     EXPO_PUBLIC_USE_RN_FETCH: '1',
+    CLOCK_SHIFT_MS: globalThis.builtServer.now() - Date.now(),
     TZ: 'Europe/Istanbul',
   });
 }
