@@ -33,7 +33,7 @@ test('sign-up outlasts a lost connection, and a Turkish keyboard finds the same 
   await signUpAs(phone, { email: 'alı@ıcloud.com', password: NEW_PASSWORD });
   await expect(text(phone, 'Bu e-postayla bir hesap zaten var.')).toBeVisible();
   await signInAs(phone, { email: 'ALİ@icloud.com', password: NEW_PASSWORD });
-  await expect(text(phone, 'E-posta ile şifre eşleşmedi.')).toBeVisible();
+  await expect(text(phone, 'E-posta ya da şifre doğru değil.')).toBeVisible();
   await signInAs(phone, { email: 'ALİ@icloud.com', password: TEST_PASSWORD });
   await expect(button(phone, 'Aileyi oluştur')).toBeVisible();
 });
@@ -52,7 +52,7 @@ test('a new password sends the other phones back to sign-in, by socket or by 401
   await field(phone, 'Şimdiki şifre').fill('yanlış şifre');
   await field(phone, 'Yeni şifre').fill(NEW_PASSWORD);
   await button(phone, 'Kaydet').click();
-  await expect(text(phone, 'Şifre eşleşmedi.')).toBeVisible();
+  await expect(text(phone, 'Şifre doğru değil.')).toBeVisible();
   await expectAccessible(phone);
   await field(phone, 'Şimdiki şifre').fill(TEST_PASSWORD);
   await button(phone, 'Kaydet').click();

@@ -26,7 +26,7 @@ test('check 4: a tick credits 10 points on both phones, and an undo takes them b
   await expectBalance(phone, 'Elif', 0);
 
   await taskRow(phone, BRUSHING).click();
-  await expect(text(phone, 'Söyleyebilirsiniz')).toBeVisible();
+  await expect(text(phone, 'Şöyle diyebilirsiniz')).toBeVisible();
   for (const each of [phone, otherPhone]) {
     await expectBalance(each, 'Elif', 10);
     await expect(text(each, '1/1')).toBeVisible();

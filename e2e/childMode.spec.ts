@@ -53,7 +53,7 @@ test('check 6: a request is blocked at 10 points, and a decline brings 20 back',
   await expectAccessible(phone);
   await phone.goOnline();
   await button(phone, 'Evet, istiyorum').click();
-  await hear(phone, 'İsteğin gitti');
+  await hear(phone, 'İsteğini gönderdik');
   await expectOwnPoints(phone, 5);
   await expect(group(phone, 'İsteklerin')).toContainText('Parkta piknik');
   await expect(text(phone, '15 puan ayrıldı')).toBeVisible();
@@ -125,7 +125,7 @@ test('each piece of good news is celebrated once, also after child mode was clos
   await button(phone, 'Hepsini onayla').click();
   await button(phone, 'Çocuk Modu').click();
   await expect(text(phone, '+20 puan')).toBeVisible();
-  await expect(text(phone, 'Söyleyebilirsiniz')).toBeHidden();
+  await expect(text(phone, 'Şöyle diyebilirsiniz')).toBeHidden();
   await expectAccessible(phone);
   await hear(phone, 'Puanların geldi!', 'Gün tamam!', 'Yeni rozet!');
 
@@ -138,7 +138,7 @@ test('each piece of good news is celebrated once, also after child mode was clos
   await tab(phone, 'Ödüller').click();
   await button(phone, WANT_PICNIC).click();
   await button(phone, 'Evet, istiyorum').click();
-  await expect(text(phone, 'İsteğin gitti')).toBeVisible();
+  await expect(text(phone, 'İsteğini gönderdik')).toBeVisible();
   const [request] = (await syncAll(parent)).redemptions;
   await parent.post(`/redemptions/${request.id}/approve`);
   await hear(phone, 'Yeni rozet!');

@@ -88,7 +88,7 @@ test('five wrong PINs start a growing wait, which the password ends', async ({ w
   await button(phone, 'PIN’i unuttum').click();
   await field(phone, 'Şifre').fill('bir tahmin');
   await button(phone, 'Devam et').click();
-  await expect(text(phone, 'Şifre eşleşmedi')).toBeVisible();
+  await expect(text(phone, 'Şifre doğru değil')).toBeVisible();
   await expectAccessible(phone);
   await field(phone, 'Şifre').fill(parent.credentials.password);
   await button(phone, 'Devam et').click();

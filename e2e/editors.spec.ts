@@ -48,7 +48,7 @@ test("the Child Editor names each problem, and a child's note needs consent", as
   await button(phone, 'Kaydet').click();
   await expect(text(phone, 'En çok 30 karakter')).toBeVisible();
   await expect(text(phone, 'Bugünü ya da daha önceki')).toBeVisible();
-  await expect(text(phone, 'bu kutuyu işaretleyin')).toBeVisible();
+  await expect(text(phone, 'izin kutusunu işaretleyin')).toBeVisible();
   await expectAccessible(phone);
 
   await field(phone, 'Adı').fill("  <b>Ali'nin</b>  {{x}} ");

@@ -12,7 +12,7 @@ import {
   text,
 } from './support/world';
 
-const YESTERDAY_STRIP = /Dünden işaretlemek/;
+const YESTERDAY_STRIP = /Dün yapılanları/;
 const WELCOME_BACK = 'Yeniden hoş geldiniz.';
 
 /** A family that ticked its one task on the first day and then went quiet until `returnDay`. */
@@ -42,7 +42,7 @@ test("last night's claims wait, and are confirmed singly, handed back or confirm
 
   await button(phone, 'Onayla: Can, Yüzünü yıka').click();
   await expectBalance(phone, 'Can', 3);
-  await expect(text(phone, 'Söyleyebilirsiniz')).toBeVisible();
+  await expect(text(phone, 'Şöyle diyebilirsiniz')).toBeVisible();
   await button(phone, 'Birlikte bakalım: Can, Yatağını topla').click();
   await button(phone, 'Hepsini onayla').click();
   await expectBalance(phone, 'Can', 3 + 5 + 2 + 8);

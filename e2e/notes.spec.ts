@@ -26,7 +26,7 @@ test('a first note asks for consent, survives a lost reply, and can be deleted',
   await chip(phone, 'Davranış').click();
   await field(phone, 'Notunuz').fill("Ali'nin <b>topunu</b> geri verdi.");
   await button(phone, 'Kaydet').click();
-  await expect(text(phone, 'bu kutuyu işaretleyin')).toBeVisible();
+  await expect(text(phone, 'izin kutusunu işaretleyin')).toBeVisible();
   await expectAccessible(phone);
 
   await consentBox(phone).click();

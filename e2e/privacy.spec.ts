@@ -63,7 +63,7 @@ async function confirmErasure(phone, password = TEST_PASSWORD) {
 async function expectNoLogin(phone, { credentials }) {
   await expect(text(phone, 'Hesabınız ve verileriniz silindi.')).toBeVisible();
   await signInAs(phone, credentials);
-  await expect(text(phone, 'E-posta ile şifre eşleşmedi.')).toBeVisible();
+  await expect(text(phone, 'E-posta ya da şifre doğru değil.')).toBeVisible();
 }
 
 test.describe('on a server that gives only its country', () => {
@@ -139,7 +139,7 @@ test('check 12: a sole founder erases all, and signs in to Family Setup', async 
   await openSetting(phone, 'Verilerimi sil');
   await expect(text(phone, 'Ailedeki tek ebeveyn sizsiniz.')).toBeVisible();
   await confirmErasure(phone, 'yanlış şifre');
-  await expect(text(phone, 'Şifre eşleşmedi.')).toBeVisible();
+  await expect(text(phone, 'Şifre doğru değil.')).toBeVisible();
   await expectAccessible(phone);
   await expectEverywhere(CHILD, world, phones);
 

@@ -84,7 +84,7 @@ test('a deleted child comes back to both phones with their points', async ({ wor
   await expect(text(restoring, 'Silinen profil yok')).toBeVisible();
 
   await deleting.goto(`/cocuk-bilgileri?childId=${child.id}`);
-  await button(deleting, 'Çocuğu sil').click();
+  await button(deleting, 'Profili sil').click();
   await button(deleting, 'Sil').click();
   await expect(button(deleting, 'İlk çocuğunuzu ekleyin')).toBeVisible();
   await expect(group(restoring, 'Elif')).toContainText('12.02.2027 tarihinde');

@@ -48,7 +48,7 @@ test.each([
   await tap('Ödüller', 'tab');
   await tap('Bunu istiyorum: Parkta piknik');
   await tap('Evet, istiyorum');
-  await see('heading', 'İsteğin gitti');
+  await see('heading', 'İsteğini gönderdik');
   await tap('Tamam');
   await seeText('İstediklerin için 10 puan ayrıldı.');
 });

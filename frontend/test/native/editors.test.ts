@@ -73,7 +73,7 @@ test('a screen reader hears why a form was not saved', async () => {
   await seeText('Bu alanı doldurun.');
   const heard = AccessibilityInfo.announceForAccessibility.mock.calls.flat();
   expect(heard).toContain('Bu alanı doldurun.');
-  expect(heard).toContainEqual(expect.stringMatching(/^Kaydetmeden önce/));
+  expect(heard).toContainEqual(expect.stringMatching(/^Uyarı olan alanları/));
 });
 
 test('the system’s way back asks, clear of the keyboard, before it drops typed text', async () => {
