@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import { CHILD_COLORS, PASTELS, usePalette } from '../../../theme';
@@ -12,7 +12,13 @@ const GRASS =
   'M22 100l-3-6m6 6l1-8m3 8l4-5M150 104l-3-6m6 6l2-7M262 101l-3-6m6 6l1-8m3 8l4-5M352 96l-3-6m6 6l2-7';
 
 /** Hills as wide as the screen, with the sun or the moon behind them. */
-export function Meadow({ width, isNight }: { width: number; isNight: boolean }): ReactElement {
+export const Meadow = memo(function Meadow({
+  width,
+  isNight,
+}: {
+  width: number;
+  isNight: boolean;
+}): ReactElement {
   const { growthFill, onFill } = usePalette();
   const stretches = Array.from({ length: Math.ceil(width / STRETCH) }, (_, index) => index);
   const middleValley = Math.floor(width / 2 / STRETCH) * STRETCH + VALLEY_AT;
@@ -38,6 +44,6 @@ export function Meadow({ width, isNight }: { width: number; isNight: boolean }):
       </Svg>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ ground: { position: 'absolute', left: 0, bottom: 0 } });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { PASTELS, usePalette } from '../../../theme';
 
@@ -40,7 +40,11 @@ interface Props {
 }
 
 /** The app's mark as a plant. */
-export function StarFlower({ width, height, budColor }: Props): ReactElement {
+export const StarFlower = memo(function StarFlower({
+  width,
+  height,
+  budColor,
+}: Props): ReactElement {
   const { growthFill, onFill } = usePalette();
   const foot = (72 * height) / width;
   return (
@@ -57,4 +61,4 @@ export function StarFlower({ width, height, budColor }: Props): ReactElement {
       )}
     </Svg>
   );
-}
+});

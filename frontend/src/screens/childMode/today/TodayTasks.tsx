@@ -1,5 +1,5 @@
 import { slotsFrom, type Slot, type TaskEntry } from '@aile-panosu/core';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Tappable } from '../../../components/buttons/Tappable';
@@ -28,7 +28,11 @@ interface Props extends Reader {
 }
 
 /** Only an open task can be tapped, so a second tap never takes a claim back. */
-function ChildTask({ entry, onClaimed, ...reader }: Props & { entry: TaskEntry }): ReactElement {
+const ChildTask = memo(function ChildTask({
+  entry,
+  onClaimed,
+  ...reader
+}: Props & { entry: TaskEntry }): ReactElement {
   const { t } = useTranslation();
   const { instance, task } = entry;
   const state =
@@ -50,7 +54,7 @@ function ChildTask({ entry, onClaimed, ...reader }: Props & { entry: TaskEntry }
       {face}
     </View>
   );
-}
+});
 
 export function TodayTasks(props: Props): ReactElement {
   const { child, band } = props;
