@@ -34,6 +34,9 @@ export interface FamilyRecord extends Family {
   /** The last day that has been settled, and when that was. */
   today: Day;
   settledAt: Instant;
+  /** The zone before the latest change of zone, and when that was. It dates earlier taps. */
+  formerZone: string;
+  movedAt: Instant;
 }
 
 /** Every account has one, with the account's id, whether or not it is in a family. */

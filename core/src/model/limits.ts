@@ -15,6 +15,8 @@ export const LIMITS = {
   tasksPerChild: 200,
   /** How far back the server fills in days on which nobody opened the app. */
   settledDays: 60,
+  /** About how many instances it creates for them at most. */
+  settledInstances: 12_000,
   /** How many days of instances a phone keeps, today included. */
   cachedDays: 35,
   /** The longest range that `GET /instances` reads. */

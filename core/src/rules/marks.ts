@@ -44,20 +44,27 @@ const undo: MarkRule = (instance, at, { today, balance, dayOf }) => {
 };
 
 const claim: MarkRule = (instance, at, { dayOf }) => {
-  const isDone = instance.status === 'done';
-  if (precedes(at, instance.markedAt) || precedes(at, instance.returnedAt)) return { instance };
-  if (dayOf(at) > instance.date) return isDone ? { instance } : { refusal: 'not_scheduled' };
-  // The time is kept on a done task too, in case an earlier undo is still on its way.
+  const { status, markedAt, returnedAt } = instance;
+  const isAnswered = status === 'done' || precedes(at, markedAt) || precedes(at, returnedAt);
+  if (dayOf(at) > instance.date) return isAnswered ? { instance } : { refusal: 'not_scheduled' };
+  // The time of an answered one is kept too, in case an earlier undo is still on its way.
   const claimedAt = latest(at, instance.claimedAt);
-  return { instance: { ...instance, status: isDone ? 'done' : 'claimed', claimedAt } };
+  return { instance: { ...instance, status: isAnswered ? status : 'claimed', claimedAt } };
 };
 
-const handBack: MarkRule = (instance, at, { today, dayOf }) => {
+const handBack: MarkRule = (instance, at, { today }) => {
   const noted = { ...instance, returnedAt: latest(at, instance.returnedAt) };
   if (instance.status !== 'claimed' || precedes(at, instance.claimedAt)) return { instance: noted };
-  const excused = instance.excused || dayOf(at) > instance.date;
-  return { instance: { ...noted, status: openStatusOn(instance.date, today), excused } };
+  return { instance: { ...noted, status: openStatusOn(instance.date, today) } };
 };
+
+/** A hand-back or an undo ended its claim when the child could no longer try again. */
+function wasTurnedDownLate(instance: TaskInstance, { dayOf }: MarkContext): boolean {
+  const { status, date, claimedAt, returnedAt, markedAt } = instance;
+  if (status !== 'missed' || claimedAt === null) return false;
+  const answeredAt = returnedAt !== null && returnedAt >= claimedAt ? returnedAt : markedAt;
+  return answeredAt !== null && dayOf(answeredAt) > date;
+}
 
 const MARK_RULES: Record<MarkStatus, MarkRule> = {
   done: complete,
@@ -75,5 +82,7 @@ export function applyMark(
   mark: Pick<Mark, 'status' | 'at'>,
   context: MarkContext,
 ): MarkOutcome {
-  return MARK_RULES[mark.status](instance, mark.at, context);
+  const outcome = MARK_RULES[mark.status](instance, mark.at, context);
+  if ('refusal' in outcome || !wasTurnedDownLate(outcome.instance, context)) return outcome;
+  return { instance: { ...outcome.instance, excused: true } };
 }

@@ -83,6 +83,16 @@ describe('undo', () => {
     expect(deliver([claim('18:00'), done('19:00'), undo('19:01')]).status).toBe('pending');
   });
 
+  test('excuses a claim that was still standing at midnight, as a hand-back does', () => {
+    const slip = [done('07:30', TUESDAY), undo('07:32', TUESDAY)];
+    const isExcused = (...marks) => onTuesday(...marks).excused;
+    expect(isExcused(claim('18:00'), ...slip)).toBe(true);
+    expect(isExcused(claim('18:00'), slip[0], handBack('07:31', TUESDAY), slip[1])).toBe(true);
+    expect(isExcused(...slip)).toBe(false);
+    expect(isExcused(claim('18:00'), handBack('19:00'), ...slip)).toBe(false);
+    expect(isExcused(claim('18:00'), done('19:00'), undo('19:01'))).toBe(false);
+  });
+
   test('from a phone that was offline spares a claim that the child made afterwards', () => {
     const slip = [done('08:00'), undo('08:01')];
     const waiting = { status: 'claimed', balance: 0 };
@@ -114,6 +124,18 @@ describe('a claim', () => {
   test('is ignored when it is older than the last hand-back or undo', () => {
     expect(deliver([claim('18:00'), handBack('19:00'), claim('18:00')]).status).toBe('pending');
     expect(deliver([done('18:30'), undo('19:00'), claim('18:00')]).status).toBe('pending');
+  });
+
+  test("that arrives after the next day's undo or hand-back is excused, as if it came on time", () => {
+    for (const answer of [
+      [handBack('08:00', TUESDAY)],
+      [done('08:00', TUESDAY), undo('08:01', TUESDAY)],
+    ]) {
+      expect(onTuesday(...answer, claim('18:00'))).toMatchObject({
+        status: 'missed',
+        excused: true,
+      });
+    }
   });
 
   test('can be made again after a hand-back or an undo', () => {

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Instant, RemovedRow, RowKind } from '@aile-panosu/core';
-import type { Kysely } from 'kysely';
+import type { Kysely, SelectQueryBuilder } from 'kysely';
 import { compileOnce, type ReadyQuery } from '../../config/compileOnce';
 import type { Db, Records, Stamp } from '../../config/tables';
 import { Refusal } from '../../utils/refusal';
@@ -58,17 +58,34 @@ export async function findRow<Kind extends OwnedKind>(
 }
 
 /** The family's rows whose columns equal those given. */
-export async function listRows<Kind extends OwnedKind | 'parents'>(
+function matchingRows(
   { db, family }: FamilyChange,
+  kind: RowKind,
+  equal: object,
+): SelectQueryBuilder<AnyTables, string, object> {
+  return anyTable(db)
+    .selectFrom<string>(kind)
+    .where((where) => where.and({ ...equal, familyId: family.id }));
+}
+
+export async function listRows<Kind extends OwnedKind | 'parents'>(
+  change: FamilyChange,
   kind: Kind,
   equal: Partial<Records[Kind]> = {},
 ): Promise<Records[Kind][]> {
-  const records: unknown[] = await anyTable(db)
-    .selectFrom<string>(kind)
-    .selectAll()
-    .where((where) => where.and({ ...equal, familyId: family.id }))
-    .execute();
+  const records: unknown[] = await matchingRows(change, kind, equal).selectAll().execute();
   return records as Records[Kind][];
+}
+
+export async function countRows<Kind extends OwnedKind>(
+  change: FamilyChange,
+  kind: Kind,
+  equal: Partial<Records[Kind]> = {},
+): Promise<number> {
+  const { count } = await matchingRows(change, kind, equal)
+    .select(({ fn }) => fn.countAll().as('count'))
+    .executeTakeFirstOrThrow();
+  return Number(count);
 }
 
 /** Refuses an id that is taken, which can only be another family's. */

@@ -4,7 +4,7 @@ import { Refusal } from '../../utils/refusal';
 import { bagRow, type FamilyChange } from '../changes/change';
 import { findRow, listRows, nextCreatedAt, updateRow } from '../changes/rows.repository';
 import { createRow, eraseOnce, requireRoom, requireRow } from '../changes/rows.service';
-import { alignToday } from '../instances/instances.service';
+import { alignToday, excuseToday } from '../instances/instances.service';
 import { requireNotesConsent } from '../notes/notes.service';
 import { resendChildRows } from './children.repository';
 
@@ -71,7 +71,7 @@ export async function restoreChild(change: FamilyChange, id: string): Promise<vo
   const child = await requireRow(change, 'children', id);
   if (child.deletedAt === null) return bagRow(change.bag, 'children', child);
   await requireRoomForChild(change);
-  await updateRow(change, 'children', child, { deletedAt: null });
+  await excuseToday(change, await updateRow(change, 'children', child, { deletedAt: null }));
   await resendChildRows(change, id);
   const tasks = await listRows(change, 'tasks', { childId: id, deletedAt: null });
   for (const task of tasks) await alignToday(change, task);

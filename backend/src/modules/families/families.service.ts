@@ -33,7 +33,7 @@ async function drawInviteCode(db: Db): Promise<string> {
   return (await findFamily(db, 'inviteCode', code)) ? drawInviteCode(db) : code;
 }
 
-async function editFamily(change: FamilyChange, edits: Partial<Family>): Promise<Family> {
+async function editFamily(change: FamilyChange, edits: Partial<FamilyRecord>): Promise<Family> {
   change.family = await updateRow(change, 'families', change.family, edits);
   return toWire('families', change.family);
 }
@@ -81,6 +81,8 @@ export function foundFamily(session: Session, founding: Founding): Promise<Membe
       seq: 1,
       today: dayInZone(now, timeZone),
       settledAt: now,
+      formerZone: timeZone,
+      movedAt: now,
     };
     await insertFamily(db, family);
     return family;
@@ -110,7 +112,9 @@ export async function saveFamily(
   draft: FamilyDraft,
 ): Promise<void> {
   if (id !== change.family.id) throw new Refusal('not_found');
-  await editFamily(change, draft);
+  const formerZone = change.family.timeZone;
+  const move = draft.timeZone !== formerZone && { formerZone, movedAt: change.now };
+  await editFamily(change, { ...draft, ...move });
   await settleDays(change, { cutShort: true });
 }
 

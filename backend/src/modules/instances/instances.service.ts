@@ -10,31 +10,29 @@ import {
   type Task,
   type TaskInstance,
 } from '@aile-panosu/core';
-import type { FamilyRecord, InstanceRecord } from '../../config/tables';
-import { dayInZone } from '../../utils/clock';
+import type { ChildRecord, InstanceRecord } from '../../config/tables';
 import { Refusal } from '../../utils/refusal';
 import { isHidden, toWire, type FamilyChange } from '../changes/change';
 import { findRow, insertRows, updateRow } from '../changes/rows.repository';
 import { requireChild, requireRow } from '../changes/rows.service';
 import { recordProgress } from '../progress/progress.service';
 import { listInstances } from './instances.repository';
-
-/** After a move to a zone further west, today stays put until the new calendar catches up. */
-function familyDayOf(instant: Instant, { timeZone, today, settledAt }: FamilyRecord): Day {
-  return instant >= settledAt ? today : dayInZone(instant, timeZone);
-}
+import { familyDayOf, fillSkippedDay } from './settling.service';
 
 const isAfter = (at: Instant, limit: Instant | null): boolean => limit !== null && at > limit;
 
 async function requireInstance(
   change: FamilyChange,
   id: string,
-  { taskId, date }: Mark,
+  mark: Mark,
 ): Promise<InstanceRecord> {
+  const { taskId, date } = mark;
   const instance = await findRow(change, 'instances', id);
   if (instance?.taskId === taskId && instance.date === date) return instance;
   if (id !== instanceIdOf(taskId, date)) throw new Refusal('validation', { id: 'invalid' });
   const task = await requireRow(change, 'tasks', taskId);
+  const filled = await fillSkippedDay(change, task, mark);
+  if (filled) return filled;
   await requireChild(change, task.childId);
   throw new Refusal('not_scheduled');
 }
@@ -47,7 +45,7 @@ export async function markInstance(
 ): Promise<void> {
   const { family, now } = change;
   const at = mark.at < now ? mark.at : now;
-  const stored = await requireInstance(change, id, mark);
+  const stored = await requireInstance(change, id, { ...mark, at });
   const child = await requireRow(change, 'children', stored.childId);
   if (isAfter(at, child.deletedAt)) throw new Refusal('not_found');
   if (isHidden(stored) && isAfter(at, stored.droppedAt)) throw new Refusal('not_scheduled');
@@ -78,6 +76,17 @@ export async function alignToday(change: FamilyChange, task: Task): Promise<void
     : await insertRows(change, 'instances', [{ ...openInstance(task, today, today), ...added }]);
   const child = await requireChild(change, task.childId);
   await recordProgress(change, child, { from: today, before: stored && [stored], after });
+}
+
+/** For a child whose tasks were out of sight for a part of today. */
+export async function excuseToday(change: FamilyChange, child: ChildRecord): Promise<void> {
+  const { today } = change.family;
+  const before = await listInstances(change.db, child.id, { from: today, to: today });
+  const after = [];
+  for (const instance of before) {
+    after.push(await updateRow(change, 'instances', instance, { excused: true }));
+  }
+  await recordProgress(change, child, { from: today, before, after });
 }
 
 export async function readInstances(

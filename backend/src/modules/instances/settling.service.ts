@@ -1,8 +1,20 @@
-import { daysIn, isScheduledOn, LIMITS, openInstance, shiftDay, type Day } from '@aile-panosu/core';
-import type { ChildRecord } from '../../config/tables';
+import {
+  daysBetween,
+  daysIn,
+  isScheduledOn,
+  LIMITS,
+  openInstance,
+  shiftDay,
+  type Day,
+  type Instant,
+  type Mark,
+  type Task,
+} from '@aile-panosu/core';
+import type { ChildRecord, FamilyRecord, InstanceRecord } from '../../config/tables';
 import { dayInZone } from '../../utils/clock';
 import { takeSeq, type FamilyChange } from '../changes/change';
-import { insertRows, listRows, updateRow } from '../changes/rows.repository';
+import { countRows, insertRows, listRows, updateRow } from '../changes/rows.repository';
+import { requireRow } from '../changes/rows.service';
 import { purgeOverdueChildren } from '../children/purge.service';
 import { expireGoals } from '../goals/goals.service';
 import { recordProgress } from '../progress/progress.service';
@@ -14,6 +26,19 @@ interface Elapsed {
   /** The days to fill, up to the new today. */
   days: Day[];
   cutShort: boolean;
+}
+
+/** After a move to a zone further west, today stays put until the new calendar catches up. */
+export function familyDayOf(instant: Instant, family: FamilyRecord): Day {
+  if (instant >= family.settledAt) return family.today;
+  return dayInZone(instant, instant < family.movedAt ? family.formerZone : family.timeZone);
+}
+
+/** A family with very many tasks gets fewer days, so that its return holds up nobody else. */
+async function firstDayToFill(change: FamilyChange): Promise<Day> {
+  const tasks = await countRows(change, 'tasks', { active: true, deletedAt: null });
+  const days = Math.min(LIMITS.settledDays, Math.ceil(LIMITS.settledInstances / tasks));
+  return shiftDay(change.family.today, 1 - days);
 }
 
 async function settleChild(
@@ -36,7 +61,11 @@ async function settleChild(
   const due = days.flatMap((date) =>
     tasks
       .filter((task) => isScheduledOn(task, date))
-      .map((task) => ({ ...openInstance(task, date, change.family.today), droppedAt: null })),
+      .map((task) => ({
+        ...openInstance(task, date, change.family.today),
+        excused: cutShort,
+        droppedAt: null,
+      })),
   );
   const opened = await insertRows(change, 'instances', due);
   await recordProgress(change, child, { from: ended, before, after: [...closed, ...opened] });
@@ -44,7 +73,7 @@ async function settleChild(
 
 /**
  * Does what each midnight since the family's last call would have done. `cutShort` says that a
- * change of time zone, and not the clock, has ended the day, which must end no streak.
+ * change of time zone, and not the clock, has turned the day, so neither day may end a streak.
  */
 export async function settleDays(change: FamilyChange, { cutShort = false } = {}): Promise<void> {
   const ended = change.family.today;
@@ -54,10 +83,42 @@ export async function settleDays(change: FamilyChange, { cutShort = false } = {}
   change.family = { ...change.family, today, settledAt: change.now };
   // A new day is news even to a family with no tasks.
   takeSeq(change);
-  const window = daysIn({ from: shiftDay(today, 1 - LIMITS.settledDays), to: today });
+  const window = daysIn({ from: await firstDayToFill(change), to: today });
   const elapsed = { ended, days: window.filter((day) => day > ended), cutShort };
 
   await purgeOverdueChildren(change);
   for (const child of await listRows(change, 'children')) await settleChild(change, child, elapsed);
   await expireGoals(change);
+}
+
+/**
+ * Fills in a day that settling passed over, for a mark made while an offline phone showed it.
+ * Returns the marked task's instance, or nothing where no phone can have shown one.
+ */
+export async function fillSkippedDay(
+  change: FamilyChange,
+  marked: Task,
+  { date, at }: Mark,
+): Promise<InstanceRecord | undefined> {
+  const { family } = change;
+  const { childId } = marked;
+  const existed = ({ createdAt, deletedAt }: Task): boolean =>
+    familyDayOf(createdAt, family) < date && (deletedAt === null || at <= deletedAt);
+  const daysLate = daysBetween(date, familyDayOf(at, family));
+  const wasShown = existed(marked) && daysLate >= 0 && daysLate < LIMITS.settledDays;
+  if (!wasShown || date >= (await firstDayToFill(change))) return undefined;
+
+  // Alone on its day, one tick would count as a whole day in the streak.
+  const isBlank = (await listInstances(change.db, childId, { from: date, to: date })).length === 0;
+  const others = (isBlank ? await listRows(change, 'tasks', { childId }) : []).filter(
+    (task) => task.id !== marked.id && isScheduledOn(task, date) && existed(task),
+  );
+  const due = [marked, ...others].map((task) => ({
+    ...openInstance(task, date, family.today),
+    droppedAt: null,
+  }));
+  const after = await insertRows(change, 'instances', due);
+  const child = await requireRow(change, 'children', childId);
+  await recordProgress(change, child, { from: date, after });
+  return after[0];
 }
