@@ -4,6 +4,7 @@ import { openDatabase } from './config/database';
 import { createListener, drain, listen, trackUpgrades } from './config/listener';
 import type { Settings } from './config/settings';
 import type { Backend } from './context';
+import { rateOf } from './middleware/rateLimits';
 import { createLocalPublisher } from './modules/live/live.publisher';
 import { connectRelay, type Relay } from './modules/live/live.relay';
 import { serveLiveSockets } from './modules/live/live.sockets';
@@ -60,7 +61,11 @@ export async function startServer(
     passwordCost,
   };
   server.on('request', buildApp(backend, settings, webFolder));
-  const closeSockets = serveLiveSockets(server, backend);
+  const closeSockets = serveLiveSockets(
+    server,
+    backend,
+    rateOf('everyday', settings.rateLimitFactor),
+  );
   const stopSweeps = startRetentionSweeps(backend);
 
   async function shutDown(): Promise<void> {

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { LIMITS } from '@aile-panosu/core';
+import { LIMITS, shiftDay } from '@aile-panosu/core';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { RATE_LIMITS } from '../src/middleware/rateLimits';
 import { expectRefusal, MON, serveThisFile, setClock, setUpHousehold } from './support/household';
+import { listenAs, openSocket } from './support/liveClient';
 import { DRAFTS, signUpParent, startTestServer } from './support/testServer';
 
 const server = serveThisFile();
@@ -40,6 +41,56 @@ describe('a family has room for', () => {
     await repeat(LIMITS.rewardsPerFamily, () => home.add('rewards'));
     await expectRefusal(home.add('rewards'), 'limit_reached');
   });
+
+  /** Stores copies of a row, which is far quicker than that many calls. */
+  function copyRow(table, id, copies, edits) {
+    return server.backend.database.transact(async ({ db }) => {
+      const row = await db.selectFrom(table).selectAll().where('id', '=', id).executeTakeFirst();
+      for (let left = copies; left > 0; left -= 1000) {
+        const copy = () => ({ ...row, ...edits, id: randomUUID() });
+        await db
+          .insertInto(table)
+          .values(Array.from({ length: Math.min(left, 1000) }, copy))
+          .execute();
+      }
+    });
+  }
+
+  const DELETED = { deletedAt: `${MON}T00:00:00.000Z` };
+
+  test.each([
+    [100, 'children', (home) => home.add('children'), DELETED],
+    [10_000, 'tasks', (home) => home.add('tasks'), DELETED],
+    [50_000, 'redemptions', (home) => home.request(1), {}],
+    [5000, 'notes', (home) => home.add('notes'), {}],
+    [1000, 'goals', (home) => home.add('goals'), {}],
+    [5000, 'goalSteps', (home, goalId) => home.add('goal-steps', { goalId }), {}],
+    [20_000, 'restDays', (home) => home.add('rest-days'), {}],
+  ])('%i stored %s in all', async (limit, table, add, edits) => {
+    const home = await setUpHousehold(server);
+    await home.founder.put('/me', { notesConsent: true });
+    await home.earn(10);
+    const goal = await home.add('goals');
+    const { id } = await add(home, goal.id);
+    await copyRow(table, id, limit - 1 - (await home.list(table)).length, edits);
+    await add(home, goal.id);
+    await expectRefusal(add(home, goal.id), 'limit_reached');
+  });
+});
+
+test('a family with over 200 tasks gets fewer days filled in, and its older marks still count', async () => {
+  const home = await setUpHousehold(server);
+  const draftFor = ({ id }) => ({ ...DRAFTS.tasks, id: randomUUID(), childId: id, weekdays: [1] });
+  for (const child of [home.child, await home.add('children')]) {
+    await home.founder.put('/tasks', { tasks: Array.from({ length: 200 }, () => draftFor(child)) });
+  }
+  const [task] = await home.list('tasks');
+  setClock(shiftDay(MON, 56));
+  const { rows } = await home.founder.post('/instances/ensure');
+  const days = [...new Set(rows.instances.map(({ date }) => date))].sort();
+  expect(days).toEqual([0, 28, 35, 42, 49, 56].map((count) => shiftDay(MON, count)));
+  const late = await home.mark(task, shiftDay(MON, 7));
+  expect(late.rows.children).toMatchObject([{ pointsBalance: 10 }]);
 });
 
 describe('rate limits', () => {
@@ -91,6 +142,17 @@ describe('rate limits', () => {
     await repeat(RATE_LIMITS.everyday.calls / 10, () => busy.get('/me'));
     await expectRefusal(busy.get('/me'), 'rate_limited');
     expect((await calm.send('GET', '/me')).status).toBe(200);
+  });
+
+  test("hold for an account's sockets too", async () => {
+    const home = await setUpHousehold(await serveWith({ rateLimitFactor: 0.1 }));
+    await repeat(RATE_LIMITS.everyday.calls / 10, () => listenAs(home.founder));
+    const { socket, closed, next } = await openSocket(home.founder.url);
+    socket.send(JSON.stringify({ token: home.founder.token }));
+    expect(await Promise.race([closed, next()])).toBe(1013);
+    expect((await listenAs(home.partner)).ready.type).toBe('ready');
+    setClock(MON, '08:02');
+    expect((await listenAs(home.founder)).ready.type).toBe('ready');
   });
 
   test('let a queue of 500 marks through', async () => {

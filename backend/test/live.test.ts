@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { request } from 'node:http';
 import { LIVE_CLOSE_CODES } from '@aile-panosu/core';
 import { afterEach, beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { SOCKETS_PER_ACCOUNT } from '../src/modules/live/live.audience';
@@ -34,6 +35,13 @@ function fakeTimers(...toFake) {
   vi.useRealTimers();
   vi.useFakeTimers({ toFake });
 }
+
+test("a call that offers to upgrade to HTTP/2, as Java's client does, is no socket", async () => {
+  const headers = { connection: 'Upgrade', upgrade: 'h2c' };
+  const call = request(`${server.url}/auth/login`, { method: 'POST', headers, agent: false });
+  const [reply] = await once(call.end(JSON.stringify(home.founder.credentials)), 'response');
+  expect(reply.resume().statusCode).toBe(200);
+});
 
 describe('a signed-in socket', () => {
   test('is told the cursor, then gets the change set that the caller got', async () => {
@@ -125,6 +133,17 @@ describe('a socket is closed', () => {
     while (sockets.length <= SOCKETS_PER_ACCOUNT) sockets.push(await listenAs(home.partner));
     expect(await sockets[0].closed).toBe(1013);
     await expectNothingBeforeNextChange(sockets[1]);
+  });
+
+  test('at the next ping, where word of its ended sign-in was lost', async () => {
+    fakeTimers('setInterval', 'clearInterval');
+    const own = await startTestServer();
+    onTestFinished(own.close);
+    const { closed } = await listenAs(await signUpFounder(own.url));
+    // As by another process, which died between its commit and its notice.
+    await own.backend.database.transact(({ db }) => db.deleteFrom('signIns').execute());
+    vi.advanceTimersByTime(30_000);
+    expect(await closed).toBe(LIVE_CLOSE_CODES.unauthorized);
   });
 
   test('when its peer stops answering pings, or the server shuts down', async () => {

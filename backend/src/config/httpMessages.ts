@@ -6,7 +6,18 @@ import express, { type Express } from 'express';
  * properties the slow way. That was a third of a mark's cost. These are born with the prototypes
  * that Express would give them, so its swap changes nothing.
  */
-class ExpressRequest extends IncomingMessage {}
+class ExpressRequest extends IncomingMessage {
+  declare private offersUpgrade: boolean;
+
+  /** Node 20 would also take an offer of HTTP/2, which Java's client makes, for a socket. */
+  get upgrade(): boolean {
+    return this.offersUpgrade && this.headers.upgrade !== 'h2c';
+  }
+
+  set upgrade(isOffered: boolean) {
+    this.offersUpgrade = isOffered;
+  }
+}
 class ExpressResponse extends ServerResponse {}
 Object.setPrototypeOf(ExpressRequest.prototype, express.request);
 Object.setPrototypeOf(ExpressResponse.prototype, express.response);

@@ -11,15 +11,21 @@ export const RATE_LIMITS = {
   everyday: { calls: 1200, windowMs: MINUTE_MS },
 } as const;
 
+export function rateOf(
+  kind: keyof typeof RATE_LIMITS,
+  factor: number,
+): { limit: number; windowMs: number } {
+  const { calls, windowMs } = RATE_LIMITS[kind];
+  return { limit: Math.ceil(calls * factor), windowMs };
+}
+
 export function limitRate(
   kind: keyof typeof RATE_LIMITS,
   countBy: 'address' | 'account',
   factor: number,
 ): RequestHandler {
-  const { calls, windowMs } = RATE_LIMITS[kind];
   return rateLimit({
-    windowMs,
-    limit: Math.ceil(calls * factor),
+    ...rateOf(kind, factor),
     ...(countBy === 'account' && { keyGenerator: (_, response) => callerOf(response).userId }),
     standardHeaders: 'draft-7',
     legacyHeaders: false,

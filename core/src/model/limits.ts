@@ -13,6 +13,16 @@ export const LIMITS = {
   childrenPerFamily: 20,
   rewardsPerFamily: 500,
   tasksPerChild: 200,
+  /** Deleted rows too. No family gets near these; they keep one from filling the server. */
+  storedPerFamily: {
+    children: 100,
+    tasks: 10_000,
+    redemptions: 50_000,
+    notes: 5000,
+    goals: 1000,
+    goalSteps: 5000,
+    restDays: 20_000,
+  },
   /** How far back the server fills in days on which nobody opened the app. */
   settledDays: 60,
   /** About how many instances it creates for them at most. */

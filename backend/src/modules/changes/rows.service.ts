@@ -1,16 +1,19 @@
+import { LIMITS } from '@aile-panosu/core';
 import type { ChildRecord, Records } from '../../config/tables';
 import { Refusal } from '../../utils/refusal';
 import { bagRemoval, type FamilyChange } from './change';
 import {
+  countRows,
   eraseRow,
   findRow,
   hasTombstone,
   insertRows,
-  listRows,
   type ChildKind,
   type OwnedKind,
   type Unstamped,
 } from './rows.repository';
+
+const MOST_STORED = { ...LIMITS.storedPerFamily, rewards: LIMITS.rewardsPerFamily };
 
 export async function requireRow<Kind extends OwnedKind>(
   change: FamilyChange,
@@ -46,16 +49,17 @@ export async function requireRoom<Kind extends OwnedKind>(
   limit: number,
   among?: Partial<Records[Kind]>,
 ): Promise<void> {
-  if ((await listRows(change, kind, among)).length >= limit) throw new Refusal('limit_reached');
+  if ((await countRows(change, kind, among)) >= limit) throw new Refusal('limit_reached');
 }
 
 /** Creates a row under an id that a phone chose. A deleted id never comes back. */
-export async function createRow<Kind extends OwnedKind>(
+export async function createRow<Kind extends keyof typeof MOST_STORED>(
   change: FamilyChange,
   kind: Kind,
   row: Unstamped<Kind> & { id: string },
 ): Promise<Records[Kind]> {
   if (await hasTombstone(change, { kind, id: row.id })) throw new Refusal('not_found');
+  await requireRoom(change, kind, MOST_STORED[kind]);
   const [record] = await insertRows(change, kind, [row]);
   return record as Records[Kind];
 }

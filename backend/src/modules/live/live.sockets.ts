@@ -1,5 +1,7 @@
 import type { Server } from 'node:http';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { LIVE_CLOSE_CODES, type LiveMessage } from '@aile-panosu/core';
+import { MemoryStore, type Options } from 'express-rate-limit';
 import { WebSocketServer, type WebSocket } from 'ws';
 import { z } from 'zod';
 import type { Backend } from '../../context';
@@ -7,13 +9,13 @@ import { logFault } from '../../utils/log';
 import { Refusal } from '../../utils/refusal';
 import { identifyCaller } from '../accounts/signIns.service';
 import { withFamily } from '../changes/changes.service';
-import { createAudience, type Audience } from './live.audience';
+import { createAudience } from './live.audience';
 
 const SIGN_IN_WITHIN_MS = 5000;
 const HEARTBEAT_MS = 30_000;
 /** A phone sends nothing but its token. */
 const LARGEST_MESSAGE_BYTES = 1024;
-const CLOSE_CODES = { goingAway: 1001, tooSlow: 1008, fault: 1011 } as const;
+const CLOSE_CODES = { goingAway: 1001, tooSlow: 1008, fault: 1011, tooOften: 1013 } as const;
 
 const greetingSchema = z.object({ token: z.string() });
 
@@ -25,25 +27,12 @@ function readToken(greeting: string): string {
   }
 }
 
-async function admit(
-  backend: Backend,
-  audience: Audience,
-  socket: WebSocket,
-  greeting: string,
-): Promise<void> {
-  const token = readToken(greeting);
-  const caller = await identifyCaller(backend, token);
-  if (socket.readyState !== socket.OPEN) return;
-  // Listen first and read afterwards, so that no change and no sign-out falls between the two.
-  const startDelivery = audience.add(socket, caller);
-  await identifyCaller(backend, token);
-  const cursor = await withFamily({ backend, caller }, (change) => change.cursor);
-  socket.send(JSON.stringify({ type: 'ready', cursor } satisfies LiveMessage));
-  startDelivery();
-}
-
 /** Serves `/live`. Returns the function that closes every socket. */
-export function serveLiveSockets(server: Server, backend: Backend): () => void {
+export function serveLiveSockets(
+  server: Server,
+  backend: Backend,
+  signInRate: Pick<Options, 'windowMs'> & { limit: number },
+): () => void {
   const sockets = new WebSocketServer({
     noServer: true,
     path: '/live',
@@ -51,6 +40,24 @@ export function serveLiveSockets(server: Server, backend: Backend): () => void {
   });
   const audience = createAudience();
   const awaitingPong = new WeakSet<WebSocket>();
+  const tokens = new WeakMap<WebSocket, string>();
+  const signIns = new MemoryStore();
+  signIns.init(signInRate as Options);
+
+  async function admit(socket: WebSocket, greeting: string): Promise<void> {
+    const token = readToken(greeting);
+    const caller = await identifyCaller(backend, token);
+    const { totalHits } = await signIns.increment(caller.userId);
+    if (totalHits > signInRate.limit) socket.close(CLOSE_CODES.tooOften);
+    if (socket.readyState !== socket.OPEN) return;
+    // Listen first and read afterwards, so that no change and no sign-out falls between the two.
+    const startDelivery = audience.add(socket, caller);
+    tokens.set(socket, token);
+    await identifyCaller(backend, token);
+    const cursor = await withFamily({ backend, caller }, (change) => change.cursor);
+    socket.send(JSON.stringify({ type: 'ready', cursor } satisfies LiveMessage));
+    startDelivery();
+  }
 
   function turnAway(socket: WebSocket, error: unknown): void {
     if (error instanceof Refusal && (error.code === 'unauthorized' || error.code === 'no_family')) {
@@ -69,10 +76,18 @@ export function serveLiveSockets(server: Server, backend: Backend): () => void {
     socket.on('pong', () => awaitingPong.delete(socket));
     socket.once('message', (greeting: Buffer) => {
       clearTimeout(deadline);
-      admit(backend, audience, socket, greeting.toString()).catch((error: unknown) =>
-        turnAway(socket, error),
-      );
+      admit(socket, greeting.toString()).catch((error: unknown) => turnAway(socket, error));
     });
+  }
+
+  /** Another process may end a sign-in and die before it says so. One by one, so calls get a turn. */
+  async function recheckSignIns(): Promise<void> {
+    for (const socket of sockets.clients) {
+      const token = tokens.get(socket);
+      if (!token || socket.readyState !== socket.OPEN) continue;
+      await identifyCaller(backend, token).catch((error: unknown) => turnAway(socket, error));
+      await nextTurn();
+    }
   }
 
   const heartbeat = setInterval(() => {
@@ -81,6 +96,7 @@ export function serveLiveSockets(server: Server, backend: Backend): () => void {
       else socket.ping();
       awaitingPong.add(socket);
     }
+    void recheckSignIns();
   }, HEARTBEAT_MS);
 
   backend.publisher.subscribe(audience.deliver);
@@ -90,6 +106,7 @@ export function serveLiveSockets(server: Server, backend: Backend): () => void {
 
   return () => {
     clearInterval(heartbeat);
+    signIns.shutdown();
     sockets.close();
     for (const socket of sockets.clients) {
       socket.close(CLOSE_CODES.goingAway);

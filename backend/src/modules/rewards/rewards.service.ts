@@ -1,9 +1,9 @@
-import { LIMITS, type RedemptionDraft, type Reward, type RewardDraft } from '@aile-panosu/core';
+import type { RedemptionDraft, Reward, RewardDraft } from '@aile-panosu/core';
 import type { Records } from '../../config/tables';
 import { Refusal } from '../../utils/refusal';
 import { bagRow, type FamilyChange } from '../changes/change';
 import { findRow, updateRow } from '../changes/rows.repository';
-import { createRow, requireChild, requireRoom, requireRow } from '../changes/rows.service';
+import { createRow, requireChild, requireRow } from '../changes/rows.service';
 import { awardBadges } from '../progress/badges.service';
 
 export async function saveReward(
@@ -13,7 +13,6 @@ export async function saveReward(
 ): Promise<Reward> {
   const stored = await findRow(change, 'rewards', id);
   if (stored) return updateRow(change, 'rewards', stored, draft);
-  await requireRoom(change, 'rewards', LIMITS.rewardsPerFamily);
   return createRow(change, 'rewards', { ...draft, id });
 }
 
