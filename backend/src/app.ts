@@ -1,3 +1,5 @@
+import { Readable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
 import { LIMITS, type Reply } from '@aile-panosu/core';
 import compression from 'compression';
 import cors from 'cors';
@@ -31,8 +33,10 @@ function answerWith({ answer }: ApiRoute, backend: Backend): RequestHandler {
       body: request.body,
       readOrigin: () => `${request.protocol}://${request.host}`,
     };
-    const reply: Reply<object> = { ok: true, data: (await answer(call)) ?? {} };
-    response.setHeader('Cache-Control', 'no-store').json(reply);
+    const data = (await answer(call)) ?? {};
+    response.setHeader('Cache-Control', 'no-store');
+    if (data instanceof Readable) await pipeline(data, response.type('json'));
+    else response.json({ ok: true, data } satisfies Reply<object>);
   };
 }
 

@@ -41,7 +41,7 @@ export interface ApiRoute<Call = SignedInCall> {
   path: string;
   /** For a route that checks a secret or is costly: by what its few tries are counted. */
   tightLimit?: 'address' | 'account';
-  /** Returns the reply's `data`, or throws a `Refusal`. */
+  /** Returns the reply's `data` or a stream of the whole reply, or throws a `Refusal`. */
   answer: (call: Call) => Promise<object | void> | object;
 }
 

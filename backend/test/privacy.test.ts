@@ -1,5 +1,5 @@
-import { shiftDay } from '@aile-panosu/core';
-import { beforeEach, describe, expect, test } from 'vitest';
+import { daysIn, shiftDay } from '@aile-panosu/core';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { setUpFullHousehold } from './support/everyRoute';
 import { expectRefusal, MON, serveThisFile, setClock } from './support/household';
 import { clientOf, signUpParent, signUpPartner, syncAll } from './support/testServer';
@@ -28,6 +28,19 @@ describe('the export', () => {
     setClock(shiftDay(MON, 49));
     await home.founder.delete(`/children/${home.child.id}`);
     expect((await home.founder.get('/me/export')).instances).toHaveLength(50);
+  });
+
+  test('reads a long history in pieces, so that other calls get their turn', async () => {
+    for (let months = 1; months <= 12; months++) {
+      setClock(shiftDay(MON, months * 30));
+      await home.founder.post('/instances/ensure');
+    }
+    const transact = vi.spyOn(server.backend.database, 'transact');
+    const { instances } = await home.founder.get('/me/export');
+    const days = daysIn({ from: MON, to: shiftDay(MON, 360) });
+    expect(instances.map(({ date }) => date).sort()).toEqual(days);
+    expect(transact.mock.calls.length).toBeGreaterThan(12);
+    transact.mockRestore();
   });
 
   test("holds no hash, token or invitation code, nor the other parent's address", async () => {

@@ -17,7 +17,8 @@ function toRefusal(error: unknown): Refusal {
 export function answerFailures(log: Logger): ErrorRequestHandler {
   return (error: unknown, _request, response, _next) => {
     const { code, message, fields } = toRefusal(error);
-    if (code === 'server_fault') logFault(log, error, 'a request');
+    const hasCallerLeft = (error as NodeJS.ErrnoException).code === 'ERR_STREAM_PREMATURE_CLOSE';
+    if (code === 'server_fault' && !hasCallerLeft) logFault(log, error, 'a request');
     if (response.headersSent) return void response.destroy();
     const reply: Reply<never> = { ok: false, error: { code, message, fields } };
     response.status(REFUSAL_STATUS[code]).json(reply);

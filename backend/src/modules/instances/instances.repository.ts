@@ -1,4 +1,4 @@
-import type { DayRange } from '@aile-panosu/core';
+import type { Day, DayRange } from '@aile-panosu/core';
 import type { Db, InstanceRecord } from '../../config/tables';
 
 /** Hidden ones too. */
@@ -15,4 +15,13 @@ export function listInstances(
     .where('date', '<=', to)
     .orderBy('date')
     .execute();
+}
+
+export async function findFirstDay(db: Db, childId: string): Promise<Day | null> {
+  const { first } = await db
+    .selectFrom('instances')
+    .select(({ fn }) => fn.min<Day | null>('date').as('first'))
+    .where('childId', '=', childId)
+    .executeTakeFirstOrThrow();
+  return first;
 }

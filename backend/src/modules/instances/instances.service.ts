@@ -89,12 +89,18 @@ export async function excuseToday(change: FamilyChange, child: ChildRecord): Pro
   await recordProgress(change, child, { from: today, before, after });
 }
 
+export async function listShownInstances(
+  { db }: FamilyChange,
+  { childId, ...range }: DayRange & { childId: string },
+): Promise<TaskInstance[]> {
+  const shown = (await listInstances(db, childId, range)).filter((record) => !isHidden(record));
+  return shown.map((record) => toWire('instances', record));
+}
+
 export async function readInstances(
   change: FamilyChange,
-  { childId, ...range }: DayRange & { childId: string },
+  days: DayRange & { childId: string },
 ): Promise<{ instances: TaskInstance[] }> {
-  await requireChild(change, childId);
-  const records = await listInstances(change.db, childId, range);
-  const shown = records.filter((record) => !isHidden(record));
-  return { instances: shown.map((record) => toWire('instances', record)) };
+  await requireChild(change, days.childId);
+  return { instances: await listShownInstances(change, days) };
 }

@@ -1,20 +1,55 @@
+import { Readable } from 'node:stream';
+import { shiftDay, type DayRange } from '@aile-panosu/core';
 import type { Session } from '../../context';
 import { instantNow } from '../../utils/clock';
 import { requireProfile } from '../accounts/profile.service';
-import { isHidden, toWire, type FamilyChange } from '../changes/change';
+import { toWire, type FamilyChange } from '../changes/change';
 import { withFamily } from '../changes/changes.service';
 import { listRows } from '../changes/rows.repository';
+import { findFirstDay } from '../instances/instances.repository';
+import { listShownInstances } from '../instances/instances.service';
 import { MEMBER_KINDS } from '../sync/sync.repository';
 
-async function readWholeFamily(change: FamilyChange): Promise<object> {
+const DAYS_PER_PIECE = 28;
+
+type Piece = DayRange & { childId: string };
+
+async function readAllButInstances(change: FamilyChange): Promise<object> {
   const { inviteCode, ...family } = toWire('families', change.family);
   const data: Record<string, object> = { family };
-  for (const kind of MEMBER_KINDS) {
-    data[kind] = (await listRows(change, kind))
-      .filter((record) => !('droppedAt' in record && isHidden(record)))
-      .map((record) => toWire(kind, record));
+  for (const kind of MEMBER_KINDS.filter((name) => name !== 'instances')) {
+    data[kind] = (await listRows(change, kind)).map((record) => toWire(kind, record));
   }
   return data;
+}
+
+async function cutHistory(change: FamilyChange): Promise<Piece[]> {
+  const pieces: Piece[] = [];
+  for (const { id: childId } of await listRows(change, 'children')) {
+    let from = await findFirstDay(change.db, childId);
+    for (; from && from <= change.family.today; from = shiftDay(from, DAYS_PER_PIECE)) {
+      pieces.push({ childId, from, to: shiftDay(from, DAYS_PER_PIECE - 1) });
+    }
+  }
+  return pieces;
+}
+
+/** Years of instances, read at once, would hold up every other call and could exhaust the memory. */
+async function* writeReply(
+  session: Session,
+  data: object,
+  history: Piece[],
+): AsyncIterable<string> {
+  const ending = ']}}';
+  yield JSON.stringify({ ok: true, data: { ...data, instances: [] } }).slice(0, -ending.length);
+  let separator = '';
+  for (const piece of history) {
+    const instances = await withFamily(session, (change) => listShownInstances(change, piece));
+    if (instances.length === 0) continue;
+    yield separator + JSON.stringify(instances).slice(1, -1);
+    separator = ',';
+  }
+  yield ending;
 }
 
 /** The caller's account and all of their family's history, without a secret of any kind. */
@@ -22,7 +57,7 @@ export async function exportOwnData(session: Session): Promise<object> {
   const { backend, caller } = session;
   const { account, parent } = await requireProfile(backend.database.db, caller.userId);
   const { email, createdAt, notesConsentAt, notesConsentVersion } = account;
-  return {
+  const own = {
     exportedAt: instantNow(),
     account: {
       ...toWire('parents', parent),
@@ -31,6 +66,11 @@ export async function exportOwnData(session: Session): Promise<object> {
       notesConsentAt,
       notesConsentVersion,
     },
-    ...(caller.familyId === null ? { family: null } : await withFamily(session, readWholeFamily)),
   };
+  if (caller.familyId === null) return { ...own, family: null };
+  const { rows, history } = await withFamily(session, async (change) => ({
+    rows: await readAllButInstances(change),
+    history: await cutHistory(change),
+  }));
+  return Readable.from(writeReply(session, { ...own, ...rows }, history));
 }
