@@ -120,6 +120,19 @@ describe('no trace is left in the files', () => {
     }
   });
 
+  test('after a start, where the last run was killed between an erasure and its scrub', async () => {
+    const { id } = await home.add('notes', { text: SECRET });
+    await server.close();
+    const killed = new Sqlite(join(folder, 'db'));
+    killed.pragma('secure_delete = OFF');
+    killed.prepare('delete from notes where id = ?').run(id);
+    killed.close();
+    expect(readFileSync(join(folder, 'db')).includes(SECRET)).toBe(true);
+    server = await startTestServer({ database: server.settings.database });
+    await signUpParent(server.url);
+    expect(isOnDisk(SECRET)).toBe(false);
+  });
+
   test('once a backup that was reading has let go', async () => {
     const erase = await ERASURES['erasing a child']();
     const reader = new Sqlite(join(folder, 'db'), { readonly: true });

@@ -52,8 +52,7 @@ export interface Scrubber {
 /** Takes deleted text out of the database's files. */
 export function createScrubber(sqlite: Sqlite.Database): Scrubber {
   let isRewriteDue = false;
-  // The last run may have been killed between an erasure and its scrub.
-  let isWalDue = true;
+  let isWalDue = false;
   let restUntil = 0;
 
   return {

@@ -23,11 +23,11 @@ async function sweep(backend: Backend): Promise<void> {
  * Returns the function that stops it.
  */
 export function startRetentionSweeps(backend: Backend): () => Promise<void> {
-  let latest = Promise.resolve();
+  const onFault = (error: unknown): void => logFault(backend.log, error, 'the retention sweep');
+  // The last run may have been killed between an erasure and its scrub.
+  let latest = backend.database.transact(({ scrub }) => Promise.resolve(scrub())).catch(onFault);
   function queueSweep(): void {
-    latest = latest
-      .then(() => sweep(backend))
-      .catch((error: unknown) => logFault(backend.log, error, 'the retention sweep'));
+    latest = latest.then(() => sweep(backend)).catch(onFault);
   }
   queueSweep();
   const timer = setInterval(queueSweep, HOUR_MS);
