@@ -24,6 +24,14 @@ describe('signing up and in', () => {
     });
   });
 
+  test('a password is the same whether its "ş" is one code point or two', async () => {
+    const [email, split] = ['sena@example.com', TEST_PASSWORD.normalize('NFD')];
+    const { parent } = await enter('signup', { email, password: split });
+    for (const password of [TEST_PASSWORD, split]) {
+      expect(await enter('login', { email, password })).toMatchObject({ parent });
+    }
+  });
+
   test('an address is the same however it is typed', async () => {
     const { userId } = await signUpParent(server.url, ' Ali@ICLOUD.com ');
     const { parent } = await enter('login', { email: 'ALİ@icloud.com', password: TEST_PASSWORD });
@@ -126,6 +134,12 @@ describe('a recovery code', () => {
     await expectRefusal(parent.get('/me'), 'unauthorized');
     await expectRefusal(recover(parent, code), 'wrong_credentials');
     await enter('login', { ...parent.credentials, password: 'yepyeni şifre' });
+  });
+
+  test("is found in the operator's pasted message", async () => {
+    const parent = await signUpParent(server.url);
+    const message = `Recovery code: ${await issueFor(parent)}\nIt works once.`;
+    expect((await recover(parent, message)).parent.userId).toBe(parent.userId);
   });
 
   test("is refused when it is another account's, replaced or a day old", async () => {

@@ -83,6 +83,17 @@ describe('the time zone', () => {
     await expectRefusal(moveTo(home, 'Mars/Olympus'), 'validation', { timeZone: 'invalid' });
   });
 
+  test.each([
+    ['europe/istanbul', 'Europe/Istanbul'],
+    ['Europe/İstanbul', 'Europe/Istanbul'],
+    [' AMERİCA/NEW YORK ', 'America/New_York'],
+    ['Asia/Kolkata', 'Asia/Kolkata'],
+  ])('typed as "%s" is stored as %s', async (typed, timeZone) => {
+    expect((await signUpFounder(server.url, { timeZone: typed })).family).toMatchObject({
+      timeZone,
+    });
+  });
+
   test('sets today and the offset, through daylight saving', async () => {
     const founder = await signUpFounder(server.url, { timeZone: 'America/Los_Angeles' });
     const winter = await founder.get('/sync');

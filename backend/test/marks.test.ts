@@ -87,6 +87,10 @@ describe('done and undo', () => {
     const markedAt = async (at) =>
       (await home.mark(task, MON, 'done', at)).rows.instances[0].markedAt;
     expect(await markedAt(`${MON}T10:00:00+03:00`)).toBe(`${MON}T07:00:00.000Z`);
+    expect(await markedAt(`${MON}T10:01:00+0300`)).toBe(`${MON}T07:01:00.000Z`);
+    expect(await markedAt(`${MON}T10:02+03`)).toBe(`${MON}T07:02:00.000Z`);
+    expect(await markedAt(`${MON}T07:03Z`)).toBe(`${MON}T07:03:00.000Z`);
+    await expectRefusal(markedAt(`${MON}T10:04`), 'validation', { at: 'not_date' });
     expect(await markedAt('2099-01-01T00:00:00Z')).toBe(istanbul(MON, '22:00'));
     expect(await markedAt('2999-01-01T00:00:00Z')).toBe(istanbul(MON, '22:00'));
   });

@@ -107,7 +107,7 @@ describe('editing a task', () => {
     ['points', 101, 'out_of_range'],
     ['weekdays', [], 'required'],
     ['weekdays', [0], 'out_of_range'],
-    ['reminderTime', '24:00', 'invalid'],
+    ['reminderTime', '24:00', 'not_time'],
     ['slot', 'dawn', 'invalid'],
     ['title', 'a'.repeat(101), 'too_long'],
   ])('refuses the %s %j as %s', async (field, value, problem) => {

@@ -98,6 +98,10 @@ const environmentSchema = z
     ),
   );
 
+export function isSettingName(name: string): boolean {
+  return Object.hasOwn(FIELDS, name);
+}
+
 export function describeSettings(): string[] {
   return Object.entries(FIELDS).map(([name, field]) => `${name.padEnd(19)}${field.description}`);
 }

@@ -20,9 +20,18 @@ export const countField = (rule: FieldRule<number>): z.ZodType<number> => ruled(
 
 export const idField = z.uuid().toLowerCase();
 
-/** Any ISO 8601 instant, rewritten in the one form that sorts as text. */
+/** ISO 8601 also allows `10:00Z`, `+0300` and `+03`, which Java, `date` and PostgreSQL write. */
+const inFullForm = (instant: string): string =>
+  instant
+    .replace(/(T\d\d:\d\d)(?=[Z+-])/, '$1:00')
+    .replace(/([+-]\d\d)(\d\d)?$/, (_, hours: string, minutes = '00') => `${hours}:${minutes}`);
+
+/** An ISO 8601 instant, rewritten in the one form that sorts as text. */
 export const instantField = ruled(
-  z.string().pipe(z.iso.datetime({ offset: true, error: 'not_date' })),
+  z
+    .string()
+    .transform(inFullForm)
+    .pipe(z.iso.datetime({ offset: true, error: 'not_date' })),
   (input) => {
     const value = new Date(input).toISOString();
     return /^\d{4}-/.test(value) ? { value } : { problem: 'not_date' };

@@ -73,6 +73,14 @@ test('the settings file is read, and the environment comes before it', async () 
   expect(operator).toMatchObject({ name: 'Ortam', hostingCountry: 'Türkiye' });
 });
 
+test('a misspelt name in the settings file stops the command, which would use other data', async () => {
+  const { run } = await createInstallation();
+  const [file] = (await expectSuccess(run(['--help']))).match(/\/.*settings\.env/);
+  await mkdir(dirname(file), { recursive: true });
+  await writeFile(file, 'data_dir=/srv/pano\nDATABSE_URL=postgres://pano\nPORT=0\n');
+  await expectFailure(run(['backup', 'copy']), 'unknown settings: data_dir, DATABSE_URL.');
+});
+
 test('a recovery code made beside the running server sets a new password', async () => {
   const { run, serve } = await createInstallation();
   const { url } = await serve();

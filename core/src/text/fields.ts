@@ -57,7 +57,9 @@ function countRule(limit: number): FieldRule<number> {
 
 const utf8Length = (text: string): number => encodeURIComponent(text).replace(/%../g, '.').length;
 
-const password: FieldRule<string> = (value) => {
+const password: FieldRule<string> = (input) => {
+  // One keyboard writes "ş" as one code point, and another as two.
+  const value = input.normalize('NFC');
   if (UNSTORABLE.test(value)) return { problem: 'bad_character' };
   if ([...value].length < LIMITS.passwordMinLength) {
     return { problem: 'too_short', limit: LIMITS.passwordMinLength };

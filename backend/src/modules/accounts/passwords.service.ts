@@ -18,7 +18,8 @@ export function hashPassword({ passwordCost }: Backend, password: string): Promi
 
 async function isPasswordOf({ passwordHash }: AccountRecord, password: string): Promise<boolean> {
   // bcrypt would accept the right 72 bytes followed by anything.
-  return 'value' in fieldRules.password(password) && bcrypt.compare(password, passwordHash);
+  const checked = fieldRules.password(password);
+  return 'value' in checked && bcrypt.compare(checked.value, passwordHash);
 }
 
 /** Passwords are checked before the transaction, since bcrypt is slow. This sees that it still holds. */

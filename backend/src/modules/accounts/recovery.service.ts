@@ -14,8 +14,11 @@ import { beginSignIn, endSignIns } from './signIns.service';
 const CODE_GROUPS = [4, 4, 4];
 const CODE_LIFE_MS = DAY_MS;
 
-/** Case, spaces and dashes make no difference. */
-const digestOfCode = (code: string): string => digestOf(foldCase(code).replace(/[^a-z0-9]/g, ''));
+/** Case, spaces and dashes make no difference, nor does a pasted message around the code. */
+function digestOfCode(typed: string): string {
+  const code = /\b[A-Z2-9]{4}-[A-Z2-9]{4}-[A-Z2-9]{4}\b/.exec(typed)?.[0] ?? typed;
+  return digestOf(foldCase(code).replace(/[^a-z0-9]/g, ''));
+}
 
 function requireCode(
   account: AccountRecord | undefined,

@@ -1,18 +1,21 @@
-import { fieldRules } from '@aile-panosu/core';
+import { fieldRules, foldCase, tidyLine } from '@aile-panosu/core';
 import { z } from 'zod';
 import { textField } from '../../utils/validation';
 
-function isTimeZone(timeZone: string): boolean {
+/** The zone as phones spell it, or null where there is no such zone. */
+function readTimeZone(input: string): string | null {
+  const typed = tidyLine(input).replaceAll('İ', 'I').replaceAll('ı', 'i').replaceAll(' ', '_');
   try {
-    new Intl.DateTimeFormat('en', { timeZone });
-    return true;
+    const known = new Intl.DateTimeFormat('en', { timeZone: typed }).resolvedOptions().timeZone;
+    // Only its spelling is taken: Node also turns Asia/Kolkata into its old name, unlike a phone.
+    return foldCase(known) === foldCase(typed) ? known : typed;
   } catch {
-    return false;
+    return null;
   }
 }
 
 const name = textField(fieldRules.name);
-const timeZone = z.string().trim().refine(isTimeZone);
+const timeZone = z.string().transform(readTimeZone).pipe(z.string());
 const displayName = textField(fieldRules.optionalName).optional();
 
 export const familySchema = z.object({ name, timeZone });

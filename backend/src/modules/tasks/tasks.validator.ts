@@ -13,7 +13,7 @@ export const taskSchema = z.object({
     .array(z.int().min(1, 'out_of_range').max(7, 'out_of_range'))
     .refine((days) => days.length > 0, 'required')
     .transform((days) => [...new Set(days)].sort()),
-  reminderTime: z.iso.time({ precision: -1 }).nullish(),
+  reminderTime: textField(fieldRules.time).nullish(),
   active: z.boolean(),
 });
 
