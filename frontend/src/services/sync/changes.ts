@@ -27,11 +27,13 @@ function publish(cache: FamilyCache, pages: Pages): void {
   if (hasLostHistory || cache.epoch !== before?.epoch) forgetServerReads();
 }
 
-/** All that changed after a cache, or a first sync without one. Null where the epoch has changed. */
+/** All that changed after a cache, or a first sync without one. Null where the cache is void. */
 async function fetchPages(cache: FamilyCache | null): Promise<Pages | null> {
   const fetchPage = (since: number): Promise<ChangeSet> =>
     timeCall(() => getChanges(since, cache === null));
   let page = await fetchPage(cache?.cursor ?? 0);
+  // A database that was put back from a dump or a disk snapshot keeps its epoch.
+  if (cache && page.cursor < cache.cursor) return null;
   const { epoch } = cache ?? page;
   const pages: Pages = [page];
   while (page.more && page.epoch === epoch) {

@@ -104,6 +104,24 @@ test('in a new epoch the phone drops its cache and keeps its unsent marks', asyn
   expect([statuses, phone.balance(), phone.unsent()]).toEqual([['done'], 10, []]);
 });
 
+test('a server that was put back from a disk snapshot, epoch and all, is read afresh too', async () => {
+  const { phone, founder, teeth } = await familyWithPhone();
+  const { cursor } = phone.cache();
+  for (let count = 0; count < 3; count++) await addRow(founder, 'rewards');
+  await settle();
+  await phone.setNetwork(false);
+  phone.mark(teeth);
+
+  await inTransaction(server.backend, async ({ db }) => {
+    const { id } = founder.family;
+    await db.deleteFrom('rewards').where('familyId', '=', id).execute();
+    await db.updateTable('families').set({ counter: cursor }).where('id', '=', id).execute();
+  });
+  await phone.setNetwork(true);
+
+  expect([phone.view().rewards, phone.statusOf(teeth), phone.balance()]).toEqual([[], 'done', 10]);
+});
+
 describe('a sync of several pages', () => {
   /** Over a thousand instances, in two changes, and then a tick. */
   async function pileUp({ founder, child, teeth }) {
