@@ -1,5 +1,6 @@
 import type { Day, TaskInstance } from '../model/entities';
 import type { ChangeSet, RowKind, RowTypes } from '../model/wire';
+import { compareTurkish } from '../text/turkish';
 import {
   filterInstances,
   withoutChildren,
@@ -21,7 +22,8 @@ const LIST_ORDER: { [Kind in ListKind]: Order<RowTypes[Kind]> } = {
   parents: rising((parent) => parent.joinedAt ?? '', idOf),
   children: rising((child) => child.createdAt, idOf),
   tasks: rising((task) => task.createdAt, idOf),
-  rewards: rising((reward) => reward.cost, idOf),
+  rewards: (a, b) =>
+    a.cost - b.cost || compareTurkish(a.title, b.title) || rising<AnyRow>(idOf)(a, b),
   redemptions: falling((redemption) => redemption.createdAt, idOf),
   badges: rising((badge) => badge.awardedAt, idOf),
   notes: falling((note) => note.date, idOf),

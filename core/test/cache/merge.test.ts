@@ -21,6 +21,17 @@ describe('merging a change set', () => {
     expect(merged.lists.tasks).toBe(cache.lists.tasks);
   });
 
+  test('orders rewards by cost, and then by the Turkish alphabet', () => {
+    const rewards = [
+      ['Dans', 5],
+      ['Akvaryum', 9],
+      ['Çizgi film', 5],
+      ['Cam boyama', 5],
+    ].map(([title, cost], index) => ({ id: `reward-${index}`, title, cost }));
+    const titles = cacheOf({ rewards }).lists.rewards.map(({ title }) => title);
+    expect(titles).toEqual(['Cam boyama', 'Çizgi film', 'Dans', 'Akvaryum']);
+  });
+
   test('ignores a set that was overtaken, and a repeat', () => {
     const later = changes(3, { children: [child(1, { pointsBalance: 20 })] }, { since: 1 });
     const merged = mergeChanges(cache, later);
