@@ -182,6 +182,12 @@ describe('a mark is refused', () => {
     await expectRefusal(home.mark(task, shiftDay(MON, -1)), 'not_scheduled');
   });
 
+  test('for a recent day on which its task was not due', async () => {
+    await home.edit('tasks', task, { weekdays: [1] });
+    setClock(WED);
+    await expectRefusal(home.mark(task, TUE, 'done', istanbul(TUE, '19:00')), 'not_scheduled');
+  });
+
   test('for an unknown task', async () => {
     await expectRefusal(home.mark({ id: randomUUID() }, MON), 'not_found');
   });
