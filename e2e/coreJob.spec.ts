@@ -4,7 +4,6 @@ import {
   expectBalance,
   field,
   signUpAs,
-  tab,
   taskRow,
   test,
   TEST_PASSWORD,

@@ -3,7 +3,6 @@ import {
   instantAt,
   isRestDay,
   shiftDay,
-  wallClockAt,
   weekdayOf,
   zoneClockOf,
   type Child,
