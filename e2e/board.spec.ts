@@ -121,6 +121,7 @@ test('a screen that crashes says so in Turkish and leads back', async ({ world }
   });
   await button(phone, 'Elif: 0 puan').click();
   await expect(text(phone, 'Bu sayfa açılırken bir sorun çıktı')).toBeVisible();
+  await expectAccessible(phone);
 
   await phone.evaluate(() => window.mendNumbers());
   await button(phone, 'Geri dön').click();

@@ -1,6 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { CrashGuard } from '../components/feedback/CrashGuard';
 import { TabBar } from '../components/navigation/TabBar';
 import type { TabRoutes } from '../config/routes';
 import { useIsWide } from '../hooks/useIsWide';
@@ -9,6 +8,7 @@ import { LibraryScreen } from '../screens/library/LibraryScreen';
 import { ReportsScreen } from '../screens/reports/ReportsScreen';
 import { StoreScreen } from '../screens/rewards/StoreScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { ScreenGuard } from './ScreenGuard';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
@@ -23,8 +23,10 @@ export function ParentTabs(): ReactElement {
         freezeOnBlur: false,
         tabBarPosition: isWide ? 'left' : 'bottom',
       }}
-      screenLayout={({ navigation, children }) => (
-        <CrashGuard onLeave={() => navigation.navigate('Board')}>{children}</CrashGuard>
+      screenLayout={({ route, navigation, children }) => (
+        <ScreenGuard name={route.name} onLeave={() => navigation.navigate('Board')}>
+          {children}
+        </ScreenGuard>
       )}
     >
       <Tabs.Screen name="Board" component={BoardScreen} />

@@ -3,10 +3,10 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { CrashGuard } from '../components/feedback/CrashGuard';
 import { NoticeToast } from '../components/feedback/NoticeToast';
 import type { StackRoutes } from '../config/routes';
 import { usePalette } from '../theme';
+import { ScreenGuard } from './ScreenGuard';
 
 export const Stack = createNativeStackNavigator<StackRoutes>();
 
@@ -34,10 +34,13 @@ export function StackTree({ first, paths, children }: Props): ReactElement {
         <Stack.Navigator
           initialRouteName={first}
           screenOptions={{ headerShown: false }}
-          screenLayout={({ navigation, children: screen }) => (
-            <CrashGuard onLeave={() => navigation.canGoBack() && navigation.goBack()}>
+          screenLayout={({ route, navigation, children: screen }) => (
+            <ScreenGuard
+              name={route.name}
+              onLeave={() => navigation.canGoBack() && navigation.goBack()}
+            >
               {screen}
-            </CrashGuard>
+            </ScreenGuard>
           )}
         >
           {children}

@@ -9,7 +9,7 @@ function CrashPage({ resetErrorBoundary }: FallbackProps): ReactElement {
   const { t } = useTranslation();
   return (
     <PageFrame>
-      <EmptyState emoji="🧩" title={t('crash.title')} body={t('crash.body')}>
+      <EmptyState level={1} emoji="🧩" title={t('crash.title')} body={t('crash.body')}>
         <PillButton label={t('crash.back')} onPress={resetErrorBoundary} />
       </EmptyState>
     </PageFrame>

@@ -9,15 +9,17 @@ interface Props {
   emoji: string;
   title: string;
   body?: string;
+  /** For a page that has no other heading. */
+  level?: 1;
   /** The buttons that lead to the next step. */
   children?: ReactNode;
 }
 
-export function EmptyState({ emoji, title, body, children }: Props): ReactElement {
+export function EmptyState({ emoji, title, body, level, children }: Props): ReactElement {
   return (
     <Column centered style={styles.frame}>
       <PictureTile emoji={emoji} size={88} color={PASTELS.yellow} />
-      <Copy variant="heading" centered>
+      <Copy variant="heading" level={level} centered>
         {title}
       </Copy>
       {body !== undefined && (

@@ -6,10 +6,9 @@ import { PillButton } from '../../components/buttons/PillButton';
 import { RoundButton } from '../../components/buttons/RoundButton';
 import { Callout } from '../../components/feedback/Callout';
 import { NoChildrenYet } from '../../components/feedback/NoChildrenYet';
-import { Spinner } from '../../components/feedback/Spinner';
 import { Row } from '../../components/layout/Flow';
 import { Page } from '../../components/layout/Page';
-import { useRoster, useHasSynced, useToday } from '../../hooks/data';
+import { useRoster, useToday } from '../../hooks/data';
 import { useConnectionStore } from '../../store/connectionStore';
 import { BoardFilters, type BoardFilter } from './components/BoardFilters';
 import { BoardLinks } from './components/BoardLinks';
@@ -23,20 +22,14 @@ const NO_FILTER: BoardFilter = { childId: null, slot: null };
 export function BoardScreen(): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
-  const hasSynced = useHasSynced();
   const hasChildren = useRoster().length > 0;
-  const isOnline = useConnectionStore((state) => state.isOnline);
 
   // A new day starts with no filter, or last night's would hide the morning.
-  if (hasSynced && hasChildren) return <FamilyBoard key={today} />;
-  const waiting = isOnline ? (
-    <Spinner />
-  ) : (
-    <Callout icon="cloud-offline" text={t('board.offlineFirst')} />
-  );
+  if (hasChildren) return <FamilyBoard key={today} />;
+
   return (
     <Page title={t('tabs.Board')} subtitle={showDay(today, 'recent')}>
-      {hasSynced ? <NoChildrenYet /> : waiting}
+      <NoChildrenYet />
     </Page>
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { NoChildrenYet } from '../../components/feedback/NoChildrenYet';
 import { Spinner } from '../../components/feedback/Spinner';
 import { Page } from '../../components/layout/Page';
-import { useChildren, useHasSynced } from '../../hooks/data';
+import { useChildren } from '../../hooks/data';
 import { enterChildMode } from '../../services/childMode';
 import { NewPin } from '../pin/components/NewPin';
 import { useHasPin } from '../pin/components/PinCheck';
@@ -13,7 +13,6 @@ import { WhoseTurn } from './components/WhoseTurn';
 export function ChildModeEntryScreen(): ReactElement {
   const { t } = useTranslation();
   const children = useChildren();
-  const hasSynced = useHasSynced();
   const hasPin = useHasPin();
   const [pickedId, pick] = useState<string>();
   const childId = children.find(({ id }) => children.length === 1 || id === pickedId)?.id;
@@ -23,7 +22,6 @@ export function ChildModeEntryScreen(): ReactElement {
   }, [childId, hasPin]);
 
   function step(): ReactElement {
-    if (!hasSynced) return <Spinner />;
     if (children.length === 0) return <NoChildrenYet />;
     if (!childId) return <WhoseTurn onPick={pick} />;
     return hasPin ? <Spinner /> : <NewPin />;

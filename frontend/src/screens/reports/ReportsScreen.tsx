@@ -13,9 +13,8 @@ import { ChildChips } from '../../components/buttons/ChildChips';
 import { PeriodStepper } from '../../components/buttons/PeriodStepper';
 import { SegmentSwitch } from '../../components/buttons/SegmentSwitch';
 import { NoChildrenYet } from '../../components/feedback/NoChildrenYet';
-import { Spinner } from '../../components/feedback/Spinner';
 import { Page } from '../../components/layout/Page';
-import { useHasSynced, useToday } from '../../hooks/data';
+import { useToday } from '../../hooks/data';
 import { useChosenChild } from '../../hooks/useChosenChild';
 import { nameOfDay, nameOfRange } from '../../locales/dayNames';
 import { EarnedBadges } from './components/EarnedBadges';
@@ -31,7 +30,6 @@ function titleOf(span: ReportSpan, range: DayRange, today: Day): string {
 export function ReportsScreen(): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
-  const hasSynced = useHasSynced();
   const [child, chooseChild] = useChosenChild();
   const [span, setSpan] = useState<ReportSpan>('day');
   /** Null follows today, over midnight too. */
@@ -44,7 +42,11 @@ export function ReportsScreen(): ReactElement {
   }
 
   if (!child) {
-    return <Page title={t('tabs.Reports')}>{hasSynced ? <NoChildrenYet /> : <Spinner />}</Page>;
+    return (
+      <Page title={t('tabs.Reports')}>
+        <NoChildrenYet />
+      </Page>
+    );
   }
   const controls = (
     <>

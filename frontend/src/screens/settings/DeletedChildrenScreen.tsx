@@ -4,16 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { Page } from '../../components/layout/Page';
 import { Copy } from '../../components/text/Copy';
-import { useDeletedChildren, useHasSynced } from '../../hooks/data';
+import { useDeletedChildren } from '../../hooks/data';
 import { DeletedChildCard } from './components/DeletedChildCard';
-import { FirstSyncWait } from './components/FirstSyncWait';
 
 export function DeletedChildrenScreen(): ReactElement {
   const { t } = useTranslation();
-  const hasSynced = useHasSynced();
   return (
     <Page title={t('settings.deleted.title')}>
-      {hasSynced ? <DeletedChildren /> : <FirstSyncWait />}
+      <DeletedChildren />
     </Page>
   );
 }

@@ -1,26 +1,19 @@
 import type { Family } from '@aile-panosu/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { GonePage } from '../../components/feedback/GonePage';
 import { FamilyNameField, OwnNameField } from '../../components/fields/FamilyFields';
 import { EditorPage } from '../../components/layout/EditorPage';
-import { Page } from '../../components/layout/Page';
 import { useFamily } from '../../hooks/data';
 import { useEditor } from '../../hooks/useEditor';
 import { updateOwnParent } from '../../services/account';
 import { saveFamily } from '../../services/edits';
 import { useAccountStore } from '../../store/accountStore';
-import { FirstSyncWait } from './components/FirstSyncWait';
 import { TimeZoneField } from './components/TimeZoneField';
 
 export function FamilyEditorScreen(): ReactElement {
-  const { t } = useTranslation();
   const family = useFamily();
-  if (family) return <FamilyForm family={family} />;
-  return (
-    <Page title={t('settings.family.edit')}>
-      <FirstSyncWait />
-    </Page>
-  );
+  return family ? <FamilyForm family={family} /> : <GonePage />;
 }
 
 function FamilyForm({ family }: { family: Family }): ReactElement {

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FirstSyncWait } from '../../components/feedback/FirstSyncWait';
 import { Page } from '../../components/layout/Page';
 import { useFamily } from '../../hooks/data';
 import { AccountSection } from './components/AccountSection';
 import { DataSection } from './components/DataSection';
 import { FamilySection } from './components/FamilySection';
-import { FirstSyncWait } from './components/FirstSyncWait';
 import { ReminderSection } from './components/ReminderSection';
 
 export function SettingsScreen(): ReactElement {

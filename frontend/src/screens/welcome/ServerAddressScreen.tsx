@@ -13,6 +13,7 @@ export function ServerAddressScreen({ problem }: Props): ReactElement {
   return (
     <PageFrame>
       <EmptyState
+        level={1}
         emoji="🔌"
         title={t('serverAddress.title')}
         body={t(`serverAddress.${problem}`)}
