@@ -20,6 +20,7 @@ export * from './rules/pinWait';
 export * from './rules/points';
 export * from './rules/purge';
 export * from './rules/reports';
+export * from './rules/restDays';
 export * from './rules/schedule';
 export * from './rules/streaks';
 export * from './rules/tallies';

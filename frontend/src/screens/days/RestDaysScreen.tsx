@@ -1,10 +1,11 @@
-import type { Child, RestDay } from '@aile-panosu/core';
+import { fieldRules, type Child, type RestDay } from '@aile-panosu/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/buttons/ActionButton';
 import { ChildIcon } from '../../components/cards/ChildIcon';
 import { ListRow } from '../../components/cards/ListRow';
 import { Panel } from '../../components/cards/Panel';
+import { NoChildrenYet } from '../../components/feedback/NoChildrenYet';
 import { Page } from '../../components/layout/Page';
 import { Section } from '../../components/layout/Section';
 import { Copy } from '../../components/text/Copy';
@@ -20,20 +21,30 @@ export function RestDaysScreen({ route }: RouteProps<'RestDays'>): ReactElement 
   const { t } = useTranslation();
   const today = useToday();
   const restDays = useRestDays();
-  const listed = useChildren()
+  const children = useChildren();
+  const listed = children
     .flatMap((child) =>
       restDays.filter(({ childId }) => childId === child.id).map((rest) => ({ rest, child })),
     )
     .sort((a, b) => b.rest.from.localeCompare(a.rest.from));
-  // Each saved range gets a fresh form, and so fresh ids.
+  // A saved range, or a child who comes or goes, brings a fresh form with fresh ids.
   const [savedCount, setSavedCount] = useState(0);
+  const asked = fieldRules.day(route.params?.day ?? '');
+
+  if (children.length === 0) {
+    return (
+      <Page title={t('rest.title')}>
+        <NoChildrenYet />
+      </Page>
+    );
+  }
 
   return (
     <Page title={t('rest.title')}>
       <Copy tone="muted">{t('rest.intro')}</Copy>
       <RestDayForm
-        key={savedCount}
-        day={route.params?.day ?? today}
+        key={[savedCount, children.length].join()}
+        day={'value' in asked ? asked.value : today}
         onSaved={() => setSavedCount(savedCount + 1)}
       />
       {listed.length > 0 && (

@@ -11,7 +11,7 @@ import { useCachedEntries, useRestDays, useToday } from '../../../hooks/data';
 import { useAction } from '../../../hooks/useAction';
 import { useDraftIds } from '../../../hooks/useDraftIds';
 import { nameOfRange } from '../../../locales/dayNames';
-import { saveRestDay } from '../../../services/edits';
+import { addRestDays } from '../../../services/restDays';
 import { showNotice } from '../../../store/noticeStore';
 import { noteVisit, useVisitStore } from '../../../store/visitStore';
 
@@ -57,7 +57,7 @@ function AbsenceCard({
   const navigation = useNavigation();
   const idFor = useDraftIds();
   const rest = useAction(async () => {
-    await Promise.all(childIds.map((childId) => saveRestDay(idFor(childId), { childId, ...days })));
+    await Promise.all(childIds.map((childId) => addRestDays(idFor(childId), childId, days)));
     showNotice(t('entry.restDay'));
   });
 

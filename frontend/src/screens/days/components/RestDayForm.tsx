@@ -9,7 +9,7 @@ import { SeveralField } from '../../../components/fields/SeveralField';
 import { useChildren } from '../../../hooks/data';
 import { useDraftIds } from '../../../hooks/useDraftIds';
 import { useSubmitForm } from '../../../hooks/useSubmitForm';
-import { saveRestDay } from '../../../services/edits';
+import { addRestDays } from '../../../services/restDays';
 import { showNotice } from '../../../store/noticeStore';
 
 interface Props {
@@ -23,7 +23,7 @@ export function RestDayForm({ day, onSaved }: Props): ReactElement {
   const idFor = useDraftIds();
   const initial = { childIds: children.map(({ id }) => id), from: day, to: day };
   const { control, submit } = useSubmitForm(initial, async ({ childIds, ...days }) => {
-    await Promise.all(childIds.map((childId) => saveRestDay(idFor(childId), { childId, ...days })));
+    await Promise.all(childIds.map((childId) => addRestDays(idFor(childId), childId, days)));
     showNotice(t('entry.restDay'));
     onSaved();
   });
