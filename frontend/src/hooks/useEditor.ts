@@ -1,7 +1,8 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { askBeforeClosing } from '../services/device/pageClosing';
 import { askToConfirm } from '../store/confirmationStore';
 import { useSubmitForm, type SubmitForm } from './useSubmitForm';
 
@@ -27,7 +28,9 @@ export function useEditor<Values extends FieldValues>(
 
   const form = useSubmitForm(initial, (values) => save(values).then(leave));
 
-  usePreventRemove(form.formState.isDirty, ({ data }) => {
+  const { isDirty } = form.formState;
+  useEffect(() => (isDirty ? askBeforeClosing() : undefined), [isDirty]);
+  usePreventRemove(isDirty, ({ data }) => {
     if (isFinished.current) return navigation.dispatch(data.action);
     const question = {
       title: t('unsaved.title'),

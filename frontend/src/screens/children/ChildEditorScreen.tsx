@@ -16,6 +16,7 @@ import { useChildren, useToday } from '../../hooks/data';
 import { useDraftIds } from '../../hooks/useDraftIds';
 import { useEditor } from '../../hooks/useEditor';
 import { useNotesConsent } from '../../hooks/useNotesConsent';
+import { useStoredValues } from '../../hooks/useStoredValues';
 import { removeChild, saveChild } from '../../services/edits';
 import { CHILD_COLORS, CHILD_ICONS, corner } from '../../theme';
 import { StyleSheet, View } from 'react-native';
@@ -58,7 +59,7 @@ function ChildForm({
     ...freshLook(siblings),
   };
 
-  const { control, submit } = useEditor(
+  const form = useEditor(
     { name, birthDate, color, icon, note, consents: false },
     async ({ consents, ...draft }) => {
       if (consents) await consent.give();
@@ -67,6 +68,8 @@ function ChildForm({
       await saveChild(child?.id ?? draftId(), { ...draft, note: ownNote });
     },
   );
+  useStoredValues(form, child && { name, birthDate, color, icon, note });
+  const { control, submit } = form;
   const [chosenColor, typedNote] = useWatch({ control, name: ['color', 'note'] });
 
   const colors = COLOR_NAMES.map((colorName) => ({

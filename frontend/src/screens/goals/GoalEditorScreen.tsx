@@ -9,6 +9,7 @@ import type { RouteProps } from '../../config/routes';
 import { useChild, useGoals, useGoalSteps, useToday } from '../../hooks/data';
 import { useDraftIds } from '../../hooks/useDraftIds';
 import { useEditor } from '../../hooks/useEditor';
+import { useStoredValues } from '../../hooks/useStoredValues';
 import { removeGoal } from '../../services/edits';
 import { goalSaverFor } from '../../services/goalSaving';
 import { GoalDateFields } from './components/GoalDateFields';
@@ -35,6 +36,7 @@ function GoalForm({ child, goal }: { child: Child; goal?: Goal }): ReactElement 
   const form = useEditor(initial, ({ steps, ...draft }) =>
     save({ ...draft, childId: child.id }, steps),
   );
+  useStoredValues(form, goal && { title: goal.title, period: goal.period, endDate: goal.endDate });
 
   return (
     <EditorPage

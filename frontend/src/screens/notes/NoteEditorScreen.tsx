@@ -1,5 +1,5 @@
 import { fieldRules, NOTE_TYPES, type Child, type Note } from '@aile-panosu/core';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DeleteButton } from '../../components/buttons/DeleteButton';
@@ -16,6 +16,7 @@ import { useChild, useNotes } from '../../hooks/data';
 import { useDraftIds } from '../../hooks/useDraftIds';
 import { useEditor } from '../../hooks/useEditor';
 import { useNotesConsent } from '../../hooks/useNotesConsent';
+import { useStoredValues } from '../../hooks/useStoredValues';
 import { useZoneClock } from '../../hooks/useZoneClock';
 import { serverNow } from '../../services/clock';
 import { removeNote, saveNote } from '../../services/edits';
@@ -32,15 +33,15 @@ function NoteForm({ child, note }: { child: Child; note?: Note }): ReactElement 
   const draftId = useDraftIds();
   const consent = useNotesConsent(note?.text);
   const { wallClockOf, instantOf } = useZoneClock();
-  const [initial] = useState(() => ({
+  const values = {
     type: note?.type ?? 'observation',
     text: note?.text ?? '',
     remind: note?.remind ?? false,
     consents: false,
     ...wallClockOf(note?.date ?? serverNow()),
-  }));
+  };
 
-  const { control, submit, leave } = useEditor(initial, async (typed) => {
+  const form = useEditor(values, async (typed) => {
     if (typed.consents) await consent.give();
     await saveNote(note?.id ?? draftId(), {
       childId: child.id,
@@ -50,6 +51,8 @@ function NoteForm({ child, note }: { child: Child; note?: Note }): ReactElement 
       remind: typed.remind && typed.type === 'appointment',
     });
   });
+  useStoredValues(form, note && values);
+  const { control, submit, leave } = form;
   const [type, text] = useWatch({ control, name: ['type', 'text'] });
 
   return (

@@ -1,5 +1,5 @@
 import { fieldRules, readWholeNumber, type RewardDraft } from '@aile-panosu/core';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Panel } from '../../components/cards/Panel';
 import { PLAIN_REWARD_PICTURE } from '../../components/cards/RewardPicture';
@@ -14,6 +14,7 @@ import { SUGGESTED_REWARDS } from '../../content/suggestedRewards';
 import { useRewards } from '../../hooks/data';
 import { useDraftIds } from '../../hooks/useDraftIds';
 import { useEditor } from '../../hooks/useEditor';
+import { useStoredValues } from '../../hooks/useStoredValues';
 import { saveReward } from '../../services/edits';
 
 const BLANK_IDEA = { titleTr: '', cost: 50, icon: PLAIN_REWARD_PICTURE };
@@ -30,10 +31,13 @@ export function RewardEditorScreen({ route }: RouteProps<'RewardEditor'>): React
 function RewardForm({ rewardId, draft }: { rewardId?: string; draft: RewardDraft }): ReactElement {
   const { t } = useTranslation();
   const draftId = useDraftIds();
-  const [{ title, cost, icon, archived }] = useState(draft);
-  const { control, submit } = useEditor({ title, cost: String(cost), icon, archived }, (typed) =>
+  const { title, cost, icon, archived } = draft;
+  const values = { title, cost: String(cost), icon, archived };
+  const form = useEditor(values, (typed) =>
     saveReward(rewardId ?? draftId(), { ...typed, cost: readWholeNumber(typed.cost) }),
   );
+  useStoredValues(form, values);
+  const { control, submit } = form;
 
   return (
     <EditorPage

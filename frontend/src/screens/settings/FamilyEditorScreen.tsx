@@ -1,11 +1,12 @@
 import type { Family } from '@aile-panosu/core';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GonePage } from '../../components/feedback/GonePage';
 import { FamilyNameField, OwnNameField } from '../../components/fields/FamilyFields';
 import { EditorPage } from '../../components/layout/EditorPage';
 import { useFamily } from '../../hooks/data';
 import { useEditor } from '../../hooks/useEditor';
+import { useStoredValues } from '../../hooks/useStoredValues';
 import { updateOwnParent } from '../../services/account';
 import { saveFamily } from '../../services/edits';
 import { useAccountStore } from '../../store/accountStore';
@@ -19,15 +20,13 @@ export function FamilyEditorScreen(): ReactElement {
 function FamilyForm({ family }: { family: Family }): ReactElement {
   const { t } = useTranslation();
   const ownName = useAccountStore(({ parent }) => parent?.displayName ?? '');
-  const [opened] = useState({ name: family.name, timeZone: family.timeZone, displayName: ownName });
-  const { control, submit } = useEditor(opened, async (typed) => {
-    // An untouched field keeps what the other parent may have saved meanwhile.
-    const latest = (key: 'name' | 'timeZone'): string =>
-      typed[key] === opened[key] ? family[key] : typed[key];
-    await saveFamily({ name: latest('name'), timeZone: latest('timeZone') });
-    const { displayName } = typed;
-    if (displayName !== opened.displayName) await updateOwnParent({ displayName });
+  const values = { name: family.name, timeZone: family.timeZone, displayName: ownName };
+  const form = useEditor(values, async ({ displayName, ...draft }) => {
+    await saveFamily(draft);
+    if (displayName !== ownName) await updateOwnParent({ displayName });
   });
+  useStoredValues(form, values);
+  const { control, submit } = form;
   return (
     <EditorPage title={t('settings.family.edit')} submit={submit}>
       <FamilyNameField control={control} name="name" />

@@ -19,6 +19,7 @@ import { TASK_PICTURES } from '../../content/pictures';
 import { useChildren, useCurrentSlot, useTask } from '../../hooks/data';
 import { useDraftIds } from '../../hooks/useDraftIds';
 import { useEditor } from '../../hooks/useEditor';
+import { useStoredValues } from '../../hooks/useStoredValues';
 import { removeTask, saveTasks } from '../../services/edits';
 import { showNotice } from '../../store/noticeStore';
 import { PointsField } from './components/PointsField';
@@ -59,6 +60,7 @@ function TaskForm({ task, values }: { task?: Task; values: TaskValues }): ReactE
     );
     showNotice(t('taskEditor.saved'));
   });
+  useStoredValues(form, task && values);
   const { control, submit, leave } = form;
 
   return (

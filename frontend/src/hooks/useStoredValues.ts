@@ -1,0 +1,24 @@
+import { useEffect, useRef } from 'react';
+import type { FieldValues, Path, PathValue, UseFormReturn } from 'react-hook-form';
+
+const isSame = (one: unknown, other: unknown): boolean =>
+  JSON.stringify(one) === JSON.stringify(other);
+
+/** Untouched fields follow what the other parent saves meanwhile, so that saving undoes none of it. */
+export function useStoredValues<Values extends FieldValues>(
+  form: UseFormReturn<Values>,
+  stored: Partial<Values> = {},
+): void {
+  const seen = useRef(stored);
+  useEffect(() => {
+    const fields = Object.entries(stored) as [Path<Values>, PathValue<Values, Path<Values>>][];
+    for (const [name, value] of fields) {
+      const before = seen.current[name];
+      if (isSame(value, before) || !isSame(form.getValues(name), before)) continue;
+      // A reset keeps the form clean, but skips a field that is folded away.
+      form.setValue(name, value);
+      form.resetField(name, { defaultValue: value });
+    }
+    seen.current = stored;
+  });
+}
