@@ -22,6 +22,19 @@
       #root {
         display: flex;
       }
+      /* The pale inner ring shows on purple grounds. */
+      :focus-visible {
+        outline: 2px solid light-dark(#6450b8, #c2b4f7);
+        outline-offset: -2px;
+      }
+      :is(button, [role='tab'], [aria-checked]):focus-visible {
+        outline-offset: 2px;
+        box-shadow: 0 0 0 2px light-dark(#fff9f3, #1d1a26);
+        z-index: 1;
+      }
+      [aria-invalid='true']:focus-visible {
+        outline-color: light-dark(#b3372c, #ffa79d);
+      }
     </style>
   </head>
   <body>

@@ -1,16 +1,27 @@
+import { useEffect } from 'react';
 import {
   useForm,
+  type Control,
   type DefaultValues,
   type FieldValues,
   type Path,
   type UseFormReturn,
 } from 'react-hook-form';
+import { Platform, type TextInputProps } from 'react-native';
 import { CallFailure } from '../api/callFailure';
 import { translate } from '../locales/i18n';
 import { useAction, type Action } from './useAction';
 
 export interface SubmitForm<Values extends FieldValues> extends UseFormReturn<Values> {
   submit: Action<[]>;
+}
+
+const submitOfForm = new WeakMap<object, Action<[]>>();
+
+/** In a browser Enter sends the form. A phone's return key only puts the keyboard away. */
+export function sendOnEnter<Values extends FieldValues>(control: Control<Values>): TextInputProps {
+  if (Platform.OS !== 'web') return {};
+  return { blurOnSubmit: false, onSubmitEditing: () => void submitOfForm.get(control)?.run() };
 }
 
 /** A form that is sent to the server. It keeps what was typed, whatever goes wrong. */
@@ -33,5 +44,6 @@ export function useSubmitForm<Values extends FieldValues>(
   }
 
   const submit = useAction(() => form.handleSubmit(sendAndPointAtFields)());
+  useEffect(() => void submitOfForm.set(form.control, submit));
   return { ...form, submit };
 }

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { enableScreens } from 'react-native-screens';
 import { TabBar } from '../components/navigation/TabBar';
 import type { TabRoutes } from '../config/routes';
 import { useIsWide } from '../hooks/useIsWide';
@@ -9,6 +10,9 @@ import { ReportsScreen } from '../screens/reports/ReportsScreen';
 import { StoreScreen } from '../screens/rewards/StoreScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { ScreenGuard } from './ScreenGuard';
+
+// Off by default on the web, where the keyboard could then reach the tabs that are out of sight.
+enableScreens();
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 

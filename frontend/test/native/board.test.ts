@@ -1,5 +1,5 @@
 import { beforeEach, expect, test } from '@jest/globals';
-import { waitFor } from '@testing-library/react-native/pure';
+import { fireEvent, waitFor } from '@testing-library/react-native/pure';
 import { addSmallFamily, syncAll } from './support/family';
 import { device, happen, launchAs, see, seeText, tap } from './support/steps';
 
@@ -34,4 +34,18 @@ test('a tick without a network shows at once, and is sent when the phone finds o
 
   await happen(() => device.setNetwork(true));
   await serverHolds(10);
+});
+
+test('the second half of a double tap presses nothing on the screen that the first opened', async () => {
+  async function touch(name, timestamp) {
+    const target = await see('button', name);
+    await happen(() =>
+      fireEvent.press(target, { nativeEvent: { pageX: 30, pageY: 90, timestamp } }),
+    );
+  }
+  await touch('Elif: profil', 1000);
+  await touch('Geri', 1150);
+  await see('tab', 'Takvim');
+  await touch('Geri', 2000);
+  await see('heading', 'Pano');
 });

@@ -47,6 +47,12 @@ export function ChipRow<Value>({
 }
 
 const styles = StyleSheet.create({
-  toPageEdges: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg },
-  inset: { paddingHorizontal: space.lg },
+  toPageEdges: {
+    flexGrow: 0,
+    flexShrink: 0,
+    marginHorizontal: -space.lg,
+    marginVertical: -space.xs,
+  },
+  // The room above and below is for the focus ring.
+  inset: { paddingHorizontal: space.lg, paddingVertical: space.xs },
 });

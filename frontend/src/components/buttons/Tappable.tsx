@@ -1,13 +1,15 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useId, type ReactElement, type ReactNode } from 'react';
 import {
   Pressable,
   StyleSheet,
+  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
 import { usePrefersStillness } from '../../hooks/usePrefersStillness';
 import { extent, motion } from '../../theme';
+import { endsDoubleTap, pressOnSpace } from './pressEvents';
 
 interface Props extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   onPress: () => unknown;
@@ -15,15 +17,37 @@ interface Props extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   children: ReactNode;
 }
 
+let lastPressedId: string | undefined;
+
+/** A double tap's second half must not press whatever its first half brought under the thumb. */
+function isStray(id: string, event: GestureResponderEvent): boolean {
+  const isAnother = id !== lastPressedId;
+  lastPressedId = id;
+  return endsDoubleTap(event) && isAnother;
+}
+
 /** The one pressable: big enough for a thumb, and it shows that it was pressed. */
-export function Tappable({ onPress, style, disabled, ...pressable }: Props): ReactElement {
+export function Tappable({
+  role = 'button',
+  onPress,
+  style,
+  disabled,
+  ...pressable
+}: Props): ReactElement {
   const isStill = usePrefersStillness();
+  const id = useId();
+
+  function press(event: GestureResponderEvent): void {
+    if (!isStray(id, event)) onPress();
+  }
+
   return (
     <Pressable
-      role="button"
+      role={role}
+      {...(role !== 'button' && !disabled && pressOnSpace(onPress))}
       {...pressable}
       disabled={disabled}
-      onPress={() => void onPress()}
+      onPress={press}
       style={({ pressed }) => [
         styles.target,
         style,

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
+import { sendOnEnter } from '../../hooks/useSubmitForm';
 import { FieldFrame } from './FieldFrame';
 import { MomentInput } from './MomentInput';
 import type { MomentInputProps } from './momentInputProps';
@@ -23,6 +24,7 @@ export function MomentField<Values extends FieldValues>({
         label={frame.label}
         value={value}
         onChange={onChange}
+        textBox={sendOnEnter(field.control)}
       />
     </FieldFrame>
   );

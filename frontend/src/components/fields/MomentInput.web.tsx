@@ -30,6 +30,7 @@ export function MomentInput({
   value,
   onChange,
   latest,
+  textBox,
 }: MomentInputProps): ReactElement {
   const { t } = useTranslation();
   const picker = useRef<HTMLInputElement>(null);
@@ -45,6 +46,7 @@ export function MomentInput({
   return (
     <Row gap="sm">
       <TextBox
+        {...textBox}
         label={label}
         placeholder={t(`moment.${mode}.pattern`)}
         inputMode="numeric"

@@ -15,6 +15,7 @@ export function TextBox({ label, isRefused, style, ...input }: Props): ReactElem
   return (
     <TextInput
       aria-label={label}
+      aria-invalid={isRefused}
       placeholderTextColor={usePalette().muted}
       maxFontSizeMultiplier={2}
       // iOS lifts a box of several lines above the keyboard only if the page does the scrolling.

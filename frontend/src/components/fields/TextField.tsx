@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import type { TextInputProps } from 'react-native';
+import { sendOnEnter } from '../../hooks/useSubmitForm';
 import { Row } from '../layout/Flow';
 import { FieldFrame } from './FieldFrame';
 import { TextBox } from './TextBox';
@@ -32,6 +33,7 @@ export function TextField<Values extends FieldValues>({
     <FieldFrame {...frame}>
       <Row gap="sm">
         <TextBox
+          {...sendOnEnter(control)}
           {...input}
           ref={attach}
           label={label}

@@ -1,4 +1,5 @@
 import type { Day } from '@aile-panosu/core';
+import type { TextInputProps } from 'react-native';
 
 export interface MomentInputProps {
   mode: 'date' | 'time';
@@ -7,4 +8,6 @@ export interface MomentInputProps {
   value: string;
   onChange: (value: string) => void;
   latest?: Day;
+  /** For the web, where a date or a time can be typed. */
+  textBox?: TextInputProps;
 }
