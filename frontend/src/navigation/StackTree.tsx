@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { NoticeToast } from '../components/feedback/NoticeToast';
 import type { StackRoutes } from '../config/routes';
+import { withdrawQuestion } from '../store/confirmationStore';
+import { clearNotice, useNoticeStore } from '../store/noticeStore';
 import { usePalette } from '../theme';
 import { ScreenGuard } from './ScreenGuard';
 
@@ -17,36 +19,46 @@ interface Props {
   children: ReactNode;
 }
 
+/** A question or a line of praise belongs to its screen. Word of a save follows the parent back. */
+function leaveScreen(): void {
+  withdrawQuestion();
+  if (useNoticeStore.getState().notice?.tone === 'praise') clearNotice();
+}
+
 export function StackTree({ first, paths, children }: Props): ReactElement {
   const { t } = useTranslation();
   const { page } = usePalette();
   return (
-    <>
-      <NavigationContainer
-        theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }}
-        documentTitle={{ formatter: () => t('appName') }}
-        linking={{
-          enabled: Platform.OS === 'web',
-          prefixes: [],
-          config: { initialRouteName: first, screens: paths },
-        }}
+    <NavigationContainer
+      onStateChange={leaveScreen}
+      theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }}
+      documentTitle={{ formatter: () => t('appName') }}
+      linking={{
+        enabled: Platform.OS === 'web',
+        prefixes: [],
+        config: { initialRouteName: first, screens: paths },
+      }}
+    >
+      <Stack.Navigator
+        initialRouteName={first}
+        screenOptions={{ headerShown: false }}
+        layout={({ state, children: screens }) => (
+          <>
+            {screens}
+            <NoticeToast isBesideBack={state.index > 0} />
+          </>
+        )}
+        screenLayout={({ route, navigation, children: screen }) => (
+          <ScreenGuard
+            name={route.name}
+            onLeave={() => navigation.canGoBack() && navigation.goBack()}
+          >
+            {screen}
+          </ScreenGuard>
+        )}
       >
-        <Stack.Navigator
-          initialRouteName={first}
-          screenOptions={{ headerShown: false }}
-          screenLayout={({ route, navigation, children: screen }) => (
-            <ScreenGuard
-              name={route.name}
-              onLeave={() => navigation.canGoBack() && navigation.goBack()}
-            >
-              {screen}
-            </ScreenGuard>
-          )}
-        >
-          {children}
-        </Stack.Navigator>
-      </NavigationContainer>
-      <NoticeToast />
-    </>
+        {children}
+      </Stack.Navigator>
+    </NavigationContainer>
   );
 }

@@ -1,7 +1,7 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
-import { askToConfirm } from '../../store/confirmationStore';
+import { askToConfirm, withdrawQuestion } from '../../store/confirmationStore';
 import { PillButton } from './PillButton';
 
 interface Props {
@@ -15,6 +15,8 @@ interface Props {
 export function DeleteButton({ label, question, consequence, onDelete }: Props): ReactElement {
   const { t } = useTranslation();
   const deletion = useAction(onDelete, { asNotice: true });
+  // The other parent may delete it first.
+  useEffect(() => withdrawQuestion, []);
 
   async function confirmAndDelete(): Promise<void> {
     const asked = {

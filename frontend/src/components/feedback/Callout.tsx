@@ -16,10 +16,12 @@ interface Props {
   text: string | null;
   tone?: keyof typeof LOOKS;
   icon?: GlyphName;
+  /** Fills the height that it is given. */
+  grow?: boolean;
   children?: ReactNode;
 }
 
-export function Callout({ text, tone = 'info', icon, children }: Props): ReactElement | null {
+export function Callout({ text, tone = 'info', icon, grow, children }: Props): ReactElement | null {
   const palette = usePalette();
   if (text === null) return null;
   const look = LOOKS[tone];
@@ -27,7 +29,7 @@ export function Callout({ text, tone = 'info', icon, children }: Props): ReactEl
     <Column
       role={tone === 'problem' ? 'alert' : undefined}
       gap="sm"
-      style={[styles.box, { backgroundColor: palette[look.ground] }]}
+      style={[styles.box, grow && styles.grow, { backgroundColor: palette[look.ground] }]}
     >
       <Row gap="sm">
         <Glyph name={icon ?? look.icon} tone={look.ink} />
@@ -38,4 +40,7 @@ export function Callout({ text, tone = 'info', icon, children }: Props): ReactEl
   );
 }
 
-const styles = StyleSheet.create({ box: { padding: space.md, borderRadius: corner.tile } });
+const styles = StyleSheet.create({
+  box: { padding: space.md, borderRadius: corner.tile },
+  grow: { flexGrow: 1, justifyContent: 'center' },
+});

@@ -3,16 +3,14 @@ import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { clearNotice, useNoticeStore } from '../../store/noticeStore';
 import { corner, extent, space, themedStyles } from '../../theme';
+import { Tappable } from '../buttons/Tappable';
 import { Callout } from './Callout';
 
 const SHOWN_FOR_MS = { info: 4000, praise: 5000, problem: 8000 };
-/** Clear of the tab bar and of a form's footer. */
-const LIFT = 88;
-
-/** Taps pass through it, so it never stands between a parent and the next tick. */
-export function NoticeToast(): ReactElement {
+/** It lies over the page's title, so it never stands between a parent and the next tick. */
+export function NoticeToast({ isBesideBack }: { isBesideBack: boolean }): ReactElement {
   const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
+  const { top, left, right } = useSafeAreaInsets();
   const notice = useNoticeStore((state) => state.notice);
 
   useEffect(() => {
@@ -23,11 +21,14 @@ export function NoticeToast(): ReactElement {
   }, [notice]);
 
   return (
-    <View role="status" style={[styles.layer, { bottom: bottom + LIFT }]}>
+    <View
+      role="status"
+      style={[styles.layer, { top, left, right }, isBesideBack && styles.besideBack]}
+    >
       {notice && (
-        <View style={styles.toast}>
-          <Callout text={notice.text} tone={notice.tone} />
-        </View>
+        <Tappable onPress={clearNotice} style={styles.toast}>
+          <Callout grow text={notice.text} tone={notice.tone} />
+        </Tappable>
       )}
     </View>
   );
@@ -36,14 +37,15 @@ export function NoticeToast(): ReactElement {
 const useStyles = themedStyles((palette) => ({
   layer: {
     position: 'absolute',
-    left: space.lg,
-    right: space.lg,
+    padding: space.sm,
     alignItems: 'center',
-    pointerEvents: 'none',
+    pointerEvents: 'box-none',
   },
+  besideBack: { marginLeft: space.lg + extent.touch },
   toast: {
     width: '100%',
     maxWidth: extent.sheet,
+    minHeight: extent.button,
     borderRadius: corner.tile,
     boxShadow: `0 4px 16px -4px ${palette.scrim}`,
   },

@@ -1,4 +1,5 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -30,6 +31,10 @@ export function Sheet({ title, onClose, children }: Props): ReactElement {
   useEffect(() => {
     if (Keyboard.isVisible()) Keyboard.dismiss();
   }, []);
+
+  // The browser's back button can leave a tab, which stays mounted with its sheet.
+  const navigation = useContext(NavigationContext);
+  useEffect(() => navigation?.addListener('blur', onClose), [navigation, onClose]);
 
   return (
     <Modal

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { TaskEntry } from '../../hooks/data';
 import { markInstance } from '../../services/marks';
 import { confirmWithPraise } from '../../services/praise';
+import { clearNotice } from '../../store/noticeStore';
 import { corner, space, themedStyles } from '../../theme';
 import { Tappable } from '../buttons/Tappable';
 import { ListRow } from '../cards/ListRow';
@@ -33,15 +34,20 @@ export const EntryRow = memo(function EntryRow({
   const { status, points } = instance;
   const isDone = status === 'done';
   const state = status === 'claimed' || status === 'missed' ? [t(`entry.${status}`)] : [];
+
+  function toggle(): void {
+    if (!isDone) return confirmWithPraise(instance, birthDate);
+    clearNotice();
+    markInstance(instance, 'pending');
+  }
+
   return (
     <Tappable
       role="checkbox"
       aria-checked={isDone}
       aria-label={[t('entry.label', { title: task.title, points }), ...state].join(', ')}
       accessibilityHint={isDone ? undefined : t('entry.tickHint')}
-      onPress={() =>
-        isDone ? markInstance(instance, 'pending') : confirmWithPraise(instance, birthDate)
-      }
+      onPress={toggle}
       style={[styles.row, isDone && styles.done]}
     >
       <ListRow
