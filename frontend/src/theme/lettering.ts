@@ -1,4 +1,4 @@
-import type { TextStyle } from 'react-native';
+import { PixelRatio, type TextStyle } from 'react-native';
 
 export const typeface = { regular: 'Nunito-Medium', bold: 'Nunito-Bold', black: 'Nunito-Black' };
 
@@ -19,3 +19,20 @@ export const lettering = {
   caption: face(typeface.bold, 12, 16),
 };
 export type Lettering = keyof typeof lettering;
+
+/** How far the phone's text size may enlarge each. As on the phones, what is large grows less. */
+export const LARGEST_SCALE: Record<Lettering, number> = {
+  display: 1.3,
+  title: 1.4,
+  heading: 1.7,
+  strong: 2,
+  body: 2,
+  label: 2,
+  small: 2,
+  caption: 2,
+};
+
+/** The room that a long word takes at the phone's text size. A narrower column would break it. */
+export function wordWidth(): number {
+  return 92 * Math.min(PixelRatio.getFontScale(), LARGEST_SCALE.strong);
+}

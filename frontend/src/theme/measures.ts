@@ -18,4 +18,6 @@ export const extent = {
   sidebar: 232,
   /** From this shortest side, the tabs become a sidebar. */
   wideFrom: 600,
+  /** Under this height, whatever can scroll away does. */
+  lowUnder: 620,
 } as const;

@@ -11,7 +11,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useBadges, useChild, useUtcOffset } from '../../hooks/data';
-import { space } from '../../theme';
+import { space, wordWidth } from '../../theme';
 import { Panel } from '../cards/Panel';
 import { Row } from '../layout/Flow';
 import { FillBar } from '../progress/FillBar';
@@ -81,7 +81,7 @@ export function BadgeShelf({ childId, audience }: Props): ReactElement | null {
           aria-label={t(`badges.${key}.name`)}
           ground={award && 'starSoft'}
           gap="xs"
-          style={styles.place}
+          style={[styles.place, { minWidth: wordWidth() + space.lg }]}
         >
           <BadgeMedal
             badgeKey={key}

@@ -65,7 +65,8 @@ const useStyles = themedStyles((palette) => ({
     borderColor: palette.border,
     backgroundColor: palette.card,
   },
-  pictured: { paddingLeft: space.xs + 2 },
+  // One long name must not push the other children out of sight.
+  pictured: { maxWidth: 200, paddingLeft: space.xs + 2 },
   dense: {
     flex: 1,
     flexDirection: 'column',

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Tappable } from '../buttons/Tappable';
-import { Column, Row } from '../layout/Flow';
+import { TextRow } from '../layout/TextRow';
 import { Copy } from '../text/Copy';
 import { Glyph } from '../text/Glyph';
 
@@ -15,19 +15,16 @@ interface Props {
 }
 
 export function ListRow({ title, detail, leading, trailing, onPress }: Props): ReactElement {
+  const chevron = onPress && <Glyph name="chevron-forward" tone="muted" size={20} />;
   const content = (
-    <Row>
-      {leading}
-      <Column gap="none" grow>
-        <Copy variant="strong">{title}</Copy>
-        {Boolean(detail) && (
-          <Copy variant="small" tone="muted">
-            {detail}
-          </Copy>
-        )}
-      </Column>
-      {trailing ?? (onPress && <Glyph name="chevron-forward" tone="muted" size={20} />)}
-    </Row>
+    <TextRow leading={leading} trailing={trailing ?? chevron}>
+      <Copy variant="strong">{title}</Copy>
+      {Boolean(detail) && (
+        <Copy variant="small" tone="muted">
+          {detail}
+        </Copy>
+      )}
+    </TextRow>
   );
   if (!onPress) return content;
   return (

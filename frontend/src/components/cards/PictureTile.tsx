@@ -14,15 +14,22 @@ export function PictureTile({
   size = extent.picture,
   color = PASTELS.lavender,
 }: Props): ReactElement {
+  const { text, scrim } = usePalette();
   const shape = { width: size, height: size, borderRadius: size * 0.3 };
   // Android's own text colour is half transparent, and would fade the emoji.
-  const ink = { fontSize: size * 0.54, color: usePalette().text };
+  const ink = { fontSize: size * 0.54, color: text };
+  // Gives a white emoji, such as a tooth or a plate, an edge against a pale tile.
+  const edge = {
+    textShadowColor: scrim,
+    textShadowOffset: { width: 0, height: 0.5 },
+    textShadowRadius: 2,
+  };
   return (
     <View
       aria-hidden
-      style={[styles.tile, shape, color !== null && { backgroundColor: tintOf(color, 0.26) }]}
+      style={[styles.tile, shape, color !== null && { backgroundColor: tintOf(color, 0.34) }]}
     >
-      <Text allowFontScaling={false} style={ink}>
+      <Text allowFontScaling={false} style={[ink, edge]}>
         {emoji}
       </Text>
     </View>

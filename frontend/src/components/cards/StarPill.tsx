@@ -6,6 +6,8 @@ import { Row } from '../layout/Flow';
 import { Copy } from '../text/Copy';
 import { Glyph } from '../text/Glyph';
 
+const LONG_FIGURE = 10_000;
+
 interface Props {
   points: number;
   /** A balance is the large white pill; a cost or a task's points is the small yellow one. */
@@ -16,6 +18,7 @@ export function StarPill({ points, variant = 'cost' }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const isBalance = variant === 'balance';
+  const balanceLettering = points < LONG_FIGURE ? 'heading' : 'strong';
   return (
     <Row
       accessible
@@ -25,7 +28,10 @@ export function StarPill({ points, variant = 'cost' }: Props): ReactElement {
       style={styles[variant]}
     >
       <Glyph name="star" tone="starEdge" size={isBalance ? 20 : 14} />
-      <Copy variant={isBalance ? 'heading' : 'label'} maxFontSizeMultiplier={1.3}>
+      <Copy
+        variant={isBalance ? balanceLettering : 'label'}
+        maxFontSizeMultiplier={isBalance ? 1.2 : 1.5}
+      >
         {showNumber(points)}
       </Copy>
     </Row>

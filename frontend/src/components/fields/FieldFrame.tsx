@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useAnnouncement } from '../feedback/useAnnouncement';
-import { Column } from '../layout/Flow';
+import { Column, Row } from '../layout/Flow';
 import { Copy } from '../text/Copy';
 
 interface Props {
@@ -10,17 +10,20 @@ interface Props {
   children: ReactNode;
 }
 
+/** The problem stands above the field, where no keyboard can cover it. */
 export function FieldFrame({ label, hint, problem, children }: Props): ReactElement {
   useAnnouncement(problem);
   return (
     <Column gap="sm">
-      <Copy variant="label">{label}</Copy>
+      <Row gap="sm" wrap>
+        <Copy variant="label">{label}</Copy>
+        {problem !== undefined && (
+          <Copy role="alert" variant="label" tone="danger">
+            {problem}
+          </Copy>
+        )}
+      </Row>
       {children}
-      {problem !== undefined && (
-        <Copy role="alert" variant="label" tone="danger">
-          {problem}
-        </Copy>
-      )}
       {hint !== undefined && problem === undefined && (
         <Copy variant="small" tone="muted">
           {hint}

@@ -2,51 +2,69 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import { useContext, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useIsLow } from '../../hooks/useIsLow';
 import { useIsWide } from '../../hooks/useIsWide';
 import { RoundButton } from '../buttons/RoundButton';
-import { Copy } from '../text/Copy';
+import { Copy, TextScaleLimit } from '../text/Copy';
 import { Column, Row } from './Flow';
 import { PageFrame, type PageFrameProps } from './PageFrame';
+
+const TITLE_SCALE = 1.2;
 
 interface Props extends Omit<PageFrameProps, 'header' | 'isAboveTabs'> {
   title: string;
   subtitle?: string;
   /** At the top right. */
   actions?: ReactNode;
-  /** Filters and switches, which stay under the title. */
+  /** Filters and switches, which stay under the title where there is room. */
   controls?: ReactNode;
 }
 
 /** A screen of a navigator: titled, and with a way back unless it is a tab. */
-export function Page({ title, subtitle, actions, controls, ...frame }: Props): ReactElement {
+export function Page({
+  title,
+  subtitle,
+  actions,
+  controls,
+  children,
+  ...frame
+}: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
   const isWide = useIsWide();
+  const controlsScroll = useIsLow() && frame.scrolls !== false;
   const header = (
     <>
-      <Row gap="sm">
-        {!isTab && (
-          <RoundButton
-            icon="arrow-back"
-            label={t('common.back')}
-            onPress={() => navigation.goBack()}
-          />
-        )}
-        <Column gap="none" grow>
-          <Copy variant={isTab ? 'title' : 'heading'} level={1} numberOfLines={2}>
-            {title}
-          </Copy>
-          {subtitle !== undefined && (
-            <Copy variant="small" tone="muted" numberOfLines={2}>
-              {subtitle}
-            </Copy>
+      <TextScaleLimit value={TITLE_SCALE}>
+        <Row gap="sm">
+          {!isTab && (
+            <RoundButton
+              icon="arrow-back"
+              label={t('common.back')}
+              onPress={() => navigation.goBack()}
+            />
           )}
-        </Column>
-        {actions}
-      </Row>
-      {controls}
+          <Column gap="none" grow>
+            <Copy variant={isTab ? 'title' : 'heading'} level={1} numberOfLines={2}>
+              {title}
+            </Copy>
+            {subtitle !== undefined && (
+              <Copy variant="small" tone="muted" numberOfLines={2}>
+                {subtitle}
+              </Copy>
+            )}
+          </Column>
+          {actions}
+        </Row>
+      </TextScaleLimit>
+      {!controlsScroll && controls}
     </>
   );
-  return <PageFrame header={header} isAboveTabs={isTab && !isWide} {...frame} />;
+  return (
+    <PageFrame header={header} isAboveTabs={isTab && !isWide} {...frame}>
+      {controlsScroll && controls && <Column gap="sm">{controls}</Column>}
+      {children}
+    </PageFrame>
+  );
 }

@@ -62,7 +62,6 @@ export function TabButton({
 const useStyles = themedStyles((palette) => ({
   inBar: {
     flexGrow: 1,
-    flexBasis: 0,
     alignItems: 'center',
     gap: 2,
     paddingTop: space.sm + 2,

@@ -1,6 +1,9 @@
-import type { ReactElement } from 'react';
-import { Text, type TextProps } from 'react-native';
-import { lettering, usePalette, type Lettering, type Tone } from '../../theme';
+import { createContext, useContext, type ReactElement } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
+import { LARGEST_SCALE, lettering, usePalette, type Lettering, type Tone } from '../../theme';
+
+/** For a bar that stays on the screen, where large text would leave no room for the page. */
+export const TextScaleLimit = createContext(Infinity);
 
 interface Props extends TextProps {
   variant?: Lettering;
@@ -19,17 +22,22 @@ export function Copy({
   ...text
 }: Props): ReactElement {
   const palette = usePalette();
+  const limit = useContext(TextScaleLimit);
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={Math.min(limit, LARGEST_SCALE[variant])}
       {...(level && { role: 'heading', 'aria-level': level })}
       {...text}
       style={[
         lettering[variant],
-        { color: palette[tone], flexShrink: 1 },
+        styles.contained,
+        { color: palette[tone] },
         centered && { textAlign: 'center' },
         style,
       ]}
     />
   );
 }
+
+// A browser would let a long word stick out of its frame.
+const styles = StyleSheet.create({ contained: { flexShrink: 1, minWidth: 0, maxWidth: '100%' } });

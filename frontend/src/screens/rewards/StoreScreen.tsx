@@ -5,9 +5,9 @@ import { BalanceButton } from '../../components/buttons/BalanceButton';
 import { PillButton } from '../../components/buttons/PillButton';
 import { ChildIcon } from '../../components/cards/ChildIcon';
 import { Panel } from '../../components/cards/Panel';
-import { Column, Row } from '../../components/layout/Flow';
 import { Page } from '../../components/layout/Page';
-import { Copy } from '../../components/text/Copy';
+import { TextRow } from '../../components/layout/TextRow';
+import { ChildName } from '../../components/text/ChildName';
 import { useRoster } from '../../hooks/data';
 import { extent } from '../../theme';
 import { DecidedRequests } from './components/DecidedRequests';
@@ -33,15 +33,13 @@ export function StoreScreen(): ReactElement {
       {children.length > 0 && (
         <Panel ground="accentFill" gap="sm">
           {children.map((child) => (
-            <Row key={child.id}>
-              <ChildIcon child={child} size={extent.touch} />
-              <Column grow>
-                <Copy variant="heading" tone="onFill" numberOfLines={2}>
-                  {child.name}
-                </Copy>
-              </Column>
-              <BalanceButton child={child} />
-            </Row>
+            <TextRow
+              key={child.id}
+              leading={<ChildIcon child={child} size={extent.touch} />}
+              trailing={<BalanceButton child={child} />}
+            >
+              <ChildName name={child.name} tone="onFill" />
+            </TextRow>
           ))}
         </Panel>
       )}

@@ -9,8 +9,10 @@ import { Tappable } from '../../../components/buttons/Tappable';
 import { ChildIcon } from '../../../components/cards/ChildIcon';
 import { Panel } from '../../../components/cards/Panel';
 import { Column, Row } from '../../../components/layout/Flow';
+import { TextRow } from '../../../components/layout/TextRow';
 import { FillBar } from '../../../components/progress/FillBar';
 import { DayEntries } from '../../../components/tasks/DayEntries';
+import { ChildName } from '../../../components/text/ChildName';
 import { Copy } from '../../../components/text/Copy';
 import { Glyph } from '../../../components/text/Glyph';
 import { useDayEntries, useTasks, useToday } from '../../../hooks/data';
@@ -36,20 +38,21 @@ export const ChildDayCard = memo(function ChildDayCard({ child, slot }: Props): 
   return (
     <Panel role="group" aria-label={child.name} style={styles.card}>
       <Column gap="sm" style={[styles.band, { backgroundColor: tintOf(child.color, 0.2) }]}>
-        <Row gap="sm">
+        <TextRow
+          gap="sm"
+          pictures={extent.field + space.xl}
+          trailing={<BalanceButton child={child} />}
+        >
           <Tappable
             aria-label={t('board.profileOf', { name: child.name })}
             onPress={() => navigation.navigate('ChildProfile', forChild)}
             style={styles.who}
           >
-            <ChildIcon child={child} size={48} />
-            <Copy variant="heading" numberOfLines={2}>
-              {child.name}
-            </Copy>
+            <ChildIcon child={child} size={extent.field} />
+            <ChildName name={child.name} />
             <Glyph name="chevron-forward" size={18} tone="muted" />
           </Tappable>
-          <BalanceButton child={child} />
-        </Row>
+        </TextRow>
         {tally.scheduled > 0 && (
           <Row gap="sm">
             <Column grow>

@@ -1,19 +1,16 @@
 import type { Child } from '@aile-panosu/core';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Tappable } from '../../../components/buttons/Tappable';
 import { ChildIcon } from '../../../components/cards/ChildIcon';
 import { StarPill } from '../../../components/cards/StarPill';
 import { Column, Row } from '../../../components/layout/Flow';
-import { Copy } from '../../../components/text/Copy';
+import { ChildName } from '../../../components/text/ChildName';
 import { Glyph } from '../../../components/text/Glyph';
+import { useIsLow } from '../../../hooks/useIsLow';
 import { corner, extent, space, themedStyles, tintOf } from '../../../theme';
-
-/** Below this height the sky scrolls away, or it would leave no room for the tasks. */
-const SKY_STAYS_FROM = 620;
-const SHORT_NAME_LENGTH = 7;
 
 interface Props {
   child: Child;
@@ -40,8 +37,7 @@ export function ChildFrame({
   const { t } = useTranslation();
   const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();
-  const { height, fontScale } = useWindowDimensions();
-  const skyStays = height / fontScale >= SKY_STAYS_FROM;
+  const skyStays = !useIsLow();
 
   const sky = (
     <View style={[styles.sky, { paddingTop: top }]}>
@@ -49,14 +45,7 @@ export function ChildFrame({
       <Row gap="sm" style={[styles.measure, styles.nameRow]}>
         <ChildIcon child={child} size={extent.field} />
         <Column grow>
-          <Copy
-            variant={child.name.length > SHORT_NAME_LENGTH ? 'strong' : 'title'}
-            level={1}
-            numberOfLines={2}
-            maxFontSizeMultiplier={1.2}
-          >
-            {child.name}
-          </Copy>
+          <ChildName name={child.name} variant="title" level={1} maxFontSizeMultiplier={1} />
         </Column>
         <StarPill variant="balance" points={child.pointsBalance} />
         <Tappable aria-label={t('childMode.door')} onPress={onDoor} style={styles.door}>

@@ -1,13 +1,21 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
+import { useIsLow } from '../../../hooks/useIsLow';
 import { corner, motion, PASTELS, tintOf } from '../../../theme';
 import { PopIn } from './PopIn';
 
 const SIZE = 280;
+const RING = 200;
 const SPARKLE = 'M0-10Q2-2 10 0Q2 2 0 10Q-2 2-10 0Q-2-2 0-10Z';
 const PETAL = 'M0-9Q9 0 0 9Q-9 0 0-9Z';
 const CONFETTI = [...Object.values(PASTELS), ...Object.values(PASTELS)];
+
+/** Leaves room for the words under it. */
+const halved = (size: number): ViewStyle => ({
+  transform: [{ scale: 0.5 }],
+  marginVertical: -size / 4,
+});
 
 interface Props {
   color: string;
@@ -17,9 +25,13 @@ interface Props {
 
 /** A picture in two rings of light, with petals and sparkles around it for good news. */
 export function Halo({ color, isFestive, children }: Props): ReactElement {
+  const isLow = useIsLow();
   const glow = { backgroundColor: tintOf(color, 0.2) };
   return (
-    <View aria-hidden style={[styles.middle, isFestive && styles.roomy]}>
+    <View
+      aria-hidden
+      style={[styles.middle, isFestive && styles.roomy, isLow && halved(isFestive ? SIZE : RING)]}
+    >
       {isFestive && (
         <PopIn delayMs={motion.quickMs} style={StyleSheet.absoluteFill}>
           <Svg viewBox="-140 -140 280 280" width={SIZE} height={SIZE}>
@@ -49,6 +61,6 @@ export function Halo({ color, isFestive, children }: Props): ReactElement {
 const styles = StyleSheet.create({
   middle: { alignItems: 'center', justifyContent: 'center' },
   roomy: { width: SIZE, height: SIZE },
-  outerRing: { width: 200, height: 200, borderRadius: corner.round },
+  outerRing: { width: RING, height: RING, borderRadius: corner.round },
   innerRing: { width: 164, height: 164, borderRadius: corner.round },
 });

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Panel } from '../../../components/cards/Panel';
 import { Column, Row } from '../../../components/layout/Flow';
+import { TextRow } from '../../../components/layout/TextRow';
 import { FillBar } from '../../../components/progress/FillBar';
 import { Copy } from '../../../components/text/Copy';
 import { Glyph } from '../../../components/text/Glyph';
@@ -57,16 +58,16 @@ export function AreaReport({ areas }: { areas: readonly AreaTally[] }): ReactEle
 function AreaLine({ tally }: { tally: AreaTally }): ReactElement {
   const { t } = useTranslation();
   const percent = percentOf(tally);
+  const figures = (
+    <Copy variant="label" tone="muted">
+      {percent === null
+        ? t('reports.noTasks')
+        : `${t('reports.counts', { ...tally })} · ${showPercent(percent)}`}
+    </Copy>
+  );
   return (
-    <Row gap="sm">
-      <Column grow>
-        <Copy variant="strong">{t(`area.${tally.area}`)}</Copy>
-      </Column>
-      <Copy variant="label" tone="muted">
-        {percent === null
-          ? t('reports.noTasks')
-          : `${t('reports.counts', { ...tally })} · ${showPercent(percent)}`}
-      </Copy>
-    </Row>
+    <TextRow gap="sm" trailing={figures}>
+      <Copy variant="strong">{t(`area.${tally.area}`)}</Copy>
+    </TextRow>
   );
 }

@@ -1,12 +1,11 @@
 import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { BadgeMedal } from '../../../components/badges/BadgeMedal';
 import { Panel } from '../../../components/cards/Panel';
 import { Row } from '../../../components/layout/Flow';
 import { Copy } from '../../../components/text/Copy';
 import { useBadges } from '../../../hooks/data';
-import { extent } from '../../../theme';
+import { extent, wordWidth } from '../../../theme';
 
 export function EarnedBadges({ childId }: { childId: string }): ReactElement | null {
   const { t } = useTranslation();
@@ -18,7 +17,7 @@ export function EarnedBadges({ childId }: { childId: string }): ReactElement | n
       <Copy variant="strong">{t('reports.badges')}</Copy>
       <Row gap="sm" wrap>
         {awards.map(({ badgeKey }) => (
-          <Row key={badgeKey} gap="xs" style={styles.place}>
+          <Row key={badgeKey} gap="xs" style={{ width: extent.field + wordWidth() }}>
             <BadgeMedal badgeKey={badgeKey} isEarned size={extent.touch} />
             <Copy variant="label">{t(`badges.${badgeKey}.name`)}</Copy>
           </Row>
@@ -27,5 +26,3 @@ export function EarnedBadges({ childId }: { childId: string }): ReactElement | n
     </Panel>
   );
 }
-
-const styles = StyleSheet.create({ place: { width: 140 } });

@@ -9,7 +9,7 @@ import { Glyph } from '../../../components/text/Glyph';
 import { useToday } from '../../../hooks/data';
 import { nameOfDayFigures } from '../../../locales/figureNames';
 import { weekdayName } from '../../../locales/weekdayNames';
-import { usePalette } from '../../../theme';
+import { space, usePalette } from '../../../theme';
 
 const BAR = { width: 26, height: 120, corner: 8, blankHeight: 2 };
 
@@ -60,4 +60,6 @@ function DayBar({ percent, color }: { percent: number | null; color: string }): 
   );
 }
 
-const styles = StyleSheet.create({ graph: { alignItems: 'flex-end' } });
+const styles = StyleSheet.create({
+  graph: { alignItems: 'flex-end', marginHorizontal: -space.sm },
+});

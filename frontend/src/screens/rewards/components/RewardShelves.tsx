@@ -1,5 +1,6 @@
+import type { Reward } from '@aile-panosu/core';
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PillButton } from '../../../components/buttons/PillButton';
 import { SegmentSwitch } from '../../../components/buttons/SegmentSwitch';
@@ -7,11 +8,12 @@ import { ListRow } from '../../../components/cards/ListRow';
 import { Panel } from '../../../components/cards/Panel';
 import { RewardPicture } from '../../../components/cards/RewardPicture';
 import { EmptyState } from '../../../components/feedback/EmptyState';
-import { Column, Row } from '../../../components/layout/Flow';
+import { Column } from '../../../components/layout/Flow';
 import { LongList } from '../../../components/layout/LongList';
+import { TextRow } from '../../../components/layout/TextRow';
 import { Glyph } from '../../../components/text/Glyph';
 import { useRoster, useRewards } from '../../../hooks/data';
-import { space } from '../../../theme';
+import { extent, space } from '../../../theme';
 import { RedeemSheet } from './RedeemSheet';
 import { RewardIdeas } from './RewardIdeas';
 
@@ -35,6 +37,18 @@ export function RewardShelves(): ReactElement {
     { value: true, label: t('store.archived') },
   ];
 
+  const redeemButtonOf = ({ id, title }: Reward): ReactNode =>
+    hasChildren &&
+    !isArchive && (
+      <PillButton
+        size="compact"
+        variant="soft"
+        label={t('store.redeem')}
+        about={title}
+        onPress={() => setRedeemedId(id)}
+      />
+    );
+
   return (
     <Column>
       {hasArchive && (
@@ -52,26 +66,15 @@ export function RewardShelves(): ReactElement {
         items={shelf}
         renderItem={(reward) => (
           <Panel key={reward.id} style={{ padding: space.md }}>
-            <Row gap="sm">
-              <Column grow>
-                <ListRow
-                  leading={<RewardPicture reward={reward} />}
-                  title={reward.title}
-                  detail={t('common.points', { points: reward.cost })}
-                  trailing={<Glyph name="pencil" size={16} tone="muted" />}
-                  onPress={() => navigation.navigate('RewardEditor', { rewardId: reward.id })}
-                />
-              </Column>
-              {hasChildren && !isArchive && (
-                <PillButton
-                  size="compact"
-                  variant="soft"
-                  label={t('store.redeem')}
-                  about={reward.title}
-                  onPress={() => setRedeemedId(reward.id)}
-                />
-              )}
-            </Row>
+            <TextRow gap="sm" pictures={2 * extent.touch} trailing={redeemButtonOf(reward)}>
+              <ListRow
+                leading={<RewardPicture reward={reward} />}
+                title={reward.title}
+                detail={t('common.points', { points: reward.cost })}
+                trailing={<Glyph name="pencil" size={16} tone="muted" />}
+                onPress={() => navigation.navigate('RewardEditor', { rewardId: reward.id })}
+              />
+            </TextRow>
           </Panel>
         )}
       />
