@@ -1,4 +1,4 @@
-import { matchesSearch } from '@aile-panosu/core';
+import { compareTurkish, matchesSearch } from '@aile-panosu/core';
 import zones from './zonePlaces.json';
 
 // Hermes cannot list the time zones, and their ids are English. `also` holds more words to search by.
@@ -9,8 +9,11 @@ export function placeOfZone(id: string): string {
   return zones.find((zone) => zone.id === id)?.place ?? cityIn(id);
 }
 
+/** Matches in Turkish order. With nothing typed, the list's own order puts the likeliest first. */
 export function findZones(query: string): string[] {
-  return zones
-    .filter(({ id, place, also = '' }) => matchesSearch(`${place} ${also} ${cityIn(id)}`, query))
-    .map(({ id }) => id);
+  const found = zones.filter(({ id, place, also = '' }) =>
+    matchesSearch(`${place} ${also} ${cityIn(id)}`, query),
+  );
+  if (query.trim()) found.sort((a, b) => compareTurkish(a.place, b.place));
+  return found.map(({ id }) => id);
 }

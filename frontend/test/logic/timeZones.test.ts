@@ -19,6 +19,10 @@ test.each([
   expect(findZones(query)).toEqual([zone]);
 });
 
+test('matches come in Turkish order', () => {
+  expect(findZones('abd').map((zone) => placeOfZone(zone)[0])).toEqual([...'DLNPŞ']);
+});
+
 test('a zone outside the list is named after its city', () => {
   expect(placeOfZone('Europe/Vienna')).toBe('Viyana, Avusturya');
   expect(placeOfZone('America/North_Dakota/New_Salem')).toBe('New Salem');

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PillButton } from '../../../components/buttons/PillButton';
 import { InviteCodeCard } from '../../../components/cards/InviteCodeCard';
+import { ListRow } from '../../../components/cards/ListRow';
 import { Panel } from '../../../components/cards/Panel';
 import { Section } from '../../../components/layout/Section';
 import { useParents } from '../../../hooks/data';
@@ -12,6 +13,7 @@ import { renewInviteCode } from '../../../services/edits';
 import { useAccountStore } from '../../../store/accountStore';
 import { askToConfirm } from '../../../store/confirmationStore';
 import { showNotice } from '../../../store/noticeStore';
+import { ParentDisc } from './ParentDisc';
 import { SettingRow } from './SettingRow';
 
 export function FamilySection({ family }: { family: Family }): ReactElement {
@@ -42,9 +44,9 @@ export function FamilySection({ family }: { family: Family }): ReactElement {
     <Section title={family.name}>
       <Panel>
         {parents.map((parent) => (
-          <SettingRow
+          <ListRow
             key={parent.userId}
-            icon="person-circle"
+            leading={<ParentDisc name={parent.displayName} />}
             title={nameOf(parent)}
             detail={t(`settings.family.role.${parent.role ?? 'partner'}`)}
           />
