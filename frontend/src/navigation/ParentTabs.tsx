@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { TabBar } from '../components/navigation/TabBar';
 import type { TabRoutes } from '../config/routes';
@@ -12,7 +13,7 @@ import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { ScreenGuard } from './ScreenGuard';
 
 // Off by default on the web, where the keyboard could then reach the tabs that are out of sight.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
