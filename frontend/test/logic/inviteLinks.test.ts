@@ -6,6 +6,7 @@ vi.mock('expo-linking', () => ({
   getInitialURL: async () => system.firstLink,
   addEventListener: (_type, listener) => (system.onLink = listener),
 }));
+vi.mock('../../src/services/device/foreground', () => ({ watchForeground: () => {} }));
 vi.mock('@react-native-async-storage/async-storage', () => ({
   default: {
     getItem: async (key) => system.disk.get(key) ?? null,
