@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { NoChildrenYet } from '../../components/feedback/NoChildrenYet';
 import { Spinner } from '../../components/feedback/Spinner';
 import { Page } from '../../components/layout/Page';
-import { useChildren } from '../../hooks/data';
+import { useRoster } from '../../hooks/data';
 import { enterChildMode } from '../../services/childMode';
 import { NewPin } from '../pin/components/NewPin';
 import { useHasPin } from '../pin/components/PinCheck';
@@ -12,7 +12,7 @@ import { WhoseTurn } from './components/WhoseTurn';
 /** Asks only for what is not known yet: which child, and a PIN to come back with. */
 export function ChildModeEntryScreen(): ReactElement {
   const { t } = useTranslation();
-  const children = useChildren();
+  const children = useRoster();
   const hasPin = useHasPin();
   const [pickedId, pick] = useState<string>();
   const childId = children.find(({ id }) => children.length === 1 || id === pickedId)?.id;

@@ -10,7 +10,7 @@ import { Page } from '../../components/layout/Page';
 import { Section } from '../../components/layout/Section';
 import { Copy } from '../../components/text/Copy';
 import type { RouteProps } from '../../config/routes';
-import { useChildren, useRestDays, useToday } from '../../hooks/data';
+import { useRoster, useRestDays, useToday } from '../../hooks/data';
 import { useAction } from '../../hooks/useAction';
 import { nameOfRange } from '../../locales/dayNames';
 import { removeRestDay } from '../../services/edits';
@@ -21,7 +21,7 @@ export function RestDaysScreen({ route }: RouteProps<'RestDays'>): ReactElement 
   const { t } = useTranslation();
   const today = useToday();
   const restDays = useRestDays();
-  const children = useChildren();
+  const children = useRoster();
   const listed = children
     .flatMap((child) =>
       restDays.filter(({ childId }) => childId === child.id).map((rest) => ({ rest, child })),

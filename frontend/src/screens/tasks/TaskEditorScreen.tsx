@@ -16,7 +16,7 @@ import { Page } from '../../components/layout/Page';
 import type { RouteProps } from '../../config/routes';
 import { TASK_TEMPLATES } from '../../content/library';
 import { TASK_PICTURES } from '../../content/pictures';
-import { useChildren, useCurrentSlot, useTask } from '../../hooks/data';
+import { useRoster, useCurrentSlot, useTask } from '../../hooks/data';
 import { useDraftIds } from '../../hooks/useDraftIds';
 import { useEditor } from '../../hooks/useEditor';
 import { useStoredValues } from '../../hooks/useStoredValues';
@@ -30,7 +30,7 @@ import { draftsOf, valuesOfNewTask, valuesOfTask, type TaskValues } from './task
 export function TaskEditorScreen({ route }: RouteProps<'TaskEditor'>): ReactElement {
   const { t } = useTranslation();
   const { taskId, childId, templateId } = route.params ?? {};
-  const children = useChildren();
+  const children = useRoster();
   const presentSlot = useCurrentSlot();
   const task = useTask(taskId);
 
@@ -51,7 +51,7 @@ export function TaskEditorScreen({ route }: RouteProps<'TaskEditor'>): ReactElem
 
 function TaskForm({ task, values }: { task?: Task; values: TaskValues }): ReactElement {
   const { t } = useTranslation();
-  const children = useChildren();
+  const children = useRoster();
   const idFor = useDraftIds();
   const [initial] = useState(values);
   const form = useEditor(initial, async (typed) => {

@@ -5,7 +5,7 @@ import { RoundButton } from '../../../components/buttons/RoundButton';
 import { Row } from '../../../components/layout/Flow';
 import { PageFrame } from '../../../components/layout/PageFrame';
 import { Copy } from '../../../components/text/Copy';
-import { useChildren } from '../../../hooks/data';
+import { useRoster } from '../../../hooks/data';
 import { enterChildMode, leaveChildMode } from '../../../services/childMode';
 import { extent } from '../../../theme';
 import { PinCheck } from '../../pin/components/PinCheck';
@@ -15,7 +15,7 @@ import { WhoseTurn } from './WhoseTurn';
 /** The PIN, and behind it the Board or another child's turn. */
 export function ParentDoor({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
-  const hasChoice = useChildren().length > 1;
+  const hasChoice = useRoster().length > 1;
   const [isOpen, setOpen] = useState(false);
   const pass = hasChoice ? () => setOpen(true) : leaveChildMode;
   useBackButton(onClose);

@@ -8,12 +8,12 @@ import { Panel } from '../../../components/cards/Panel';
 import { Column } from '../../../components/layout/Flow';
 import { Copy } from '../../../components/text/Copy';
 import { Glyph } from '../../../components/text/Glyph';
-import { useChildren, useToday } from '../../../hooks/data';
+import { useRoster, useToday } from '../../../hooks/data';
 import { extent } from '../../../theme';
 
 export function WhoseTurn({ onPick }: { onPick: (childId: string) => void }): ReactElement {
   const { t } = useTranslation();
-  const children = useChildren();
+  const children = useRoster();
   const today = useToday();
   return (
     <Column>

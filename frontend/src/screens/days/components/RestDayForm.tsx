@@ -6,7 +6,7 @@ import { childChoiceOf } from '../../../components/buttons/ChildChips';
 import { Panel } from '../../../components/cards/Panel';
 import { MomentField } from '../../../components/fields/MomentField';
 import { SeveralField } from '../../../components/fields/SeveralField';
-import { useChildren } from '../../../hooks/data';
+import { useRoster } from '../../../hooks/data';
 import { useDraftIds } from '../../../hooks/useDraftIds';
 import { useSubmitForm } from '../../../hooks/useSubmitForm';
 import { addRestDays } from '../../../services/restDays';
@@ -19,7 +19,7 @@ interface Props {
 
 export function RestDayForm({ day, onSaved }: Props): ReactElement {
   const { t } = useTranslation();
-  const children = useChildren();
+  const children = useRoster();
   const idFor = useDraftIds();
   const initial = { childIds: children.map(({ id }) => id), from: day, to: day };
   const { control, submit } = useSubmitForm(initial, async ({ childIds, ...days }) => {

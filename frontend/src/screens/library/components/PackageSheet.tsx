@@ -10,7 +10,7 @@ import { Callout } from '../../../components/feedback/Callout';
 import { Sheet } from '../../../components/feedback/Sheet';
 import { Column } from '../../../components/layout/Flow';
 import type { TaskPackage } from '../../../content/library';
-import { useChildren, useToday } from '../../../hooks/data';
+import { useRoster, useToday } from '../../../hooks/data';
 import { useAction } from '../../../hooks/useAction';
 import { addPackage, type PackageOutcome } from '../../../services/packages';
 import { PackageHeading } from './PackageHeading';
@@ -26,7 +26,7 @@ interface Props {
 export function PackageSheet({ pack, childId, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const children = useChildren();
+  const children = useRoster();
   const [chosenId, choose] = useState(childId);
   const child = children.find(({ id }) => id === chosenId || children.length === 1);
   const [outcome, setOutcome] = useState<PackageOutcome>();
