@@ -16,12 +16,17 @@ interface Props {
   text: string | null;
   tone?: keyof typeof LOOKS;
   icon?: GlyphName;
-  /** Fills the height that it is given. */
-  grow?: boolean;
+  minHeight?: number;
   children?: ReactNode;
 }
 
-export function Callout({ text, tone = 'info', icon, grow, children }: Props): ReactElement | null {
+export function Callout({
+  text,
+  tone = 'info',
+  icon,
+  minHeight,
+  children,
+}: Props): ReactElement | null {
   const palette = usePalette();
   if (text === null) return null;
   const look = LOOKS[tone];
@@ -29,7 +34,7 @@ export function Callout({ text, tone = 'info', icon, grow, children }: Props): R
     <Column
       role={tone === 'problem' ? 'alert' : undefined}
       gap="sm"
-      style={[styles.box, grow && styles.grow, { backgroundColor: palette[look.ground] }]}
+      style={[styles.box, { minHeight, backgroundColor: palette[look.ground] }]}
     >
       <Row gap="sm">
         <Glyph name={icon ?? look.icon} tone={look.ink} />
@@ -41,6 +46,5 @@ export function Callout({ text, tone = 'info', icon, grow, children }: Props): R
 }
 
 const styles = StyleSheet.create({
-  box: { padding: space.md, borderRadius: corner.tile },
-  grow: { flexGrow: 1, justifyContent: 'center' },
+  box: { justifyContent: 'center', padding: space.md, borderRadius: corner.tile },
 });

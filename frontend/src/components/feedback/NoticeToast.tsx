@@ -27,7 +27,7 @@ export function NoticeToast({ isBesideBack }: { isBesideBack: boolean }): ReactE
     >
       {notice && (
         <Tappable onPress={clearNotice} style={styles.toast}>
-          <Callout grow text={notice.text} tone={notice.tone} />
+          <Callout minHeight={extent.button} text={notice.text} tone={notice.tone} />
         </Tappable>
       )}
     </View>
@@ -45,7 +45,6 @@ const useStyles = themedStyles((palette) => ({
   toast: {
     width: '100%',
     maxWidth: extent.sheet,
-    minHeight: extent.button,
     borderRadius: corner.tile,
     boxShadow: `0 4px 16px -4px ${palette.scrim}`,
   },

@@ -118,5 +118,5 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: corner.card - extent.line,
     borderTopRightRadius: corner.card - extent.line,
   },
-  who: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  who: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
 });
