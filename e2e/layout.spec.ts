@@ -42,6 +42,15 @@ test('a notice covers no task and no way back, and a tap puts it away', async ({
   await notice.click();
   expect(await notice.count()).toBe(0);
 
+  for (const next of [taskRow(phone, 'Kendin giyin').first(), tab(phone, 'Ödüller')]) {
+    await taskRow(phone, 'Kendin giyin').first().click();
+    await next.click();
+    await expect(notice, 'praise ends with an undo or with its screen').toBeHidden({
+      timeout: 3000,
+    });
+  }
+  await tab(phone, 'Pano').click();
+
   await button(phone, 'Dinlenme günleri').click();
   await button(phone, 'Dinlenme günü ekle').click();
   const back = await button(phone, 'Geri').boundingBox();

@@ -70,7 +70,7 @@ const useStyles = themedStyles((palette) => ({
   inSidebar: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.md,
+    gap: space.lg,
     minHeight: extent.picture,
     paddingHorizontal: space.lg,
     borderRadius: corner.button,

@@ -1,4 +1,4 @@
-import { fieldRules, type Child, type RestDay } from '@aile-panosu/core';
+import { fieldRules, type ChildIdentity, type RestDay } from '@aile-panosu/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/buttons/ActionButton';
@@ -61,7 +61,7 @@ export function RestDaysScreen({ route }: RouteProps<'RestDays'>): ReactElement 
   );
 }
 
-function RestDayRow({ rest, child }: { rest: RestDay; child: Child }): ReactElement {
+function RestDayRow({ rest, child }: { rest: RestDay; child: ChildIdentity }): ReactElement {
   const { t } = useTranslation();
   const removal = useAction(() => removeRestDay(rest.id), { asNotice: true });
   const days = nameOfRange(rest, 'numeric');

@@ -15,7 +15,7 @@ export function FamilySetupScreen(): ReactElement {
 
   if (founded) {
     return (
-      <EntryPage title={t('setup.founded.title')} lead={founded.name}>
+      <EntryPage key="founded" title={t('setup.founded.title')} lead={founded.name}>
         <InviteCodeCard code={founded.inviteCode} explanation={t('setup.founded.explanation')} />
         <PillButton
           variant="soft"
