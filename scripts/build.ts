@@ -12,6 +12,9 @@ const WEB_SOURCES = [
   ),
 ];
 
+/** Written last, so that a build that failed or was stopped never passes for a fresh one. */
+const WEB_FINISHED = 'dist/web/.finished';
+
 /** Slower to build, and it keeps the app's one script well under 470 kB gzip. */
 const DROP_UNUSED_CODE = {
   EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1',
@@ -53,7 +56,7 @@ const require = requireFrom(import.meta.url);`,
   },
 });
 
-if (lastChangeIn('dist/web/index.html') < Math.max(...WEB_SOURCES.map(lastChangeIn))) {
+if (lastChangeIn(WEB_FINISHED) < Math.max(...WEB_SOURCES.map(lastChangeIn))) {
   runStep(
     'Building the web app. The first time takes about a minute.',
     'npm exec --workspace frontend -- expo export --platform web --output-dir ../dist/web',
@@ -61,4 +64,5 @@ if (lastChangeIn('dist/web/index.html') < Math.max(...WEB_SOURCES.map(lastChange
     { EXPO_PUBLIC_API_URL: '', ...DROP_UNUSED_CODE },
   );
   precompress('dist/web');
+  writeFileSync(WEB_FINISHED, '');
 }
