@@ -150,3 +150,11 @@ test('rest days that are added again, or overlap, become one range', async ({ wo
   await parent.delete(`/children/${child.id}?purge=false`);
   await expect(button(phone, 'İlk çocuğunuzu ekleyin')).toBeVisible();
 });
+
+test('an address that a chat app has garbled still opens the app', async ({ world }) => {
+  const phone = await world.phoneOf(await world.founder());
+  for (const address of ['/katil/%E0%A4%A', '/cocuk/%E0%A4%A', '/gunler/%?day=%']) {
+    await phone.goto(address);
+    await expect(tab(phone, 'Pano').or(button(phone, 'Geri'))).toBeVisible();
+  }
+});

@@ -7,21 +7,16 @@ import express, { type Express, type RequestHandler } from 'express';
 import { createExpressApp } from './config/httpMessages';
 import type { Settings } from './config/settings';
 import type { ApiRoute, Backend, SignedInCall } from './context';
-import { answerFailures } from './middleware/failures';
+import { answerFailures, refuseUnknown } from './middleware/failures';
 import { limitRate } from './middleware/rateLimits';
 import { logRequests } from './middleware/requestLog';
 import { callerOf, requireSignIn } from './middleware/signIn';
 import { securityHeaders, serveWebApp } from './middleware/webApp';
 import { isApiPath, PUBLIC_ROUTES, SIGNED_IN_ROUTES } from './routes';
-import { Refusal } from './utils/refusal';
 
 const PREFLIGHT_CACHE_SECONDS = 7200;
 
 const readJson = express.json({ limit: LIMITS.bodyBytes, type: () => true });
-
-const refuseUnknown: RequestHandler = () => {
-  throw new Refusal('not_found');
-};
 
 function answerWith({ answer }: ApiRoute, backend: Backend): RequestHandler {
   return async (request, response) => {

@@ -1,8 +1,12 @@
 import { REFUSAL_STATUS, type Reply } from '@aile-panosu/core';
-import type { ErrorRequestHandler } from 'express';
+import type { ErrorRequestHandler, RequestHandler } from 'express';
 import type { Logger } from 'pino';
 import { logFault } from '../utils/log';
 import { Refusal } from '../utils/refusal';
+
+export const refuseUnknown: RequestHandler = () => {
+  throw new Refusal('not_found');
+};
 
 /** Express and its body parser give a 4xx status to what they cannot read. */
 function toRefusal(error: unknown): Refusal {

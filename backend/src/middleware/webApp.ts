@@ -3,7 +3,7 @@ import express, { type Request, type RequestHandler } from 'express';
 import servePrecompressed from 'express-static-gzip';
 import helmet from 'helmet';
 import { isLoopback } from '../config/settings';
-import { Refusal } from '../utils/refusal';
+import { refuseUnknown } from './failures';
 
 /** Expo puts a hash of the content into the name of each script, font and picture. */
 const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/;
@@ -66,10 +66,10 @@ export function serveWebApp(folder: string): RequestHandler {
       },
     },
   });
-  const page: RequestHandler = (request, response) => {
-    if (!asksForPage(request)) throw new Refusal('not_found');
+  const page: RequestHandler = (request, response, next) => {
+    if (!asksForPage(request)) return next();
     const headers = { 'Cache-Control': 'no-cache' };
     response.sendFile('index.html', { ...NO_VALIDATORS, root: folder, headers });
   };
-  return express.Router().use(files, page);
+  return express.Router().use(page, files, refuseUnknown);
 }
