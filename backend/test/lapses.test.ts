@@ -21,6 +21,7 @@ beforeEach(async () => {
 });
 
 const tapOnTuesday = (status, time, on = task) => home.mark(on, TUE, status, istanbul(TUE, time));
+const moveTo = (timeZone) => home.edit('families', home.founder.family, { timeZone });
 const streak = async () => (await home.streaks()).current;
 
 describe('a streak survives', () => {
@@ -29,6 +30,14 @@ describe('a streak survives', () => {
     await tapOnTuesday('claimed', '19:00');
     await home.mark(task, TUE);
     await home.mark(task, TUE, 'pending');
+    expect([await home.statuses(TUE), await streak()]).toEqual([['missed'], 1]);
+  });
+
+  test('a hand-back that was tapped offline and reaches the child only the next day', async () => {
+    setClock(TUE, '20:00');
+    await tapOnTuesday('claimed', '17:00');
+    setClock(WED);
+    await tapOnTuesday('returned', '18:00');
     expect([await home.statuses(TUE), await streak()]).toEqual([['missed'], 1]);
   });
 
@@ -42,9 +51,17 @@ describe('a streak survives', () => {
   });
 });
 
-describe('a move to a zone further east', () => {
-  const moveTo = (timeZone) => home.edit('families', home.founder.family, { timeZone });
+test('after a move west, an offline undo counts on the day that the move made longer', async () => {
+  setClock(TUE, '00:30');
+  await moveTo('America/New_York');
+  setClock(TUE, '01:00');
+  await home.mark(task, TUE);
+  setClock(THU);
+  await tapOnTuesday('pending', '15:00');
+  expect(await home.balance()).toBe(10);
+});
 
+describe('a move to a zone further east', () => {
   test('keeps a claim that was tapped offline before it', async () => {
     setClock(TUE, '20:00');
     await moveTo('Asia/Tokyo');
@@ -104,4 +121,17 @@ describe('after a summer without the app', () => {
     await expectRefusal(tapOnTuesday('done', '19:00', await home.add('tasks')), 'not_scheduled');
     expect(await home.statuses(TUE, THU)).toEqual([]);
   });
+});
+
+test('a day that was settled takes no mark for a task that was not due, however old it is', async () => {
+  const notDue = [
+    await home.add('tasks', { weekdays: [1] }),
+    await home.add('tasks', { active: false }),
+  ];
+  await home.tickOn(task, [WED]);
+  setClock(shiftDay(TUE, LIMITS.settledDays + 30));
+  for (const other of notDue) {
+    await expectRefusal(tapOnTuesday('done', '19:00', other), 'not_scheduled');
+  }
+  expect(await home.balance()).toBe(20);
 });

@@ -37,6 +37,9 @@ export interface FamilyRecord extends Family {
   /** The zone before the latest change of zone, and when that was. It dates earlier taps. */
   formerZone: string;
   movedAt: Instant;
+  /** The days of the latest long absence that were too old to fill in. */
+  skippedFrom: Day | null;
+  skippedTo: Day | null;
 }
 
 /** Every account has one, with the account's id, whether or not it is in a family. */

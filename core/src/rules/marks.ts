@@ -35,7 +35,8 @@ const undo: MarkRule = (instance, at, { today, balance, dayOf }) => {
   if (precedes(at, instance.markedAt)) return { instance };
   // The time is kept so that an earlier done mark, still on its way, loses to this tap.
   if (instance.doneAt === null) return { instance: { ...instance, markedAt: at } };
-  if (dayOf(at) > dayOf(instance.doneAt)) return { refusal: 'undo_closed' };
+  // After a move west, the new calendar can date a tick before the day that it was made for.
+  if (dayOf(at) > latest(dayOf(instance.doneAt), instance.date)) return { refusal: 'undo_closed' };
   if (balance < instance.pointsAwarded) return { refusal: 'points_spent' };
   const unpaid = { pointsAwarded: 0, doneBy: null, doneAt: null };
   // A tick and its undo that arrive late must not wipe out what the child has claimed since.
@@ -59,9 +60,15 @@ const handBack: MarkRule = (instance, at, { today }) => {
 };
 
 /** A hand-back or an undo ended its claim when the child could no longer try again. */
-function wasTurnedDownLate(instance: TaskInstance, { dayOf }: MarkContext): boolean {
-  const { status, date, claimedAt, returnedAt, markedAt } = instance;
+function wasTurnedDownLate(
+  before: TaskInstance,
+  after: TaskInstance,
+  { dayOf }: MarkContext,
+): boolean {
+  const { status, date, claimedAt, returnedAt, markedAt } = after;
   if (status !== 'missed' || claimedAt === null) return false;
+  // Whenever the answer was tapped, the child has seen a waiting claim until now.
+  if (before.status === 'claimed') return true;
   const answeredAt = returnedAt !== null && returnedAt >= claimedAt ? returnedAt : markedAt;
   return answeredAt !== null && dayOf(answeredAt) > date;
 }
@@ -83,6 +90,7 @@ export function applyMark(
   context: MarkContext,
 ): MarkOutcome {
   const outcome = MARK_RULES[mark.status](instance, mark.at, context);
-  if ('refusal' in outcome || !wasTurnedDownLate(outcome.instance, context)) return outcome;
+  if ('refusal' in outcome || !wasTurnedDownLate(instance, outcome.instance, context))
+    return outcome;
   return { instance: { ...outcome.instance, excused: true } };
 }

@@ -89,7 +89,8 @@ describe('undo', () => {
     expect(isExcused(claim('18:00'), ...slip)).toBe(true);
     expect(isExcused(claim('18:00'), slip[0], handBack('07:31', TUESDAY), slip[1])).toBe(true);
     expect(isExcused(...slip)).toBe(false);
-    expect(isExcused(claim('18:00'), handBack('19:00'), ...slip)).toBe(false);
+    const handedBackInTime = { ...deliver([claim('18:00'), handBack('19:00')]), status: 'missed' };
+    expect(deliver(slip, { today: TUESDAY, instance: handedBackInTime }).excused).toBe(false);
     expect(isExcused(claim('18:00'), done('19:00'), undo('19:01'))).toBe(false);
   });
 

@@ -16,7 +16,8 @@ const TABLES = {
   families: `${STAMPED}, name text not null, "inviteCode" text not null unique,
     "timeZone" text not null, "createdBy" text not null, "createdAt" text not null,
     epoch text not null, counter integer not null, today text not null, "settledAt" text not null,
-    "formerZone" text not null, "movedAt" text not null`,
+    "formerZone" text not null, "movedAt" text not null,
+    "skippedFrom" text, "skippedTo" text`,
 
   parents: `id text primary key references accounts on delete cascade, seq integer not null,
     "familyId" text references families, "displayName" text not null, role text, "joinedAt" text`,

@@ -27,7 +27,14 @@ const withoutStamp = <Row>({
 }: Row & { familyId: string; seq: number }): Omit<Row, 'familyId' | 'seq'> => row;
 
 const WIRE_FORMS: { [Kind in RowKind]: (record: Records[Kind]) => RowTypes[Kind] } = {
-  families: ({ seq, epoch, counter, today, settledAt, formerZone, movedAt, ...family }) => family,
+  families: ({ id, name, inviteCode, timeZone, createdBy, createdAt }) => ({
+    id,
+    name,
+    inviteCode,
+    timeZone,
+    createdBy,
+    createdAt,
+  }),
   parents: ({ id, seq, ...parent }) => ({ userId: id, ...parent }),
   children: (child) => ({
     id: child.id,

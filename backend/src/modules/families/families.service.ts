@@ -83,6 +83,8 @@ export function foundFamily(session: Session, founding: Founding): Promise<Membe
       settledAt: now,
       formerZone: timeZone,
       movedAt: now,
+      skippedFrom: null,
+      skippedTo: null,
     };
     await insertFamily(db, family);
     return family;

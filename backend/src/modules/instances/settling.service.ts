@@ -2,6 +2,7 @@ import {
   daysBetween,
   daysIn,
   isScheduledOn,
+  isWithin,
   LIMITS,
   openInstance,
   shiftDay,
@@ -39,6 +40,15 @@ async function firstDayToFill(change: FamilyChange): Promise<Day> {
   const tasks = await countRows(change, 'tasks', { active: true, deletedAt: null });
   const days = Math.min(LIMITS.settledDays, Math.ceil(LIMITS.settledInstances / tasks));
   return shiftDay(change.family.today, 1 - days);
+}
+
+/** Returns the first day to fill, and notes the days before it that stay blank. */
+async function skipOldDays(change: FamilyChange, ended: Day): Promise<Day> {
+  const [skippedFrom, first] = [shiftDay(ended, 1), await firstDayToFill(change)];
+  if (first <= skippedFrom) return skippedFrom;
+  const skipped = { skippedFrom, skippedTo: shiftDay(first, -1) };
+  change.family = await updateRow(change, 'families', change.family, skipped);
+  return first;
 }
 
 async function settleChild(
@@ -83,8 +93,11 @@ export async function settleDays(change: FamilyChange, { cutShort = false } = {}
   change.family = { ...change.family, today, settledAt: change.now };
   // A new day is news even to a family with no tasks.
   takeSeq(change);
-  const window = daysIn({ from: await firstDayToFill(change), to: today });
-  const elapsed = { ended, days: window.filter((day) => day > ended), cutShort };
+  const elapsed = {
+    ended,
+    days: daysIn({ from: await skipOldDays(change, ended), to: today }),
+    cutShort,
+  };
 
   await purgeOverdueChildren(change);
   for (const child of await listRows(change, 'children')) await settleChild(change, child, elapsed);
@@ -106,7 +119,9 @@ export async function fillSkippedDay(
     familyDayOf(createdAt, family) < date && (deletedAt === null || at <= deletedAt);
   const daysLate = daysBetween(date, familyDayOf(at, family));
   const wasShown = existed(marked) && daysLate >= 0 && daysLate < LIMITS.settledDays;
-  if (!wasShown || date >= (await firstDayToFill(change))) return undefined;
+  const { skippedFrom: from, skippedTo: to } = family;
+  const wasSkipped = from !== null && to !== null && isWithin(date, { from, to });
+  if (!wasShown || !wasSkipped) return undefined;
 
   // Alone on its day, one tick would count as a whole day in the streak.
   const isBlank = (await listInstances(change.db, childId, { from: date, to: date })).length === 0;
