@@ -78,9 +78,9 @@ describe('founding and joining', () => {
 describe('the time zone', () => {
   const moveTo = (home, timeZone) => home.edit('families', home.founder.family, { timeZone });
 
-  test('must be a real one', async () => {
+  test.each(['Mars/Olympus', 'BST', 'ist'])('cannot be %s', async (timeZone) => {
     const home = await setUpHousehold(server);
-    await expectRefusal(moveTo(home, 'Mars/Olympus'), 'validation', { timeZone: 'invalid' });
+    await expectRefusal(moveTo(home, timeZone), 'validation', { timeZone: 'invalid' });
   });
 
   test.each([
@@ -88,6 +88,7 @@ describe('the time zone', () => {
     ['Europe/İstanbul', 'Europe/Istanbul'],
     [' AMERİCA/NEW YORK ', 'America/New_York'],
     ['Asia/Kolkata', 'Asia/Kolkata'],
+    ['utc', 'UTC'],
   ])('typed as "%s" is stored as %s', async (typed, timeZone) => {
     expect((await signUpFounder(server.url, { timeZone: typed })).family).toMatchObject({
       timeZone,

@@ -2,9 +2,13 @@ import { fieldRules, foldCase, tidyLine } from '@aile-panosu/core';
 import { z } from 'zod';
 import { textField } from '../../utils/validation';
 
+/** Node takes these too, and reads BST as Bangladesh. */
+const AMBIGUOUS_ABBREVIATION = /^(?!UTC|GMT|[CEW]ET)[a-z]{3}$/i;
+
 /** The zone as phones spell it, or null where there is no such zone. */
 function readTimeZone(input: string): string | null {
   const typed = tidyLine(input).replaceAll('İ', 'I').replaceAll('ı', 'i').replaceAll(' ', '_');
+  if (AMBIGUOUS_ABBREVIATION.test(typed)) return null;
   try {
     const known = new Intl.DateTimeFormat('en', { timeZone: typed }).resolvedOptions().timeZone;
     // Only its spelling is taken: Node also turns Asia/Kolkata into its old name, unlike a phone.
