@@ -20,7 +20,11 @@ const program = new Command('aile-panosu')
   .version(version)
   .addHelpText('after', [SETTINGS_HEADING, ...describeSettings()].join('\n  '))
   .showHelpAfterError()
-  .action(async () => {
+  .helpCommand(true)
+  .usage('[options] [command]')
+  .argument('[words...]')
+  .action(async ([unknown]: string[], _options, command: Command) => {
+    if (unknown) command.error(`error: unknown command '${unknown}'`);
     const settings = readOperatorSettings();
     const { url } = await serveUntilStopped(settings, WEB_BUILD);
     console.log(`The data is in ${describeDatabase(settings.database)}`);

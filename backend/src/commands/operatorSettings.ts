@@ -16,5 +16,6 @@ export function readOperatorSettings(): Settings {
   if (unknown.length > 0) {
     throw new Error(`${SETTINGS_FILE} has unknown settings: ${unknown.join(', ')}. See --help.`);
   }
-  return readSettings({ ...stored, ...process.env });
+  const given = Object.entries(process.env).filter(([, value]) => value?.trim());
+  return readSettings({ ...stored, ...Object.fromEntries(given) });
 }

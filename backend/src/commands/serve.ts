@@ -1,6 +1,8 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Settings } from '../config/settings';
+import { IN_MEMORY } from '../config/sqlite';
+import { lockForServing } from '../config/sqliteLock';
 import { startServer, type RunningServer } from '../server';
 import { runCommand } from './runCommand';
 
@@ -11,6 +13,11 @@ export async function serveUntilStopped(
 ): Promise<RunningServer> {
   if (!existsSync(join(webFolder, 'index.html'))) {
     throw new Error('The web app is not built yet. Run `npm run build` first.');
+  }
+  const { database } = settings;
+  if (database.engine === 'sqlite' && database.file !== IN_MEMORY) {
+    const lock = lockForServing(database.file);
+    process.on('exit', () => lock.close());
   }
   const server = await startServer(settings, { webFolder });
   // A connection that never finished its TLS handshake would keep the process alive.

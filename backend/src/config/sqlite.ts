@@ -21,7 +21,7 @@ const PRAGMAS = [
 ];
 
 /** SQLite gives its side files the mode of the main one, so other users can read none of them. */
-function createPrivateFile(file: string): void {
+export function createPrivateFile(file: string): void {
   mkdirSync(dirname(file), { recursive: true, mode: 0o700 });
   closeSync(openSync(file, 'a', 0o600));
 }

@@ -63,21 +63,23 @@ test('started from another folder, even one with a .env, it has the same data', 
   expect(await readdir(cwd)).toEqual(['.env']);
 });
 
-test('the settings file is read, and the environment comes before it', async () => {
-  const { run, serve } = await createInstallation();
+async function writeSettingsFile(run, text) {
   const [file] = (await expectSuccess(run(['--help']))).match(/\/.*settings\.env/);
   await mkdir(dirname(file), { recursive: true });
-  await writeFile(file, 'OPERATOR_NAME=Dosya\nHOSTING_COUNTRY=Türkiye\n');
-  const { url } = await serve({ OPERATOR_NAME: 'Ortam' });
+  await writeFile(file, text);
+}
+
+test('the settings file is read, and a variable comes before it unless it is empty', async () => {
+  const { run, serve } = await createInstallation();
+  await writeSettingsFile(run, 'OPERATOR_NAME=Dosya\nHOSTING_COUNTRY=Türkiye\n');
+  const { url } = await serve({ OPERATOR_NAME: 'Ortam', HOSTING_COUNTRY: '' });
   const { operator } = await clientOf(url).get('/about');
   expect(operator).toMatchObject({ name: 'Ortam', hostingCountry: 'Türkiye' });
 });
 
 test('a misspelt name in the settings file stops the command, which would use other data', async () => {
   const { run } = await createInstallation();
-  const [file] = (await expectSuccess(run(['--help']))).match(/\/.*settings\.env/);
-  await mkdir(dirname(file), { recursive: true });
-  await writeFile(file, 'data_dir=/srv/pano\nDATABSE_URL=postgres://pano\nPORT=0\n');
+  await writeSettingsFile(run, 'data_dir=/srv/pano\nDATABSE_URL=postgres://pano\nPORT=0\n');
   await expectFailure(run(['backup', 'copy']), 'unknown settings: data_dir, DATABSE_URL.');
 });
 
@@ -117,13 +119,19 @@ describe('it says why it does not start', () => {
 
   test('for a mistyped command', async () => {
     const { run } = await createInstallation();
-    await expectFailure(run(['bakup', 'file']), 'backup <file>');
+    await expectFailure(run(['bakup', 'file']), /unknown command 'bakup'.*backup <file>/s);
   });
 
   test('when the port is taken', async () => {
-    const { run, serve } = await createInstallation();
+    const [{ serve }, { run }] = [await createInstallation(), await createInstallation()];
     const { port } = new URL((await serve()).url);
     await expectFailure(run([], { PORT: port }), `Port ${port} is already in use`);
+  });
+
+  test('beside another server on the same SQLite file, whose ticks it would not hear', async () => {
+    const { run, serve } = await createInstallation({ DATABASE_URL: '' });
+    await serve();
+    await expectFailure(run(), 'Another server is already running on');
   });
 
   test('when PostgreSQL cannot be reached', async () => {

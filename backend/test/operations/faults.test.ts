@@ -75,6 +75,9 @@ test.each(['SIGTERM', 'SIGINT'])(
     const [reply] = await once(slowCall.end('{"displayName":"Ayşe"}'), 'response');
     expect(reply.resume().statusCode).toBe(200);
     expect(await expectSuccess(ended)).not.toContain('Fault');
-    expect(await readdir(installation.settings.DATA_DIR)).toEqual(['aile-panosu.sqlite']);
+    expect(await readdir(installation.settings.DATA_DIR)).toEqual([
+      'aile-panosu.sqlite',
+      'server.lock',
+    ]);
   },
 );

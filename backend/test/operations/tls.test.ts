@@ -57,6 +57,7 @@ test('HSTS is sent only over HTTPS, and only for a public name', async () => {
   const proxied = await serve({ TRUST_PROXY: '1' });
   expect(await hstsOf(proxied.url, FROM_A_PROXY)).toBe('max-age=31536000');
   expect(await hstsOf(proxied.url, { ...FROM_A_PROXY, 'x-forwarded-proto': 'http' })).toBeNull();
+  await proxied.stop();
   expect(await hstsOf((await serve()).url, FROM_A_PROXY)).toBeNull();
   expect(await hstsOf((await serveOverTls()).url)).toBeNull();
 });

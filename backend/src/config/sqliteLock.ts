@@ -1,0 +1,24 @@
+import { existsSync } from 'node:fs';
+import { dirname, join } from 'node:path';
+import Sqlite from 'better-sqlite3';
+import { createPrivateFile } from './sqlite';
+
+/** Long enough for a server that is shutting down. */
+const PATIENCE_MS = 6000;
+
+/**
+ * Two servers on one file would not hear each other's changes. The lock is on a file of its own, so
+ * that a backup can run, and the system lets go of it when a server is killed.
+ */
+export function lockForServing(file: string): { close: () => void } {
+  const lockFile = join(dirname(file), 'server.lock');
+  if (!existsSync(lockFile)) createPrivateFile(lockFile);
+  const lock = new Sqlite(lockFile, { timeout: PATIENCE_MS });
+  try {
+    return lock.exec('pragma journal_mode = memory; begin exclusive');
+  } catch (cause) {
+    if ((cause as NodeJS.ErrnoException).code !== 'SQLITE_BUSY') throw cause;
+    const advice = 'Stop it, or use PostgreSQL for several.';
+    throw new Error(`Another server is already running on ${file}. ${advice}`, { cause });
+  }
+}
