@@ -7,7 +7,7 @@ import { PillButton } from '../../../components/buttons/PillButton';
 import { Panel } from '../../../components/cards/Panel';
 import { Row } from '../../../components/layout/Flow';
 import { Copy } from '../../../components/text/Copy';
-import { useCachedEntries, useRestDays, useToday } from '../../../hooks/data';
+import { useCachedEntries, useRestDays, useToday, useUtcOffset } from '../../../hooks/data';
 import { useAction } from '../../../hooks/useAction';
 import { useDraftIds } from '../../../hooks/useDraftIds';
 import { nameOfRange } from '../../../locales/dayNames';
@@ -34,7 +34,8 @@ function FirstVisit({
   today,
 }: Props & { lastVisit: Day | null; today: Day }): ReactElement {
   const instances = useCachedEntries().map(({ instance }) => instance);
-  const absence = absenceOf(instances, useRestDays(), { lastVisit, today });
+  const utcOffsetMinutes = useUtcOffset();
+  const absence = absenceOf(instances, useRestDays(), { lastVisit, today, utcOffsetMinutes });
   const wasAway = absence !== null;
   useEffect(() => {
     if (!wasAway) noteVisit(today);
