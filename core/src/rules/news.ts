@@ -42,6 +42,16 @@ function finishedDay(day: Day, entries: TaskEntry[]): Happening<Day> {
   return { key: day, at: ticks.sort().at(-1) ?? null, subject: day };
 }
 
+/** The same reward has had the opposite answer since, so this one would mislead. */
+function isOverruled({ rewardId, status, decidedAt }: Redemption, all: Redemption[]): boolean {
+  return all.some(
+    (other) =>
+      other.rewardId === rewardId &&
+      other.status !== status &&
+      (other.decidedAt ?? '') > (decidedAt ?? ''),
+  );
+}
+
 /**
  * The record after a visit in which these keys were told. A first visit starts from today, and
  * the record reaches no further back than the cache does, so it never grows.
@@ -99,9 +109,10 @@ export function nextNews(
   const awards = view.badges
     .filter(isOwn)
     .map(({ badgeKey, awardedAt }) => ({ key: badgeKey, at: awardedAt, subject: badgeKey }));
+  const requests = view.redemptions.filter(isOwn);
   const decisions = (status: Redemption['status']): Happening<Redemption>[] =>
-    view.redemptions
-      .filter((row) => isOwn(row) && row.status === status)
+    requests
+      .filter((row) => row.status === status && !isOverruled(row, requests))
       .map((row) => ({ key: keyOf(row.id), at: row.decidedAt, subject: row }));
 
   return (

@@ -11,8 +11,9 @@ function entry(number, day, doneAt = noonOf(day), childId = 'ada') {
 }
 const open = (number, day) => entry(number, day, null);
 const many = (length, day) => Array.from({ length }, (_, number) => entry(number, day));
-const request = (id, status, day) => ({
+const request = (id, status, day, rewardId = id) => ({
   id,
+  rewardId,
   childId: 'ada',
   status,
   decidedAt: day && noonOf(day),
@@ -47,6 +48,17 @@ describe('news for a child', () => {
     const { heard, told } = visit(sinceMonday, WEDNESDAY, rows);
     expect(heard).toEqual(['confirmed 20', 'finished 1', 'badge 1', 'declined 1', 'approved 1']);
     expect(visit(told, WEDNESDAY, rows).heard).toEqual([]);
+  });
+
+  test.each([
+    ['approved', 'declined'],
+    ['declined', 'approved'],
+  ])('of a reward that was %s and then %s, only the last answer is told', (first, last) => {
+    const redemptions = [
+      request('b', last, WEDNESDAY, 'park'),
+      request('a', first, TUESDAY, 'park'),
+    ];
+    expect(visit(sinceMonday, WEDNESDAY, { redemptions }).heard).toEqual([`${last} 1`]);
   });
 
   test('an undo and a new tick, even on the next day, repeat nothing', () => {
