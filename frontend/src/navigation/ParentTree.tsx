@@ -2,6 +2,7 @@ import type { PathConfigMap } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { StackRoutes } from '../config/routes';
 import { useInvitationNotice } from '../hooks/useInvitationNotice';
+import { useReminderQuestion } from '../hooks/useReminderQuestion';
 import { ChildModeEntryScreen } from '../screens/childMode/ChildModeEntryScreen';
 import { ChildEditorScreen } from '../screens/children/ChildEditorScreen';
 import { DayListScreen } from '../screens/days/DayListScreen';
@@ -53,6 +54,7 @@ const PATHS: PathConfigMap<StackRoutes> = {
 
 export function ParentTree(): ReactElement {
   useInvitationNotice();
+  useReminderQuestion();
   return (
     <StackTree first="Tabs" paths={PATHS}>
       <Stack.Screen name="Tabs" component={ParentTabs} />

@@ -11,6 +11,8 @@ import { planReminders, type Reminder } from './plan';
 const QUIET_MS = 800;
 
 let timer: ReturnType<typeof setTimeout> | undefined;
+/** After a forced stop, Android still lists the reminders whose alarms it has ended. */
+let isListTrusted = false;
 
 function currentPlan(): Reminder[] {
   return planReminders(readFamilyView(), {
@@ -33,8 +35,10 @@ async function applyPlan(): Promise<void> {
     if (!planned.has(id)) await deviceNotifier.cancel(id);
   }
   for (const { id, when, repeatWeekdays, text } of plan) {
-    if (scheduled.get(id) !== text) await deviceNotifier.schedule(id, when, repeatWeekdays, text);
+    if (isListTrusted && scheduled.get(id) === text) continue;
+    await deviceNotifier.schedule(id, when, repeatWeekdays, text);
   }
+  isListTrusted = true;
 }
 
 /**

@@ -4,6 +4,7 @@ import { deviceNotifier } from './deviceNotifier';
 import { reconcileReminders } from './reconcile';
 
 const IS_ON_KEY = 'aile.remindersOn';
+const WAS_ASKED_KEY = 'aile.remindersAsked';
 
 export async function loadReminderSettings(): Promise<void> {
   useReminderStore.setState({ isOn: (await readRecord<boolean>(IS_ON_KEY)) ?? true });
@@ -17,6 +18,14 @@ export async function setRemindersOn(isOn: boolean): Promise<void> {
 
 /** Safe to call whenever a reminder is set: it asks only while the system allows that. */
 export async function askReminderPermission(): Promise<void> {
-  if ((await deviceNotifier.permission()) === 'undetermined') await deviceNotifier.askPermission();
+  if ((await deviceNotifier.permission()) === 'undetermined') {
+    await Promise.all([writeRecord(WAS_ASKED_KEY, true), deviceNotifier.askPermission()]);
+  }
   await reconcileReminders();
+}
+
+/** For reminders that were set on another device, which would otherwise never fire on this one. */
+export async function askReminderPermissionOnce(): Promise<void> {
+  const wasAsked = await readRecord<boolean>(WAS_ASKED_KEY);
+  if (useReminderStore.getState().isOn && !wasAsked) await askReminderPermission();
 }

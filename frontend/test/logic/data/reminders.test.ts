@@ -102,17 +102,25 @@ describe("a task's reminder", () => {
     expect(times(family.phone, WEDNESDAY)).toEqual(evenings(...days));
   });
 
-  test('follows a new title, and is otherwise left alone over a restart', async () => {
+  test('follows a new title, and is otherwise left alone', async () => {
     const { phone, teeth } = await familyWithReminder();
     await phone.app.saveTask(teeth.id, { ...teeth, title: "Ali'yle {{name}} oyna" });
     await passSeconds(1);
     phone.notifier.calls.length = 0;
-    await phone.start();
+    await phone.setInFront(true);
     await passSeconds(1);
     expect(firings(phone, MONDAY)).toMatchObject([
       { text: expect.stringContaining("Ali'yle {{name}} oyna") },
     ]);
     expect(phone.notifier.calls).toEqual([]);
+  });
+
+  test('is set again at a start, since Android lists alarms that a forced stop has ended', async () => {
+    const { phone } = await familyWithReminder({ weekdays: [1] });
+    phone.notifier.calls.length = 0;
+    await phone.start();
+    await passSeconds(1);
+    expect([phone.notifier.calls, times(phone, MONDAY)]).toEqual([['schedule'], evenings(MONDAY)]);
   });
 
   test("keeps to the family's clock on a phone abroad", async () => {
@@ -184,6 +192,15 @@ describe('reminders as a whole', () => {
     expect(phone.notifier.waiting.size).toBe(0);
     await phone.app.setRemindersOn(true);
     expect(times(phone, MONDAY)).toEqual(evenings(MONDAY));
+  });
+
+  test('a question that was waved away is not put again unprompted', async () => {
+    const { phone } = await familyWithPhone();
+    Object.assign(phone.notifier, { allowed: 'undetermined', answer: 'undetermined' });
+    await phone.app.askReminderPermissionOnce();
+    await phone.start();
+    await phone.app.askReminderPermissionOnce();
+    expect(phone.notifier.calls).toEqual(['askPermission']);
   });
 
   test('a refusal is asked for once, and a later permission is noticed on resume', async () => {
