@@ -13,6 +13,7 @@ import {
   signUpPartner,
   syncAll,
   tab,
+  taskRow,
   test,
   text,
 } from './support/world';
@@ -32,6 +33,18 @@ test('a double tap answers one claim, not the one that moves under the thumb', a
   await button(phone, 'Onayla: Elif, Dişlerini fırçala').dblclick();
   await expectBalance(phone, 'Elif', 10);
   await button(phone, 'Onayla: Elif, Kitap oku').click();
+  await expectBalance(phone, 'Elif', 20);
+});
+
+test('two quick taps on neighbouring tasks tick both', async ({ world }) => {
+  const { parent } = await familyOfElif(world, {}, { title: 'Kitap oku' });
+  const phone = await world.phoneOf(parent);
+
+  await taskRow(phone, 'Dişlerini fırçala').click();
+  // Chrome on Android takes taps up to 100 pixels apart for a double one.
+  await taskRow(phone, 'Kitap oku').hover();
+  await phone.mouse.down({ clickCount: 2 });
+  await phone.mouse.up({ clickCount: 2 });
   await expectBalance(phone, 'Elif', 20);
 });
 

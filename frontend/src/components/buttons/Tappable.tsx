@@ -9,21 +9,13 @@ import {
 } from 'react-native';
 import { usePrefersStillness } from '../../hooks/usePrefersStillness';
 import { extent, motion } from '../../theme';
-import { endsDoubleTap, pressOnSpace } from './pressEvents';
+import { pressOnSpace } from './pressEvents';
+import { isStray } from './strayTaps';
 
 interface Props extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   onPress: () => unknown;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
-}
-
-let lastPressedId: string | undefined;
-
-/** A double tap's second half must not press whatever its first half brought under the thumb. */
-function isStray(id: string, event: GestureResponderEvent): boolean {
-  const isAnother = id !== lastPressedId;
-  lastPressedId = id;
-  return endsDoubleTap(event) && isAnother;
 }
 
 /** The one pressable: big enough for a thumb, and it shows that it was pressed. */
