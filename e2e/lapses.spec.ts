@@ -44,7 +44,9 @@ test("last night's claims wait, and are confirmed singly, handed back or confirm
   await expectBalance(phone, 'Can', 3);
   await expect(text(phone, 'Şöyle diyebilirsiniz')).toBeVisible();
   await button(phone, 'Birlikte bakalım: Can, Yatağını topla').click();
+  await expect(text(phone, '“Önceki günler” sayfasında')).toBeVisible();
   await button(phone, 'Hepsini onayla').click();
+  await expect(text(phone, /^Can için: “/)).toBeVisible();
   await expectBalance(phone, 'Can', 3 + 5 + 2 + 8);
   await expect(group(phone, 'Onay bekleyenler')).toBeHidden();
 });
@@ -71,11 +73,15 @@ test("yesterday's task is one tap away, earns its full points and mends the stre
 test('a rest day set afterwards keeps the streak, and can be removed', async ({ world }) => {
   const { phone, streak } = await comeBackOn(world, '2027-01-15');
   await button(phone, 'Dinlenme günleri').click();
+  await field(phone, 'İlk gün').fill('16.1.2072');
   await field(phone, 'İlk gün').fill('16.1.2027');
+  await expect(field(phone, 'Son gün')).toHaveValue('16.01.2027');
+  await field(phone, 'Son gün').fill('15.1.2027');
   await button(phone, 'Dinlenme günü ekle').click();
   await expect(text(phone, 'Son gün, ilk günden önce olamaz.')).toBeVisible();
 
   await field(phone, 'İlk gün').fill('14/01/2027');
+  await expect(text(phone, 'Son gün, ilk günden önce olamaz.')).toBeHidden();
   await button(phone, 'Dinlenme günü ekle').click();
   await expect.poll(streak).toBe(1);
   await expectAccessible(phone);

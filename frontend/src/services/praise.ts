@@ -6,10 +6,10 @@ import { markInstance } from './marks';
 
 const OLDER_FROM_AGE = 9;
 
-/** Marks it done, and hands the parent a sentence to say aloud. */
-export function confirmWithPraise(instance: TaskInstance, birthDate: Day): void {
+/** Marks it done, and hands the parent a sentence to say aloud, to `name` where that is unclear. */
+export function confirmWithPraise(instance: TaskInstance, birthDate: Day, name?: string): void {
   if (!markInstance(instance, 'done')) return;
   const age = ageOn(birthDate, instance.date) < OLDER_FROM_AGE ? 'younger' : 'older';
   const line = pickLine(translate(`praise.${age}.${instance.area}`, { returnObjects: true }));
-  showNotice(translate('praise.sayAloud', { line }), 'praise');
+  showNotice(translate(name ? 'praise.sayTo' : 'praise.sayAloud', { line, name }), 'praise');
 }

@@ -115,6 +115,8 @@ describe('finding templates', () => {
     ['BULASIK', 'Bulaşık makinesini boşalt'],
     ['kagit', 'Biten tuvalet kâğıdını yenile'],
     ['tesekkur', 'Birine teşekkür et'],
+    ['burun', 'Burnunu mendille sil'],
+    ['agiz', 'Yemekten sonra ağzını sil'],
     ['"lütfen"', 'İsterken “lütfen” de'],
   ])('%j finds %j', (query, title) => {
     const titles = titlesOf(findTemplates({ query }));

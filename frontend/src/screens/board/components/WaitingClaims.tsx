@@ -33,11 +33,15 @@ export function WaitingClaims({ childId, slot }: BoardFilter): ReactElement | nu
 
   const shown = isUnfolded ? claims : claims.slice(0, SHOWN_AT_FIRST);
   const folded = claims.length - shown.length;
-  const confirm = ({ instance, child }: (typeof claims)[number]): void =>
-    confirmWithPraise(instance, child.birthDate);
+
+  function confirmAll(): void {
+    for (const { instance, child } of claims)
+      confirmWithPraise(instance, child.birthDate, child.name);
+  }
 
   function handBack({ instance }: TaskEntry): void {
-    if (markInstance(instance, 'returned')) showNotice(t('claims.handedBack'));
+    if (!markInstance(instance, 'returned')) return;
+    showNotice(t(instance.date < today ? 'claims.handedBackEarlier' : 'claims.handedBack'));
   }
 
   return (
@@ -68,7 +72,11 @@ export function WaitingClaims({ childId, slot }: BoardFilter): ReactElement | nu
               label={t('claims.handBack')}
               onPress={() => handBack(claim)}
             />
-            <PillButton {...button} label={t('claims.confirm')} onPress={() => confirm(claim)} />
+            <PillButton
+              {...button}
+              label={t('claims.confirm')}
+              onPress={() => confirmWithPraise(instance, child.birthDate)}
+            />
           </WaitingRow>
         );
       })}
@@ -88,7 +96,7 @@ export function WaitingClaims({ childId, slot }: BoardFilter): ReactElement | nu
             size="compact"
             icon="checkmark-done"
             label={t('claims.confirmAll')}
-            onPress={() => claims.forEach(confirm)}
+            onPress={confirmAll}
           />
         </Row>
       )}

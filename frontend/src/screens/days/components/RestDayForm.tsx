@@ -1,5 +1,6 @@
-import { fieldRules, type Day } from '@aile-panosu/core';
-import type { ReactElement } from 'react';
+import { fieldRules, type Day, type DayRange } from '@aile-panosu/core';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/buttons/ActionButton';
 import { childChoiceOf } from '../../../components/buttons/ChildChips';
@@ -17,16 +18,37 @@ interface Props {
   onSaved: () => void;
 }
 
+interface RestValues extends DayRange {
+  childIds: string[];
+}
+
+/** Until the parent chooses a last day, it keeps up with the first. */
+function useFollowingEnd(form: UseFormReturn<RestValues>, day: Day): void {
+  const { control, getValues, getFieldState, setValue, trigger } = form;
+  const from = useWatch({ control, name: 'from' });
+  const suggested = useRef(day);
+  useEffect(() => {
+    if ('value' in fieldRules.day(from) && getValues('to') === suggested.current) {
+      suggested.current = from > day ? from : day;
+      setValue('to', suggested.current);
+    }
+    if (getFieldState('to').invalid) void trigger('to');
+  }, [from, day, getValues, getFieldState, setValue, trigger]);
+}
+
 export function RestDayForm({ day, onSaved }: Props): ReactElement {
   const { t } = useTranslation();
   const children = useRoster();
   const idFor = useDraftIds();
   const initial = { childIds: children.map(({ id }) => id), from: day, to: day };
-  const { control, submit } = useSubmitForm(initial, async ({ childIds, ...days }) => {
+  const form = useSubmitForm(initial, async ({ childIds, ...days }) => {
     await Promise.all(childIds.map((childId) => addRestDays(idFor(childId), childId, days)));
-    showNotice(t('entry.restDay'));
+    const names = children.filter(({ id }) => childIds.includes(id)).map(({ name }) => name);
+    showNotice(t('rest.added', { names: names.join(', ') }));
     onSaved();
   });
+  useFollowingEnd(form, day);
+  const { control, submit } = form;
 
   return (
     <Panel gap="lg">

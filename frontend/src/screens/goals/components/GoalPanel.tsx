@@ -35,7 +35,11 @@ export function GoalPanel({ goal, color }: { goal: Goal; color: string }): React
           day: showDay(goal.endDate, 'numeric'),
         })}
         trailing={
-          <RoundButton icon="pencil" label={`${t('common.edit')}: ${goal.title}`} onPress={edit} />
+          <RoundButton
+            icon="create-outline"
+            label={`${t('common.edit')}: ${goal.title}`}
+            onPress={edit}
+          />
         }
       />
       {steps.length === 0 ? (

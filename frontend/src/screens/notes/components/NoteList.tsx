@@ -40,7 +40,7 @@ export function NoteList({ childId }: { childId: string }): ReactElement {
           detail={when}
           trailing={
             <RoundButton
-              icon="pencil"
+              icon="create-outline"
               label={`${t('common.edit')}: ${title}, ${when}`}
               onPress={() => navigation.navigate('NoteEditor', { childId, noteId: id })}
             />

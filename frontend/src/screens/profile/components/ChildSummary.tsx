@@ -26,7 +26,7 @@ export function ChildSummary({ child }: { child: Child }): ReactElement {
         />
         <PillButton
           {...link}
-          icon="pencil"
+          icon="create-outline"
           label={t('common.edit')}
           onPress={() => navigation.navigate('ChildEditor', { childId: child.id })}
         />

@@ -71,7 +71,7 @@ export function RewardShelves(): ReactElement {
                 leading={<RewardPicture reward={reward} />}
                 title={reward.title}
                 detail={t('common.points', { points: reward.cost })}
-                trailing={<Glyph name="pencil" size={16} tone="muted" />}
+                trailing={<Glyph name="create-outline" size={20} tone="muted" />}
                 onPress={() => navigation.navigate('RewardEditor', { rewardId: reward.id })}
               />
             </TextRow>
