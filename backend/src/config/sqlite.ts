@@ -21,13 +21,14 @@ const PRAGMAS = [
 ];
 
 /** SQLite gives its side files the mode of the main one, so other users can read none of them. */
-export function createPrivateFile(file: string): void {
+export function ensurePrivateFile(file: string): void {
+  if (existsSync(file)) return;
   mkdirSync(dirname(file), { recursive: true, mode: 0o700 });
   closeSync(openSync(file, 'a', 0o600));
 }
 
 export function connectSqlite(file: string): DbConnection {
-  if (file !== IN_MEMORY && !existsSync(file)) createPrivateFile(file);
+  if (file !== IN_MEMORY) ensurePrivateFile(file);
   const sqlite = new Sqlite(file);
   for (const pragma of PRAGMAS) sqlite.pragma(pragma);
   const db = new Kysely<Tables>({

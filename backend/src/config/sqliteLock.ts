@@ -1,7 +1,6 @@
-import { existsSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import Sqlite from 'better-sqlite3';
-import { createPrivateFile } from './sqlite';
+import { ensurePrivateFile } from './sqlite';
 
 /** Long enough for a server that is shutting down. */
 const PATIENCE_MS = 6000;
@@ -12,7 +11,7 @@ const PATIENCE_MS = 6000;
  */
 export function lockForServing(file: string): { close: () => void } {
   const lockFile = join(dirname(file), 'server.lock');
-  if (!existsSync(lockFile)) createPrivateFile(lockFile);
+  ensurePrivateFile(lockFile);
   const lock = new Sqlite(lockFile, { timeout: PATIENCE_MS });
   try {
     return lock.exec('pragma journal_mode = memory; begin exclusive');
