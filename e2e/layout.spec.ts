@@ -1,4 +1,4 @@
-import { foundCrowdedFamily } from './support/crowdedFamily';
+import { createCrowdedFamily } from './support/crowdedFamily';
 import { enlargeText, expectAllFits } from './support/largeText';
 import { addSampleFamily, startWithOneTask } from './support/sampleFamily';
 import { tourChildMode, tourParentScreens } from './support/tour';
@@ -8,7 +8,7 @@ const SMALL_PHONE = { viewport: { width: 360, height: 740 } };
 
 test('the longest names fit a small phone at twice the text size', async ({ world }) => {
   test.slow();
-  const family = await foundCrowdedFamily(world);
+  const family = await createCrowdedFamily(world);
   const phone = await world.phoneOf(family.parent, SMALL_PHONE);
   await enlargeText(phone, 2);
   await expect(text(phone, 'Sofraya yardım et').first()).toHaveCSS('font-size', '32px');
@@ -24,7 +24,7 @@ for (const [name, tour] of [
 ]) {
   test(`axe finds nothing on ${name} in the dark`, async ({ world }) => {
     test.slow();
-    const family = await foundCrowdedFamily(world);
+    const family = await createCrowdedFamily(world);
     const phone = await world.phoneOf(family.parent, { colorScheme: 'dark' });
     await tour(phone, family, (where) => test.step(where, () => expectAccessible(phone)));
   });

@@ -9,19 +9,19 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useColorScheme } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ConfirmationSheet } from './src/components/feedback/ConfirmationSheet';
-import { CrashGuard } from './src/components/feedback/CrashGuard';
+import { AppErrorBoundary } from './src/components/feedback/AppErrorBoundary';
 import { GestureRoot } from './src/components/layout/GestureRoot';
-import { ScreenTrees } from './src/navigation/ScreenTrees';
+import { AppNavigator } from './src/navigation/AppNavigator';
 import { restoreChildMode } from './src/services/childMode';
 import { followInviteLinks } from './src/services/inviteLinks';
-import { openApp } from './src/services/lifecycle';
+import { initApp } from './src/services/lifecycle';
 import { restoreVisits } from './src/store/visitStore';
-import { DARK_PALETTE, LIGHT_PALETTE, PaletteContext, typeface } from './src/theme';
+import { DARK_PALETTE, LIGHT_PALETTE, PaletteContext, fontFamilies } from './src/theme';
 
 const FONTS = {
-  [typeface.regular]: Nunito_500Medium,
-  [typeface.bold]: Nunito_700Bold,
-  [typeface.black]: Nunito_900Black,
+  [fontFamilies.regular]: Nunito_500Medium,
+  [fontFamilies.bold]: Nunito_700Bold,
+  [fontFamilies.black]: Nunito_900Black,
   ...Ionicons.font,
 };
 
@@ -30,7 +30,7 @@ void SplashScreen.preventAutoHideAsync();
 // None of these waits for the server.
 const opening = Promise.allSettled([
   loadAsync(FONTS),
-  openApp(),
+  initApp(),
   restoreChildMode(),
   followInviteLinks(),
   restoreVisits(),
@@ -54,7 +54,7 @@ export function App(): ReactElement {
       <SafeAreaProvider>
         <PaletteContext value={palette}>
           <StatusBar style="auto" />
-          <CrashGuard>{isOpen && <ScreenTrees />}</CrashGuard>
+          <AppErrorBoundary>{isOpen && <AppNavigator />}</AppErrorBoundary>
           <ConfirmationSheet />
         </PaletteContext>
       </SafeAreaProvider>

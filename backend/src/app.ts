@@ -1,16 +1,16 @@
 import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
-import { LIMITS, type Reply } from '@aile-panosu/core';
+import { LIMITS, type ApiResponse } from '@aile-panosu/core';
 import compression from 'compression';
 import cors from 'cors';
 import express, { type Express, type RequestHandler } from 'express';
 import { createExpressApp } from './config/httpMessages';
 import type { Settings } from './config/settings';
-import type { ApiRoute, Backend, SignedInCall } from './context';
-import { answerFailures, refuseUnknown } from './middleware/failures';
-import { limitRate } from './middleware/rateLimits';
+import type { ApiRoute, Backend, SignedInRequest } from './context';
+import { handleErrors, notFound } from './middleware/errors';
+import { rateLimiter } from './middleware/rateLimits';
 import { logRequests } from './middleware/requestLog';
-import { callerOf, requireSignIn } from './middleware/signIn';
+import { callerOf, requireSession } from './middleware/auth';
 import { securityHeaders, serveWebApp } from './middleware/webApp';
 import { isApiPath, PUBLIC_ROUTES, SIGNED_IN_ROUTES } from './routes';
 
@@ -18,9 +18,9 @@ const PREFLIGHT_CACHE_SECONDS = 7200;
 
 const readJson = express.json({ limit: LIMITS.bodyBytes, type: () => true });
 
-function answerWith({ answer }: ApiRoute, backend: Backend): RequestHandler {
+function toExpressHandler({ handler }: ApiRoute, backend: Backend): RequestHandler {
   return async (request, response) => {
-    const call: SignedInCall = {
+    const input: SignedInRequest = {
       backend,
       caller: callerOf(response),
       params: request.params,
@@ -28,10 +28,10 @@ function answerWith({ answer }: ApiRoute, backend: Backend): RequestHandler {
       body: request.body,
       readOrigin: () => `${request.protocol}://${request.host}`,
     };
-    const data = (await answer(call)) ?? {};
+    const data = (await handler(input)) ?? {};
     response.setHeader('Cache-Control', 'no-store');
     if (data instanceof Readable) await pipeline(data, response.type('json'));
-    else response.json({ ok: true, data } satisfies Reply<object>);
+    else response.json({ ok: true, data } satisfies ApiResponse<object>);
   };
 }
 
@@ -42,22 +42,24 @@ export function buildApp(backend: Backend, settings: Settings, webFolder?: strin
   app.set('trust proxy', trustedProxyHops);
 
   function mount(route: ApiRoute): void {
-    const limits = route.tightLimit ? [limitRate('tight', route.tightLimit, rateLimitFactor)] : [];
-    app[route.method](route.path, ...limits, readJson, answerWith(route, backend));
+    const limits = route.tightLimit
+      ? [rateLimiter('tight', route.tightLimit, rateLimitFactor)]
+      : [];
+    app[route.method](route.path, ...limits, readJson, toExpressHandler(route, backend));
   }
 
   // Any origin may call: a sign-in is a bearer token, which no browser sends by itself.
   const anyOrigin = cors({ maxAge: PREFLIGHT_CACHE_SECONDS });
   app.use(logRequests(backend.log), securityHeaders, anyOrigin, compression());
 
-  const web = webFolder ? serveWebApp(webFolder) : refuseUnknown;
+  const web = webFolder ? serveWebApp(webFolder) : notFound;
   app.use((request, response, next) =>
     isApiPath(request.path) ? next() : web(request, response, next),
   );
 
   PUBLIC_ROUTES.forEach(mount);
-  app.use(requireSignIn(backend), limitRate('everyday', 'account', rateLimitFactor));
+  app.use(requireSession(backend), rateLimiter('everyday', 'account', rateLimitFactor));
   SIGNED_IN_ROUTES.forEach(mount);
 
-  return app.use(refuseUnknown, answerFailures(backend.log));
+  return app.use(notFound, handleErrors(backend.log));
 }

@@ -15,12 +15,12 @@ export interface Backend {
 }
 
 export interface Caller {
-  signInId: string;
+  sessionId: string;
   userId: string;
   familyId: string | null;
 }
 
-export interface PublicCall {
+export interface PublicRequest {
   backend: Backend;
   params: unknown;
   query: unknown;
@@ -29,34 +29,34 @@ export interface PublicCall {
   readOrigin: () => string;
 }
 
-export interface SignedInCall extends PublicCall {
+export interface SignedInRequest extends PublicRequest {
   caller: Caller;
 }
 
 /** Who is asking which server. */
-export type Session = Pick<SignedInCall, 'backend' | 'caller'>;
+export type RequestContext = Pick<SignedInRequest, 'backend' | 'caller'>;
 
-export interface ApiRoute<Call = SignedInCall> {
+export interface ApiRoute<Request = SignedInRequest> {
   method: 'get' | 'post' | 'put' | 'delete';
   path: string;
   /** For a route that checks a secret or is costly: by what its few tries are counted. */
   tightLimit?: 'address' | 'account';
-  /** Returns the reply's `data` or a stream of the whole reply, or throws a `Refusal`. */
-  answer: (call: Call) => Promise<object | void> | object;
+  /** Returns the reply's `data` or a stream of the whole reply, or throws a `HttpError`. */
+  handler: (request: Request) => Promise<object | void> | object;
 }
 
-export interface UnitOfWork extends DbTransaction {
+export interface Transaction extends DbTransaction {
   /** Publishes the event once the transaction has committed. */
-  announce: (event: LiveEvent) => void;
+  publishOnCommit: (event: LiveEvent) => void;
 }
 
 export async function inTransaction<Result>(
   { database, publisher }: Backend,
-  work: (unit: UnitOfWork) => Promise<Result>,
+  work: (tx: Transaction) => Promise<Result>,
 ): Promise<Result> {
   const events: LiveEvent[] = [];
   const result = await database.transact(({ db, lock, scrub }) =>
-    work({ db, lock, scrub, announce: (event) => events.push(event) }),
+    work({ db, lock, scrub, publishOnCommit: (event) => events.push(event) }),
   );
   for (const event of events) publisher.publish(event);
   return result;

@@ -1,6 +1,6 @@
-import type { ApiRoute, PublicCall } from './context';
+import type { ApiRoute, PublicRequest } from './context';
 import { aboutRoutes } from './modules/about/about.routes';
-import { accountRoutes, entryRoutes } from './modules/accounts/accounts.routes';
+import { accountRoutes, publicAuthRoutes } from './modules/accounts/accounts.routes';
 import { childRoutes } from './modules/children/children.routes';
 import { familyRoutes } from './modules/families/families.routes';
 import { goalRoutes } from './modules/goals/goals.routes';
@@ -12,7 +12,7 @@ import { rewardRoutes } from './modules/rewards/rewards.routes';
 import { syncRoutes } from './modules/sync/sync.routes';
 import { taskRoutes } from './modules/tasks/tasks.routes';
 
-export const PUBLIC_ROUTES: ApiRoute<PublicCall>[] = [...aboutRoutes, ...entryRoutes];
+export const PUBLIC_ROUTES: ApiRoute<PublicRequest>[] = [...aboutRoutes, ...publicAuthRoutes];
 
 /** The busiest come first, since Express tries them in order. */
 export const SIGNED_IN_ROUTES: ApiRoute[] = [

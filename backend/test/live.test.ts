@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { request } from 'node:http';
 import { LIVE_CLOSE_CODES } from '@aile-panosu/core';
 import { afterEach, beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
-import { SOCKETS_PER_ACCOUNT } from '../src/modules/live/live.audience';
+import { SOCKETS_PER_ACCOUNT } from '../src/modules/live/live.subscribers';
 import {
   expectRefusal,
   MON,

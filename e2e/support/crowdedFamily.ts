@@ -30,7 +30,7 @@ function giveSavings(server, points: number) {
 }
 
 /** The longest names and titles, the largest figures, and something in every list. */
-export async function foundCrowdedFamily(world) {
+export async function createCrowdedFamily(world) {
   const parent = await world.founder({ name: NAMES[1], displayName: NAMES[0] });
   await signUpPartner(parent, { displayName: NAMES[1] });
   await parent.put('/me', { notesConsent: true });

@@ -1,8 +1,8 @@
-import type { ChangeSet, SignIn } from '@aile-panosu/core';
+import type { ChangeSet, Session } from '@aile-panosu/core';
 import type { DbConnection } from '../../backend/src/config/connection';
 import type { ApiRoute, Backend } from '../../backend/src/context';
 import { signUp } from '../../backend/src/modules/accounts/passwords.service';
-import { identifyCaller } from '../../backend/src/modules/accounts/signIns.service';
+import { authenticate } from '../../backend/src/modules/accounts/sessions.service';
 import { createLocalPublisher } from '../../backend/src/modules/live/live.publisher';
 import { SIGNED_IN_ROUTES } from '../../backend/src/routes';
 import { createLog } from '../../backend/src/utils/log';
@@ -10,7 +10,7 @@ import { createLog } from '../../backend/src/utils/log';
 const PASSWORD = 'ailepanosu';
 const CHEAPEST_PASSWORD_COST = 4;
 
-export interface DirectClient extends Pick<SignIn, 'token'> {
+export interface DirectClient extends Pick<Session, 'token'> {
   credentials: { email: string; password: string };
   /** `id` fills the `:id` of the route's path. */
   call: <Data = ChangeSet>(
@@ -34,9 +34,9 @@ export async function signUpDirectly(database: DbConnection, email: string): Pro
   const call: DirectClient['call'] = async (name, body) => {
     const route = SIGNED_IN_ROUTES.find(({ method, path }) => `${method} ${path}` === name);
     if (!route) throw new Error(`The API has no route ${name}.`);
-    const caller = await identifyCaller(backend, token);
+    const caller = await authenticate(backend, token);
     const request = { params: { id: body.id }, query: {}, body, readOrigin: () => '' };
-    return route.answer({ ...request, backend, caller }) as never;
+    return route.handler({ ...request, backend, caller }) as never;
   };
   return { credentials, token, call };
 }

@@ -4,12 +4,7 @@ import { dirname, resolve } from 'node:path';
 import { sql } from 'kysely';
 import { openDatabase, type DatabaseLocation } from '../config/database';
 import type { Db } from '../config/tables';
-import {
-  closeAfter,
-  describeDatabase,
-  withExistingDatabase,
-  withScratchFile,
-} from './databaseAccess';
+import { closeAfter, describeDatabase, withExistingDatabase, withTempFile } from './databaseAccess';
 import { describeContents, replaceAllRows } from './tables.repository';
 
 /** Copies one moment of the source, without holding up its writers. */
@@ -31,9 +26,9 @@ export async function backUp(location: DatabaseLocation, path: string): Promise<
   if (existsSync(file)) throw new Error(`${file} already exists. Give the backup a new name.`);
   const contents = await withExistingDatabase(location, async ({ db }) => {
     await mkdir(dirname(file), { recursive: true, mode: 0o700 });
-    return withScratchFile(dirname(file), async (scratch) => {
-      const written = await writeSnapshot(db, scratch);
-      await rename(scratch, file);
+    return withTempFile(dirname(file), async (tempFile) => {
+      const written = await writeSnapshot(db, tempFile);
+      await rename(tempFile, file);
       return written;
     });
   });

@@ -14,7 +14,7 @@ export function describeDatabase(location: DatabaseLocation): string {
     : location.url.replace(/\/\/.*@/, '//').replace(/\?.*/, '');
 }
 
-export function connectAsItIs(location: DatabaseLocation): DbConnection {
+export function connectWithoutMigrating(location: DatabaseLocation): DbConnection {
   return location.engine === 'sqlite'
     ? connectSqlite(location.file)
     : connectPostgres(location.url);
@@ -42,7 +42,7 @@ export async function withExistingDatabase<Result>(
 
   const blank = await openDatabase({ engine: 'sqlite', file: IN_MEMORY });
   const known = await closeAfter(blank, ({ db }) => countMigrations(db));
-  return closeAfter(connectAsItIs(location), async (database) => {
+  return closeAfter(connectWithoutMigrating(location), async (database) => {
     const applied = await countMigrations(database.db);
     if (applied === 0) throw new Error(absent);
     if (applied === known) return work(database);
@@ -52,7 +52,7 @@ export async function withExistingDatabase<Result>(
 }
 
 /** Lends a file name in a private folder, which is removed afterwards. */
-export async function withScratchFile<Result>(
+export async function withTempFile<Result>(
   parent: string,
   work: (file: string) => Promise<Result>,
 ): Promise<Result> {

@@ -8,7 +8,12 @@ import { openDatabase, type DatabaseLocation } from '../config/database';
 import { migrate } from '../config/migrate';
 import type { Db } from '../config/tables';
 import { SERVING_LOCK } from '../modules/live/live.channel';
-import { closeAfter, connectAsItIs, describeDatabase, withScratchFile } from './databaseAccess';
+import {
+  closeAfter,
+  connectWithoutMigrating,
+  describeDatabase,
+  withTempFile,
+} from './databaseAccess';
 import { describeContents, renewEpochs, replaceAllRows } from './tables.repository';
 
 const STILL_SERVING = 'A server is still running on this database. Stop it, then restore again.';
@@ -58,7 +63,7 @@ async function fillPostgres(target: DbConnection, fill: Fill): Promise<void> {
 /** One transaction, so a failure at any point leaves the present data as it was. */
 async function replaceDatabase(location: DatabaseLocation, source: Db): Promise<void> {
   const fillAlone = location.engine === 'sqlite' ? fillSqlite : fillPostgres;
-  await closeAfter(connectAsItIs(location), (target) =>
+  await closeAfter(connectWithoutMigrating(location), (target) =>
     fillAlone(target, async (db) => {
       await replaceAllRows(source, db);
       await renewEpochs(db);
@@ -76,7 +81,7 @@ export async function restoreBackup(location: DatabaseLocation, path: string): P
   const file = resolve(path);
   const place = describeDatabase(location);
   // The open copy stays readable once its name is gone, so an interrupted restore leaves none behind.
-  const source = await withScratchFile(tmpdir(), (copy) => openCheckedCopy(file, copy)).catch(
+  const source = await withTempFile(tmpdir(), (copy) => openCheckedCopy(file, copy)).catch(
     (cause: Error) => {
       throw new Error(`Nothing was changed. Cannot restore ${file}: ${cause.message}`, { cause });
     },

@@ -7,7 +7,7 @@ class Placeholder {
 
 const placeholders = new Proxy({}, { get: (_, name) => new Placeholder(name) });
 
-export type ReadyQuery<Values, Row> = (db: Db, values: Values) => Promise<Row[]>;
+export type PreparedQuery<Values, Row> = (db: Db, values: Values) => Promise<Row[]>;
 
 /**
  * For queries on the path of a mark, where building the SQL costs more than running it.
@@ -15,7 +15,7 @@ export type ReadyQuery<Values, Row> = (db: Db, values: Values) => Promise<Row[]>
  */
 export function compileOnce<Values extends object, Row>(
   build: (db: Db, values: Values) => Compilable<Row>,
-): ReadyQuery<Values, Row> {
+): PreparedQuery<Values, Row> {
   const byDialect = new WeakMap<object, CompiledQuery<Row>>();
   return async (db, values) => {
     const { adapter } = db.getExecutor();

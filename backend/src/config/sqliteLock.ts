@@ -3,7 +3,7 @@ import Sqlite from 'better-sqlite3';
 import { ensurePrivateFile } from './sqlite';
 
 /** Long enough for a server that is shutting down. */
-const PATIENCE_MS = 6000;
+const TIMEOUT_MS = 6000;
 
 /**
  * Two servers on one file would not hear each other's changes. The lock is on a file of its own, so
@@ -12,7 +12,7 @@ const PATIENCE_MS = 6000;
 export function lockForServing(file: string): { close: () => void } {
   const lockFile = join(dirname(file), 'server.lock');
   ensurePrivateFile(lockFile);
-  const lock = new Sqlite(lockFile, { timeout: PATIENCE_MS });
+  const lock = new Sqlite(lockFile, { timeout: TIMEOUT_MS });
   try {
     return lock.exec('pragma journal_mode = memory; begin exclusive');
   } catch (cause) {

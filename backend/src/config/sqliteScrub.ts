@@ -34,12 +34,12 @@ function rewriteTextTables(sqlite: Sqlite.Database): void {
 
 /** Empties the WAL, which still holds old pages. False while another process is reading them. */
 function truncateWal(sqlite: Sqlite.Database): boolean {
-  const patience = sqlite.pragma('busy_timeout', { simple: true }) as number;
+  const timeout = sqlite.pragma('busy_timeout', { simple: true }) as number;
   sqlite.pragma('busy_timeout = 0');
   try {
     return sqlite.pragma('wal_checkpoint(TRUNCATE)', { simple: true }) === 0;
   } finally {
-    sqlite.pragma(`busy_timeout = ${patience}`);
+    sqlite.pragma(`busy_timeout = ${timeout}`);
   }
 }
 

@@ -2,7 +2,7 @@ import type Sqlite from 'better-sqlite3';
 import type { SqliteDatabase, SqliteStatement } from 'kysely';
 
 /** Longer texts are bulk inserts, which come in too many lengths to be worth keeping. */
-const LONGEST_CACHED_SQL = 1000;
+const MAX_CACHED_SQL_LENGTH = 1000;
 
 /** SQLite has no booleans or arrays. These restore them by the type that the column declares. */
 const DECODERS: Record<string, (stored: unknown) => unknown> = {
@@ -50,7 +50,7 @@ export function withStatementCache(sqlite: Sqlite.Database): SqliteDatabase {
       const cached = cache.get(sql);
       if (cached) return cached;
       const statement = adapt(sqlite.prepare(sql));
-      if (sql.length <= LONGEST_CACHED_SQL) cache.set(sql, statement);
+      if (sql.length <= MAX_CACHED_SQL_LENGTH) cache.set(sql, statement);
       return statement;
     },
   };

@@ -20,7 +20,7 @@ import type {
 } from '@aile-panosu/core';
 import type { Kysely } from 'kysely';
 
-export interface Stamp {
+export interface SyncColumns {
   familyId: string;
   /** The number of the family's change that last wrote this row. */
   seq: number;
@@ -48,11 +48,11 @@ export interface ParentRecord extends Omit<Parent, 'userId'> {
   seq: number;
 }
 
-export interface ChildRecord extends Child, Stamp, Record<`${Area}Done`, number> {
+export interface ChildRecord extends Child, SyncColumns, Record<`${Area}Done`, number> {
   noteAuthorId: string | null;
 }
 
-export interface InstanceRecord extends TaskInstance, Stamp {
+export interface InstanceRecord extends TaskInstance, SyncColumns {
   /** When its task stopped being due on its day. */
   droppedAt: Instant | null;
 }
@@ -62,15 +62,15 @@ export interface Records {
   families: FamilyRecord;
   parents: ParentRecord;
   children: ChildRecord;
-  tasks: Task & Stamp;
+  tasks: Task & SyncColumns;
   instances: InstanceRecord;
-  rewards: Reward & Stamp;
-  redemptions: Redemption & Stamp;
-  badges: BadgeAward & Stamp;
-  notes: Note & Stamp & { authorId: string };
-  goals: Goal & Stamp;
-  goalSteps: GoalStep & Stamp & { childId: string };
-  restDays: RestDay & Stamp;
+  rewards: Reward & SyncColumns;
+  redemptions: Redemption & SyncColumns;
+  badges: BadgeAward & SyncColumns;
+  notes: Note & SyncColumns & { authorId: string };
+  goals: Goal & SyncColumns;
+  goalSteps: GoalStep & SyncColumns & { childId: string };
+  restDays: RestDay & SyncColumns;
 }
 
 export interface AccountRecord {
@@ -85,7 +85,7 @@ export interface AccountRecord {
   createdAt: Instant;
 }
 
-export interface SignInRecord {
+export interface SessionRecord {
   /** The hash of the token. */
   id: string;
   userId: string;
@@ -100,9 +100,9 @@ export interface TallyRecord extends Tally, Streaks {
 
 export interface Tables extends Records {
   accounts: AccountRecord;
-  signIns: SignInRecord;
+  signIns: SessionRecord;
   tallies: TallyRecord;
-  tombstones: RemovedRow & Stamp;
+  tombstones: RemovedRow & SyncColumns;
 }
 
 export type Db = Kysely<Tables>;

@@ -1,8 +1,8 @@
 import type { RequestHandler } from 'express';
 import { rateLimit } from 'express-rate-limit';
 import { MINUTE_MS } from '../utils/clock';
-import { Refusal } from '../utils/refusal';
-import { callerOf } from './signIn';
+import { HttpError } from '../utils/httpError';
+import { callerOf } from './auth';
 
 export const RATE_LIMITS = {
   /** For each route that checks a secret or is costly. */
@@ -19,7 +19,7 @@ export function rateOf(
   return { limit: Math.ceil(calls * factor), windowMs };
 }
 
-export function limitRate(
+export function rateLimiter(
   kind: keyof typeof RATE_LIMITS,
   countBy: 'address' | 'account',
   factor: number,
@@ -31,6 +31,6 @@ export function limitRate(
     legacyHeaders: false,
     // Its checks print a warning whenever a client sends a forwarding header of its own.
     validate: false,
-    handler: (_request, _response, next) => next(new Refusal('rate_limited')),
+    handler: (_request, _response, next) => next(new HttpError('rate_limited')),
   });
 }

@@ -3,7 +3,7 @@ import express, { type Request, type RequestHandler } from 'express';
 import servePrecompressed from 'express-static-gzip';
 import helmet from 'helmet';
 import { isLoopback } from '../config/settings';
-import { refuseUnknown } from './failures';
+import { notFound } from './errors';
 
 /** Expo puts a hash of the content into the name of each script, font and picture. */
 const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/;
@@ -71,5 +71,5 @@ export function serveWebApp(folder: string): RequestHandler {
     const headers = { 'Cache-Control': 'no-cache' };
     response.sendFile('index.html', { ...NO_VALIDATORS, root: folder, headers });
   };
-  return express.Router().use(page, files, refuseUnknown);
+  return express.Router().use(page, files, notFound);
 }

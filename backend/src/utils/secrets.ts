@@ -7,6 +7,6 @@ export function randomCode(length: number): string {
 }
 
 /** For random secrets, which need neither salt nor a slow hash. */
-export function digestOf(secret: string): string {
+export function hashSecret(secret: string): string {
   return hash('sha256', secret, 'base64url');
 }

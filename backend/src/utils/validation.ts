@@ -1,9 +1,9 @@
 import type { FieldRule } from '@aile-panosu/core';
 import { z } from 'zod';
-import { Refusal } from './refusal';
+import { HttpError } from './httpError';
 
 /** Keeps the reply to a body full of mistakes small. */
-const MOST_PROBLEMS = 50;
+const MAX_PROBLEMS = 50;
 
 /** A field that is tidied and judged by one of the rules that the app's forms use too. */
 function ruled<Value>(base: z.ZodType<Value>, rule: FieldRule<Value>): z.ZodType<Value> {
@@ -42,19 +42,19 @@ const nameProblem: z.core.$ZodErrorMap = ({ input }) =>
   input === undefined ? 'required' : 'invalid';
 
 /** The checked input, or a `validation` refusal that names each field's problem. */
-export function readInput<Value>(schema: z.ZodType<Value>, input: unknown): Value {
+export function parseInput<Value>(schema: z.ZodType<Value>, input: unknown): Value {
   const result = schema.safeParse(input ?? {}, { error: nameProblem });
   if (result.success) return result.data;
-  const problems = result.error.issues.slice(0, MOST_PROBLEMS).map(({ path, message }) => {
+  const problems = result.error.issues.slice(0, MAX_PROBLEMS).map(({ path, message }) => {
     // A bad item in a list of plain values is a problem of the list.
     const field = path.join('.').replace(/\.\d+$/, '') || 'body';
     return [field, message] as const;
   });
-  throw new Refusal('validation', Object.fromEntries(problems));
+  throw new HttpError('validation', Object.fromEntries(problems));
 }
 
 const idParams = z.object({ id: idField });
 
-export function readId(params: unknown): string {
-  return readInput(idParams, params).id;
+export function parseId(params: unknown): string {
+  return parseInput(idParams, params).id;
 }

@@ -51,15 +51,15 @@ test('`npm run demo` prints a sign-in to a lived-in family, and leaves nothing b
 test('a history depends on its seed alone', async () => {
   const { url, backend, close } = await startTestServer();
   onTestFinished(close);
-  async function figuresOf(seed, email) {
+  async function statsOf(seed, email) {
     const plan = { children: 1, tasks: 4, days: 20, seed, email };
     const { founder } = await makeHistory(backend.database, plan);
     const [{ pointsBalance, doneCount }] = (await syncAll(clientOf(url, founder.token))).children;
     return { pointsBalance, doneCount };
   }
-  const first = await figuresOf(1, 'a@example.com');
-  expect(await figuresOf(1, 'b@example.com')).toEqual(first);
-  expect(await figuresOf(2, 'c@example.com')).not.toEqual(first);
+  const first = await statsOf(1, 'a@example.com');
+  expect(await statsOf(1, 'b@example.com')).toEqual(first);
+  expect(await statsOf(2, 'c@example.com')).not.toEqual(first);
 });
 
 test('with --lan, the demo serves the home network and prints the command for Expo', async () => {

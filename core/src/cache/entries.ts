@@ -1,5 +1,5 @@
 import { SLOTS, type Task, type TaskInstance } from '../model/entities';
-import { rising } from './rows';
+import { ascending } from './rows';
 
 /** An instance with the task that gives it its title, picture and slot. */
 export interface TaskEntry {
@@ -7,7 +7,7 @@ export interface TaskEntry {
   task: Task;
 }
 
-const ENTRY_ORDER = rising<TaskEntry>(
+const ENTRY_ORDER = ascending<TaskEntry>(
   ({ instance }) => instance.date,
   ({ task }) => SLOTS.indexOf(task.slot),
   ({ task }) => task.createdAt,

@@ -32,7 +32,7 @@ export const NO_ROWS: RowLists = {
 };
 
 /** The cache into which a first sync is merged. */
-export function blankCache({ epoch, today, utcOffsetMinutes }: ChangeSet): FamilyCache {
+export function emptyCache({ epoch, today, utcOffsetMinutes }: ChangeSet): FamilyCache {
   return { epoch, cursor: 0, today, utcOffsetMinutes, lists: NO_ROWS, days: {} };
 }
 

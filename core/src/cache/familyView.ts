@@ -24,7 +24,7 @@ export interface FamilyView extends RowLists {
   sourceDays: InstancesByDay;
 }
 
-export const BLANK_VIEW: FamilyView = {
+export const EMPTY_VIEW: FamilyView = {
   ...NO_ROWS,
   roster: [],
   deletedChildren: [],

@@ -10,30 +10,30 @@ import {
   type ListKind,
   type RowLists,
 } from './familyCache';
-import { falling, reuse, reuseList, rising, type Order } from './rows';
+import { descending, reuse, reuseList, ascending, type Comparator } from './rows';
 
 type AnyRow = RowTypes[RowKind];
 
 const idOf = (row: AnyRow): string => ('userId' in row ? row.userId : row.id);
 
 /** Ids break ties, so that both phones show one order however the rows reached them. */
-const LIST_ORDER: { [Kind in ListKind]: Order<RowTypes[Kind]> } = {
-  families: rising(idOf),
-  parents: rising((parent) => parent.joinedAt ?? '', idOf),
-  children: rising((child) => child.createdAt, idOf),
-  tasks: rising((task) => task.createdAt, idOf),
+const LIST_ORDER: { [Kind in ListKind]: Comparator<RowTypes[Kind]> } = {
+  families: ascending(idOf),
+  parents: ascending((parent) => parent.joinedAt ?? '', idOf),
+  children: ascending((child) => child.createdAt, idOf),
+  tasks: ascending((task) => task.createdAt, idOf),
   rewards: (a, b) =>
-    a.cost - b.cost || compareTurkish(a.title, b.title) || rising<AnyRow>(idOf)(a, b),
-  redemptions: falling((redemption) => redemption.createdAt, idOf),
-  badges: rising((badge) => badge.awardedAt, idOf),
-  notes: falling((note) => note.date, idOf),
-  goals: rising((goal) => goal.endDate, idOf),
-  goalSteps: rising((step) => step.order, idOf),
-  restDays: rising((restDay) => restDay.from, idOf),
+    a.cost - b.cost || compareTurkish(a.title, b.title) || ascending<AnyRow>(idOf)(a, b),
+  redemptions: descending((redemption) => redemption.createdAt, idOf),
+  badges: ascending((badge) => badge.awardedAt, idOf),
+  notes: descending((note) => note.date, idOf),
+  goals: ascending((goal) => goal.endDate, idOf),
+  goalSteps: ascending((step) => step.order, idOf),
+  restDays: ascending((restDay) => restDay.from, idOf),
 };
 const LIST_KINDS = Object.keys(LIST_ORDER) as ListKind[];
 
-function upsert<Row extends AnyRow>(known: Row[], changed: Row[], order: Order<Row>): Row[] {
+function upsert<Row extends AnyRow>(known: Row[], changed: Row[], order: Comparator<Row>): Row[] {
   if (changed.length === 0) return known;
   const byId = new Map(known.map((row) => [idOf(row), row]));
   for (const row of changed) byId.set(idOf(row), reuse(byId.get(idOf(row)), row));
@@ -73,7 +73,7 @@ function mergeDays(known: InstancesByDay, changes: ChangeSet): InstancesByDay {
       ? { ...known }
       : filterInstances(known, ({ id, childId }) => !instanceIds.has(id) && !childIds.has(childId));
   for (const [day, instances] of Object.entries(changed)) {
-    days[day] = upsert<TaskInstance>(days[day] ?? [], instances, rising(idOf));
+    days[day] = upsert<TaskInstance>(days[day] ?? [], instances, ascending(idOf));
   }
   return days;
 }
@@ -82,7 +82,7 @@ function mergeDays(known: InstancesByDay, changes: ChangeSet): InstancesByDay {
  * Whether a reply or a push can be merged alone. After a gap, in another epoch, or as one page of
  * several, it could pair a balance with the instances of another moment, so the phone syncs instead.
  */
-export function fitsCache(cache: FamilyCache, changes: ChangeSet): boolean {
+export function canMerge(cache: FamilyCache, changes: ChangeSet): boolean {
   return changes.epoch === cache.epoch && changes.since <= cache.cursor && !changes.more;
 }
 

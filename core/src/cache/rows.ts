@@ -1,8 +1,8 @@
 type SortKey = string | number;
-export type Order<Row> = (a: Row, b: Row) => number;
+export type Comparator<Row> = (a: Row, b: Row) => number;
 
 /** Orders by the first key on which two rows differ. */
-export function rising<Row>(...keys: ((row: NoInfer<Row>) => SortKey)[]): Order<Row> {
+export function ascending<Row>(...keys: ((row: NoInfer<Row>) => SortKey)[]): Comparator<Row> {
   return (a, b) => {
     const key = keys.find((keyOf) => keyOf(a) !== keyOf(b));
     if (!key) return 0;
@@ -10,8 +10,8 @@ export function rising<Row>(...keys: ((row: NoInfer<Row>) => SortKey)[]): Order<
   };
 }
 
-export function falling<Row>(...keys: ((row: NoInfer<Row>) => SortKey)[]): Order<Row> {
-  const order = rising<Row>(...keys);
+export function descending<Row>(...keys: ((row: NoInfer<Row>) => SortKey)[]): Comparator<Row> {
+  const order = ascending<Row>(...keys);
   return (a, b) => order(b, a);
 }
 

@@ -56,7 +56,7 @@ export type LiveMessage = { type: 'ready'; cursor: number } | { type: 'changes';
 /** Why the server closed a live socket for good. Any other close is worth a reconnect. */
 export const LIVE_CLOSE_CODES = { unauthorized: 4401, no_family: 4403 } as const;
 
-export const REFUSAL_STATUS = {
+export const ERROR_STATUS = {
   validation: 400,
   invalid: 400,
   unauthorized: 401,
@@ -78,13 +78,13 @@ export const REFUSAL_STATUS = {
   rate_limited: 429,
   server_fault: 500,
 } as const;
-export type RefusalCode = keyof typeof REFUSAL_STATUS;
+export type ErrorCode = keyof typeof ERROR_STATUS;
 
-export type Reply<Data> =
+export type ApiResponse<Data> =
   | { ok: true; data: Data }
-  | { ok: false; error: { code: RefusalCode; message: string; fields?: Record<string, string> } };
+  | { ok: false; error: { code: ErrorCode; message: string; fields?: Record<string, string> } };
 
-export interface SignIn {
+export interface Session {
   token: string;
   parent: OwnParent;
 }
@@ -102,7 +102,7 @@ export interface OperatorDetails {
 }
 
 /** The reply of the public `GET /about`. */
-export interface AboutServer {
+export interface ServerInfo {
   publicUrl: string;
   operator: OperatorDetails;
 }

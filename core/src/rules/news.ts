@@ -5,7 +5,7 @@ import { firstCachedDay, wallClockAt } from './days';
 import { isAllDone, tallyOf } from './tallies';
 
 /** What one phone has told one child. */
-export interface Told {
+export interface SeenNews {
   /** Whatever happened before this day is no longer news. */
   from: Day;
   lastVisit: Day;
@@ -26,7 +26,7 @@ export type News =
   | NewsOf<'badge', BadgeKey>
   | NewsOf<'declined' | 'approved', Redemption>;
 
-interface Happening<Subject> {
+interface NewsEvent<Subject> {
   /** Names the thing and not its time, so that an undo and a new tick are the same happening. */
   key: string;
   at: Instant | null;
@@ -36,7 +36,7 @@ interface Happening<Subject> {
 /** Enough of a UUID to tell a few weeks' rows apart. */
 const keyOf = (id: string): string => id.slice(-12);
 
-function finishedDay(day: Day, entries: TaskEntry[]): Happening<Day> {
+function finishedDay(day: Day, entries: TaskEntry[]): NewsEvent<Day> {
   const instances = entries.map(({ instance }) => instance);
   const ticks = isAllDone(tallyOf(instances)) ? instances.map(({ doneAt }) => doneAt) : [];
   return { key: day, at: ticks.sort().at(-1) ?? null, subject: day };
@@ -56,7 +56,11 @@ function isOverruled({ rewardId, status, decidedAt }: Redemption, all: Redemptio
  * The record after a visit in which these keys were told. A first visit starts from today, and
  * the record reaches no further back than the cache does, so it never grows.
  */
-export function toldAfter(before: Told | undefined, today: Day, keys: string[] = []): Told {
+export function markNewsSeen(
+  before: SeenNews | undefined,
+  today: Day,
+  keys: string[] = [],
+): SeenNews {
   const oldest = firstCachedDay(today);
   // A visit made while the phone's clock ran ahead must not silence the days in between.
   const from = before && before.from < today ? before.from : today;
@@ -72,18 +76,18 @@ export function toldAfter(before: Told | undefined, today: Day, keys: string[] =
 /** What to tell the child next. A declined request comes before an approved one, to end well. */
 export function nextNews(
   view: Pick<FamilyView, 'entriesByDay' | 'badges' | 'redemptions'>,
-  told: Told,
+  seen: SeenNews,
   { childId, today, utcOffsetMinutes }: { childId: string; today: Day; utcOffsetMinutes: number },
 ): News | null {
-  const toldKeys = new Set(Object.values(told.keysByDay).flat());
+  const seenKeys = new Set(Object.values(seen.keysByDay).flat());
 
-  function untold<Kind, Subject>(
+  function unseen<Kind, Subject>(
     kind: Kind,
-    happenings: Happening<Subject>[],
+    events: NewsEvent<Subject>[],
   ): NewsOf<Kind, Subject> | null {
-    const fresh = happenings.filter(
+    const fresh = events.filter(
       ({ key, at }) =>
-        at !== null && !toldKeys.has(key) && wallClockAt(at, utcOffsetMinutes).day >= told.from,
+        at !== null && !seenKeys.has(key) && wallClockAt(at, utcOffsetMinutes).day >= seen.from,
     );
     if (fresh.length === 0) return null;
     return {
@@ -110,16 +114,16 @@ export function nextNews(
     .filter(isOwn)
     .map(({ badgeKey, awardedAt }) => ({ key: badgeKey, at: awardedAt, subject: badgeKey }));
   const requests = view.redemptions.filter(isOwn);
-  const decisions = (status: Redemption['status']): Happening<Redemption>[] =>
+  const decisions = (status: Redemption['status']): NewsEvent<Redemption>[] =>
     requests
       .filter((row) => row.status === status && !isOverruled(row, requests))
       .map((row) => ({ key: keyOf(row.id), at: row.decidedAt, subject: row }));
 
   return (
-    untold('confirmed', ticks) ??
-    untold('finished', finishes) ??
-    untold('badge', awards) ??
-    untold('declined', decisions('declined')) ??
-    untold('approved', decisions('approved'))
+    unseen('confirmed', ticks) ??
+    unseen('finished', finishes) ??
+    unseen('badge', awards) ??
+    unseen('declined', decisions('declined')) ??
+    unseen('approved', decisions('approved'))
   );
 }

@@ -4,7 +4,7 @@ import { searchKeyOf } from '../text/turkish';
 
 type KnownTask = Pick<Task, 'id' | 'childId' | 'title' | 'active' | 'deletedAt'>;
 
-export interface PackagePlace {
+export interface PackageTaskMatch {
   id: string;
   /** The child's task that already stands for the template, however it was edited since. */
   present: KnownTask | undefined;
@@ -14,11 +14,11 @@ export interface PackagePlace {
  * Where a package's template goes among the family's tasks, deleted ones included. The id is
  * derived, so that a retry and the other parent's phone name the same task.
  */
-export function placeInPlan(
+export function matchPackageTask(
   template: { id: string; titleTr: string },
   childId: string,
   tasks: readonly KnownTask[],
-): PackagePlace {
+): PackageTaskMatch {
   const own = tasks.filter((task) => task.childId === childId);
   const deletedIds = new Set(own.filter((task) => task.deletedAt !== null).map((task) => task.id));
   let id = uuidV5(template.id, childId);

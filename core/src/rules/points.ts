@@ -1,6 +1,6 @@
 import type { Child, Redemption } from '../model/entities';
 
-export interface PointsAccount {
+export interface PointsSummary {
   earned: number;
   /** In requests that wait for a parent. */
   setAside: number;
@@ -10,7 +10,7 @@ export interface PointsAccount {
 }
 
 /** Explains a balance: it is what was earned, less what is set aside and what was spent. */
-export function pointsAccountOf(child: Child, redemptions: readonly Redemption[]): PointsAccount {
+export function pointsSummaryOf(child: Child, redemptions: readonly Redemption[]): PointsSummary {
   const setAside = redemptions
     .filter(({ childId, status }) => childId === child.id && status === 'requested')
     .reduce((sum, { cost }) => sum + cost, 0);

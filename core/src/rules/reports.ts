@@ -23,13 +23,13 @@ export function dayBeside({ from, to }: DayRange, step: -1 | 1): Day {
   return shiftDay(step < 0 ? from : to, step);
 }
 
-export interface DayFigures extends Tally {
+export interface DayStats extends Tally {
   day: Day;
   isRest: boolean;
 }
 
-export interface RangeFigures {
-  days: DayFigures[];
+export interface RangeStats {
+  days: DayStats[];
   areas: AreaTally[];
   total: Tally;
   /** Of unfinished rest days too, whose tasks are in no tally but earn all the same. */
@@ -37,11 +37,11 @@ export interface RangeFigures {
 }
 
 /** What the calendar and the reports show of one child's days. */
-export function figuresOf(
+export function statsOf(
   range: DayRange,
   instances: readonly TaskInstance[],
   restDays: readonly DayRange[],
-): RangeFigures {
+): RangeStats {
   const inRange = instances.filter(({ date }) => isWithin(date, range));
   const counted = countedInstances(inRange, restDays);
   return {

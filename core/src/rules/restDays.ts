@@ -1,13 +1,13 @@
 import type { DayRange, RestDay } from '../model/entities';
 
-interface JoinedRest {
+interface MergedRestDays {
   days: DayRange;
   /** The ids of the stored ranges that `days` takes in. */
   replacedIds: string[];
 }
 
 /** A new range joined with those of one child that it overlaps, so that no day is listed twice. */
-export function joinRest(added: DayRange, stored: readonly RestDay[]): JoinedRest {
+export function mergeRestDays(added: DayRange, stored: readonly RestDay[]): MergedRestDays {
   const overlapping = stored.filter(({ from, to }) => from <= added.to && added.from <= to);
   const days = overlapping.reduce<DayRange>(
     (joined, { from, to }) => ({

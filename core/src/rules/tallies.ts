@@ -8,7 +8,7 @@ export interface Tally {
   forgiven: number;
 }
 
-export const BLANK_TALLY: Tally = { scheduled: 0, done: 0, forgiven: 0 };
+export const EMPTY_TALLY: Tally = { scheduled: 0, done: 0, forgiven: 0 };
 
 export function tallyOf(instances: readonly Pick<TaskInstance, 'status' | 'excused'>[]): Tally {
   const unfinished = instances.filter(({ status }) => status !== 'done');
@@ -66,9 +66,9 @@ export interface AreaHighlights {
 /** Null where the areas that had tasks are all equal. */
 export function areaHighlightsOf(tallies: readonly AreaTally[]): AreaHighlights | null {
   const byRate = (a: Tally, b: Tally): number => a.done * b.scheduled - b.done * a.scheduled;
-  const rising = tallies.filter(({ scheduled }) => scheduled > 0).sort(byRate);
-  const toSupport = rising[0];
-  const strongest = rising.at(-1);
+  const ascending = tallies.filter(({ scheduled }) => scheduled > 0).sort(byRate);
+  const toSupport = ascending[0];
+  const strongest = ascending.at(-1);
   if (!toSupport || !strongest || byRate(toSupport, strongest) === 0) return null;
   return { strongest, toSupport };
 }

@@ -1,7 +1,7 @@
 import type { Day } from '../model/entities';
 import { LIMITS } from '../model/limits';
 import { dateToDay, dayToDate } from '../rules/days';
-import { normalizeEmail, tidyLine, tidyText } from './turkish';
+import { normalizeEmail, normalizeLine, normalizeText } from './turkish';
 
 export type FieldProblem =
   | 'required'
@@ -16,8 +16,8 @@ export type FieldProblem =
   | 'password_too_long';
 
 /** The value to store, or what is wrong and the limit that it broke. */
-export type Checked<Value> = { value: Value } | { problem: FieldProblem; limit?: number };
-export type FieldRule<Input, Value = Input> = (input: Input) => Checked<Value>;
+export type ValidationResult<Value> = { value: Value } | { problem: FieldProblem; limit?: number };
+export type FieldRule<Input, Value = Input> = (input: Input) => ValidationResult<Value>;
 
 /** NUL and halves of surrogate pairs, which PostgreSQL cannot store. */
 const UNSTORABLE = /[\0\ud800-\udfff]/u;
@@ -26,9 +26,9 @@ const EMAIL = /^[^@]+@([^@.]+\.)+[a-z0-9-]+$/;
 const AROUND_EMAIL = /[\s,;:<>()"“”]/;
 const DAY = /^(19|20)\d\d-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
 
-function textRule(limit: number, tidy: (text: string) => string): FieldRule<string> {
+function textRule(limit: number, normalize: (text: string) => string): FieldRule<string> {
   return (input) => {
-    const value = tidy(input);
+    const value = normalize(input);
     if (UNSTORABLE.test(value)) return { problem: 'bad_character' };
     return [...value].length > limit ? { problem: 'too_long', limit } : { value };
   };
@@ -82,12 +82,12 @@ const time: FieldRule<string> = (value) =>
 
 /** Each input's rule, for the app's forms and the server's validators alike. */
 export const fieldRules = {
-  name: required(textRule(LIMITS.nameLength, tidyLine)),
-  optionalName: textRule(LIMITS.nameLength, tidyLine),
-  title: required(textRule(LIMITS.titleLength, tidyLine)),
-  note: required(textRule(LIMITS.noteLength, tidyText)),
-  optionalNote: textRule(LIMITS.noteLength, tidyText),
-  icon: textRule(LIMITS.iconLength, tidyLine),
+  name: required(textRule(LIMITS.nameLength, normalizeLine)),
+  optionalName: textRule(LIMITS.nameLength, normalizeLine),
+  title: required(textRule(LIMITS.titleLength, normalizeLine)),
+  note: required(textRule(LIMITS.noteLength, normalizeText)),
+  optionalNote: textRule(LIMITS.noteLength, normalizeText),
+  icon: textRule(LIMITS.iconLength, normalizeLine),
   email: narrowed(
     required(textRule(LIMITS.emailLength, normalizeEmail)),
     (value) => EMAIL.test(value) && !AROUND_EMAIL.test(value),
@@ -107,7 +107,7 @@ export function birthDateRule(today: Day): FieldRule<string> {
 const WHOLE_NUMBER = /^\+?(\d+|[1-9]\d{0,2}(?:[. ]\d{3})+)(?:[.,]00?)?(?: ?puan)?$/i;
 
 /** Reads "1250", "1 250", "1.250,00" and "+1.250 puan". Anything else, "1.5" too, is NaN. */
-export function readWholeNumber(text: string): number {
-  const digits = WHOLE_NUMBER.exec(tidyLine(text).normalize('NFKC'))?.[1];
+export function parseWholeNumber(text: string): number {
+  const digits = WHOLE_NUMBER.exec(normalizeLine(text).normalize('NFKC'))?.[1];
   return digits === undefined ? NaN : Number(digits.replace(/[. ]/g, ''));
 }

@@ -1,4 +1,4 @@
-import { foldCase, tidyText } from './turkish';
+import { foldCase, normalizeText } from './turkish';
 
 export const INVITE_PREFIX = 'FAMILY-';
 export const INVITE_LENGTH = 8;
@@ -14,8 +14,8 @@ const TYPED_CODE = new RegExp(`family${GAP}${HALF}${GAP}${HALF}${END}`);
 const BARE_CODE = new RegExp(`^(?!family)${HALF}${GAP}${HALF}$`);
 
 /** Finds the code in whatever was typed or pasted, a whole share message included. */
-export function readInviteCode(text: string): string | null {
-  const folded = foldCase(tidyText(text));
+export function parseInviteCode(text: string): string | null {
+  const folded = foldCase(normalizeText(text));
   // The exact form goes first: a message about "Family Demirler" must not pass for a code.
   const match = EXACT_CODE.exec(folded) ?? TYPED_CODE.exec(folded) ?? BARE_CODE.exec(folded);
   return match && INVITE_PREFIX + match.slice(1).join('').toUpperCase();

@@ -4,12 +4,12 @@ const PUNCTUATION = /[.,;:!?()/_"“”\-–—]/g;
 const INVISIBLES = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
 
 /** Text as it is stored: composed, with nothing invisible and no space at the ends. */
-export function tidyText(text: string): string {
+export function normalizeText(text: string): string {
   return text.replace(INVISIBLES, '').normalize('NFC').trim();
 }
 
-export function tidyLine(text: string): string {
-  return tidyText(text).replace(/\s+/g, ' ');
+export function normalizeLine(text: string): string {
+  return normalizeText(text).replace(/\s+/g, ' ');
 }
 
 /** Lower case in which I, İ, ı and i are one letter, whichever keyboard typed them. */
@@ -18,12 +18,12 @@ export function foldCase(text: string): string {
 }
 
 export function normalizeEmail(text: string): string {
-  return foldCase(tidyText(text));
+  return foldCase(normalizeText(text));
 }
 
 /** A key under which "Kâğıt", "KAGIT" and " kagit " are equal. */
 export function searchKeyOf(text: string): string {
-  return foldCase(tidyLine(text.replace(PUNCTUATION, ' ')))
+  return foldCase(normalizeLine(text.replace(PUNCTUATION, ' ')))
     .normalize('NFD')
     .replace(COMBINING_MARKS, '')
     .replace(/['‘’]/g, '');
@@ -55,7 +55,7 @@ export function matchesSearch(text: string, query: string): boolean {
 }
 
 export function initialOf(name: string): string {
-  const [first = ''] = tidyText(name);
+  const [first = ''] = normalizeText(name);
   return first.toLocaleUpperCase('tr');
 }
 

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { fitsCache, mergeChanges, pruneCache, shiftDay } from '../../src';
+import { canMerge, mergeChanges, pruneCache, shiftDay } from '../../src';
 import { cacheOf, changes, child, DONE, instance, NOON, task, TODAY } from './rows';
 
 const YESTERDAY = shiftDay(TODAY, -1);
@@ -50,7 +50,7 @@ describe('merging a change set', () => {
     ['another epoch', changes(2, {}, { epoch: 'restored' }), false],
     ['one page of several', changes(2, {}, { more: true }), false],
   ])('knows whether %s can be merged alone', (_, set, fits) => {
-    expect(fitsCache(cache, set)).toBe(fits);
+    expect(canMerge(cache, set)).toBe(fits);
   });
 
   test('children stay in the order in which they were added, however they arrive', () => {

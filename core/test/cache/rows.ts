@@ -1,4 +1,4 @@
-import { blankCache, EVERY_DAY, mergeChanges, openInstance } from '../../src';
+import { emptyCache, EVERY_DAY, mergeChanges, openInstance } from '../../src';
 
 export const TODAY = '2027-01-11';
 export const NOON = `${TODAY}T09:00:00.000Z`;
@@ -57,4 +57,4 @@ export const changes = (cursor, rows, fields = {}) => ({
 });
 
 /** A cache at cursor 1. */
-export const cacheOf = (rows) => mergeChanges(blankCache(changes(1, rows)), changes(1, rows));
+export const cacheOf = (rows) => mergeChanges(emptyCache(changes(1, rows)), changes(1, rows));

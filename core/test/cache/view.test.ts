@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import {
-  BLANK_VIEW,
+  EMPTY_VIEW,
   mergeChanges,
   overlayMarks,
   previewMark,
@@ -97,7 +97,7 @@ describe('the view', () => {
     instances: tasks.flatMap((one) => [instance(one), instance(one, YESTERDAY)]),
     notes: [{ id: 'note', childId: 'child-2' }],
   });
-  const view = viewOf(cache, BLANK_VIEW);
+  const view = viewOf(cache, EMPTY_VIEW);
   const titles = (entries) => entries.map((entry) => entry.task.title);
   const after = (rows) => viewOf(mergeChanges(cache, changes(2, rows)), view);
 

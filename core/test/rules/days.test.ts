@@ -10,7 +10,7 @@ import {
   instantAt,
   monthOf,
   shiftDay,
-  showDay,
+  formatDay,
   slotAt,
   wallClockAt,
   weekdayOf,
@@ -74,7 +74,7 @@ describe.each([
   test('a picked date keeps its day, and is shown as that day', () => {
     expect(dateToDay(new Date(2027, 0, 10, 0, 0))).toBe('2027-01-10');
     expect(dateToDay(new Date(2027, 0, 10, 23, 59))).toBe('2027-01-10');
-    expect(showDay('2027-01-10', 'numeric')).toBe('10.01.2027');
+    expect(formatDay('2027-01-10', 'numeric')).toBe('10.01.2027');
   });
 
   test('a child turns a year older on their birthday', () => {

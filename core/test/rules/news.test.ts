@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { daysIn, nextNews, openInstance, shiftDay, toldAfter } from '../../src';
+import { daysIn, nextNews, openInstance, shiftDay, markNewsSeen } from '../../src';
 import { MONDAY, TASK, TUESDAY, WEDNESDAY } from '../samples';
 
 const noonOf = (day) => `${day}T09:00:00.000Z`;
@@ -24,10 +24,10 @@ function visit(before, today, rows = {}) {
   const view = { entriesByDay: {}, badges: [], redemptions: [], ...rows };
   const next = (told) => nextNews(view, told, { childId: 'ada', today, utcOffsetMinutes: 180 });
   const heard = [];
-  let told = toldAfter(before, today);
+  let told = markNewsSeen(before, today);
   for (let news = next(told); news && heard.length < 10; news = next(told)) {
     heard.push(`${news.kind} ${news.subjects.length}`);
-    told = toldAfter(told, today, news.keys);
+    told = markNewsSeen(told, today, news.keys);
   }
   return { heard, told: JSON.parse(JSON.stringify(told)) };
 }

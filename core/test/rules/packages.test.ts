@@ -1,11 +1,11 @@
 import { expect, test } from 'vitest';
-import { placeInPlan } from '../../src';
+import { matchPackageTask } from '../../src';
 
 const ELIF = '0b9f6f0e-5c0a-4a57-9d51-3f1a3c1f0a01';
 const CAN = '0b9f6f0e-5c0a-4a57-9d51-3f1a3c1f0a02';
 const TEMPLATE = { id: 'make-bed', titleTr: 'Yatağını topla' };
 
-const placeAmong = (...tasks) => placeInPlan(TEMPLATE, ELIF, tasks);
+const placeAmong = (...tasks) => matchPackageTask(TEMPLATE, ELIF, tasks);
 const taskWith = (fields) => ({
   id: 'own',
   childId: ELIF,
@@ -17,7 +17,7 @@ const taskWith = (fields) => ({
 
 test('every phone names the same task for one child, and another for a sibling', () => {
   expect(placeAmong(taskWith({ childId: CAN }))).toEqual({ id: placeAmong().id });
-  expect(placeInPlan(TEMPLATE, CAN, []).id).not.toBe(placeAmong().id);
+  expect(matchPackageTask(TEMPLATE, CAN, []).id).not.toBe(placeAmong().id);
 });
 
 test('a renamed task and a typed one of the same title both stand for the template', () => {

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import {
   dayBeside,
   daysIn,
-  figuresOf,
+  statsOf,
   inWeeks,
   monthOf,
   percentOf,
@@ -23,7 +23,7 @@ test('a week sums counts, keeps %0 apart from blank, and counts a claim as pendi
     ...on(TUESDAY, 'done', 'claimed', 'claimed', 'claimed', 'claimed'),
     ...on(WEDNESDAY, 'missed', 'missed'),
   ];
-  const { days, total, points } = figuresOf(weekOf(MONDAY), instances, []);
+  const { days, total, points } = statsOf(weekOf(MONDAY), instances, []);
   expect(days.map(percentOf)).toEqual([100, 20, 0, null, null, null, null]);
   expect([percentOf(total), points]).toEqual([25, 20]);
 });
@@ -31,7 +31,7 @@ test('a week sums counts, keeps %0 apart from blank, and counts a claim as pendi
 test('an unfinished rest day is in no tally but keeps its points, and a finished one counts', () => {
   const instances = [...on(MONDAY, 'done', 'missed'), ...on(TUESDAY, 'done', 'done')];
   const range = { from: MONDAY, to: TUESDAY };
-  const { days, areas, total, points } = figuresOf(range, instances, [range]);
+  const { days, areas, total, points } = statsOf(range, instances, [range]);
   expect(days).toMatchObject([
     { isRest: true, scheduled: 0 },
     { isRest: true, scheduled: 2 },

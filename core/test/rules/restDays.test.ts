@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { joinRest } from '../../src';
+import { mergeRestDays } from '../../src';
 
 const range = (from, to) => ({ from: `2027-01-${from}`, to: `2027-01-${to}` });
 const STORED = [
@@ -13,5 +13,5 @@ test.each([
   ['around another', range(11, 15), range(11, 15), ['fever']],
   ['that touches two', range(14, 20), range(12, 22), ['fever', 'trip']],
 ])('a range %s', (_case, added, days, replacedIds) => {
-  expect(joinRest(added, STORED)).toEqual({ days, replacedIds });
+  expect(mergeRestDays(added, STORED)).toEqual({ days, replacedIds });
 });

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { birthDateRule, fieldRules, readWholeNumber, showNumber } from '../../src';
+import { birthDateRule, fieldRules, parseWholeNumber, formatNumber } from '../../src';
 import { forAll, MONDAY, TUESDAY } from '../samples';
 
 describe.each([
@@ -136,7 +136,7 @@ describe('numbers', () => {
     '+1.250 puan',
     '1250PUAN',
   ])('%j is read as 1250', (typed) => {
-    expect(readWholeNumber(typed)).toBe(1250);
+    expect(parseWholeNumber(typed)).toBe(1250);
   });
 
   // "1,000" is one in Turkish and a thousand in English, so neither is guessed.
@@ -154,12 +154,12 @@ describe('numbers', () => {
     '5 TL',
     '1 2',
   ])('%j is not read as a number', (typed) => {
-    expect(readWholeNumber(typed)).toBeNaN();
+    expect(parseWholeNumber(typed)).toBeNaN();
   });
 
   test('any number that the app shows can be typed back', () => {
     forAll(fc.nat(10_000_000), (value) => {
-      expect(readWholeNumber(showNumber(value))).toBe(value);
+      expect(parseWholeNumber(formatNumber(value))).toBe(value);
     });
   });
 });

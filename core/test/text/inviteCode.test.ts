@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { INVITE_ALPHABET, inviteLinkOf, readInviteCode } from '../../src';
+import { INVITE_ALPHABET, inviteLinkOf, parseInviteCode } from '../../src';
 import { forAll } from '../samples';
 
 const CODE = 'FAMILY-ABCD2345';
@@ -28,7 +28,7 @@ test.each([
   'https://family-calendar.example/katil/FAMILY-ABCD2345',
   'https://family-calendar.example/katil/family-abcd2345',
 ])('%j holds the code', (typed) => {
-  expect(readInviteCode(typed)).toBe(CODE);
+  expect(parseInviteCode(typed)).toBe(CODE);
 });
 
 test.each([
@@ -43,7 +43,7 @@ test.each([
   'FAMILY-ABÇD2345',
   'Kodu sana yarın yollarım',
 ])('%j holds no code', (typed) => {
-  expect(readInviteCode(typed)).toBeNull();
+  expect(parseInviteCode(typed)).toBeNull();
 });
 
 test('any code survives either keyboard and either kind of link', () => {
@@ -55,7 +55,7 @@ test('any code survives either keyboard and either kind of link', () => {
       inviteLinkOf('https://pano.example', code),
       inviteLinkOf('ailepanosu://', code),
     ];
-    for (const form of forms) expect(readInviteCode(form)).toBe(code);
+    for (const form of forms) expect(parseInviteCode(form)).toBe(code);
   });
 });
 

@@ -1,6 +1,13 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { compareTurkish, initialOf, searchFor, searchKeyOf, tidyLine, tidyText } from '../../src';
+import {
+  compareTurkish,
+  initialOf,
+  searchFor,
+  searchKeyOf,
+  normalizeLine,
+  normalizeText,
+} from '../../src';
 import { forAll } from '../samples';
 
 const finds = (query, text) => searchFor(query)(searchKeyOf(text));
@@ -63,21 +70,21 @@ describe('search', () => {
 
 describe('stored text', () => {
   test('is composed, and loses what is invisible', () => {
-    expect(tidyLine(`\ufeff ${'Çağla'.normalize('NFD')}\u00a0\t\nSu\u200e `)).toBe('Çağla Su');
+    expect(normalizeLine(`\ufeff ${'Çağla'.normalize('NFD')}\u00a0\t\nSu\u200e `)).toBe('Çağla Su');
   });
 
   test.each(['👩‍🔧 🛏️', "Ali'nin <b>notu</b> & 100%", 'Bir satır\n\nBir satır daha'])(
     'keeps %j as it is',
     (text) => {
-      expect(tidyText(text)).toBe(text);
+      expect(normalizeText(text)).toBe(text);
     },
   );
 
   test('is the same after the server tidies what the form has tidied', () => {
     const unit = fc.constantFrom(...'aIİşg \n\u00a0\u200b\u0306\u0307\ufeff');
     forAll(fc.string({ unit }), (text) => {
-      expect(tidyText(tidyText(text))).toBe(tidyText(text));
-      expect(tidyLine(tidyLine(text))).toBe(tidyLine(text));
+      expect(normalizeText(normalizeText(text))).toBe(normalizeText(text));
+      expect(normalizeLine(normalizeLine(text))).toBe(normalizeLine(text));
     });
   });
 });

@@ -1,80 +1,80 @@
-import { REFUSAL_STATUS, type Reply } from '@aile-panosu/core';
+import { ERROR_STATUS, type ApiResponse } from '@aile-panosu/core';
 import axios, { type AxiosResponse } from 'axios';
 import { serverAddress, serverAddressProblem } from '../config/server';
-import { CallFailure, failedWith } from './callFailure';
+import { RequestError, hasErrorCode } from './requestError';
 
-export const CALL_TIMEOUT_MS = 15_000;
+export const REQUEST_TIMEOUT_MS = 15_000;
 
 type Method = 'GET' | 'POST' | 'PUT' | 'DELETE';
 
 /** What the client needs from the rest of the app, which it may not import. */
-interface ClientLink {
+interface ClientHooks {
   token: () => string | null;
   hasNetwork: () => boolean;
   onContact: (hasReachedServer: boolean) => void;
   onUnauthorized: () => void;
 }
 
-let link: ClientLink | undefined;
+let hooks: ClientHooks | undefined;
 
-export function linkClient(appLink: ClientLink): void {
-  link = appLink;
+export function configureClient(appHooks: ClientHooks): void {
+  hooks = appHooks;
 }
 
 const http = axios.create({
   baseURL: serverAddress,
-  timeout: CALL_TIMEOUT_MS,
+  timeout: REQUEST_TIMEOUT_MS,
   transitional: { clarifyTimeoutError: true },
   validateStatus: () => true,
 });
 
 /** A proxy's error page or a hotel's sign-in page is no refusal: it must not roll a mark back. */
-function unwrap<Data>({ data: reply, status }: AxiosResponse<Reply<Data> | null>): Data {
+function unwrap<Data>({ data: reply, status }: AxiosResponse<ApiResponse<Data> | null>): Data {
   if (reply?.ok === true) return reply.data;
-  if (reply?.error && reply.error.code in REFUSAL_STATUS) {
-    throw new CallFailure(reply.error.code, reply.error.fields);
+  if (reply?.error && reply.error.code in ERROR_STATUS) {
+    throw new RequestError(reply.error.code, reply.error.fields);
   }
-  throw new CallFailure(status === REFUSAL_STATUS.rate_limited ? 'rate_limited' : 'server_fault');
+  throw new RequestError(status === ERROR_STATUS.rate_limited ? 'rate_limited' : 'server_fault');
 }
 
-export async function callPublic<Data>(
+export async function publicRequest<Data>(
   method: Method,
   url: string,
   data?: object,
   headers?: Record<string, string>,
 ): Promise<Data> {
-  if (serverAddressProblem || link?.hasNetwork() === false) throw new CallFailure('offline');
+  if (serverAddressProblem || hooks?.hasNetwork() === false) throw new RequestError('offline');
   const response = await http
-    .request<Reply<Data> | null>({ method, url, data, headers })
+    .request<ApiResponse<Data> | null>({ method, url, data, headers })
     .catch((error: unknown) => {
-      link?.onContact(false);
+      hooks?.onContact(false);
       const isTimeout = axios.isAxiosError(error) && error.code === 'ETIMEDOUT';
-      throw new CallFailure(isTimeout ? 'timeout' : 'offline');
+      throw new RequestError(isTimeout ? 'timeout' : 'offline');
     });
-  link?.onContact(typeof response.data?.ok === 'boolean');
+  hooks?.onContact(typeof response.data?.ok === 'boolean');
   return unwrap(response);
 }
 
 /** Used alone only by a call that ends the sign-in, since its reply still counts after that. */
-export async function callWithToken<Data>(
+export async function requestWithToken<Data>(
   method: Method,
   url: string,
   body?: object,
 ): Promise<Data> {
-  const token = link?.token();
-  if (!token) throw new CallFailure('unauthorized');
+  const token = hooks?.token();
+  if (!token) throw new RequestError('unauthorized');
   try {
-    return await callPublic<Data>(method, url, body, { Authorization: `Bearer ${token}` });
+    return await publicRequest<Data>(method, url, body, { Authorization: `Bearer ${token}` });
   } catch (error) {
-    if (failedWith(error, 'unauthorized') && link?.token() === token) link.onUnauthorized();
+    if (hasErrorCode(error, 'unauthorized') && hooks?.token() === token) hooks.onUnauthorized();
     throw error;
   }
 }
 
 /** A call as the signed-in parent. A reply that outlives its sign-in reaches no later one. */
-export function call<Data>(method: Method, url: string, body?: object): Promise<Data> {
-  const token = link?.token();
-  return callWithToken<Data>(method, url, body).finally(() => {
-    if (link?.token() !== token) throw new CallFailure('unauthorized');
+export function request<Data>(method: Method, url: string, body?: object): Promise<Data> {
+  const token = hooks?.token();
+  return requestWithToken<Data>(method, url, body).finally(() => {
+    if (hooks?.token() !== token) throw new RequestError('unauthorized');
   });
 }

@@ -1,13 +1,13 @@
 import type { ChangeSet, GoalDraft, GoalStepDraft } from '@aile-panosu/core';
-import { call } from './client';
+import { request } from './client';
 
 export const putGoal = (id: string, draft: GoalDraft): Promise<ChangeSet> =>
-  call('PUT', `/goals/${id}`, draft);
+  request('PUT', `/goals/${id}`, draft);
 
-export const deleteGoal = (id: string): Promise<ChangeSet> => call('DELETE', `/goals/${id}`);
+export const deleteGoal = (id: string): Promise<ChangeSet> => request('DELETE', `/goals/${id}`);
 
 export const putGoalStep = (id: string, draft: GoalStepDraft): Promise<ChangeSet> =>
-  call('PUT', `/goal-steps/${id}`, draft);
+  request('PUT', `/goal-steps/${id}`, draft);
 
 export const deleteGoalStep = (id: string): Promise<ChangeSet> =>
-  call('DELETE', `/goal-steps/${id}`);
+  request('DELETE', `/goal-steps/${id}`);

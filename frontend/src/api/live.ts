@@ -1,6 +1,6 @@
 import type { LiveMessage } from '@aile-panosu/core';
 import { serverAddress } from '../config/server';
-import { CALL_TIMEOUT_MS } from './client';
+import { REQUEST_TIMEOUT_MS } from './client';
 
 interface LiveListener {
   onMessage: (message: LiveMessage) => void;
@@ -12,16 +12,16 @@ interface LiveListener {
 export function openLiveSocket(token: string, { onMessage, onClose }: LiveListener): () => void {
   const socket = new WebSocket(`${serverAddress.replace(/^http/i, 'ws')}/live`);
 
-  function hangUp(): void {
+  function disconnect(): void {
     clearTimeout(answerTimer);
     socket.onopen = socket.onmessage = socket.onclose = null;
     socket.close();
   }
   function end(code?: number): void {
-    hangUp();
+    disconnect();
     onClose(code);
   }
-  const answerTimer = setTimeout(() => end(), CALL_TIMEOUT_MS);
+  const answerTimer = setTimeout(() => end(), REQUEST_TIMEOUT_MS);
 
   socket.onopen = () => socket.send(JSON.stringify({ token }));
   socket.onmessage = ({ data }: MessageEvent<string>) => {
@@ -29,5 +29,5 @@ export function openLiveSocket(token: string, { onMessage, onClose }: LiveListen
     onMessage(JSON.parse(data) as LiveMessage);
   };
   socket.onclose = ({ code }) => end(code);
-  return hangUp;
+  return disconnect;
 }

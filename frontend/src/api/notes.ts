@@ -1,7 +1,7 @@
 import type { ChangeSet, NoteDraft } from '@aile-panosu/core';
-import { call } from './client';
+import { request } from './client';
 
 export const putNote = (id: string, draft: NoteDraft): Promise<ChangeSet> =>
-  call('PUT', `/notes/${id}`, draft);
+  request('PUT', `/notes/${id}`, draft);
 
-export const deleteNote = (id: string): Promise<ChangeSet> => call('DELETE', `/notes/${id}`);
+export const deleteNote = (id: string): Promise<ChangeSet> => request('DELETE', `/notes/${id}`);

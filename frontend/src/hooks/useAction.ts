@@ -1,10 +1,10 @@
 import { useRef, useState } from 'react';
-import { CallFailure } from '../api/callFailure';
+import { RequestError } from '../api/requestError';
 import { translate } from '../locales/i18n';
-import { showNotice } from '../store/noticeStore';
+import { showToast } from '../store/toastStore';
 
-export function failureTextOf(error: unknown): string {
-  return translate(`failure.${error instanceof CallFailure ? error.code : 'server_fault'}`);
+export function errorMessageOf(error: unknown): string {
+  return translate(`failure.${error instanceof RequestError ? error.code : 'server_fault'}`);
 }
 
 export interface Action<Inputs extends unknown[]> {
@@ -16,11 +16,11 @@ export interface Action<Inputs extends unknown[]> {
 
 /**
  * Work that needs the server, with its spinner and its failure in Turkish.
- * Where the screen has no place for the failure, `asNotice` shows it as a toast.
+ * Where the screen has no place for the failure, `asToast` shows it as a toast.
  */
 export function useAction<Inputs extends unknown[]>(
   work: (...inputs: Inputs) => Promise<unknown>,
-  { asNotice = false } = {},
+  { asToast = false } = {},
 ): Action<Inputs> {
   const isRunning = useRef(false);
   const [isBusy, setBusy] = useState(false);
@@ -34,8 +34,8 @@ export function useAction<Inputs extends unknown[]>(
     try {
       await work(...inputs);
     } catch (error) {
-      if (asNotice) showNotice(failureTextOf(error), 'problem');
-      else setFailure(failureTextOf(error));
+      if (asToast) showToast(errorMessageOf(error), 'problem');
+      else setFailure(errorMessageOf(error));
     }
     isRunning.current = false;
     setBusy(false);

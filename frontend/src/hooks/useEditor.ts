@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { askBeforeClosing } from '../services/device/pageClosing';
+import { warnBeforeUnload } from '../services/device/beforeUnload';
 import { askToConfirm } from '../store/confirmationStore';
 import { useSubmitForm, type SubmitForm } from './useSubmitForm';
 
@@ -29,7 +29,7 @@ export function useEditor<Values extends FieldValues>(
   const form = useSubmitForm(initial, (values) => save(values).then(leave));
 
   const { isDirty } = form.formState;
-  useEffect(() => (isDirty ? askBeforeClosing() : undefined), [isDirty]);
+  useEffect(() => (isDirty ? warnBeforeUnload() : undefined), [isDirty]);
   usePreventRemove(isDirty, ({ data }) => {
     if (isFinished.current) return navigation.dispatch(data.action);
     const question = {

@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
-import { extent } from '../theme';
+import { sizes } from '../theme';
 
 export function useIsWide(): boolean {
   const { width, height } = useWindowDimensions();
-  return Math.min(width, height) >= extent.wideFrom;
+  return Math.min(width, height) >= sizes.wideFrom;
 }

@@ -1,4 +1,4 @@
-import { tidyText } from '@aile-panosu/core';
+import { normalizeText } from '@aile-panosu/core';
 import { updateOwnParent } from '../services/account';
 import { useAccountStore } from '../store/accountStore';
 
@@ -11,7 +11,7 @@ interface NotesConsent {
 export function useNotesConsent(storedText = ''): NotesConsent {
   const hasConsented = useAccountStore(({ parent }) => parent?.notesConsent);
   return {
-    isNeededFor: (typed) => !hasConsented && !['', storedText].includes(tidyText(typed)),
+    isNeededFor: (typed) => !hasConsented && !['', storedText].includes(normalizeText(typed)),
     give: () => updateOwnParent({ notesConsent: true }),
   };
 }

@@ -8,7 +8,7 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import { Platform, type TextInputProps } from 'react-native';
-import { CallFailure } from '../api/callFailure';
+import { RequestError } from '../api/requestError';
 import { translate } from '../locales/i18n';
 import { useAction, type Action } from './useAction';
 
@@ -35,7 +35,7 @@ export function useSubmitForm<Values extends FieldValues>(
     try {
       await send(values);
     } catch (error) {
-      const refused = error instanceof CallFailure ? Object.keys(error.fields ?? {}) : [];
+      const refused = error instanceof RequestError ? Object.keys(error.fields ?? {}) : [];
       for (const name of refused.filter((field) => field in values)) {
         form.setError(name as Path<Values>, { message: translate('fieldProblem.refused') });
       }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CrashGuard } from '../components/feedback/CrashGuard';
-import { FirstSyncWait } from '../components/feedback/FirstSyncWait';
+import { AppErrorBoundary } from '../components/feedback/AppErrorBoundary';
+import { FirstSyncFallback } from '../components/feedback/FirstSyncFallback';
 import { Page } from '../components/layout/Page';
 import type { StackRoutes, TabRoutes } from '../config/routes';
 import { useHasSynced } from '../hooks/data';
@@ -29,11 +29,11 @@ interface Props {
 export function ScreenGuard({ name, onLeave, children }: Props): ReactElement {
   const { t } = useTranslation();
   if (useHasSynced() || OPEN_BEFORE_SYNC.includes(name)) {
-    return <CrashGuard onLeave={onLeave}>{children}</CrashGuard>;
+    return <AppErrorBoundary onLeave={onLeave}>{children}</AppErrorBoundary>;
   }
   return (
     <Page title={t('appName')}>
-      <FirstSyncWait />
+      <FirstSyncFallback />
     </Page>
   );
 }

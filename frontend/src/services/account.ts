@@ -10,36 +10,36 @@ import {
   putMe,
   type OwnParentPatch,
 } from '../api/account';
-import { CallFailure, failedWith, ignoreCallFailure } from '../api/callFailure';
+import { RequestError, hasErrorCode, ignoreRequestError } from '../api/requestError';
 import { postFamily, postJoin, type Membership } from '../api/families';
 import { eraseMarksOf } from '../storage/storedMarks';
 import { useAccountStore } from '../store/accountStore';
 import { phoneTimeZone } from './device/phoneClock';
-import { beginSignIn, endSignIn, refreshOwnParent, setOwnParent } from './signInState';
+import { startSession, endSession, refreshOwnParent, setOwnParent } from './session';
 import { trySync } from './sync/changes';
 import { sendQueue } from './sync/queue';
 
 export async function signUp(email: string, password: string): Promise<void> {
-  await beginSignIn(await postSignUp(email, password));
+  await startSession(await postSignUp(email, password));
 }
 
 export async function signIn(email: string, password: string): Promise<void> {
-  await beginSignIn(await postSignIn(email, password));
+  await startSession(await postSignIn(email, password));
 }
 
 export async function recoverAccount(email: string, code: string, password: string): Promise<void> {
-  await beginSignIn(await postRecovery(email, code, password));
+  await startSession(await postRecovery(email, code, password));
 }
 
 async function leavePhone(parentId: string): Promise<void> {
-  await Promise.all([endSignIn(), eraseMarksOf(parentId)]);
+  await Promise.all([endSession(), eraseMarksOf(parentId)]);
 }
 
 /** Waits for no reply, so it works offline too. Unsent marks are dropped. */
 export async function signOut(): Promise<void> {
   const { parent } = useAccountStore.getState();
   if (!parent) return;
-  postSignOut().catch(ignoreCallFailure);
+  postSignOut().catch(ignoreRequestError);
   await leavePhone(parent.userId);
 }
 
@@ -50,15 +50,15 @@ async function enterFamily(request: Promise<Membership>): Promise<Family> {
     return family;
   } catch (error) {
     // An earlier try may have worked although its reply was lost.
-    if (failedWith(error, 'already_member')) await refreshOwnParent();
+    if (hasErrorCode(error, 'already_member')) await refreshOwnParent();
     throw error;
   }
 }
 
-export function foundFamily(name: string, displayName: string): Promise<Family> {
+export function createFamily(name: string, displayName: string): Promise<Family> {
   const request = postFamily(name, displayName, phoneTimeZone()).catch((error: unknown) => {
     // The form has no field for the zone, so one that the server does not know must not stop it.
-    if (error instanceof CallFailure && error.fields?.timeZone)
+    if (error instanceof RequestError && error.fields?.timeZone)
       return postFamily(name, displayName);
     throw error;
   });
@@ -87,7 +87,7 @@ export async function checkPassword(password: string): Promise<void> {
 
 export async function eraseMyData(password: string, eraseAccount: boolean): Promise<void> {
   const { parent } = useAccountStore.getState();
-  if (!parent) throw new CallFailure('unauthorized');
+  if (!parent) throw new RequestError('unauthorized');
   // The children may stay with the other parent, and then so do their points.
   await sendQueue();
   await deleteMe(parent.email, password, eraseAccount);

@@ -1,44 +1,45 @@
-import { toldAfter, type Day } from '@aile-panosu/core';
-import { keepOnPhone } from '../storage/keepOnPhone';
+import { markNewsSeen, type Day } from '@aile-panosu/core';
+import { persistStore } from '../storage/persistStore';
 import { readRecord } from '../storage/records';
 import { useAccountStore } from '../store/accountStore';
-import { useChildModeStore, useToldStore } from '../store/childModeStore';
+import { useChildModeStore, useSeenNewsStore } from '../store/childModeStore';
 import { useFamilyStore } from '../store/familyStore';
-import { clearNotice } from '../store/noticeStore';
-import { forgetAddress, watchStoredElsewhere } from './device/waysOut';
-import { openApp } from './lifecycle';
+import { hideToast } from '../store/toastStore';
+import { resetUrl } from './device/history';
+import { watchStorageKey } from './device/storageEvents';
+import { initApp } from './lifecycle';
 
 const MODE_KEY = 'aile.childMode';
-const TOLD_KEY = 'aile.told';
+const SEEN_NEWS_KEY = 'aile.told';
 
 export function enterChildMode(childId: string): void {
-  clearNotice();
-  forgetAddress();
+  hideToast();
+  resetUrl();
   useChildModeStore.setState({ childId });
 }
 
 export function leaveChildMode(): void {
-  forgetAddress();
+  resetUrl();
   useChildModeStore.setState({ childId: null });
 }
 
-export function noteTold(childId: string, today: Day, keys?: string[]): void {
-  useToldStore.setState((told) => ({ [childId]: toldAfter(told[childId], today, keys) }));
+export function recordSeenNews(childId: string, today: Day, keys?: string[]): void {
+  useSeenNewsStore.setState((seen) => ({ [childId]: markNewsSeen(seen[childId], today, keys) }));
 }
 
 /** With the sign-in go the family's data and the PIN. Whoever signs in next knows a password. */
 function forgetWithoutFamily(): void {
   if (useAccountStore.getState().parent?.familyId) return;
   useChildModeStore.setState(useChildModeStore.getInitialState());
-  useToldStore.setState({}, true);
+  useSeenNewsStore.setState({}, true);
 }
 
 function forgetErasedChildren(): void {
   const children = useFamilyStore.getState().cache?.lists.children;
   if (!children) return;
-  const records = Object.entries(useToldStore.getState());
+  const records = Object.entries(useSeenNewsStore.getState());
   const kept = records.filter(([childId]) => children.some(({ id }) => id === childId));
-  if (kept.length < records.length) useToldStore.setState(Object.fromEntries(kept), true);
+  if (kept.length < records.length) useSeenNewsStore.setState(Object.fromEntries(kept), true);
 }
 
 async function followStoredMode(): Promise<void> {
@@ -47,11 +48,11 @@ async function followStoredMode(): Promise<void> {
 
 export async function restoreChildMode(): Promise<void> {
   await Promise.all([
-    keepOnPhone(MODE_KEY, useChildModeStore),
-    keepOnPhone(TOLD_KEY, useToldStore),
+    persistStore(MODE_KEY, useChildModeStore),
+    persistStore(SEEN_NEWS_KEY, useSeenNewsStore),
   ]);
-  watchStoredElsewhere(MODE_KEY, () => void followStoredMode());
-  await openApp();
+  watchStorageKey(MODE_KEY, () => void followStoredMode());
+  await initApp();
   forgetWithoutFamily();
   useAccountStore.subscribe(forgetWithoutFamily);
   useFamilyStore.subscribe(forgetErasedChildren);

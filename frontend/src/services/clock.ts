@@ -35,7 +35,7 @@ export function alignClock(): void {
  * Makes a call and corrects the clock by its reply. The server read its clock between sending and
  * receiving, so the correction is the least that fits, and a slow reply spoils nothing.
  */
-export async function timeCall(request: () => Promise<ChangeSet>): Promise<ChangeSet> {
+export async function withClockSync(request: () => Promise<ChangeSet>): Promise<ChangeSet> {
   const sentAt = phoneNow();
   const changes = await request();
   const readAt = Date.parse(changes.now);

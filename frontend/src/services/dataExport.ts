@@ -1,8 +1,8 @@
 import { getExport } from '../api/account';
 import { useClockStore } from '../store/clockStore';
-import { offerJsonFile } from './device/jsonFile';
+import { shareJsonFile } from './device/jsonFile';
 
 export async function downloadFamilyData(): Promise<void> {
   const json = JSON.stringify(await getExport(), null, 2);
-  await offerJsonFile(`aile-panosu-${useClockStore.getState().today}.json`, json);
+  await shareJsonFile(`aile-panosu-${useClockStore.getState().today}.json`, json);
 }

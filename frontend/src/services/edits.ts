@@ -9,7 +9,7 @@ import type {
   RewardDraft,
   TaskDraft,
 } from '@aile-panosu/core';
-import { CallFailure, failedWith } from '../api/callFailure';
+import { RequestError, hasErrorCode } from '../api/requestError';
 import {
   deleteOrPurgeChild,
   deleteRestDay,
@@ -30,7 +30,7 @@ import { sendQueue } from './sync/queue';
 
 export async function saveFamily(draft: FamilyDraft): Promise<void> {
   const familyId = useAccountStore.getState().parent?.familyId;
-  if (!familyId) throw new CallFailure('no_family');
+  if (!familyId) throw new RequestError('no_family');
   await sendChange(() => putFamily(familyId, draft));
 }
 
@@ -71,7 +71,7 @@ export async function decideRequest(id: string, decision: Decision): Promise<voi
   try {
     await sendChange(() => postDecision(id, decision));
   } catch (error) {
-    if (failedWith(error, 'already_decided')) await trySync();
+    if (hasErrorCode(error, 'already_decided')) await trySync();
     throw error;
   }
 }

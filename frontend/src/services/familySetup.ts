@@ -1,24 +1,24 @@
-import { readInviteCode, type Family } from '@aile-panosu/core';
-import { failedWith } from '../api/callFailure';
+import { parseInviteCode, type Family } from '@aile-panosu/core';
+import { hasErrorCode } from '../api/requestError';
 import { translate } from '../locales/i18n';
 import { dropInvitation, useInvitationStore } from '../store/invitationStore';
-import { showNotice } from '../store/noticeStore';
-import { setFounding } from '../store/setupStore';
-import { foundFamily, joinFamily } from './account';
+import { showToast } from '../store/toastStore';
+import { setCreatingFamily } from '../store/setupStore';
+import { createFamily, joinFamily } from './account';
 
 /** That refusal opens the family's Board, so the form is gone before it could say why. */
 function tellIfMember(error: unknown): void {
-  if (failedWith(error, 'already_member')) {
-    showNotice(translate('failure.already_member'), 'problem');
+  if (hasErrorCode(error, 'already_member')) {
+    showToast(translate('failure.already_member'), 'problem');
   }
 }
 
-export async function foundAndShowCode(name: string, displayName: string): Promise<Family> {
-  setFounding(true);
+export async function createFamilyAndShowCode(name: string, displayName: string): Promise<Family> {
+  setCreatingFamily(true);
   try {
-    return await foundFamily(name, displayName);
+    return await createFamily(name, displayName);
   } catch (error) {
-    setFounding(false);
+    setCreatingFamily(false);
     tellIfMember(error);
     throw error;
   }
@@ -26,12 +26,12 @@ export async function foundAndShowCode(name: string, displayName: string): Promi
 
 /** Of a pasted message, only the code is sent. */
 export async function joinWithTypedCode(typed: string, displayName: string): Promise<void> {
-  const code = readInviteCode(typed) ?? '';
+  const code = parseInviteCode(typed) ?? '';
   try {
     await joinFamily(code, displayName);
   } catch (error) {
     const isFromLink = code === useInvitationStore.getState().code;
-    if (isFromLink && failedWith(error, 'invalid', 'full')) dropInvitation();
+    if (isFromLink && hasErrorCode(error, 'invalid', 'full')) dropInvitation();
     tellIfMember(error);
     throw error;
   }

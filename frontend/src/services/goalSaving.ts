@@ -1,5 +1,5 @@
-import { tidyLine, type GoalDraft } from '@aile-panosu/core';
-import { failedWith } from '../api/callFailure';
+import { normalizeLine, type GoalDraft } from '@aile-panosu/core';
+import { hasErrorCode } from '../api/requestError';
 import { readFamilyView } from '../store/viewStore';
 import { removeGoalStep, saveGoal, saveGoalStep } from './edits';
 
@@ -12,7 +12,7 @@ type SaveGoal = (draft: GoalDraft, steps: readonly TypedStep[]) => Promise<void>
 
 /** A step that the other parent removed meanwhile stays removed, and holds up no other. */
 function ignoreGone(error: unknown): void {
-  if (!failedWith(error, 'not_found')) throw error;
+  if (!hasErrorCode(error, 'not_found')) throw error;
 }
 
 /** The tick is read now, since the other parent may have set it while the form was open. */
@@ -32,7 +32,7 @@ export function goalSaverFor(goalId: string, openedWith: readonly TypedStep[]): 
   const sent = new Map<string, string | null>(openedWith.map((step) => [step.stepId, step.title]));
 
   return async (draft, typed) => {
-    const steps = typed.filter(({ title }) => tidyLine(title) !== '');
+    const steps = typed.filter(({ title }) => normalizeLine(title) !== '');
     await saveGoal(goalId, draft);
     for (const step of steps.filter(({ stepId, title }) => sent.get(stepId) !== title)) {
       sent.set(step.stepId, null);

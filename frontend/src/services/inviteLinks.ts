@@ -1,11 +1,11 @@
-import { readInviteCode } from '@aile-panosu/core';
-import { keepOnPhone } from '../storage/keepOnPhone';
+import { parseInviteCode } from '@aile-panosu/core';
+import { persistStore } from '../storage/persistStore';
 import { useAccountStore } from '../store/accountStore';
 import { dropInvitation, useInvitationStore } from '../store/invitationStore';
 import { watchLinks } from './device/links';
 
 function takeLink(link: string): void {
-  const code = readInviteCode(/\/katil\/([^/?#]+)/i.exec(link)?.[1] ?? '');
+  const code = parseInviteCode(/\/katil\/([^/?#]+)/i.exec(link)?.[1] ?? '');
   if (code) useInvitationStore.setState({ code });
 }
 
@@ -15,6 +15,6 @@ export async function followInviteLinks(): Promise<void> {
     const hasEnteredFamily = before.parent?.familyId === null && parent?.familyId;
     if (hasEnteredFamily) dropInvitation();
   });
-  await keepOnPhone('aile.invitation', useInvitationStore);
+  await persistStore('aile.invitation', useInvitationStore);
   await watchLinks(takeLink);
 }

@@ -1,30 +1,30 @@
-import { linkClient } from '../api/client';
+import { configureClient } from '../api/client';
 import { useAccountStore } from '../store/accountStore';
-import { noteContact, useConnectionStore } from '../store/connectionStore';
+import { setServerReachable, useConnectionStore } from '../store/connectionStore';
 import { useFamilyStore } from '../store/familyStore';
 import { advanceClock, runClock } from './clock';
 import { watchForeground } from './device/foreground';
-import { eraseOfferedFiles } from './device/jsonFile';
+import { eraseSharedFiles } from './device/jsonFile';
 import { watchNetwork } from './device/network';
-import { watchOtherTabs } from './device/otherTabs';
-import { keepReminders, reconcileReminders } from './reminders/reconcile';
+import { watchOtherTabs } from './device/storageEvents';
+import { watchReminders, reconcileReminders } from './reminders/reconcile';
 import { loadReminderSettings } from './reminders/settings';
-import { endSignIn, refreshOwnParent, restoreSignIn } from './signInState';
-import { hurryCacheSave, keepCache } from './sync/cacheKeeper';
-import { followMidnight, relink } from './sync/link';
+import { endSession, refreshOwnParent, restoreSession } from './session';
+import { flushCacheSave, persistCache } from './sync/cachePersistence';
+import { followMidnight, reconnect } from './sync/connection';
 import { loadStoredMarks, trySendQueue } from './sync/queue';
 
 let opening: Promise<void> | undefined;
 
 function catchUp(): void {
   advanceClock();
-  relink();
+  reconnect();
   void refreshOwnParent();
 }
 
 function followAccount(): void {
   useAccountStore.subscribe(({ token, parent }, before) => {
-    if (token !== before.token || parent?.familyId !== before.parent?.familyId) relink();
+    if (token !== before.token || parent?.familyId !== before.parent?.familyId) reconnect();
   });
   // A partner becomes the founder when the founder leaves.
   useFamilyStore.subscribe(({ cache }, { cache: before }) => {
@@ -39,16 +39,16 @@ function followDevice(): void {
   });
   watchForeground((isInFront) => {
     if (isInFront) catchUp();
-    else hurryCacheSave();
+    else flushCacheSave();
     void reconcileReminders();
   });
   watchOtherTabs(() => void loadStoredMarks().then(trySendQueue));
 }
 
 async function readStorage(): Promise<void> {
-  await restoreSignIn();
+  await restoreSession();
   const { parent } = useAccountStore.getState();
-  await Promise.all([keepCache(parent), loadStoredMarks(), loadReminderSettings()]);
+  await Promise.all([persistCache(parent), loadStoredMarks(), loadReminderSettings()]);
 }
 
 function startBackgroundWork(): void {
@@ -56,22 +56,22 @@ function startBackgroundWork(): void {
   followDevice();
   catchUp();
   runClock(followMidnight);
-  keepReminders();
-  eraseOfferedFiles();
+  watchReminders();
+  eraseSharedFiles();
 }
 
 async function open(): Promise<void> {
-  linkClient({
+  configureClient({
     token: () => useAccountStore.getState().token,
     hasNetwork: () => useConnectionStore.getState().hasNetwork,
-    onContact: noteContact,
-    onUnauthorized: () => void endSignIn(),
+    onContact: setServerReachable,
+    onUnauthorized: () => void endSession(),
   });
   // Even with its storage unreadable, the app can work from the server.
   await readStorage().finally(startBackgroundWork);
 }
 
 /** Resolves once what the phone has stored is in the stores. No request holds it up. */
-export function openApp(): Promise<void> {
+export function initApp(): Promise<void> {
   return (opening ??= open());
 }

@@ -3,7 +3,7 @@ import { useAccountStore } from '../store/accountStore';
 import { useQueueStore } from '../store/queueStore';
 import { useViewStore } from '../store/viewStore';
 import { serverNow } from './clock';
-import { enqueue, showRefusal } from './sync/queue';
+import { enqueue, showMarkError } from './sync/queue';
 
 /** Later than every tap that the phone knows of, so that what a parent does last also wins. */
 function tapTimeOn({ markedAt, claimedAt, returnedAt }: TaskInstance): Instant {
@@ -23,7 +23,7 @@ export function markInstance(instance: TaskInstance, status: MarkStatus): boolea
   const mark = { parentId: parent.userId, instance: current, status, at: tapTimeOn(current) };
   const outcome = previewMark(preview, mark);
   if ('refusal' in outcome) {
-    showRefusal(outcome.refusal);
+    showMarkError(outcome.refusal);
     return false;
   }
   enqueue(mark);

@@ -1,4 +1,4 @@
-import { placeInPlan } from '@aile-panosu/core';
+import { matchPackageTask } from '@aile-panosu/core';
 import { templatesOf, type TaskPackage } from '../content/library';
 import { readFamilyView } from '../store/viewStore';
 import { saveTasks } from './edits';
@@ -19,7 +19,7 @@ export async function addPackage(pack: TaskPackage, childId: string): Promise<Pa
   const tasks = [...readFamilyView().tasksById.values()];
   const places = templatesOf(pack).map((template) => ({
     template,
-    ...placeInPlan(template, childId, tasks),
+    ...matchPackageTask(template, childId, tasks),
   }));
   const drafts = places
     .filter(({ present }) => !present)

@@ -1,7 +1,7 @@
 import { ageOn, type Day, type TaskInstance } from '@aile-panosu/core';
 import { translate } from '../locales/i18n';
 import { pickLine } from '../locales/pickLine';
-import { showNotice } from '../store/noticeStore';
+import { showToast } from '../store/toastStore';
 import { markInstance } from './marks';
 
 const OLDER_FROM_AGE = 9;
@@ -11,5 +11,5 @@ export function confirmWithPraise(instance: TaskInstance, birthDate: Day, name?:
   if (!markInstance(instance, 'done')) return;
   const age = ageOn(birthDate, instance.date) < OLDER_FROM_AGE ? 'younger' : 'older';
   const line = pickLine(translate(`praise.${age}.${instance.area}`, { returnObjects: true }));
-  showNotice(translate(name ? 'praise.sayTo' : 'praise.sayAloud', { line, name }), 'praise');
+  showToast(translate(name ? 'praise.sayTo' : 'praise.sayAloud', { line, name }), 'praise');
 }

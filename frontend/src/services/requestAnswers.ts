@@ -1,7 +1,7 @@
-import { failedWith } from '../api/callFailure';
+import { hasErrorCode } from '../api/requestError';
 import type { Decision } from '../api/rewards';
 import { translate } from '../locales/i18n';
-import { showNotice } from '../store/noticeStore';
+import { showToast } from '../store/toastStore';
 import { readFamilyView } from '../store/viewStore';
 import { decideRequest } from './edits';
 
@@ -10,11 +10,11 @@ export async function answerRequest(id: string, decision: Decision): Promise<voi
   const wording = await decideRequest(id, decision).then(
     () => 'decided' as const,
     (error: unknown) => {
-      if (failedWith(error, 'already_decided')) return 'decidedByOther' as const;
+      if (hasErrorCode(error, 'already_decided')) return 'decidedByOther' as const;
       throw error;
     },
   );
   const status = readFamilyView().redemptions.find((request) => request.id === id)?.status;
   const isKnown = status === 'approved' || status === 'declined';
-  showNotice(translate(isKnown ? `store.${wording}.${status}` : 'failure.already_decided'));
+  showToast(translate(isKnown ? `store.${wording}.${status}` : 'failure.already_decided'));
 }

@@ -1,11 +1,11 @@
-import { joinRest, type DayRange } from '@aile-panosu/core';
+import { mergeRestDays, type DayRange } from '@aile-panosu/core';
 import { readFamilyView } from '../store/viewStore';
 import { removeRestDay, saveRestDay } from './edits';
 
 /** The wider range is saved before those inside it go, so a failure half-way loses no day. */
 export async function addRestDays(newId: string, childId: string, added: DayRange): Promise<void> {
   const stored = readFamilyView().restDays.filter((rest) => rest.childId === childId);
-  const { days, replacedIds } = joinRest(added, stored);
+  const { days, replacedIds } = mergeRestDays(added, stored);
   const [id = newId, ...spareIds] = replacedIds;
   await saveRestDay(id, { childId, ...days });
   await Promise.all(spareIds.map(removeRestDay));

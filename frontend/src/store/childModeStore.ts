@@ -1,4 +1,4 @@
-import { NO_WRONG_TRIES, type Told, type WrongTries } from '@aile-panosu/core';
+import { NO_WRONG_TRIES, type SeenNews, type WrongTries } from '@aile-panosu/core';
 import { create } from 'zustand';
 
 interface ChildModeState {
@@ -13,4 +13,4 @@ export const useChildModeStore = create<ChildModeState>(() => ({
 }));
 
 /** What this phone has told each child, by the child's id. */
-export const useToldStore = create<Record<string, Told>>(() => ({}));
+export const useSeenNewsStore = create<Record<string, SeenNews>>(() => ({}));

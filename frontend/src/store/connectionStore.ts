@@ -15,6 +15,6 @@ export const useConnectionStore = create<ConnectionState>(() => ({
   isLive: false,
 }));
 
-export function noteContact(hasReachedServer: boolean): void {
+export function setServerReachable(hasReachedServer: boolean): void {
   useConnectionStore.setState(({ hasNetwork }) => ({ isOnline: hasNetwork && hasReachedServer }));
 }

@@ -3,17 +3,21 @@ import { useAccountStore } from './accountStore';
 
 interface SetupState {
   /** Keeps Family Setup open after the family exists, until its code has been shown. */
-  isFounding: boolean;
+  isCreatingFamily: boolean;
   /** A sign-in has ended since the app opened, so Welcome starts on signing in. */
   wasSignedOut: boolean;
 }
 
-export const useSetupStore = create<SetupState>(() => ({ isFounding: false, wasSignedOut: false }));
+export const useSetupStore = create<SetupState>(() => ({
+  isCreatingFamily: false,
+  wasSignedOut: false,
+}));
 
-export function setFounding(isFounding: boolean): void {
-  useSetupStore.setState({ isFounding });
+export function setCreatingFamily(isCreatingFamily: boolean): void {
+  useSetupStore.setState({ isCreatingFamily });
 }
 
 useAccountStore.subscribe(({ parent }, before) => {
-  if (before.parent && !parent) useSetupStore.setState({ isFounding: false, wasSignedOut: true });
+  if (before.parent && !parent)
+    useSetupStore.setState({ isCreatingFamily: false, wasSignedOut: true });
 });

@@ -1,5 +1,5 @@
 import {
-  BLANK_VIEW,
+  EMPTY_VIEW,
   overlayMarks,
   projectCache,
   viewOf,
@@ -19,7 +19,7 @@ interface ViewState {
 }
 
 /** Follows the cache, the queue and the clock. Nothing else writes to it. */
-export const useViewStore = create<ViewState>(() => ({ preview: null, view: BLANK_VIEW }));
+export const useViewStore = create<ViewState>(() => ({ preview: null, view: EMPTY_VIEW }));
 
 export function readFamilyView(): FamilyView {
   return useViewStore.getState().view;
@@ -31,7 +31,7 @@ let projected: FamilyCache | null = null;
 function show(preview: FamilyCache | null): void {
   useViewStore.setState({
     preview,
-    view: preview ? viewOf(preview, readFamilyView()) : BLANK_VIEW,
+    view: preview ? viewOf(preview, readFamilyView()) : EMPTY_VIEW,
   });
 }
 

@@ -1,6 +1,6 @@
 import { tintOf, type Palette, type Tone } from './palette';
 
-const INKS = ['text', 'onPastel', 'onFill'] as const;
+const FOREGROUNDS = ['text', 'onPastel', 'onFill'] as const;
 /** A little above 4.5, for the rounding of the tint. */
 const READABLE = 4.6;
 const THINNING = 0.03;
@@ -22,8 +22,8 @@ function contrastOf(one: number[], other: number[]): number {
 }
 
 interface DayShade {
-  ground: string;
-  ink: Tone;
+  background: string;
+  foreground: Tone;
 }
 
 /** A child's colour on a card, stronger as more is done, and thinned where no ink would be readable. */
@@ -34,8 +34,10 @@ export function dayShadeOf(color: string, percent: number, palette: Palette): Da
     const seen = channelsOf(color).map(
       (value, at) => value * strength + (card[at] ?? 0) * (1 - strength),
     );
-    const ink = INKS.find((tone) => contrastOf(channelsOf(palette[tone]), seen) >= READABLE);
-    if (ink) return { ground: tintOf(color, strength), ink };
+    const foreground = FOREGROUNDS.find(
+      (tone) => contrastOf(channelsOf(palette[tone]), seen) >= READABLE,
+    );
+    if (foreground) return { background: tintOf(color, strength), foreground };
   }
-  return { ground: tintOf(color, 0), ink: 'text' };
+  return { background: tintOf(color, 0), foreground: 'text' };
 }

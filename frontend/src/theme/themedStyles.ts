@@ -1,6 +1,6 @@
 import { createContext, useContext } from 'react';
 import { StyleSheet, type ViewStyle } from 'react-native';
-import { extent } from './measures';
+import { sizes } from './dimensions';
 import { DARK_PALETTE, LIGHT_PALETTE, type Palette } from './palette';
 
 export const PaletteContext = createContext(LIGHT_PALETTE);
@@ -25,7 +25,7 @@ export function raisedSurface(palette: Palette): ViewStyle {
   return {
     backgroundColor: palette.card,
     borderColor: palette.border,
-    borderWidth: extent.line,
+    borderWidth: sizes.line,
     boxShadow: `0 4px 12px ${palette.shadow}`,
   };
 }

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { CHILD_COLORS } from '../../src/theme/childLooks';
+import { CHILD_COLORS } from '../../src/theme/childAppearance';
 import { dayShadeOf } from '../../src/theme/dayShades';
 import { DARK_PALETTE, LIGHT_PALETTE } from '../../src/theme/palette';
 
@@ -14,13 +14,13 @@ describe.each([
   test('a day’s number is readable at any percentage, in colours that we do not offer too', () => {
     for (const color of [...Object.values(CHILD_COLORS), '#000000', '#FFFFFF', '#808080']) {
       for (let percent = 0; percent <= 100; percent += 1) {
-        const { ground, ink } = dayShadeOf(color, percent, palette);
-        const tint = bytesOf(ground);
+        const { background, foreground } = dayShadeOf(color, percent, palette);
+        const tint = bytesOf(background);
         const seen = bytesOf(palette.card).map(
           (card, at) => card + ((tint[at] - card) * tint[3]) / 255,
         );
-        const lights = [lightOf(seen), lightOf(bytesOf(palette[ink]))];
-        expect(Math.max(...lights) / Math.min(...lights), ground).toBeGreaterThanOrEqual(4.5);
+        const lights = [lightOf(seen), lightOf(bytesOf(palette[foreground]))];
+        expect(Math.max(...lights) / Math.min(...lights), background).toBeGreaterThanOrEqual(4.5);
       }
     }
   });
@@ -28,7 +28,7 @@ describe.each([
   test('more done is a stronger tint', () => {
     for (const color of Object.values(CHILD_COLORS)) {
       const alphas = [0, 1, 50, 99, 100].map(
-        (percent) => bytesOf(dayShadeOf(color, percent, palette).ground)[3],
+        (percent) => bytesOf(dayShadeOf(color, percent, palette).background)[3],
       );
       expect(alphas).toEqual([...new Set(alphas)].sort((a, b) => a - b));
     }

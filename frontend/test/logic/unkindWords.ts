@@ -1,4 +1,4 @@
-import { tidyLine } from '@aile-panosu/core';
+import { normalizeLine } from '@aile-panosu/core';
 
 // Turkish adds suffixes, so each entry also stands for every word that starts with it.
 const UNKIND_WORDS = {
@@ -33,5 +33,5 @@ const UNKIND = new RegExp(
 );
 
 export function unkindWordsIn(text) {
-  return tidyLine(text).toLocaleLowerCase('tr').match(UNKIND) ?? [];
+  return normalizeLine(text).toLocaleLowerCase('tr').match(UNKIND) ?? [];
 }

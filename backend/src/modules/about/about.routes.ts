@@ -1,13 +1,13 @@
-import type { AboutServer } from '@aile-panosu/core';
-import type { ApiRoute, PublicCall } from '../../context';
+import type { ServerInfo } from '@aile-panosu/core';
+import type { ApiRoute, PublicRequest } from '../../context';
 import { probeDatabase } from './about.repository';
 
-export const aboutRoutes: ApiRoute<PublicCall>[] = [
-  { method: 'get', path: '/health', answer: ({ backend }) => probeDatabase(backend.database.db) },
+export const aboutRoutes: ApiRoute<PublicRequest>[] = [
+  { method: 'get', path: '/health', handler: ({ backend }) => probeDatabase(backend.database.db) },
   {
     method: 'get',
     path: '/about',
-    answer: ({ backend: { about }, readOrigin }): AboutServer => ({
+    handler: ({ backend: { about }, readOrigin }): ServerInfo => ({
       ...about,
       publicUrl: about.publicUrl ?? readOrigin(),
     }),

@@ -1,7 +1,7 @@
 import type { AccountRecord, Db, ParentRecord } from '../../config/tables';
 
 /** A parent who is in no family and has given no name. */
-export const BLANK_PARENT = { familyId: null, displayName: '', role: null, joinedAt: null, seq: 0 };
+export const EMPTY_PARENT = { familyId: null, displayName: '', role: null, joinedAt: null, seq: 0 };
 
 export function findAccount(
   db: Db,
@@ -25,7 +25,7 @@ export async function insertAccount(
   if (!inserted) return false;
   await db
     .insertInto('parents')
-    .values({ ...BLANK_PARENT, id: account.id })
+    .values({ ...EMPTY_PARENT, id: account.id })
     .execute();
   return true;
 }

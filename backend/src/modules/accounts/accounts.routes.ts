@@ -1,5 +1,5 @@
-import { inTransaction, type ApiRoute, type PublicCall } from '../../context';
-import { readInput } from '../../utils/validation';
+import { inTransaction, type ApiRoute, type PublicRequest } from '../../context';
+import { parseInput } from '../../utils/validation';
 import {
   credentialsSchema,
   passwordChangeSchema,
@@ -11,26 +11,26 @@ import {
 import { changePassword, confirmPassword, signIn, signUp } from './passwords.service';
 import { readOwnParent, saveProfile } from './profile.service';
 import { recoverAccount } from './recovery.service';
-import { endSignIns } from './signIns.service';
+import { endSessions } from './sessions.service';
 
-export const entryRoutes: ApiRoute<PublicCall>[] = [
+export const publicAuthRoutes: ApiRoute<PublicRequest>[] = [
   {
     method: 'post',
     path: '/auth/signup',
     tightLimit: 'address',
-    answer: ({ backend, body }) => signUp(backend, readInput(signUpSchema, body)),
+    handler: ({ backend, body }) => signUp(backend, parseInput(signUpSchema, body)),
   },
   {
     method: 'post',
     path: '/auth/login',
     tightLimit: 'address',
-    answer: ({ backend, body }) => signIn(backend, readInput(credentialsSchema, body)),
+    handler: ({ backend, body }) => signIn(backend, parseInput(credentialsSchema, body)),
   },
   {
     method: 'post',
     path: '/auth/recover',
     tightLimit: 'address',
-    answer: ({ backend, body }) => recoverAccount(backend, readInput(recoverySchema, body)),
+    handler: ({ backend, body }) => recoverAccount(backend, parseInput(recoverySchema, body)),
   },
 ];
 
@@ -38,34 +38,36 @@ export const accountRoutes: ApiRoute[] = [
   {
     method: 'post',
     path: '/auth/logout',
-    answer: ({ backend, caller }) =>
-      inTransaction(backend, (unit) => endSignIns(unit, caller.userId, { only: caller.signInId })),
+    handler: ({ backend, caller }) =>
+      inTransaction(backend, (tx) => endSessions(tx, caller.userId, { only: caller.sessionId })),
   },
   {
     method: 'get',
     path: '/me',
-    answer: async ({ backend, caller }) => ({
+    handler: async ({ backend, caller }) => ({
       parent: await readOwnParent(backend.database.db, caller.userId),
     }),
   },
   {
     method: 'put',
     path: '/me',
-    answer: async (call) => ({
-      parent: await saveProfile(call, readInput(profileSchema, call.body)),
+    handler: async (request) => ({
+      parent: await saveProfile(request, parseInput(profileSchema, request.body)),
     }),
   },
   {
     method: 'post',
     path: '/me/password',
     tightLimit: 'account',
-    answer: (call) => changePassword(call, readInput(passwordChangeSchema, call.body)),
+    handler: (request) => changePassword(request, parseInput(passwordChangeSchema, request.body)),
   },
   {
     method: 'post',
     path: '/me/password/check',
     tightLimit: 'account',
-    answer: (call) =>
-      confirmPassword(call, readInput(passwordCheckSchema, call.body).password).then(() => ({})),
+    handler: (request) =>
+      confirmPassword(request, parseInput(passwordCheckSchema, request.body).password).then(
+        () => ({}),
+      ),
   },
 ];

@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { fieldRules, type SignIn } from '@aile-panosu/core';
+import { fieldRules, type Session } from '@aile-panosu/core';
 import bcrypt from 'bcrypt';
 import type { AccountRecord } from '../../config/tables';
-import { inTransaction, type Backend, type Session, type UnitOfWork } from '../../context';
+import { inTransaction, type Backend, type RequestContext, type Transaction } from '../../context';
 import { instantNow } from '../../utils/clock';
-import { Refusal } from '../../utils/refusal';
+import { HttpError } from '../../utils/httpError';
 import { findAccount, insertAccount, updateAccount } from './accounts.repository';
 import type { Credentials, PasswordChange } from './accounts.validator';
 import { lockProfile } from './profile.service';
-import { beginSignIn, endSignIns } from './signIns.service';
+import { createSession, endSessions } from './sessions.service';
 
 export const NO_RECOVERY = { recoveryCodeHash: null, recoveryExpiresAt: null };
 
@@ -23,45 +23,49 @@ async function isPasswordOf({ passwordHash }: AccountRecord, password: string): 
 }
 
 /** Passwords are checked before the transaction, since bcrypt is slow. This sees that it still holds. */
-export async function lockCheckedAccount(unit: UnitOfWork, checked: AccountRecord): Promise<void> {
-  const { account } = await lockProfile(unit, checked.id);
-  if (account.passwordHash !== checked.passwordHash) throw new Refusal('unauthorized');
+export async function lockCheckedAccount(tx: Transaction, checked: AccountRecord): Promise<void> {
+  const { account } = await lockProfile(tx, checked.id);
+  if (account.passwordHash !== checked.passwordHash) throw new HttpError('unauthorized');
 }
 
-export async function signUp(backend: Backend, { email, password }: Credentials): Promise<SignIn> {
+export async function signUp(backend: Backend, { email, password }: Credentials): Promise<Session> {
   const passwordHash = await hashPassword(backend, password);
-  return inTransaction(backend, async (unit) => {
+  return inTransaction(backend, async (tx) => {
     const account = { id: randomUUID(), email, passwordHash, createdAt: instantNow() };
-    if (!(await insertAccount(unit.db, account))) throw new Refusal('email_taken');
-    return beginSignIn(unit, account.id);
+    if (!(await insertAccount(tx.db, account))) throw new HttpError('email_taken');
+    return createSession(tx, account.id);
   });
 }
 
-export async function signIn(backend: Backend, { email, password }: Credentials): Promise<SignIn> {
+export async function signIn(backend: Backend, { email, password }: Credentials): Promise<Session> {
   const account = await findAccount(backend.database.db, 'email', email);
-  if (!account || !(await isPasswordOf(account, password))) throw new Refusal('wrong_credentials');
-  return inTransaction(backend, async (unit) => {
-    await lockCheckedAccount(unit, account);
-    return beginSignIn(unit, account.id);
+  if (!account || !(await isPasswordOf(account, password)))
+    throw new HttpError('wrong_credentials');
+  return inTransaction(backend, async (tx) => {
+    await lockCheckedAccount(tx, account);
+    return createSession(tx, account.id);
   });
 }
 
 /** A signed-in parent's confirmation. A wrong one does not sign them out. */
 export async function confirmPassword(
-  { backend, caller }: Session,
+  { backend, caller }: RequestContext,
   password: string,
 ): Promise<AccountRecord> {
   const account = await findAccount(backend.database.db, 'id', caller.userId);
-  if (!account || !(await isPasswordOf(account, password))) throw new Refusal('wrong_password');
+  if (!account || !(await isPasswordOf(account, password))) throw new HttpError('wrong_password');
   return account;
 }
 
-export async function changePassword(session: Session, passwords: PasswordChange): Promise<void> {
-  const account = await confirmPassword(session, passwords.currentPassword);
-  const passwordHash = await hashPassword(session.backend, passwords.newPassword);
-  await inTransaction(session.backend, async (unit) => {
-    await lockCheckedAccount(unit, account);
-    await updateAccount(unit.db, account.id, { ...NO_RECOVERY, passwordHash });
-    await endSignIns(unit, account.id, { except: session.caller.signInId });
+export async function changePassword(
+  context: RequestContext,
+  passwords: PasswordChange,
+): Promise<void> {
+  const account = await confirmPassword(context, passwords.currentPassword);
+  const passwordHash = await hashPassword(context.backend, passwords.newPassword);
+  await inTransaction(context.backend, async (tx) => {
+    await lockCheckedAccount(tx, account);
+    await updateAccount(tx.db, account.id, { ...NO_RECOVERY, passwordHash });
+    await endSessions(tx, account.id, { except: context.caller.sessionId });
   });
 }

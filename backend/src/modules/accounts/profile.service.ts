@@ -1,8 +1,8 @@
 import { NOTES_CONSENT_VERSION, type OwnParent } from '@aile-panosu/core';
 import type { AccountRecord, Db, ParentRecord } from '../../config/tables';
-import { inTransaction, type Session, type UnitOfWork } from '../../context';
+import { inTransaction, type RequestContext, type Transaction } from '../../context';
 import { instantNow } from '../../utils/clock';
-import { Refusal } from '../../utils/refusal';
+import { HttpError } from '../../utils/httpError';
 import { toWire } from '../changes/change';
 import { runParentChange } from '../changes/changes.service';
 import { updateRow } from '../changes/rows.repository';
@@ -20,12 +20,12 @@ interface Profile {
 export async function requireProfile(db: Db, userId: string): Promise<Profile> {
   const account = await findAccount(db, 'id', userId);
   const parent = await findParent(db, userId);
-  if (!account || !parent) throw new Refusal('unauthorized');
+  if (!account || !parent) throw new HttpError('unauthorized');
   return { account, parent };
 }
 
 /** While the lock is held, the account keeps its password and stays in or out of its family. */
-export async function lockProfile({ db, lock }: UnitOfWork, userId: string): Promise<Profile> {
+export async function lockProfile({ db, lock }: Transaction, userId: string): Promise<Profile> {
   await lock(userId);
   return requireProfile(db, userId);
 }
@@ -50,21 +50,24 @@ async function savePrivateEdits(
   }
 }
 
-export function saveProfile({ backend, caller }: Session, edits: ProfileEdits): Promise<OwnParent> {
+export function saveProfile(
+  { backend, caller }: RequestContext,
+  edits: ProfileEdits,
+): Promise<OwnParent> {
   const { displayName, notesConsent } = edits;
-  return inTransaction(backend, async (unit) => {
-    const { account, parent } = await lockProfile(unit, caller.userId);
+  return inTransaction(backend, async (tx) => {
+    const { account, parent } = await lockProfile(tx, caller.userId);
     if (parent.familyId !== null) {
-      await runParentChange(unit, toWire('parents', parent), async (change) => {
+      await runParentChange(tx, toWire('parents', parent), async (change) => {
         // Read again under the family's lock: the role changes when the other parent leaves.
-        const seated = (await requireProfile(unit.db, parent.id)).parent;
+        const seated = (await requireProfile(tx.db, parent.id)).parent;
         await updateRow(change, 'parents', seated, { displayName });
         if (notesConsent === false) await eraseNotesOf(change, parent.id);
       });
     } else if (displayName !== undefined) {
-      await updateLoneParent(unit.db, parent.id, { displayName });
+      await updateLoneParent(tx.db, parent.id, { displayName });
     }
-    await savePrivateEdits(unit.db, account, edits);
-    return readOwnParent(unit.db, parent.id);
+    await savePrivateEdits(tx.db, account, edits);
+    return readOwnParent(tx.db, parent.id);
   });
 }

@@ -1,23 +1,23 @@
-import { foldCase, normalizeEmail, type Instant, type SignIn } from '@aile-panosu/core';
+import { foldCase, normalizeEmail, type Instant, type Session } from '@aile-panosu/core';
 import type { DbConnection } from '../../config/connection';
 import type { AccountRecord } from '../../config/tables';
 import { inTransaction, type Backend } from '../../context';
 import { DAY_MS, instantNow } from '../../utils/clock';
-import { Refusal } from '../../utils/refusal';
-import { digestOf, randomCode } from '../../utils/secrets';
+import { HttpError } from '../../utils/httpError';
+import { hashSecret, randomCode } from '../../utils/secrets';
 import { findAccount, updateAccount } from './accounts.repository';
 import type { Recovery } from './accounts.validator';
 import { hashPassword, NO_RECOVERY } from './passwords.service';
 import { lockProfile } from './profile.service';
-import { beginSignIn, endSignIns } from './signIns.service';
+import { createSession, endSessions } from './sessions.service';
 
 const CODE_GROUPS = [4, 4, 4];
 const CODE_LIFE_MS = DAY_MS;
 
 /** Case, spaces and dashes make no difference, nor does a pasted message around the code. */
-function digestOfCode(typed: string): string {
+function hashRecoveryCode(typed: string): string {
   const code = /\b[A-Z2-9]{4}-[A-Z2-9]{4}-[A-Z2-9]{4}\b/.exec(typed)?.[0] ?? typed;
-  return digestOf(foldCase(code).replace(/[^a-z0-9]/g, ''));
+  return hashSecret(foldCase(code).replace(/[^a-z0-9]/g, ''));
 }
 
 function requireCode(
@@ -25,8 +25,8 @@ function requireCode(
   code: string,
 ): asserts account is AccountRecord {
   const isFresh = (account?.recoveryExpiresAt ?? '') > instantNow();
-  if (!isFresh || account?.recoveryCodeHash !== digestOfCode(code)) {
-    throw new Refusal('wrong_credentials');
+  if (!isFresh || account?.recoveryCodeHash !== hashRecoveryCode(code)) {
+    throw new HttpError('wrong_credentials');
   }
 }
 
@@ -40,7 +40,7 @@ export function issueRecoveryCode(
     if (!account) return null;
     const code = CODE_GROUPS.map(randomCode).join('-');
     const expiresAt = instantNow(CODE_LIFE_MS);
-    const recovery = { recoveryCodeHash: digestOfCode(code), recoveryExpiresAt: expiresAt };
+    const recovery = { recoveryCodeHash: hashRecoveryCode(code), recoveryExpiresAt: expiresAt };
     await updateAccount(db, account.id, recovery);
     return { code, expiresAt };
   });
@@ -49,15 +49,15 @@ export function issueRecoveryCode(
 export async function recoverAccount(
   backend: Backend,
   { email, code, password }: Recovery,
-): Promise<SignIn> {
+): Promise<Session> {
   const account = await findAccount(backend.database.db, 'email', email);
   requireCode(account, code);
   const passwordHash = await hashPassword(backend, password);
-  return inTransaction(backend, async (unit) => {
+  return inTransaction(backend, async (tx) => {
     // Again under the lock, so that two calls cannot both use it.
-    requireCode((await lockProfile(unit, account.id)).account, code);
-    await updateAccount(unit.db, account.id, { ...NO_RECOVERY, passwordHash });
-    await endSignIns(unit, account.id);
-    return beginSignIn(unit, account.id);
+    requireCode((await lockProfile(tx, account.id)).account, code);
+    await updateAccount(tx.db, account.id, { ...NO_RECOVERY, passwordHash });
+    await endSessions(tx, account.id);
+    return createSession(tx, account.id);
   });
 }

@@ -1,18 +1,18 @@
 import type { ChangeSet, Instant, RemovedRow, RowKind, RowTypes } from '@aile-panosu/core';
 import type { FamilyRecord, InstanceRecord, Records } from '../../config/tables';
-import type { UnitOfWork } from '../../context';
+import type { Transaction } from '../../context';
 import { utcOffsetAt } from '../../utils/clock';
 
 /** The rows of a change set in the making, by kind and id. Null stands for a removed row. */
-export type RowBag = Map<RowKind, Map<string, RowTypes[RowKind] | null>>;
+export type ChangedRows = Map<RowKind, Map<string, RowTypes[RowKind] | null>>;
 
 /** One transaction on one family, which it holds locked. */
-export interface FamilyChange extends UnitOfWork {
+export interface FamilyChange extends Transaction {
   family: FamilyRecord;
   now: Instant;
   /** The family's counter, or one more once this change has written something. */
   cursor: number;
-  bag: RowBag;
+  changed: ChangedRows;
 }
 
 /** A dropped instance shows only while a mark holds it up. */
@@ -20,7 +20,7 @@ export function isHidden({ droppedAt, status }: InstanceRecord): boolean {
   return droppedAt !== null && (status === 'pending' || status === 'missed');
 }
 
-const withoutStamp = <Row>({
+const withoutSyncColumns = <Row>({
   familyId,
   seq,
   ...row
@@ -51,15 +51,15 @@ const WIRE_FORMS: { [Kind in RowKind]: (record: Records[Kind]) => RowTypes[Kind]
     createdAt: child.createdAt,
     deletedAt: child.deletedAt,
   }),
-  tasks: withoutStamp,
+  tasks: withoutSyncColumns,
   instances: ({ familyId, seq, droppedAt, ...instance }) => instance,
   rewards: ({ seq, ...reward }) => reward,
-  redemptions: withoutStamp,
-  badges: withoutStamp,
-  notes: ({ authorId, ...note }) => withoutStamp(note),
-  goals: withoutStamp,
-  goalSteps: ({ childId, ...step }) => withoutStamp(step),
-  restDays: withoutStamp,
+  redemptions: withoutSyncColumns,
+  badges: withoutSyncColumns,
+  notes: ({ authorId, ...note }) => withoutSyncColumns(note),
+  goals: withoutSyncColumns,
+  goalSteps: ({ childId, ...step }) => withoutSyncColumns(step),
+  restDays: withoutSyncColumns,
 };
 
 /** A record without the columns that only the server needs. */
@@ -67,17 +67,26 @@ export function toWire<Kind extends RowKind>(kind: Kind, record: Records[Kind]):
   return WIRE_FORMS[kind](record);
 }
 
-function putInBag(bag: RowBag, kind: RowKind, id: string, row: RowTypes[RowKind] | null): void {
-  bag.set(kind, (bag.get(kind) ?? new Map<string, typeof row>()).set(id, row));
+function include(
+  changed: ChangedRows,
+  kind: RowKind,
+  id: string,
+  row: RowTypes[RowKind] | null,
+): void {
+  changed.set(kind, (changed.get(kind) ?? new Map<string, typeof row>()).set(id, row));
 }
 
-export function bagRow<Kind extends RowKind>(bag: RowBag, kind: Kind, record: Records[Kind]): void {
+export function includeRow<Kind extends RowKind>(
+  changed: ChangedRows,
+  kind: Kind,
+  record: Records[Kind],
+): void {
   const hidden = kind === 'instances' && isHidden(record as InstanceRecord);
-  putInBag(bag, kind, record.id, hidden ? null : toWire(kind, record));
+  include(changed, kind, record.id, hidden ? null : toWire(kind, record));
 }
 
-export function bagRemoval(bag: RowBag, { kind, id }: RemovedRow): void {
-  putInBag(bag, kind, id, null);
+export function includeRemoval(changed: ChangedRows, { kind, id }: RemovedRow): void {
+  include(changed, kind, id, null);
 }
 
 /** The number to stamp on a row that is being written. A change that never asks takes none. */
@@ -86,10 +95,13 @@ export function takeSeq(change: FamilyChange): number {
   return change.cursor;
 }
 
-export function changeSetOf({ family, now, cursor }: FamilyChange, bag: RowBag): ChangeSet {
+export function changeSetOf(
+  { family, now, cursor }: FamilyChange,
+  changed: ChangedRows,
+): ChangeSet {
   const rows: Partial<Record<RowKind, RowTypes[RowKind][]>> = {};
   const removed: RemovedRow[] = [];
-  for (const [kind, byId] of bag) {
+  for (const [kind, byId] of changed) {
     for (const [id, row] of byId) {
       if (row) (rows[kind] ??= []).push(row);
       else removed.push({ kind, id });

@@ -1,6 +1,6 @@
 import type { ZodType } from 'zod';
 import type { ApiRoute } from '../../context';
-import { readId, readInput } from '../../utils/validation';
+import { parseId, parseInput } from '../../utils/validation';
 import type { FamilyChange } from './change';
 import { changeFamily, withFamily } from './changes.service';
 
@@ -13,10 +13,10 @@ export function putRoute<Draft>(
   return {
     method: 'put',
     path: `${collection}/:id`,
-    answer: (call) => {
-      const id = readId(call.params);
-      const draft = readInput(schema, call.body);
-      return changeFamily(call, (change) => save(change, id, draft, call.caller.userId));
+    handler: (request) => {
+      const id = parseId(request.params);
+      const draft = parseInput(schema, request.body);
+      return changeFamily(request, (change) => save(change, id, draft, request.caller.userId));
     },
   };
 }
@@ -30,9 +30,9 @@ export function rowRoute(
   return {
     method,
     path,
-    answer: (call) => {
-      const id = readId(call.params);
-      return changeFamily(call, (change) => act(change, id, call.caller.userId));
+    handler: (request) => {
+      const id = parseId(request.params);
+      return changeFamily(request, (change) => act(change, id, request.caller.userId));
     },
   };
 }
@@ -47,9 +47,9 @@ export function bodyRoute<Body>(
   return {
     method,
     path,
-    answer: (call) => {
-      const body = readInput(schema, call.body);
-      return changeFamily(call, (change) => act(change, body, call.caller.userId));
+    handler: (request) => {
+      const body = parseInput(schema, request.body);
+      return changeFamily(request, (change) => act(change, body, request.caller.userId));
     },
   };
 }
@@ -63,9 +63,9 @@ export function queryRoute<Query>(
   return {
     method: 'get',
     path,
-    answer: (call) => {
-      const query = readInput(schema, call.query);
-      return withFamily(call, (change) => read(change, query));
+    handler: (request) => {
+      const query = parseInput(schema, request.query);
+      return withFamily(request, (change) => read(change, query));
     },
   };
 }

@@ -1,8 +1,8 @@
 import type { ChangeSet } from '@aile-panosu/core';
 import type { FamilyRecord } from '../../config/tables';
-import { inTransaction, type Caller, type Session, type UnitOfWork } from '../../context';
+import { inTransaction, type Caller, type RequestContext, type Transaction } from '../../context';
 import { instantNow } from '../../utils/clock';
-import { Refusal } from '../../utils/refusal';
+import { HttpError } from '../../utils/httpError';
 import { findFamilyOfParent, saveFamilyProgress } from '../families/families.repository';
 import { settleDays } from '../instances/settling.service';
 import { changeSetOf, type FamilyChange } from './change';
@@ -19,49 +19,64 @@ interface Outcome<Result> {
  * written. The caller has locked the family, and read it after that.
  */
 export async function runChange<Result>(
-  { db, lock, scrub, announce }: UnitOfWork,
+  { db, lock, scrub, publishOnCommit }: Transaction,
   family: FamilyRecord,
   work: Work<Result>,
 ): Promise<Outcome<Result>> {
   const now = instantNow();
   const cursor = family.counter;
-  const change: FamilyChange = { db, lock, scrub, announce, family, now, cursor, bag: new Map() };
+  const change: FamilyChange = {
+    db,
+    lock,
+    scrub,
+    publishOnCommit,
+    family,
+    now,
+    cursor,
+    changed: new Map(),
+  };
   await settleDays(change);
   const result = await work(change);
-  const changeSet = changeSetOf(change, change.bag);
+  const changeSet = changeSetOf(change, change.changed);
   if (change.cursor > family.counter) {
     await saveFamilyProgress(change);
-    announce({ type: 'changes', familyId: family.id, changeSet });
+    publishOnCommit({ type: 'changes', familyId: family.id, changeSet });
   }
   return { result, changeSet };
 }
 
 /** Membership is read again under the lock, since the parent may just have left. */
 export async function runParentChange<Result>(
-  unit: UnitOfWork,
+  tx: Transaction,
   { userId, familyId }: Pick<Caller, 'userId' | 'familyId'>,
   work: Work<Result>,
 ): Promise<Outcome<Result>> {
-  if (familyId === null) throw new Refusal('no_family');
-  await unit.lock(familyId);
-  const [family] = await findFamilyOfParent(unit.db, { userId, familyId });
-  if (!family) throw new Refusal('no_family');
-  return runChange(unit, family, work);
+  if (familyId === null) throw new HttpError('no_family');
+  await tx.lock(familyId);
+  const [family] = await findFamilyOfParent(tx.db, { userId, familyId });
+  if (!family) throw new HttpError('no_family');
+  return runChange(tx, family, work);
 }
 
 function transactOnFamily<Result>(
-  { backend, caller }: Session,
+  { backend, caller }: RequestContext,
   work: Work<Result>,
 ): Promise<Outcome<Result>> {
-  return inTransaction(backend, (unit) => runParentChange(unit, caller, work));
+  return inTransaction(backend, (tx) => runParentChange(tx, caller, work));
 }
 
 /** Changes the caller's family, and answers with the change set. */
-export async function changeFamily(session: Session, work: Work<unknown>): Promise<ChangeSet> {
-  return (await transactOnFamily(session, work)).changeSet;
+export async function changeFamily(
+  context: RequestContext,
+  work: Work<unknown>,
+): Promise<ChangeSet> {
+  return (await transactOnFamily(context, work)).changeSet;
 }
 
 /** Like `changeFamily`, but answers with what the work returns. */
-export async function withFamily<Result>(session: Session, work: Work<Result>): Promise<Result> {
-  return (await transactOnFamily(session, work)).result;
+export async function withFamily<Result>(
+  context: RequestContext,
+  work: Work<Result>,
+): Promise<Result> {
+  return (await transactOnFamily(context, work)).result;
 }

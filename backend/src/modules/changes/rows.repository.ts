@@ -1,10 +1,10 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Instant, RemovedRow, RowKind } from '@aile-panosu/core';
 import type { Kysely, SelectQueryBuilder } from 'kysely';
-import { compileOnce, type ReadyQuery } from '../../config/compileOnce';
-import type { Db, Records, Stamp } from '../../config/tables';
-import { Refusal } from '../../utils/refusal';
-import { bagRemoval, bagRow, takeSeq, type FamilyChange } from './change';
+import { compileOnce, type PreparedQuery } from '../../config/compileOnce';
+import type { Db, Records, SyncColumns } from '../../config/tables';
+import { HttpError } from '../../utils/httpError';
+import { includeRemoval, includeRow, takeSeq, type FamilyChange } from './change';
 
 /** The kinds of row that belong to a child. */
 export const CHILD_KINDS = [
@@ -22,7 +22,7 @@ export type ChildKind = (typeof CHILD_KINDS)[number];
 /** The kinds of row that are made in a family and never leave it. */
 export type OwnedKind = ChildKind | 'children' | 'rewards';
 
-export type Unstamped<Kind extends RowKind> = Omit<Records[Kind], keyof Stamp>;
+export type NewRecord<Kind extends RowKind> = Omit<Records[Kind], keyof SyncColumns>;
 
 type Columns = Record<string, unknown>;
 export type AnyTables = Record<string, Columns>;
@@ -33,12 +33,12 @@ const ROWS_PER_INSERT = 500;
 /** For queries that are the same for every table, which Kysely's types cannot express. */
 export const anyTable = (db: Db): Kysely<AnyTables> => db as unknown as Kysely<AnyTables>;
 
-const queriesByShape = new Map<string, ReadyQuery<Columns, unknown>>();
+const queriesByShape = new Map<string, PreparedQuery<Columns, unknown>>();
 
 function queryOfShape(
   shape: string,
   build: Parameters<typeof compileOnce<Columns, unknown>>[0],
-): ReadyQuery<Columns, unknown> {
+): PreparedQuery<Columns, unknown> {
   const query = queriesByShape.get(shape) ?? compileOnce(build);
   queriesByShape.set(shape, query);
   return query;
@@ -92,7 +92,7 @@ export async function countRows<Kind extends OwnedKind>(
 export async function insertRows<Kind extends OwnedKind>(
   change: FamilyChange,
   kind: Kind,
-  rows: Unstamped<Kind>[],
+  rows: NewRecord<Kind>[],
 ): Promise<Records[Kind][]> {
   const records = rows.map(
     (row) => ({ ...row, familyId: change.family.id, seq: takeSeq(change) }) as Records[Kind],
@@ -104,9 +104,9 @@ export async function insertRows<Kind extends OwnedKind>(
       .values(chunk)
       .onConflict((conflict) => conflict.column('id').doNothing())
       .executeTakeFirstOrThrow();
-    if (Number(numInsertedOrUpdatedRows) < chunk.length) throw new Refusal('not_found');
+    if (Number(numInsertedOrUpdatedRows) < chunk.length) throw new HttpError('not_found');
   }
-  for (const record of records) bagRow(change.bag, kind, record);
+  for (const record of records) includeRow(change.changed, kind, record);
   return records;
 }
 
@@ -138,7 +138,7 @@ export async function updateRow<Kind extends RowKind>(
     );
     await update(change.db, updated);
   }
-  bagRow(change.bag, kind, updated);
+  includeRow(change.changed, kind, updated);
   return updated;
 }
 
@@ -148,7 +148,7 @@ export async function insertTombstone(change: FamilyChange, removed: RemovedRow)
     .insertInto('tombstones')
     .values({ ...removed, familyId: change.family.id, seq: takeSeq(change) })
     .execute();
-  bagRemoval(change.bag, removed);
+  includeRemoval(change.changed, removed);
 }
 
 export async function hasTombstone(

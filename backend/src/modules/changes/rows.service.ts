@@ -1,7 +1,7 @@
 import { LIMITS } from '@aile-panosu/core';
 import type { ChildRecord, Records } from '../../config/tables';
-import { Refusal } from '../../utils/refusal';
-import { bagRemoval, type FamilyChange } from './change';
+import { HttpError } from '../../utils/httpError';
+import { includeRemoval, type FamilyChange } from './change';
 import {
   countRows,
   eraseRow,
@@ -10,10 +10,10 @@ import {
   insertRows,
   type ChildKind,
   type OwnedKind,
-  type Unstamped,
+  type NewRecord,
 } from './rows.repository';
 
-const MOST_STORED = { ...LIMITS.storedPerFamily, rewards: LIMITS.rewardsPerFamily };
+const MAX_STORED = { ...LIMITS.storedPerFamily, rewards: LIMITS.rewardsPerFamily };
 
 export async function requireRow<Kind extends OwnedKind>(
   change: FamilyChange,
@@ -21,14 +21,14 @@ export async function requireRow<Kind extends OwnedKind>(
   id: string,
 ): Promise<Records[Kind]> {
   const record = await findRow(change, kind, id);
-  if (!record) throw new Refusal('not_found');
+  if (!record) throw new HttpError('not_found');
   return record;
 }
 
 /** A child of this family who has not been deleted. */
 export async function requireChild(change: FamilyChange, id: string): Promise<ChildRecord> {
   const child = await requireRow(change, 'children', id);
-  if (child.deletedAt !== null) throw new Refusal('not_found');
+  if (child.deletedAt !== null) throw new HttpError('not_found');
   return child;
 }
 
@@ -43,23 +43,23 @@ export async function findChildRow<Kind extends ChildKind>(
   return record;
 }
 
-export async function requireRoom<Kind extends OwnedKind>(
+export async function requireUnderLimit<Kind extends OwnedKind>(
   change: FamilyChange,
   kind: Kind,
   limit: number,
   among?: Partial<Records[Kind]>,
 ): Promise<void> {
-  if ((await countRows(change, kind, among)) >= limit) throw new Refusal('limit_reached');
+  if ((await countRows(change, kind, among)) >= limit) throw new HttpError('limit_reached');
 }
 
 /** Creates a row under an id that a phone chose. A deleted id never comes back. */
-export async function createRow<Kind extends keyof typeof MOST_STORED>(
+export async function createRow<Kind extends keyof typeof MAX_STORED>(
   change: FamilyChange,
   kind: Kind,
-  row: Unstamped<Kind> & { id: string },
+  row: NewRecord<Kind> & { id: string },
 ): Promise<Records[Kind]> {
-  if (await hasTombstone(change, { kind, id: row.id })) throw new Refusal('not_found');
-  await requireRoom(change, kind, MOST_STORED[kind]);
+  if (await hasTombstone(change, { kind, id: row.id })) throw new HttpError('not_found');
+  await requireUnderLimit(change, kind, MAX_STORED[kind]);
   const [record] = await insertRows(change, kind, [row]);
   return record as Records[Kind];
 }
@@ -71,7 +71,7 @@ export async function eraseOnce<Kind extends ChildKind | 'children'>(
   id: string,
 ): Promise<Records[Kind] | undefined> {
   if (await hasTombstone(change, { kind, id })) {
-    bagRemoval(change.bag, { kind, id });
+    includeRemoval(change.changed, { kind, id });
     return undefined;
   }
   const record = await requireRow(change, kind, id);

@@ -1,6 +1,6 @@
 import { firstCachedDay, type Instant } from '@aile-panosu/core';
 import type { Db, Records } from '../../config/tables';
-import { bagRow, takeSeq, type FamilyChange } from '../changes/change';
+import { includeRow, takeSeq, type FamilyChange } from '../changes/change';
 import { anyTable, CHILD_KINDS, type ChildKind } from '../changes/rows.repository';
 
 /** Puts all that a phone keeps of a child into this change again. */
@@ -16,7 +16,7 @@ export async function resendChildRows(change: FamilyChange, childId: string): Pr
       )
       .returningAll()
       .execute();
-    for (const record of records) bagRow(change.bag, kind, record as Records[ChildKind]);
+    for (const record of records) includeRow(change.changed, kind, record as Records[ChildKind]);
   }
 }
 

@@ -1,5 +1,5 @@
 import type { ApiRoute } from '../../context';
-import { readId, readInput } from '../../utils/validation';
+import { parseId, parseInput } from '../../utils/validation';
 import { putRoute, rowRoute } from '../changes/changes.routes';
 import { changeFamily, withFamily } from '../changes/changes.service';
 import { readStreaks } from '../progress/progress.service';
@@ -12,14 +12,19 @@ export const childRoutes: ApiRoute[] = [
   {
     method: 'delete',
     path: '/children/:id',
-    answer: (call) =>
-      changeFamily(call, (change) =>
-        removeChild(change, readId(call.params), readInput(childRemovalSchema, call.query).purge),
+    handler: (request) =>
+      changeFamily(request, (change) =>
+        removeChild(
+          change,
+          parseId(request.params),
+          parseInput(childRemovalSchema, request.query).purge,
+        ),
       ),
   },
   {
     method: 'get',
     path: '/children/:id/streaks',
-    answer: (call) => withFamily(call, (change) => readStreaks(change, readId(call.params))),
+    handler: (request) =>
+      withFamily(request, (change) => readStreaks(change, parseId(request.params))),
   },
 ];

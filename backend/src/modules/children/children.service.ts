@@ -1,10 +1,10 @@
 import { birthDateRule, LIMITS, type ChildDraft } from '@aile-panosu/core';
 import type { ChildRecord } from '../../config/tables';
-import { Refusal } from '../../utils/refusal';
-import { bagRow, type FamilyChange } from '../changes/change';
+import { HttpError } from '../../utils/httpError';
+import { includeRow, type FamilyChange } from '../changes/change';
 import { findRow, listRows, nextCreatedAt, updateRow } from '../changes/rows.repository';
-import { createRow, eraseOnce, requireRoom, requireRow } from '../changes/rows.service';
-import { alignToday, excuseToday } from '../instances/instances.service';
+import { createRow, eraseOnce, requireUnderLimit, requireRow } from '../changes/rows.service';
+import { updateTodayInstance, excuseToday } from '../instances/instances.service';
 import { requireNotesConsent } from '../notes/notes.service';
 import { resendChildRows } from './children.repository';
 
@@ -20,8 +20,8 @@ const STARTING_FIGURES = {
   physicalDone: 0,
 };
 
-function requireRoomForChild(change: FamilyChange): Promise<void> {
-  return requireRoom(change, 'children', LIMITS.childrenPerFamily, { deletedAt: null });
+function requireUnderChildLimit(change: FamilyChange): Promise<void> {
+  return requireUnderLimit(change, 'children', LIMITS.childrenPerFamily, { deletedAt: null });
 }
 
 type SignedNote = Pick<ChildRecord, 'note' | 'noteAuthorId'>;
@@ -47,15 +47,15 @@ export async function saveChild(
   parentId: string,
 ): Promise<ChildRecord> {
   const birthDate = birthDateRule(change.family.today)(draft.birthDate);
-  if ('problem' in birthDate) throw new Refusal('validation', { birthDate: birthDate.problem });
+  if ('problem' in birthDate) throw new HttpError('validation', { birthDate: birthDate.problem });
   const stored = await findRow(change, 'children', id);
-  if (stored?.deletedAt) throw new Refusal('not_found');
+  if (stored?.deletedAt) throw new HttpError('not_found');
 
   const oldNote = stored ?? NO_NOTE;
   const note = await signNote(change, oldNote, draft.note ?? oldNote.note, parentId);
   if (stored) return updateRow(change, 'children', stored, { ...draft, ...note });
 
-  await requireRoomForChild(change);
+  await requireUnderChildLimit(change);
   const createdAt = await nextCreatedAt(change, 'children');
   const child = { ...draft, ...note, ...STARTING_FIGURES, id, createdAt, deletedAt: null };
   return createRow(change, 'children', child);
@@ -69,10 +69,10 @@ export async function removeChild(change: FamilyChange, id: string, purge: boole
 
 export async function restoreChild(change: FamilyChange, id: string): Promise<void> {
   const child = await requireRow(change, 'children', id);
-  if (child.deletedAt === null) return bagRow(change.bag, 'children', child);
-  await requireRoomForChild(change);
+  if (child.deletedAt === null) return includeRow(change.changed, 'children', child);
+  await requireUnderChildLimit(change);
   await excuseToday(change, await updateRow(change, 'children', child, { deletedAt: null }));
   await resendChildRows(change, id);
   const tasks = await listRows(change, 'tasks', { childId: id, deletedAt: null });
-  for (const task of tasks) await alignToday(change, task);
+  for (const task of tasks) await updateTodayInstance(change, task);
 }

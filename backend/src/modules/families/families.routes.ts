@@ -1,26 +1,26 @@
 import type { ApiRoute } from '../../context';
-import { readInput } from '../../utils/validation';
+import { parseInput } from '../../utils/validation';
 import { putRoute } from '../changes/changes.routes';
 import { withFamily } from '../changes/changes.service';
-import { foundFamily, joinFamily, renewInviteCode, saveFamily } from './families.service';
-import { familySchema, foundingSchema, joiningSchema } from './families.validator';
+import { createFamily, joinFamily, renewInviteCode, saveFamily } from './families.service';
+import { familySchema, createFamilySchema, joinFamilySchema } from './families.validator';
 
 export const familyRoutes: ApiRoute[] = [
   {
     method: 'post',
     path: '/families',
-    answer: (call) => foundFamily(call, readInput(foundingSchema, call.body)),
+    handler: (request) => createFamily(request, parseInput(createFamilySchema, request.body)),
   },
   {
     method: 'post',
     path: '/families/join',
     tightLimit: 'address',
-    answer: (call) => joinFamily(call, readInput(joiningSchema, call.body)),
+    handler: (request) => joinFamily(request, parseInput(joinFamilySchema, request.body)),
   },
   {
     method: 'post',
     path: '/families/code/regenerate',
-    answer: (call) => withFamily(call, renewInviteCode),
+    handler: (request) => withFamily(request, renewInviteCode),
   },
   putRoute('/families', familySchema, saveFamily),
 ];

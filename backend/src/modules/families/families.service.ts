@@ -2,16 +2,16 @@ import { randomUUID } from 'node:crypto';
 import {
   INVITE_LENGTH,
   INVITE_PREFIX,
-  readInviteCode,
+  parseInviteCode,
   type Family,
   type FamilyDraft,
   type OwnParent,
   type ParentRole,
 } from '@aile-panosu/core';
 import type { Db, FamilyRecord, ParentRecord } from '../../config/tables';
-import { inTransaction, type Session, type UnitOfWork } from '../../context';
+import { inTransaction, type RequestContext, type Transaction } from '../../context';
 import { dayInZone, instantNow } from '../../utils/clock';
-import { Refusal } from '../../utils/refusal';
+import { HttpError } from '../../utils/httpError';
 import { randomCode } from '../../utils/secrets';
 import { lockProfile, readOwnParent } from '../accounts/profile.service';
 import { toWire, type FamilyChange } from '../changes/change';
@@ -19,7 +19,7 @@ import { runChange } from '../changes/changes.service';
 import { deleteTombstone, listRows, updateRow } from '../changes/rows.repository';
 import { settleDays } from '../instances/settling.service';
 import { findFamily, insertFamily } from './families.repository';
-import type { Founding, Joining } from './families.validator';
+import type { CreateFamilyInput, JoinFamilyInput } from './families.validator';
 
 const PARENTS_PER_FAMILY = 2;
 
@@ -28,9 +28,9 @@ interface Membership {
   parent: OwnParent;
 }
 
-async function drawInviteCode(db: Db): Promise<string> {
+async function generateInviteCode(db: Db): Promise<string> {
   const code = INVITE_PREFIX + randomCode(INVITE_LENGTH);
-  return (await findFamily(db, 'inviteCode', code)) ? drawInviteCode(db) : code;
+  return (await findFamily(db, 'inviteCode', code)) ? generateInviteCode(db) : code;
 }
 
 async function editFamily(change: FamilyChange, edits: Partial<FamilyRecord>): Promise<Family> {
@@ -38,12 +38,12 @@ async function editFamily(change: FamilyChange, edits: Partial<FamilyRecord>): P
   return toWire('families', change.family);
 }
 
-async function seatParent(
+async function addParent(
   change: FamilyChange,
   parent: ParentRecord,
   seat: { role: ParentRole; displayName?: string },
 ): Promise<void> {
-  if ((await listRows(change, 'parents')).length >= PARENTS_PER_FAMILY) throw new Refusal('full');
+  if ((await listRows(change, 'parents')).length >= PARENTS_PER_FAMILY) throw new HttpError('full');
   // They may have been in this family before.
   await deleteTombstone(change, { kind: 'parents', id: parent.id });
   const membership = { ...seat, familyId: change.family.id, joinedAt: change.now };
@@ -51,29 +51,32 @@ async function seatParent(
 }
 
 function enterFamily(
-  { backend, caller }: Session,
+  { backend, caller }: RequestContext,
   seat: { role: ParentRole; displayName?: string },
-  lockFamily: (unit: UnitOfWork) => Promise<FamilyRecord>,
+  lockFamily: (tx: Transaction) => Promise<FamilyRecord>,
 ): Promise<Membership> {
-  return inTransaction(backend, async (unit) => {
-    const { parent } = await lockProfile(unit, caller.userId);
-    if (parent.familyId !== null) throw new Refusal('already_member');
-    const family = await lockFamily(unit);
-    await runChange(unit, family, (change) => seatParent(change, parent, seat));
-    return { family: toWire('families', family), parent: await readOwnParent(unit.db, parent.id) };
+  return inTransaction(backend, async (tx) => {
+    const { parent } = await lockProfile(tx, caller.userId);
+    if (parent.familyId !== null) throw new HttpError('already_member');
+    const family = await lockFamily(tx);
+    await runChange(tx, family, (change) => addParent(change, parent, seat));
+    return { family: toWire('families', family), parent: await readOwnParent(tx.db, parent.id) };
   });
 }
 
-export function foundFamily(session: Session, founding: Founding): Promise<Membership> {
-  const { name, timeZone, displayName } = founding;
-  return enterFamily(session, { role: 'founder', displayName }, async ({ db }) => {
+export function createFamily(
+  context: RequestContext,
+  input: CreateFamilyInput,
+): Promise<Membership> {
+  const { name, timeZone, displayName } = input;
+  return enterFamily(context, { role: 'founder', displayName }, async ({ db }) => {
     const now = instantNow();
     const family: FamilyRecord = {
       id: randomUUID(),
       name,
       timeZone,
-      inviteCode: await drawInviteCode(db),
-      createdBy: session.caller.userId,
+      inviteCode: await generateInviteCode(db),
+      createdBy: context.caller.userId,
       createdAt: now,
       epoch: randomUUID(),
       // Seating the founder is change 1, and this row is part of it.
@@ -91,21 +94,24 @@ export function foundFamily(session: Session, founding: Founding): Promise<Membe
   });
 }
 
-export function joinFamily(session: Session, { code, displayName }: Joining): Promise<Membership> {
-  const inviteCode = readInviteCode(code);
-  return enterFamily(session, { role: 'partner', displayName }, async ({ db, lock }) => {
+export function joinFamily(
+  context: RequestContext,
+  { code, displayName }: JoinFamilyInput,
+): Promise<Membership> {
+  const inviteCode = parseInviteCode(code);
+  return enterFamily(context, { role: 'partner', displayName }, async ({ db, lock }) => {
     const seen = inviteCode && (await findFamily(db, 'inviteCode', inviteCode));
-    if (!seen) throw new Refusal('invalid');
+    if (!seen) throw new HttpError('invalid');
     await lock(seen.id);
     // The code may have been renewed while this call waited for the lock.
     const family = await findFamily(db, 'id', seen.id);
-    if (family?.inviteCode !== inviteCode) throw new Refusal('invalid');
+    if (family?.inviteCode !== inviteCode) throw new HttpError('invalid');
     return family;
   });
 }
 
 export async function renewInviteCode(change: FamilyChange): Promise<{ family: Family }> {
-  return { family: await editFamily(change, { inviteCode: await drawInviteCode(change.db) }) };
+  return { family: await editFamily(change, { inviteCode: await generateInviteCode(change.db) }) };
 }
 
 export async function saveFamily(
@@ -113,7 +119,7 @@ export async function saveFamily(
   id: string,
   draft: FamilyDraft,
 ): Promise<void> {
-  if (id !== change.family.id) throw new Refusal('not_found');
+  if (id !== change.family.id) throw new HttpError('not_found');
   const formerZone = change.family.timeZone;
   const move = draft.timeZone !== formerZone && { formerZone, movedAt: change.now };
   await editFamily(change, { ...draft, ...move });
@@ -121,7 +127,13 @@ export async function saveFamily(
 }
 
 /** Leaves the family to its other parent, with a code that no old link carries. */
-export async function handOverFamily(change: FamilyChange, heir: ParentRecord): Promise<void> {
-  await updateRow(change, 'parents', heir, { role: 'founder' });
-  await editFamily(change, { createdBy: heir.id, inviteCode: await drawInviteCode(change.db) });
+export async function handOverFamily(
+  change: FamilyChange,
+  remainingParent: ParentRecord,
+): Promise<void> {
+  await updateRow(change, 'parents', remainingParent, { role: 'founder' });
+  await editFamily(change, {
+    createdBy: remainingParent.id,
+    inviteCode: await generateInviteCode(change.db),
+  });
 }

@@ -1,4 +1,4 @@
-import { fieldRules, foldCase, tidyLine } from '@aile-panosu/core';
+import { fieldRules, foldCase, normalizeLine } from '@aile-panosu/core';
 import { z } from 'zod';
 import { textField } from '../../utils/validation';
 
@@ -6,8 +6,8 @@ import { textField } from '../../utils/validation';
 const AMBIGUOUS_ABBREVIATION = /^(?!UTC|GMT|[CEW]ET)[a-z]{3}$/i;
 
 /** The zone as phones spell it, or null where there is no such zone. */
-function readTimeZone(input: string): string | null {
-  const typed = tidyLine(input).replaceAll('İ', 'I').replaceAll('ı', 'i').replaceAll(' ', '_');
+function parseTimeZone(input: string): string | null {
+  const typed = normalizeLine(input).replaceAll('İ', 'I').replaceAll('ı', 'i').replaceAll(' ', '_');
   if (AMBIGUOUS_ABBREVIATION.test(typed)) return null;
   try {
     const known = new Intl.DateTimeFormat('en', { timeZone: typed }).resolvedOptions().timeZone;
@@ -19,18 +19,18 @@ function readTimeZone(input: string): string | null {
 }
 
 const name = textField(fieldRules.name);
-const timeZone = z.string().transform(readTimeZone).pipe(z.string());
+const timeZone = z.string().transform(parseTimeZone).pipe(z.string());
 const displayName = textField(fieldRules.optionalName).optional();
 
 export const familySchema = z.object({ name, timeZone });
 
-export const foundingSchema = z.object({
+export const createFamilySchema = z.object({
   name,
   displayName,
   timeZone: timeZone.default('Europe/Istanbul'),
 });
-export type Founding = z.infer<typeof foundingSchema>;
+export type CreateFamilyInput = z.infer<typeof createFamilySchema>;
 
 /** The service reads the code, since `already_member` comes before `invalid`. */
-export const joiningSchema = z.object({ code: z.string(), displayName });
-export type Joining = z.infer<typeof joiningSchema>;
+export const joinFamilySchema = z.object({ code: z.string(), displayName });
+export type JoinFamilyInput = z.infer<typeof joinFamilySchema>;

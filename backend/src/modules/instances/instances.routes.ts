@@ -7,6 +7,10 @@ import { instanceQuerySchema, markSchema } from './instances.validator';
 export const instanceRoutes: ApiRoute[] = [
   putRoute('/instances', markSchema, markInstance),
   // Every change starts by settling the family's days, so there is nothing left to do.
-  { method: 'post', path: '/instances/ensure', answer: (call) => changeFamily(call, () => {}) },
+  {
+    method: 'post',
+    path: '/instances/ensure',
+    handler: (request) => changeFamily(request, () => {}),
+  },
   queryRoute('/instances', instanceQuerySchema, readInstances),
 ];

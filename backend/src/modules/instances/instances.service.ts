@@ -11,7 +11,7 @@ import {
   type TaskInstance,
 } from '@aile-panosu/core';
 import type { ChildRecord, InstanceRecord } from '../../config/tables';
-import { Refusal } from '../../utils/refusal';
+import { HttpError } from '../../utils/httpError';
 import { isHidden, toWire, type FamilyChange } from '../changes/change';
 import { findRow, insertRows, updateRow } from '../changes/rows.repository';
 import { requireChild, requireRow } from '../changes/rows.service';
@@ -29,12 +29,12 @@ async function requireInstance(
   const { taskId, date } = mark;
   const instance = await findRow(change, 'instances', id);
   if (instance?.taskId === taskId && instance.date === date) return instance;
-  if (id !== instanceIdOf(taskId, date)) throw new Refusal('validation', { id: 'invalid' });
+  if (id !== instanceIdOf(taskId, date)) throw new HttpError('validation', { id: 'invalid' });
   const task = await requireRow(change, 'tasks', taskId);
   const filled = await fillSkippedDay(change, task, mark);
   if (filled) return filled;
   await requireChild(change, task.childId);
-  throw new Refusal('not_scheduled');
+  throw new HttpError('not_scheduled');
 }
 
 export async function markInstance(
@@ -47,13 +47,13 @@ export async function markInstance(
   const at = mark.at < now ? mark.at : now;
   const stored = await requireInstance(change, id, { ...mark, at });
   const child = await requireRow(change, 'children', stored.childId);
-  if (isAfter(at, child.deletedAt)) throw new Refusal('not_found');
-  if (isHidden(stored) && isAfter(at, stored.droppedAt)) throw new Refusal('not_scheduled');
+  if (isAfter(at, child.deletedAt)) throw new HttpError('not_found');
+  if (isHidden(stored) && isAfter(at, stored.droppedAt)) throw new HttpError('not_scheduled');
 
   const dayOf = (instant: Instant): Day => familyDayOf(instant, family);
   const context = { today: family.today, balance: child.pointsBalance, parentId, dayOf };
   const outcome = applyMark(stored, { status: mark.status, at }, context);
-  if ('refusal' in outcome) throw new Refusal(outcome.refusal);
+  if ('refusal' in outcome) throw new HttpError(outcome.refusal);
 
   // The rule copies the columns that it does not know.
   const marked = outcome.instance as InstanceRecord;
@@ -64,7 +64,7 @@ export async function markInstance(
 }
 
 /** Makes today's instance of a task appear or drop, as the task now asks. */
-export async function alignToday(change: FamilyChange, task: Task): Promise<void> {
+export async function updateTodayInstance(change: FamilyChange, task: Task): Promise<void> {
   const { today } = change.family;
   const stored = await findRow(change, 'instances', instanceIdOf(task.id, today));
   const isDue = isScheduledOn(task, today);

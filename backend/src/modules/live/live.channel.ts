@@ -4,7 +4,7 @@ import pg from 'pg';
 export const SERVING_LOCK = 0x41494c45;
 
 const RECONNECT_AFTER_MS = 1000;
-const PATIENCE_MS = 10_000;
+const TIMEOUT_MS = 10_000;
 
 interface ChannelListener {
   onPayload: (payload: string) => void;
@@ -25,10 +25,10 @@ export async function listenOnChannel(
   async function connect(): Promise<pg.Client> {
     const client = new pg.Client({
       connectionString: url,
-      connectionTimeoutMillis: PATIENCE_MS,
+      connectionTimeoutMillis: TIMEOUT_MS,
       // This connection only listens, so nothing else would notice that its other end is gone.
       keepAlive: true,
-      keepAliveInitialDelayMillis: PATIENCE_MS,
+      keepAliveInitialDelayMillis: TIMEOUT_MS,
     });
     client.on('error', onFault).on('notification', ({ payload = '' }) => {
       try {

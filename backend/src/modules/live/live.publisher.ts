@@ -2,7 +2,7 @@ import type { ChangeSet } from '@aile-panosu/core';
 
 export type LiveEvent =
   | { type: 'changes'; familyId: string; changeSet: ChangeSet }
-  | { type: 'signInsEnded'; userId: string; signInIds: string[] };
+  | { type: 'sessionsEnded'; userId: string; sessionIds: string[] };
 
 /** Carries what has been committed from the services to the live sockets. */
 export interface Publisher {

@@ -8,9 +8,9 @@ import { createLocalPublisher, type LiveEvent, type Publisher } from './live.pub
 
 const CHANNEL = 'aile_panosu_live';
 /** A notification holds less than 8000 bytes. */
-const SIGN_INS_PER_NOTICE = 100;
+const SESSIONS_PER_MESSAGE = 100;
 
-interface Notice {
+interface RelayMessage {
   sender: string;
   event: LiveEvent;
 }
@@ -38,8 +38,11 @@ function forOtherProcesses(event: LiveEvent): LiveEvent[] {
     return [{ ...event, changeSet: empty }];
   }
   const parts: LiveEvent[] = [];
-  for (let start = 0; start < event.signInIds.length; start += SIGN_INS_PER_NOTICE) {
-    parts.push({ ...event, signInIds: event.signInIds.slice(start, start + SIGN_INS_PER_NOTICE) });
+  for (let start = 0; start < event.sessionIds.length; start += SESSIONS_PER_MESSAGE) {
+    parts.push({
+      ...event,
+      sessionIds: event.sessionIds.slice(start, start + SESSIONS_PER_MESSAGE),
+    });
   }
   return parts;
 }
@@ -53,8 +56,8 @@ export async function connectRelay({ url, db, log, onGap }: RelayOptions): Promi
   const onFault = (fault: unknown): void => logFault(log, fault, 'the relay of live events');
 
   function onPayload(payload: string): void {
-    const notice = JSON.parse(payload) as Notice;
-    if (notice.sender !== sender) local.publish(notice.event);
+    const message = JSON.parse(payload) as RelayMessage;
+    if (message.sender !== sender) local.publish(message.event);
   }
 
   async function emptyOutbox(): Promise<void> {
@@ -68,7 +71,7 @@ export async function connectRelay({ url, db, log, onGap }: RelayOptions): Promi
     publish(own) {
       local.publish(own);
       for (const event of forOtherProcesses(own)) {
-        outbox.push(JSON.stringify({ sender, event } satisfies Notice));
+        outbox.push(JSON.stringify({ sender, event } satisfies RelayMessage));
       }
       sending = sending.then(emptyOutbox).catch(onFault);
     },

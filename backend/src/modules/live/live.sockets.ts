@@ -6,24 +6,24 @@ import { WebSocketServer, type WebSocket } from 'ws';
 import { z } from 'zod';
 import type { Backend } from '../../context';
 import { logFault } from '../../utils/log';
-import { Refusal } from '../../utils/refusal';
-import { identifyCaller } from '../accounts/signIns.service';
+import { HttpError } from '../../utils/httpError';
+import { authenticate } from '../accounts/sessions.service';
 import { withFamily } from '../changes/changes.service';
-import { createAudience } from './live.audience';
+import { createSubscribers } from './live.subscribers';
 
 const SIGN_IN_WITHIN_MS = 5000;
 const HEARTBEAT_MS = 30_000;
 /** A phone sends nothing but its token. */
-const LARGEST_MESSAGE_BYTES = 1024;
+const MAX_MESSAGE_BYTES = 1024;
 const CLOSE_CODES = { goingAway: 1001, tooSlow: 1008, fault: 1011, tooOften: 1013 } as const;
 
-const greetingSchema = z.object({ token: z.string() });
+const handshakeSchema = z.object({ token: z.string() });
 
-function readToken(greeting: string): string {
+function readToken(handshake: string): string {
   try {
-    return greetingSchema.parse(JSON.parse(greeting)).token;
+    return handshakeSchema.parse(JSON.parse(handshake)).token;
   } catch {
-    throw new Refusal('unauthorized');
+    throw new HttpError('unauthorized');
   }
 }
 
@@ -36,56 +36,61 @@ export function serveLiveSockets(
   const sockets = new WebSocketServer({
     noServer: true,
     path: '/live',
-    maxPayload: LARGEST_MESSAGE_BYTES,
+    maxPayload: MAX_MESSAGE_BYTES,
   });
-  const audience = createAudience();
+  const subscribers = createSubscribers();
   const awaitingPong = new WeakSet<WebSocket>();
   const tokens = new WeakMap<WebSocket, string>();
   const signIns = new MemoryStore();
   signIns.init(signInRate as Options);
 
-  async function admit(socket: WebSocket, greeting: string): Promise<void> {
-    const token = readToken(greeting);
-    const caller = await identifyCaller(backend, token);
+  async function signInSocket(socket: WebSocket, handshake: string): Promise<void> {
+    const token = readToken(handshake);
+    const caller = await authenticate(backend, token);
     const { totalHits } = await signIns.increment(caller.userId);
     if (totalHits > signInRate.limit) socket.close(CLOSE_CODES.tooOften);
     if (socket.readyState !== socket.OPEN) return;
     // Listen first and read afterwards, so that no change and no sign-out falls between the two.
-    const startDelivery = audience.add(socket, caller);
+    const startDelivery = subscribers.add(socket, caller);
     tokens.set(socket, token);
-    await identifyCaller(backend, token);
+    await authenticate(backend, token);
     const cursor = await withFamily({ backend, caller }, (change) => change.cursor);
     socket.send(JSON.stringify({ type: 'ready', cursor } satisfies LiveMessage));
     startDelivery();
   }
 
-  function turnAway(socket: WebSocket, error: unknown): void {
-    if (error instanceof Refusal && (error.code === 'unauthorized' || error.code === 'no_family')) {
+  function rejectSocket(socket: WebSocket, error: unknown): void {
+    if (
+      error instanceof HttpError &&
+      (error.code === 'unauthorized' || error.code === 'no_family')
+    ) {
       return socket.close(LIVE_CLOSE_CODES[error.code]);
     }
     logFault(backend.log, error, 'a live sign-in');
     socket.close(CLOSE_CODES.fault);
   }
 
-  function welcome(socket: WebSocket): void {
+  function onConnection(socket: WebSocket): void {
     // Not `unauthorized`: a slow network must not sign a parent out.
     const deadline = setTimeout(() => socket.close(CLOSE_CODES.tooSlow), SIGN_IN_WITHIN_MS);
     socket.on('close', () => clearTimeout(deadline));
     // The library closes the socket itself after a bad or oversized frame.
     socket.on('error', () => clearTimeout(deadline));
     socket.on('pong', () => awaitingPong.delete(socket));
-    socket.once('message', (greeting: Buffer) => {
+    socket.once('message', (handshake: Buffer) => {
       clearTimeout(deadline);
-      admit(socket, greeting.toString()).catch((error: unknown) => turnAway(socket, error));
+      signInSocket(socket, handshake.toString()).catch((error: unknown) =>
+        rejectSocket(socket, error),
+      );
     });
   }
 
   /** Another process may end a sign-in and die before it says so. One by one, so calls get a turn. */
-  async function recheckSignIns(): Promise<void> {
+  async function recheckSessions(): Promise<void> {
     for (const socket of sockets.clients) {
       const token = tokens.get(socket);
       if (!token || socket.readyState !== socket.OPEN) continue;
-      await identifyCaller(backend, token).catch((error: unknown) => turnAway(socket, error));
+      await authenticate(backend, token).catch((error: unknown) => rejectSocket(socket, error));
       await nextTurn();
     }
   }
@@ -96,12 +101,12 @@ export function serveLiveSockets(
       else socket.ping();
       awaitingPong.add(socket);
     }
-    void recheckSignIns();
+    void recheckSessions();
   }, HEARTBEAT_MS);
 
-  backend.publisher.subscribe(audience.deliver);
+  backend.publisher.subscribe(subscribers.deliver);
   server.on('upgrade', (request, stream, head) =>
-    sockets.handleUpgrade(request, stream, head, welcome),
+    sockets.handleUpgrade(request, stream, head, onConnection),
   );
 
   return () => {

@@ -1,5 +1,5 @@
 import type { Note, NoteDraft } from '@aile-panosu/core';
-import { Refusal } from '../../utils/refusal';
+import { HttpError } from '../../utils/httpError';
 import { findAccount } from '../accounts/accounts.repository';
 import type { FamilyChange } from '../changes/change';
 import { eraseRow, listRows, updateRow } from '../changes/rows.repository';
@@ -7,7 +7,7 @@ import { createRow, findChildRow, requireChild } from '../changes/rows.service';
 
 export async function requireNotesConsent({ db }: FamilyChange, parentId: string): Promise<void> {
   const account = await findAccount(db, 'id', parentId);
-  if (!account?.notesConsentAt) throw new Refusal('consent_required');
+  if (!account?.notesConsentAt) throw new HttpError('consent_required');
 }
 
 /** A note's author is the parent who last wrote its text. Only that needs consent. */

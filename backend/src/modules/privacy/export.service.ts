@@ -1,6 +1,6 @@
 import { Readable } from 'node:stream';
 import { shiftDay, type DayRange } from '@aile-panosu/core';
-import type { Session } from '../../context';
+import type { RequestContext } from '../../context';
 import { instantNow } from '../../utils/clock';
 import { requireProfile } from '../accounts/profile.service';
 import { toWire, type FamilyChange } from '../changes/change';
@@ -36,7 +36,7 @@ async function cutHistory(change: FamilyChange): Promise<Piece[]> {
 
 /** Years of instances, read at once, would hold up every other call and could exhaust the memory. */
 async function* writeReply(
-  session: Session,
+  context: RequestContext,
   data: object,
   history: Piece[],
 ): AsyncIterable<string> {
@@ -44,7 +44,7 @@ async function* writeReply(
   yield JSON.stringify({ ok: true, data: { ...data, instances: [] } }).slice(0, -ending.length);
   let separator = '';
   for (const piece of history) {
-    const instances = await withFamily(session, (change) => listShownInstances(change, piece));
+    const instances = await withFamily(context, (change) => listShownInstances(change, piece));
     if (instances.length === 0) continue;
     yield separator + JSON.stringify(instances).slice(1, -1);
     separator = ',';
@@ -53,8 +53,8 @@ async function* writeReply(
 }
 
 /** The caller's account and all of their family's history, without a secret of any kind. */
-export async function exportOwnData(session: Session): Promise<object> {
-  const { backend, caller } = session;
+export async function exportOwnData(context: RequestContext): Promise<object> {
+  const { backend, caller } = context;
   const { account, parent } = await requireProfile(backend.database.db, caller.userId);
   const { email, createdAt, notesConsentAt, notesConsentVersion } = account;
   const own = {
@@ -68,9 +68,9 @@ export async function exportOwnData(session: Session): Promise<object> {
     },
   };
   if (caller.familyId === null) return { ...own, family: null };
-  const { rows, history } = await withFamily(session, async (change) => ({
+  const { rows, history } = await withFamily(context, async (change) => ({
     rows: await readAllButInstances(change),
     history: await cutHistory(change),
   }));
-  return Readable.from(writeReply(session, { ...own, ...rows }, history));
+  return Readable.from(writeReply(context, { ...own, ...rows }, history));
 }

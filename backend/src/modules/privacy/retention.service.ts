@@ -1,19 +1,19 @@
 import { inTransaction, type Backend } from '../../context';
 import { HOUR_MS } from '../../utils/clock';
 import { logFault } from '../../utils/log';
-import { endIdleSignIns } from '../accounts/signIns.service';
+import { endIdleSessions } from '../accounts/sessions.service';
 import { runChange } from '../changes/changes.service';
 import { listFamiliesWithChildDeletedBy } from '../children/children.repository';
 import { purgeCutoff, purgeOverdueChildren } from '../children/purge.service';
 import { findFamily } from '../families/families.repository';
 
 async function sweep(backend: Backend): Promise<void> {
-  await endIdleSignIns(backend);
+  await endIdleSessions(backend);
   for (const id of await listFamiliesWithChildDeletedBy(backend.database.db, purgeCutoff())) {
-    await inTransaction(backend, async (unit) => {
-      await unit.lock(id);
-      const family = await findFamily(unit.db, 'id', id);
-      if (family) await runChange(unit, family, purgeOverdueChildren);
+    await inTransaction(backend, async (tx) => {
+      await tx.lock(id);
+      const family = await findFamily(tx.db, 'id', id);
+      if (family) await runChange(tx, family, purgeOverdueChildren);
     });
   }
 }

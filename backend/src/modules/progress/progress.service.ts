@@ -1,13 +1,13 @@
-import { BLANK_TALLY, tallyOf, type Day, type Streaks, type Tally } from '@aile-panosu/core';
+import { EMPTY_TALLY, tallyOf, type Day, type Streaks, type Tally } from '@aile-panosu/core';
 import type { ChildRecord, InstanceRecord } from '../../config/tables';
 import { isHidden, type FamilyChange } from '../changes/change';
 import { updateRow } from '../changes/rows.repository';
 import { requireChild } from '../changes/rows.service';
 import { awardBadges } from './badges.service';
 import { findStreaks } from './progress.repository';
-import { addTallies, refoldStreaks } from './streaks.service';
+import { addTallies, recomputeStreaks } from './streaks.service';
 
-interface Turnover {
+interface InstanceChanges {
   /** The earliest day whose part in a streak may have changed. */
   from: Day;
   /** The instances that were written, as they were and as they are now. */
@@ -19,7 +19,7 @@ interface Turnover {
 export async function recordProgress(
   change: FamilyChange,
   child: ChildRecord,
-  { from, before = [], after = [] }: Turnover,
+  { from, before = [], after = [] }: InstanceChanges,
 ): Promise<void> {
   const shifts = new Map<Day, Tally>();
   const totals: Partial<ChildRecord> = {};
@@ -27,7 +27,7 @@ export async function recordProgress(
   function count(instance: InstanceRecord, sign: 1 | -1): void {
     if (isHidden(instance)) return;
     const { date, status, area, pointsAwarded } = instance;
-    shifts.set(date, addTallies(shifts.get(date) ?? BLANK_TALLY, tallyOf([instance]), sign));
+    shifts.set(date, addTallies(shifts.get(date) ?? EMPTY_TALLY, tallyOf([instance]), sign));
     if (status !== 'done') return;
     totals.pointsBalance = (totals.pointsBalance ?? child.pointsBalance) + sign * pointsAwarded;
     for (const counter of ['doneCount', `${area}Done`] as const) {
@@ -38,7 +38,7 @@ export async function recordProgress(
   for (const instance of before) count(instance, -1);
   for (const instance of after) count(instance, 1);
 
-  const bestStreak = await refoldStreaks(change, child.id, from, shifts);
+  const bestStreak = await recomputeStreaks(change, child.id, from, shifts);
   const updated = await updateRow(change, 'children', child, totals);
   await awardBadges(change, child, updated, bestStreak);
 }

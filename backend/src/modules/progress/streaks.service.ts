@@ -1,5 +1,5 @@
 import {
-  BLANK_TALLY,
+  EMPTY_TALLY,
   extendStreaks,
   isRestDay,
   NO_STREAKS,
@@ -29,7 +29,7 @@ export interface BestStreak {
  * Adds the shifts, none of which is before `from`, to a child's day tallies, and folds the streaks
  * forward from that day. Earlier days are never read.
  */
-export async function refoldStreaks(
+export async function recomputeStreaks(
   { db, family: { today } }: FamilyChange,
   childId: string,
   from: Day,
@@ -44,8 +44,8 @@ export async function refoldStreaks(
   let streaks: Streaks = tallies.find(({ date }) => date < from) ?? NO_STREAKS;
   for (const date of dates.sort()) {
     const stored = storedOn.get(date);
-    const shift = shifts.get(date) ?? BLANK_TALLY;
-    const { scheduled, done, forgiven } = addTallies(stored ?? BLANK_TALLY, shift);
+    const shift = shifts.get(date) ?? EMPTY_TALLY;
+    const { scheduled, done, forgiven } = addTallies(stored ?? EMPTY_TALLY, shift);
     const isRest = isRestDay(date, restDays);
     streaks = extendStreaks(streaks, {
       scheduled,

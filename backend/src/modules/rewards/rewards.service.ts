@@ -1,7 +1,7 @@
 import type { RedemptionDraft, Reward, RewardDraft } from '@aile-panosu/core';
 import type { Records } from '../../config/tables';
-import { Refusal } from '../../utils/refusal';
-import { bagRow, type FamilyChange } from '../changes/change';
+import { HttpError } from '../../utils/httpError';
+import { includeRow, type FamilyChange } from '../changes/change';
 import { findRow, updateRow } from '../changes/rows.repository';
 import { createRow, requireChild, requireRow } from '../changes/rows.service';
 import { awardBadges } from '../progress/badges.service';
@@ -17,8 +17,8 @@ export async function saveReward(
 }
 
 async function answerRepeat(change: FamilyChange, request: Records['redemptions']): Promise<void> {
-  bagRow(change.bag, 'children', await requireChild(change, request.childId));
-  bagRow(change.bag, 'redemptions', request);
+  includeRow(change.changed, 'children', await requireChild(change, request.childId));
+  includeRow(change.changed, 'redemptions', request);
 }
 
 export async function decideRequest(
@@ -32,7 +32,7 @@ export async function decideRequest(
   if (isOwnRepeat) return answerRepeat(change, request);
   const child = await requireChild(change, request.childId);
   if (request.status !== 'requested') {
-    throw new Refusal('already_decided', { status: request.status });
+    throw new HttpError('already_decided', { status: request.status });
   }
 
   const decision = { status, decidedBy: parentId, decidedAt: change.now };
@@ -56,8 +56,8 @@ export async function requestReward(
 
   const child = await requireChild(change, draft.childId);
   const { cost, archived } = await requireRow(change, 'rewards', draft.rewardId);
-  if (archived) throw new Refusal('not_found');
-  if (child.pointsBalance < cost) throw new Refusal('not_enough_points');
+  if (archived) throw new HttpError('not_found');
+  if (child.pointsBalance < cost) throw new HttpError('not_enough_points');
 
   await createRow(change, 'redemptions', {
     ...draft,

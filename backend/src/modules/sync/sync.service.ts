@@ -1,5 +1,11 @@
 import type { ChangeSet } from '@aile-panosu/core';
-import { bagRemoval, bagRow, changeSetOf, type FamilyChange, type RowBag } from '../changes/change';
+import {
+  includeRemoval,
+  includeRow,
+  changeSetOf,
+  type FamilyChange,
+  type ChangedRows,
+} from '../changes/change';
 import {
   findNthSeq,
   listChanged,
@@ -23,23 +29,25 @@ export async function readChangesSince(
   change: FamilyChange,
   { since, initial }: { since: number; initial: boolean },
 ): Promise<ChangeSet> {
-  const bag: RowBag = new Map();
+  const changed: ChangedRows = new Map();
   // A phone that is ahead holds a database from before a restore. The epoch tells it so.
-  if (since >= change.cursor) return { ...changeSetOf(change, bag), since: change.cursor };
+  if (since >= change.cursor) return { ...changeSetOf(change, changed), since: change.cursor };
 
   const scope = { since, isFirst: initial || since === 0 };
   const cursor = await findPageEnd(change, scope);
   const more = cursor < change.cursor;
 
   const { family } = change;
-  if (since < family.seq && family.seq <= cursor) bagRow(bag, 'families', family);
+  if (since < family.seq && family.seq <= cursor) includeRow(changed, 'families', family);
   for (const kind of MEMBER_KINDS) {
-    for (const record of await listChanged(change, kind, scope, cursor)) bagRow(bag, kind, record);
+    for (const record of await listChanged(change, kind, scope, cursor))
+      includeRow(changed, kind, record);
   }
-  for (const gone of await listChanged(change, 'tombstones', scope, cursor)) bagRemoval(bag, gone);
+  for (const gone of await listChanged(change, 'tombstones', scope, cursor))
+    includeRemoval(changed, gone);
   // On the last page, or one that is confirmed between two pages would wait on the phone for ever.
   if (scope.isFirst && !more) {
-    for (const claim of await listOldClaims(change)) bagRow(bag, 'instances', claim);
+    for (const claim of await listOldClaims(change)) includeRow(changed, 'instances', claim);
   }
-  return { ...changeSetOf(change, bag), since, cursor, more };
+  return { ...changeSetOf(change, changed), since, cursor, more };
 }

@@ -2,7 +2,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { expect, onTestFinished } from 'vitest';
-import { closeAfter, connectAsItIs } from '../../../src/commands/databaseAccess';
+import { closeAfter, connectWithoutMigrating } from '../../../src/commands/databaseAccess';
 import { readSettings } from '../../../src/config/settings';
 import { createTestDatabase } from '../../support/testServer';
 import { launch } from './serverProcess';
@@ -11,7 +11,7 @@ export const FROM_A_NEWER_RELEASE = (db) =>
   db.insertInto('kysely_migration').values({ name: '999-later', timestamp: '2099' }).execute();
 
 export const inDatabase = (location, work) =>
-  closeAfter(connectAsItIs(location), ({ db }) => work(db));
+  closeAfter(connectWithoutMigrating(location), ({ db }) => work(db));
 
 export async function expectSuccess(ended) {
   const { code, output } = await ended;

@@ -1,7 +1,7 @@
 import {
   BADGE_KEYS,
   BADGE_TARGETS,
-  showDay,
+  formatDay,
   wallClockAt,
   type BadgeAward,
   type BadgeKey,
@@ -13,20 +13,26 @@ import { StyleSheet } from 'react-native';
 import { useBadges, useChild, useUtcOffset } from '../../hooks/data';
 import { space, wordWidth } from '../../theme';
 import { Panel } from '../cards/Panel';
-import { Row } from '../layout/Flow';
-import { FillBar } from '../progress/FillBar';
-import { Copy } from '../text/Copy';
+import { Row } from '../layout/Stack';
+import { LinearProgress } from '../progress/LinearProgress';
+import { AppText } from '../text/AppText';
 import { BadgeMedal } from './BadgeMedal';
 
-type Audience = 'parent' | 'child';
+type Subscribers = 'parent' | 'child';
 
-function EarnedNote({ award, audience }: { award: BadgeAward; audience: Audience }): ReactElement {
+function EarnedNote({
+  award,
+  audience,
+}: {
+  award: BadgeAward;
+  audience: Subscribers;
+}): ReactElement {
   const { t } = useTranslation();
-  const day = showDay(wallClockAt(award.awardedAt, useUtcOffset()).day, 'numeric');
+  const day = formatDay(wallClockAt(award.awardedAt, useUtcOffset()).day, 'numeric');
   return (
-    <Copy variant="small" centered>
+    <AppText variant="small" centered>
       {audience === 'child' ? t(`badges.${award.badgeKey}.earned`) : t('badges.earnedOn', { day })}
-    </Copy>
+    </AppText>
   );
 }
 
@@ -40,7 +46,7 @@ function AheadNote({ badgeKey, child }: { badgeKey: BadgeKey; child: Child }): R
   return (
     <>
       {isUnderWay && (
-        <FillBar
+        <LinearProgress
           value={child.doneCount}
           total={target}
           label={note}
@@ -48,16 +54,16 @@ function AheadNote({ badgeKey, child }: { badgeKey: BadgeKey; child: Child }): R
           height={12}
         />
       )}
-      <Copy aria-hidden={isUnderWay} variant="small" tone="muted" centered>
+      <AppText aria-hidden={isUnderWay} variant="small" tone="muted" centered>
         {note}
-      </Copy>
+      </AppText>
     </>
   );
 }
 
 interface Props {
   childId: string;
-  audience: Audience;
+  audience: Subscribers;
 }
 
 /** All eight badges: those that the child holds, then those to look forward to. */
@@ -79,7 +85,7 @@ export function BadgeShelf({ childId, audience }: Props): ReactElement | null {
           key={key}
           role="group"
           aria-label={t(`badges.${key}.name`)}
-          ground={award && 'starSoft'}
+          background={award && 'starSoft'}
           gap="xs"
           style={[styles.place, { minWidth: wordWidth() + space.lg }]}
         >
@@ -88,9 +94,9 @@ export function BadgeShelf({ childId, audience }: Props): ReactElement | null {
             isEarned={Boolean(award)}
             size={audience === 'child' ? 92 : 72}
           />
-          <Copy variant="strong" centered>
+          <AppText variant="strong" centered>
             {t(`badges.${key}.name`)}
-          </Copy>
+          </AppText>
           {award ? (
             <EarnedNote award={award} audience={audience} />
           ) : (

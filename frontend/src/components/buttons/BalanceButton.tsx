@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useChild } from '../../hooks/data';
 import { StarPill } from '../cards/StarPill';
-import { Tappable } from './Tappable';
+import { AppPressable } from './AppPressable';
 
 /** A child's balance, which opens its explanation. */
 export function BalanceButton({ child }: { child: ChildIdentity }): ReactElement {
@@ -12,11 +12,11 @@ export function BalanceButton({ child }: { child: ChildIdentity }): ReactElement
   const navigation = useNavigation();
   const points = useChild(child.id)?.pointsBalance ?? 0;
   return (
-    <Tappable
+    <AppPressable
       aria-label={t('board.pointsOf', { name: child.name, points })}
       onPress={() => navigation.navigate('Points', { childId: child.id })}
     >
       <StarPill variant="balance" points={points} />
-    </Tappable>
+    </AppPressable>
   );
 }

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { space } from '../../theme';
-import { Row } from '../layout/Flow';
+import { Row } from '../layout/Stack';
 import { ChoiceChip, type Choice } from './ChoiceChip';
 
-export interface OneOf<Value> {
+export interface SelectProps<Value> {
   /** Names the group for screen readers. */
   label: string;
   choices: readonly Choice<Value>[];
@@ -19,7 +19,7 @@ export function ChipRow<Value>({
   value,
   onChange,
   wrap,
-}: OneOf<Value> & { wrap?: boolean }): ReactElement {
+}: SelectProps<Value> & { wrap?: boolean }): ReactElement {
   const chips = (
     <Row role="radiogroup" aria-label={label} gap="sm" wrap={wrap}>
       {choices.map(({ value: own, ...chip }) => (

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { corner, extent, space, themedStyles } from '../../theme';
-import { Copy } from '../text/Copy';
-import { Glyph } from '../text/Glyph';
-import { Tappable } from './Tappable';
+import { radii, sizes, space, themedStyles } from '../../theme';
+import { AppText } from '../text/AppText';
+import { Icon } from '../text/Icon';
+import { AppPressable } from './AppPressable';
 
 export interface Choice<Value> {
   value: Value;
@@ -29,7 +29,7 @@ export function ChoiceChip({
   const styles = useStyles();
   const tone = isChosen ? 'onFill' : 'text';
   return (
-    <Tappable
+    <AppPressable
       role={role}
       aria-label={label}
       aria-checked={isChosen}
@@ -42,13 +42,18 @@ export function ChoiceChip({
       ]}
     >
       {picture}
-      <Copy variant="label" tone={tone} numberOfLines={1} maxFontSizeMultiplier={isDense ? 1.3 : 2}>
+      <AppText
+        variant="label"
+        tone={tone}
+        numberOfLines={1}
+        maxFontSizeMultiplier={isDense ? 1.3 : 2}
+      >
         {label}
-      </Copy>
+      </AppText>
       {role === 'checkbox' && (
-        <Glyph name={isChosen ? 'checkmark' : 'ellipse-outline'} size={16} tone={tone} />
+        <Icon name={isChosen ? 'checkmark' : 'ellipse-outline'} size={16} tone={tone} />
       )}
-    </Tappable>
+    </AppPressable>
   );
 }
 
@@ -60,8 +65,8 @@ const useStyles = themedStyles((palette) => ({
     gap: space.xs + 2,
     maxWidth: 280,
     paddingHorizontal: space.md + 2,
-    borderRadius: corner.chip,
-    borderWidth: extent.line,
+    borderRadius: radii.chip,
+    borderWidth: sizes.line,
     borderColor: palette.border,
     backgroundColor: palette.card,
   },
@@ -73,7 +78,7 @@ const useStyles = themedStyles((palette) => ({
     gap: 0,
     paddingHorizontal: 0,
     paddingVertical: space.xs + 2,
-    borderRadius: corner.tile,
+    borderRadius: radii.tile,
   },
   chosen: { backgroundColor: palette.accentFill, borderColor: palette.accent },
 }));

@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
-import { askToConfirm, withdrawQuestion } from '../../store/confirmationStore';
+import { askToConfirm, dismissConfirmation } from '../../store/confirmationStore';
 import { PillButton } from './PillButton';
 
 interface Props {
@@ -14,9 +14,9 @@ interface Props {
 
 export function DeleteButton({ label, question, consequence, onDelete }: Props): ReactElement {
   const { t } = useTranslation();
-  const deletion = useAction(onDelete, { asNotice: true });
+  const deletion = useAction(onDelete, { asToast: true });
   // The other parent may delete it first.
-  useEffect(() => withdrawQuestion, []);
+  useEffect(() => dismissConfirmation, []);
 
   async function confirmAndDelete(): Promise<void> {
     const asked = {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { Column, Row } from '../layout/Flow';
-import { Copy } from '../text/Copy';
-import { RoundButton } from './RoundButton';
+import { Column, Row } from '../layout/Stack';
+import { AppText } from '../text/AppText';
+import { IconButton } from './IconButton';
 
 interface Props {
   title: string;
@@ -21,13 +21,13 @@ export function PeriodStepper({
 }: Props): ReactElement {
   return (
     <Row gap="sm">
-      <RoundButton icon="chevron-back" label={earlierLabel} onPress={() => onStep(-1)} />
+      <IconButton icon="chevron-back" label={earlierLabel} onPress={() => onStep(-1)} />
       <Column grow aria-live="polite">
-        <Copy variant="strong" centered>
+        <AppText variant="strong" centered>
           {title}
-        </Copy>
+        </AppText>
       </Column>
-      <RoundButton
+      <IconButton
         icon="chevron-forward"
         label={laterLabel}
         disabled={isLatest}

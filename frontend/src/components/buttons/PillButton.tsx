@@ -1,26 +1,26 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { corner, extent, space, usePalette, type Tone } from '../../theme';
-import { Copy } from '../text/Copy';
-import { Glyph, type GlyphName } from '../text/Glyph';
-import { Tappable } from './Tappable';
+import { radii, sizes, space, usePalette, type Tone } from '../../theme';
+import { AppText } from '../text/AppText';
+import { Icon, type IconName } from '../text/Icon';
+import { AppPressable } from './AppPressable';
 
-const LOOKS = {
-  filled: { ground: 'accentFill', ink: 'onFill' },
-  soft: { ground: 'accentSoft', ink: 'accent' },
-  plain: { ground: null, ink: 'accent' },
-  danger: { ground: 'dangerFill', ink: 'onFill' },
-  plainDanger: { ground: null, ink: 'danger' },
-} satisfies Record<string, { ground: Tone | null; ink: Tone }>;
+const VARIANTS = {
+  filled: { background: 'accentFill', foreground: 'onFill' },
+  soft: { background: 'accentSoft', foreground: 'accent' },
+  plain: { background: null, foreground: 'accent' },
+  danger: { background: 'dangerFill', foreground: 'onFill' },
+  plainDanger: { background: null, foreground: 'danger' },
+} satisfies Record<string, { background: Tone | null; foreground: Tone }>;
 
 interface Props {
   label: string;
   /** For screen readers, where the label alone does not say what the button acts on. */
   about?: string;
   onPress: () => unknown;
-  variant?: keyof typeof LOOKS;
+  variant?: keyof typeof VARIANTS;
   size?: 'compact' | 'regular' | 'child';
-  icon?: GlyphName;
+  icon?: IconName;
   isBusy?: boolean;
   disabled?: boolean;
   /** Shares a row's width with its neighbours. */
@@ -39,9 +39,9 @@ export function PillButton({
   grow,
 }: Props): ReactElement {
   const palette = usePalette();
-  const { ground, ink } = LOOKS[variant];
+  const { background, foreground } = VARIANTS[variant];
   return (
-    <Tappable
+    <AppPressable
       aria-label={about ? `${label}: ${about}` : label}
       aria-busy={isBusy}
       disabled={disabled || isBusy}
@@ -50,19 +50,19 @@ export function PillButton({
         styles.pill,
         styles[size],
         grow && styles.grow,
-        ground && { backgroundColor: palette[ground] },
+        background && { backgroundColor: palette[background] },
       ]}
     >
-      {isBusy && <ActivityIndicator aria-hidden color={palette[ink]} />}
-      {icon && !isBusy && <Glyph name={icon} size={size === 'child' ? 28 : 20} tone={ink} />}
-      <Copy variant={LABEL_LETTERING[size]} tone={ink} centered>
+      {isBusy && <ActivityIndicator aria-hidden color={palette[foreground]} />}
+      {icon && !isBusy && <Icon name={icon} size={size === 'child' ? 28 : 20} tone={foreground} />}
+      <AppText variant={LABEL_VARIANTS[size]} tone={foreground} centered>
         {label}
-      </Copy>
-    </Tappable>
+      </AppText>
+    </AppPressable>
   );
 }
 
-const LABEL_LETTERING = { compact: 'label', regular: 'strong', child: 'heading' } as const;
+const LABEL_VARIANTS = { compact: 'label', regular: 'strong', child: 'heading' } as const;
 
 const styles = StyleSheet.create({
   pill: {
@@ -72,10 +72,10 @@ const styles = StyleSheet.create({
     gap: space.sm,
     maxWidth: '100%',
     paddingVertical: space.xs,
-    borderRadius: corner.button,
+    borderRadius: radii.button,
   },
   compact: { paddingHorizontal: space.md + 2, gap: space.xs + 2 },
-  regular: { minHeight: extent.button, paddingHorizontal: space.xl },
-  child: { minHeight: extent.childTouch, paddingHorizontal: space.xl, borderRadius: corner.card },
+  regular: { minHeight: sizes.button, paddingHorizontal: space.xl },
+  child: { minHeight: sizes.childTouch, paddingHorizontal: space.xl, borderRadius: radii.card },
   grow: { flexGrow: 1 },
 });

@@ -6,7 +6,7 @@ const DOUBLE_TAP_MS = 300;
 let lastPressAt = -Infinity;
 
 /** To be told of every press. */
-export function followsQuickly({ nativeEvent: { timestamp } }: GestureResponderEvent): boolean {
+export function isDoubleTap({ nativeEvent: { timestamp } }: GestureResponderEvent): boolean {
   const pauseMs = timestamp - lastPressAt;
   lastPressAt = timestamp;
   return pauseMs < DOUBLE_TAP_MS;

@@ -2,7 +2,7 @@ import type { KeyboardEvent } from 'react';
 import type { GestureResponderEvent } from 'react-native';
 
 /** The browser counts the clicks. */
-export function followsQuickly(press: GestureResponderEvent): boolean {
+export function isDoubleTap(press: GestureResponderEvent): boolean {
   return 'detail' in press && press.detail === 2;
 }
 

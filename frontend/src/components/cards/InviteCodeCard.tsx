@@ -2,13 +2,13 @@ import { inviteLinkOf } from '@aile-panosu/core';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { serverAddress } from '../../config/server';
-import { useAboutServer } from '../../hooks/data';
+import { useServerInfo } from '../../hooks/data';
 import { shareText } from '../../services/device/shareText';
-import { showNotice } from '../../store/noticeStore';
-import { corner, space, themedStyles } from '../../theme';
+import { showToast } from '../../store/toastStore';
+import { radii, space, themedStyles } from '../../theme';
 import { PillButton } from '../buttons/PillButton';
-import { Row } from '../layout/Flow';
-import { Copy } from '../text/Copy';
+import { Row } from '../layout/Stack';
+import { AppText } from '../text/AppText';
 import { Panel } from './Panel';
 
 interface Props {
@@ -22,26 +22,26 @@ export function InviteCodeCard({ code, explanation, children }: Props): ReactEle
   const { t } = useTranslation();
   const styles = useStyles();
   // Offline, the address by which this phone knows the server is the best that there is.
-  const base = useAboutServer().data?.publicUrl ?? serverAddress;
+  const base = useServerInfo().data?.publicUrl ?? serverAddress;
 
   async function share(): Promise<void> {
     const message = t('setup.code.message', { code, link: inviteLinkOf(base, code) });
     try {
-      if ((await shareText(message)) === 'copied') showNotice(t('setup.code.copied'));
+      if ((await shareText(message)) === 'copied') showToast(t('setup.code.copied'));
     } catch {
-      showNotice(t('setup.code.notShared'), 'problem');
+      showToast(t('setup.code.notShared'), 'problem');
     }
   }
 
   return (
     <Panel role="group" aria-label={t('setup.code.label')}>
-      <Copy variant="strong">{t('setup.code.label')}</Copy>
-      <Copy variant="title" selectable centered style={styles.code}>
+      <AppText variant="strong">{t('setup.code.label')}</AppText>
+      <AppText variant="title" selectable centered style={styles.code}>
         {code}
-      </Copy>
-      <Copy variant="small" tone="muted">
+      </AppText>
+      <AppText variant="small" tone="muted">
         {explanation}
-      </Copy>
+      </AppText>
       <Row gap="sm" wrap>
         <PillButton grow icon="share-social" label={t('setup.code.share')} onPress={share} />
         {children}
@@ -51,5 +51,5 @@ export function InviteCodeCard({ code, explanation, children }: Props): ReactEle
 }
 
 const useStyles = themedStyles((palette) => ({
-  code: { paddingVertical: space.md, borderRadius: corner.tile, backgroundColor: palette.starSoft },
+  code: { paddingVertical: space.md, borderRadius: radii.tile, backgroundColor: palette.starSoft },
 }));

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Tappable } from '../buttons/Tappable';
+import { AppPressable } from '../buttons/AppPressable';
 import { TextRow } from '../layout/TextRow';
-import { Copy } from '../text/Copy';
-import { Glyph } from '../text/Glyph';
+import { AppText } from '../text/AppText';
+import { Icon } from '../text/Icon';
 
 interface Props {
   title: string;
@@ -15,22 +15,22 @@ interface Props {
 }
 
 export function ListRow({ title, detail, leading, trailing, onPress }: Props): ReactElement {
-  const chevron = onPress && <Glyph name="chevron-forward" tone="muted" size={20} />;
+  const chevron = onPress && <Icon name="chevron-forward" tone="muted" size={20} />;
   const content = (
     <TextRow leading={leading} trailing={trailing ?? chevron}>
-      <Copy variant="strong">{title}</Copy>
+      <AppText variant="strong">{title}</AppText>
       {Boolean(detail) && (
-        <Copy variant="small" tone="muted">
+        <AppText variant="small" tone="muted">
           {detail}
-        </Copy>
+        </AppText>
       )}
     </TextRow>
   );
   if (!onPress) return content;
   return (
-    <Tappable onPress={onPress} style={styles.target}>
+    <AppPressable onPress={onPress} style={styles.target}>
       {content}
-    </Tappable>
+    </AppPressable>
   );
 }
 

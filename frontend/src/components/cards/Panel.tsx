@@ -1,19 +1,22 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { corner, raisedSurface, space, themedStyles, usePalette, type Tone } from '../../theme';
-import { Column } from '../layout/Flow';
+import { radii, raisedSurface, space, themedStyles, usePalette, type Tone } from '../../theme';
+import { Column } from '../layout/Stack';
 
 interface Props extends ComponentProps<typeof Column> {
   /** A coloured ground in place of white; `accentFill` makes the hero card. */
-  ground?: Tone;
+  background?: Tone;
 }
 
-export function Panel({ ground, style, ...column }: Props): ReactElement {
+export function Panel({ background, style, ...column }: Props): ReactElement {
   const styles = useStyles();
   const palette = usePalette();
-  const colored = ground && { backgroundColor: palette[ground], borderColor: palette[ground] };
+  const colored = background && {
+    backgroundColor: palette[background],
+    borderColor: palette[background],
+  };
   return <Column {...column} style={[styles.panel, colored, style]} />;
 }
 
 const useStyles = themedStyles((palette) => ({
-  panel: { ...raisedSurface(palette), borderRadius: corner.card, padding: space.lg },
+  panel: { ...raisedSurface(palette), borderRadius: radii.card, padding: space.lg },
 }));

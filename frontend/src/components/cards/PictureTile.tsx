@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { extent, PASTELS, tintOf, usePalette } from '../../theme';
+import { sizes, PASTELS, tintOf, usePalette } from '../../theme';
 
 interface Props {
   emoji: string;
@@ -11,13 +11,13 @@ interface Props {
 
 export function PictureTile({
   emoji,
-  size = extent.picture,
+  size = sizes.picture,
   color = PASTELS.lavender,
 }: Props): ReactElement {
   const { text, scrim } = usePalette();
   const shape = { width: size, height: size, borderRadius: size * 0.3 };
   // Android's own text colour is half transparent, and would fade the emoji.
-  const ink = { fontSize: size * 0.54, color: text };
+  const foreground = { fontSize: size * 0.54, color: text };
   // Gives a white emoji, such as a tooth or a plate, an edge against a pale tile.
   const edge = {
     textShadowColor: scrim,
@@ -29,7 +29,7 @@ export function PictureTile({
       aria-hidden
       style={[styles.tile, shape, color !== null && { backgroundColor: tintOf(color, 0.34) }]}
     >
-      <Text allowFontScaling={false} style={[ink, edge]}>
+      <Text allowFontScaling={false} style={[foreground, edge]}>
         {emoji}
       </Text>
     </View>

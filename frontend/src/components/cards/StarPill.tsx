@@ -1,10 +1,10 @@
-import { showNumber } from '@aile-panosu/core';
+import { formatNumber } from '@aile-panosu/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { corner, extent, raisedSurface, space, themedStyles } from '../../theme';
-import { Row } from '../layout/Flow';
-import { Copy } from '../text/Copy';
-import { Glyph } from '../text/Glyph';
+import { radii, sizes, raisedSurface, space, themedStyles } from '../../theme';
+import { Row } from '../layout/Stack';
+import { AppText } from '../text/AppText';
+import { Icon } from '../text/Icon';
 
 const LONG_FIGURE = 10_000;
 
@@ -27,13 +27,13 @@ export function StarPill({ points, variant = 'cost' }: Props): ReactElement {
       gap="xs"
       style={styles[variant]}
     >
-      <Glyph name="star" tone="starEdge" size={isBalance ? 20 : 14} />
-      <Copy
+      <Icon name="star" tone="starEdge" size={isBalance ? 20 : 14} />
+      <AppText
         variant={isBalance ? balanceLettering : 'label'}
         maxFontSizeMultiplier={isBalance ? 1.2 : 1.5}
       >
-        {showNumber(points)}
-      </Copy>
+        {formatNumber(points)}
+      </AppText>
     </Row>
   );
 }
@@ -41,14 +41,14 @@ export function StarPill({ points, variant = 'cost' }: Props): ReactElement {
 const useStyles = themedStyles((palette) => ({
   balance: {
     ...raisedSurface(palette),
-    minHeight: extent.touch,
+    minHeight: sizes.touch,
     paddingHorizontal: space.md,
-    borderRadius: corner.round,
+    borderRadius: radii.round,
   },
   cost: {
     paddingHorizontal: space.sm + 2,
     paddingVertical: space.xs,
-    borderRadius: corner.round,
+    borderRadius: radii.round,
     backgroundColor: palette.starSoft,
   },
 }));

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { corner, space, themedStyles } from '../../theme';
-import { Row } from '../layout/Flow';
+import { radii, space, themedStyles } from '../../theme';
+import { Row } from '../layout/Stack';
 
 interface Props {
   summary: ReactNode;
@@ -26,7 +26,7 @@ const useStyles = themedStyles((palette) => ({
   box: {
     marginHorizontal: -space.xs,
     padding: space.md,
-    borderRadius: corner.chip,
+    borderRadius: radii.chip,
     backgroundColor: palette.card,
   },
   summary: { flexGrow: 100, flexShrink: 1, flexBasis: 260 },

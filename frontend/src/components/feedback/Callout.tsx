@@ -1,21 +1,21 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { corner, space, usePalette, type Tone } from '../../theme';
-import { Column, Row } from '../layout/Flow';
-import { Copy } from '../text/Copy';
-import { Glyph, type GlyphName } from '../text/Glyph';
+import { radii, space, usePalette, type Tone } from '../../theme';
+import { Column, Row } from '../layout/Stack';
+import { AppText } from '../text/AppText';
+import { Icon, type IconName } from '../text/Icon';
 
-const LOOKS = {
-  info: { ground: 'waitingSoft', ink: 'waiting', icon: 'information-circle' },
-  praise: { ground: 'growthSoft', ink: 'growth', icon: 'sparkles' },
-  problem: { ground: 'starSoft', ink: 'text', icon: 'alert-circle' },
-} satisfies Record<string, { ground: Tone; ink: Tone; icon: GlyphName }>;
+const VARIANTS = {
+  info: { background: 'waitingSoft', foreground: 'waiting', icon: 'information-circle' },
+  praise: { background: 'growthSoft', foreground: 'growth', icon: 'sparkles' },
+  problem: { background: 'starSoft', foreground: 'text', icon: 'alert-circle' },
+} satisfies Record<string, { background: Tone; foreground: Tone; icon: IconName }>;
 
 interface Props {
   /** Null shows nothing, so a failure can be passed as it is. */
   text: string | null;
-  tone?: keyof typeof LOOKS;
-  icon?: GlyphName;
+  tone?: keyof typeof VARIANTS;
+  icon?: IconName;
   minHeight?: number;
   children?: ReactNode;
 }
@@ -29,16 +29,16 @@ export function Callout({
 }: Props): ReactElement | null {
   const palette = usePalette();
   if (text === null) return null;
-  const look = LOOKS[tone];
+  const look = VARIANTS[tone];
   return (
     <Column
       role={tone === 'problem' ? 'alert' : undefined}
       gap="sm"
-      style={[styles.box, { minHeight, backgroundColor: palette[look.ground] }]}
+      style={[styles.box, { minHeight, backgroundColor: palette[look.background] }]}
     >
       <Row gap="sm">
-        <Glyph name={icon ?? look.icon} tone={look.ink} />
-        <Copy variant="label">{text}</Copy>
+        <Icon name={icon ?? look.icon} tone={look.foreground} />
+        <AppText variant="label">{text}</AppText>
       </Row>
       {children}
     </Column>
@@ -46,5 +46,5 @@ export function Callout({
 }
 
 const styles = StyleSheet.create({
-  box: { justifyContent: 'center', padding: space.md, borderRadius: corner.tile },
+  box: { justifyContent: 'center', padding: space.md, borderRadius: radii.tile },
 });

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConfirmationStore } from '../../store/confirmationStore';
 import { PillButton } from '../buttons/PillButton';
-import { Row } from '../layout/Flow';
-import { Copy } from '../text/Copy';
+import { Row } from '../layout/Stack';
+import { AppText } from '../text/AppText';
 import { Sheet } from './Sheet';
 
 export function ConfirmationSheet(): ReactElement | null {
@@ -13,7 +13,7 @@ export function ConfirmationSheet(): ReactElement | null {
   const { title, body, confirmLabel, isDestructive, answer } = question;
   return (
     <Sheet title={title} onClose={() => answer(false)}>
-      <Copy>{body}</Copy>
+      <AppText>{body}</AppText>
       <Row gap="sm" wrap>
         <PillButton grow variant="soft" label={t('common.cancel')} onPress={() => answer(false)} />
         <PillButton

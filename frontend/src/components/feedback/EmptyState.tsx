@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { extent, PASTELS, space } from '../../theme';
+import { sizes, PASTELS, space } from '../../theme';
 import { PictureTile } from '../cards/PictureTile';
-import { Column } from '../layout/Flow';
-import { Copy } from '../text/Copy';
+import { Column } from '../layout/Stack';
+import { AppText } from '../text/AppText';
 
 interface Props {
   emoji: string;
@@ -19,13 +19,13 @@ export function EmptyState({ emoji, title, body, level, children }: Props): Reac
   return (
     <Column centered style={styles.frame}>
       <PictureTile emoji={emoji} size={88} color={PASTELS.yellow} />
-      <Copy variant="heading" level={level} centered>
+      <AppText variant="heading" level={level} centered>
         {title}
-      </Copy>
+      </AppText>
       {body !== undefined && (
-        <Copy tone="muted" centered>
+        <AppText tone="muted" centered>
           {body}
-        </Copy>
+        </AppText>
       )}
       {children}
     </Column>
@@ -33,5 +33,5 @@ export function EmptyState({ emoji, title, body, level, children }: Props): Reac
 }
 
 const styles = StyleSheet.create({
-  frame: { alignSelf: 'center', width: '100%', maxWidth: extent.sheet, paddingVertical: space.xl },
+  frame: { alignSelf: 'center', width: '100%', maxWidth: sizes.sheet, paddingVertical: space.xl },
 });

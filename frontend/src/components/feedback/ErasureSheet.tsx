@@ -4,11 +4,11 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSubmitForm } from '../../hooks/useSubmitForm';
 import { eraseMyData } from '../../services/account';
-import { showNotice } from '../../store/noticeStore';
+import { showToast } from '../../store/toastStore';
 import { ActionButton } from '../buttons/ActionButton';
 import { PasswordField } from '../fields/AccountFields';
-import { CheckRow } from '../fields/CheckRow';
-import { Copy } from '../text/Copy';
+import { CheckboxRow } from '../fields/CheckboxRow';
+import { AppText } from '../text/AppText';
 import { Sheet } from './Sheet';
 
 interface Props {
@@ -24,7 +24,7 @@ export function ErasureSheet({ standing, onClose }: Props): ReactElement {
     { password: '', withLogin: !hasFamily },
     async ({ password, withLogin }) => {
       await eraseMyData(password, withLogin);
-      showNotice(t(withLogin ? 'settings.erasure.loginErased' : 'settings.erasure.erased'));
+      showToast(t(withLogin ? 'settings.erasure.loginErased' : 'settings.erasure.erased'));
     },
   );
   const withLogin = useWatch({ control, name: 'withLogin' });
@@ -34,18 +34,18 @@ export function ErasureSheet({ standing, onClose }: Props): ReactElement {
       title={t(hasFamily ? 'settings.erasure.title' : 'settings.erasure.loginTitle')}
       onClose={onClose}
     >
-      <Copy>{t(`settings.erasure.consequence.${standing}`)}</Copy>
+      <AppText>{t(`settings.erasure.consequence.${standing}`)}</AppText>
       <PasswordField control={control} name="password" label={t('settings.erasure.password')} />
       {hasFamily && (
         <>
-          <CheckRow
+          <CheckboxRow
             label={t('settings.erasure.withLogin')}
             value={withLogin}
             onChange={(isTicked) => setValue('withLogin', isTicked)}
           />
-          <Copy variant="small" tone="muted" aria-live="polite">
+          <AppText variant="small" tone="muted" aria-live="polite">
             {t(withLogin ? 'settings.erasure.loginGoes' : 'settings.erasure.loginStays')}
-          </Copy>
+          </AppText>
         </>
       )}
       <ActionButton variant="danger" label={t('settings.erasure.confirm')} action={submit} />

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWide } from '../../hooks/useIsWide';
-import { usePrefersStillness } from '../../hooks/usePrefersStillness';
-import { corner, extent, space, themedStyles } from '../../theme';
-import { RoundButton } from '../buttons/RoundButton';
+import { useReducedMotion } from '../../hooks/useReducedMotion';
+import { radii, sizes, space, themedStyles } from '../../theme';
+import { IconButton } from '../buttons/IconButton';
 import { Section } from '../layout/Section';
 
 interface Props {
@@ -24,8 +24,8 @@ export function Sheet({ title, onClose, children }: Props): ReactElement {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const isWide = useIsWide();
-  const animation = usePrefersStillness() ? 'none' : 'fade';
-  const closeButton = <RoundButton icon="close" label={t('common.close')} onPress={onClose} />;
+  const animation = useReducedMotion() ? 'none' : 'fade';
+  const closeButton = <IconButton icon="close" label={t('common.close')} onPress={onClose} />;
 
   // The sheet moves only for a keyboard that opens after it.
   useEffect(() => {
@@ -71,8 +71,8 @@ const useStyles = themedStyles((palette) => ({
   sheet: {
     flexShrink: 1,
     width: '100%',
-    maxWidth: extent.sheet,
-    borderRadius: corner.card,
+    maxWidth: sizes.sheet,
+    borderRadius: radii.card,
     backgroundColor: palette.page,
   },
   content: { padding: space.lg + space.xs },

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { handToPhoneApp } from '../../services/device/links';
+import { openInPhoneApp } from '../../services/device/links';
 import { useInvitationStore } from '../../store/invitationStore';
 import { PillButton } from '../buttons/PillButton';
 import { Callout } from './Callout';
@@ -12,13 +12,13 @@ export function WaitingInvitation({ text }: { text: string }): ReactElement | nu
   if (code === null) return null;
   return (
     <Callout icon="mail-open" text={text}>
-      {handToPhoneApp && (
+      {openInPhoneApp && (
         <PillButton
           variant="plain"
           size="compact"
           icon="phone-portrait-outline"
           label={t('setup.invitation.openInApp')}
-          onPress={() => handToPhoneApp?.(code)}
+          onPress={() => openInPhoneApp?.(code)}
         />
       )}
     </Callout>

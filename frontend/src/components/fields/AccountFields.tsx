@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { RoundButton } from '../buttons/RoundButton';
+import { IconButton } from '../buttons/IconButton';
 import { TextField, type TextFieldProps } from './TextField';
 
 const AS_TYPED = { autoCapitalize: 'none', autoCorrect: false } as const;
@@ -46,7 +46,7 @@ export function PasswordField<Values extends FieldValues>({
       rule={isNew ? fieldRules.password : filledIn}
       secureTextEntry={!isShown}
       trailing={
-        <RoundButton
+        <IconButton
           icon={isShown ? 'eye-off-outline' : 'eye-outline'}
           label={t(isShown ? 'common.hideTyped' : 'common.showTyped')}
           onPress={() => setShown(!isShown)}

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Panel } from '../cards/Panel';
-import { Copy } from '../text/Copy';
-import { CheckRow } from './CheckRow';
-import { FieldFrame } from './FieldFrame';
+import { AppText } from '../text/AppText';
+import { CheckboxRow } from './CheckboxRow';
+import { FormField } from './FormField';
 import { useField, type FieldProps } from './useField';
 
 /** The separate, unticked consent that a parent's first note needs. While shown, it must be ticked. */
@@ -19,12 +19,12 @@ export function ConsentField<Values extends FieldValues>(
   });
   return (
     <Panel>
-      <FieldFrame {...frame}>
-        <Copy variant="small" tone="muted">
+      <FormField {...frame}>
+        <AppText variant="small" tone="muted">
           {t('consent.body')}
-        </Copy>
-        <CheckRow label={t('consent.agree')} value={value} onChange={onChange} />
-      </FieldFrame>
+        </AppText>
+        <CheckboxRow label={t('consent.agree')} value={value} onChange={onChange} />
+      </FormField>
     </Panel>
   );
 }

@@ -2,9 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import type { TextInputProps } from 'react-native';
 import { sendOnEnter } from '../../hooks/useSubmitForm';
-import { Row } from '../layout/Flow';
-import { FieldFrame } from './FieldFrame';
-import { TextBox } from './TextBox';
+import { Row } from '../layout/Stack';
+import { FormField } from './FormField';
+import { AppTextInput } from './AppTextInput';
 import { useField, type FieldProps } from './useField';
 
 export interface TextFieldProps<Values extends FieldValues>
@@ -30,9 +30,9 @@ export function TextField<Values extends FieldValues>({
     rule,
   });
   return (
-    <FieldFrame {...frame}>
+    <FormField {...frame}>
       <Row gap="sm">
-        <TextBox
+        <AppTextInput
           {...sendOnEnter(control)}
           {...input}
           ref={attach}
@@ -43,6 +43,6 @@ export function TextField<Values extends FieldValues>({
         />
         {trailing}
       </Row>
-    </FieldFrame>
+    </FormField>
   );
 }

@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
-import { corner, space, themedStyles } from '../../theme';
+import { radii, space, themedStyles } from '../../theme';
 import type { Choice } from '../buttons/ChoiceChip';
-import { Tappable } from '../buttons/Tappable';
-import { Row } from '../layout/Flow';
-import { Glyph } from '../text/Glyph';
-import { FieldFrame } from './FieldFrame';
+import { AppPressable } from '../buttons/AppPressable';
+import { Row } from '../layout/Stack';
+import { Icon } from '../text/Icon';
+import { FormField } from './FormField';
 import { useField, type FieldProps } from './useField';
 
 /** The size of a choice's picture. Six tiles fit across a phone 360 wide. */
@@ -26,10 +26,10 @@ export function TileField<Values extends FieldValues>({
   const styles = useStyles();
   const { value: chosen, onChange, frame } = useField<Values, string>(field);
   return (
-    <FieldFrame {...frame}>
+    <FormField {...frame}>
       <Row role="radiogroup" aria-label={frame.label} gap="xs" wrap>
         {choices.map(({ value, label, picture }) => (
-          <Tappable
+          <AppPressable
             key={value}
             role="radio"
             aria-label={label}
@@ -40,26 +40,26 @@ export function TileField<Values extends FieldValues>({
             {picture}
             {value === chosen && (
               <View style={styles.tick}>
-                <Glyph name="checkmark" size={14} tone="onFill" />
+                <Icon name="checkmark" size={14} tone="onFill" />
               </View>
             )}
-          </Tappable>
+          </AppPressable>
         ))}
       </Row>
       {children}
-    </FieldFrame>
+    </FormField>
   );
 }
 
 const useStyles = themedStyles((palette) => ({
-  tile: { borderWidth: 3, borderColor: 'transparent', borderRadius: corner.tile },
+  tile: { borderWidth: 3, borderColor: 'transparent', borderRadius: radii.tile },
   chosen: { borderColor: palette.accent },
   tick: {
     position: 'absolute',
     top: -space.sm,
     right: -space.sm,
     padding: 2,
-    borderRadius: corner.round,
+    borderRadius: radii.round,
     backgroundColor: palette.accentFill,
   },
 }));

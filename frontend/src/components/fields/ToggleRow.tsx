@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
-import { corner, themedStyles } from '../../theme';
-import { Tappable } from '../buttons/Tappable';
+import { radii, themedStyles } from '../../theme';
+import { AppPressable } from '../buttons/AppPressable';
 import { ListRow } from '../cards/ListRow';
 import { useField, type FieldProps } from './useField';
 
@@ -22,14 +22,14 @@ export function ToggleRow({ label, hint, value, onChange }: Props): ReactElement
     </View>
   );
   return (
-    <Tappable
+    <AppPressable
       role="switch"
       aria-checked={value}
       onPress={() => onChange(!value)}
       style={styles.row}
     >
       <ListRow title={label} detail={hint} trailing={track} />
-    </Tappable>
+    </AppPressable>
   );
 }
 
@@ -42,7 +42,7 @@ export function ToggleField<Values extends FieldValues>(
 
 const useStyles = themedStyles((palette) => ({
   row: { justifyContent: 'center' },
-  track: { width: 52, padding: 3, borderRadius: corner.round, backgroundColor: palette.outline },
+  track: { width: 52, padding: 3, borderRadius: radii.round, backgroundColor: palette.outline },
   on: { alignItems: 'flex-end', backgroundColor: palette.accentFill },
-  knob: { width: 26, height: 26, borderRadius: corner.round, backgroundColor: palette.onFill },
+  knob: { width: 26, height: 26, borderRadius: radii.round, backgroundColor: palette.onFill },
 }));

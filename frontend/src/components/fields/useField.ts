@@ -1,4 +1,4 @@
-import type { Checked } from '@aile-panosu/core';
+import type { ValidationResult } from '@aile-panosu/core';
 import {
   useController,
   type Control,
@@ -9,7 +9,10 @@ import {
 import { translate } from '../../locales/i18n';
 
 /** One of core's `fieldRules`, or a check that gives its own message, or null where all is well. */
-type Rule<Value, Values> = (value: Value, values: Values) => Checked<unknown> | string | null;
+type Rule<Value, Values> = (
+  value: Value,
+  values: Values,
+) => ValidationResult<unknown> | string | null;
 
 export interface FieldProps<Values extends FieldValues, Value> {
   control: Control<Values>;
@@ -27,7 +30,7 @@ interface Field<Value> {
   frame: { label: string; hint?: string; problem?: string };
 }
 
-function verdictOf(checked: Checked<unknown> | string | null): string | true {
+function verdictOf(checked: ValidationResult<unknown> | string | null): string | true {
   if (typeof checked === 'string') return checked;
   if (checked === null || 'value' in checked) return true;
   return translate(`fieldProblem.${checked.problem}`, { limit: checked.limit });

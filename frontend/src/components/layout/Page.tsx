@@ -2,11 +2,11 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import { useContext, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useIsLow } from '../../hooks/useIsLow';
+import { useIsShort } from '../../hooks/useIsShort';
 import { useIsWide } from '../../hooks/useIsWide';
-import { RoundButton } from '../buttons/RoundButton';
-import { Copy, TextScaleLimit } from '../text/Copy';
-import { Column, Row } from './Flow';
+import { IconButton } from '../buttons/IconButton';
+import { AppText, TextScaleLimit } from '../text/AppText';
+import { Column, Row } from './Stack';
 import { PageFrame, type PageFrameProps } from './PageFrame';
 
 const TITLE_SCALE = 1.2;
@@ -33,26 +33,26 @@ export function Page({
   const navigation = useNavigation();
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
   const isWide = useIsWide();
-  const controlsScroll = useIsLow() && frame.scrolls !== false;
+  const controlsScroll = useIsShort() && frame.scrolls !== false;
   const header = (
     <>
       <TextScaleLimit value={TITLE_SCALE}>
         <Row gap="sm">
           {!isTab && (
-            <RoundButton
+            <IconButton
               icon="arrow-back"
               label={t('common.back')}
               onPress={() => navigation.goBack()}
             />
           )}
           <Column gap="none" grow>
-            <Copy variant={isTab ? 'title' : 'heading'} level={1} numberOfLines={2}>
+            <AppText variant={isTab ? 'title' : 'heading'} level={1} numberOfLines={2}>
               {title}
-            </Copy>
+            </AppText>
             {subtitle !== undefined && (
-              <Copy variant="small" tone="muted" numberOfLines={2}>
+              <AppText variant="small" tone="muted" numberOfLines={2}>
                 {subtitle}
-              </Copy>
+              </AppText>
             )}
           </Column>
           {actions}

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
-import { extent, space, themedStyles } from '../../theme';
+import { sizes, space, themedStyles } from '../../theme';
 
 export interface PageFrameProps {
   /** Stays above what scrolls. */
@@ -11,7 +11,7 @@ export interface PageFrameProps {
   /** False where the content is a list that scrolls by itself. */
   scrolls?: boolean;
   /** Lets the page grow to several columns on a wide screen. */
-  isSpread?: boolean;
+  isFullWidth?: boolean;
   /** A tab bar below already keeps clear of the home bar. */
   isAboveTabs?: boolean;
   children: ReactNode;
@@ -24,12 +24,12 @@ export function PageFrame({
   header,
   footer,
   scrolls = true,
-  isSpread,
+  isFullWidth,
   isAboveTabs,
   children,
 }: PageFrameProps): ReactElement {
   const styles = useStyles();
-  const measure = [styles.measure, isSpread && styles.spread];
+  const measure = [styles.measure, isFullWidth && styles.spread];
   return (
     <SafeAreaView role="main" edges={isAboveTabs ? UPPER_EDGES : undefined} style={styles.page}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
@@ -60,13 +60,13 @@ const useStyles = themedStyles((palette) => ({
   fill: { flex: 1 },
   measure: {
     width: '100%',
-    maxWidth: extent.column,
+    maxWidth: sizes.column,
     alignSelf: 'center',
     paddingHorizontal: space.lg,
   },
-  spread: { maxWidth: extent.spread },
+  spread: { maxWidth: sizes.spread },
   header: { paddingTop: space.md, paddingBottom: space.sm, gap: space.sm },
   content: { flexGrow: 1, gap: space.lg, paddingTop: space.sm, paddingBottom: space.xxl },
-  footerEdge: { borderTopWidth: extent.line, borderColor: palette.border },
+  footerEdge: { borderTopWidth: sizes.line, borderColor: palette.border },
   footer: { paddingVertical: space.md, gap: space.sm },
 }));

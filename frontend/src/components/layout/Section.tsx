@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Copy } from '../text/Copy';
-import { Column, Row } from './Flow';
+import { AppText } from '../text/AppText';
+import { Column, Row } from './Stack';
 
 interface Props {
   title: string;
@@ -13,9 +13,9 @@ export function Section({ title, action, children }: Props): ReactElement {
     <Column gap="sm">
       <Row>
         <Column grow>
-          <Copy variant="heading" level={2}>
+          <AppText variant="heading" level={2}>
             {title}
-          </Copy>
+          </AppText>
         </Column>
         {action}
       </Row>

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { wordWidth, type Gap } from '../../theme';
-import { Row } from './Flow';
+import { Row } from './Stack';
 
 interface Props {
   leading?: ReactNode;

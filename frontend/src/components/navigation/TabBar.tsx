@@ -5,10 +5,10 @@ import { View } from 'react-native';
 import type { TabRoutes } from '../../config/routes';
 import { useWaitingRequests } from '../../hooks/data';
 import { useIsWide } from '../../hooks/useIsWide';
-import { corner, extent, raisedSurface, space, themedStyles } from '../../theme';
-import { AppMark } from '../cards/AppMark';
-import { Row } from '../layout/Flow';
-import { Copy } from '../text/Copy';
+import { radii, sizes, raisedSurface, space, themedStyles } from '../../theme';
+import { AppLogo } from '../cards/AppLogo';
+import { Row } from '../layout/Stack';
+import { AppText } from '../text/AppText';
 import { TabButton } from './TabButton';
 
 const TAB_ICONS = {
@@ -52,10 +52,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
     <View role="navigation" style={frame}>
       {isWide && (
         <Row gap="xs">
-          <AppMark size={extent.picture} />
-          <Copy variant="heading" tone="onFill">
+          <AppLogo size={sizes.picture} />
+          <AppText variant="heading" tone="onFill">
             {t('appName')}
-          </Copy>
+          </AppText>
         </Row>
       )}
       <View
@@ -74,11 +74,11 @@ const useStyles = themedStyles((palette) => ({
     ...raisedSurface(palette),
     paddingHorizontal: space.xs,
     borderBottomWidth: 0,
-    borderTopLeftRadius: corner.bar,
-    borderTopRightRadius: corner.bar,
+    borderTopLeftRadius: radii.bar,
+    borderTopRightRadius: radii.bar,
   },
   sidebar: {
-    width: extent.sidebar,
+    width: sizes.sidebar,
     gap: space.xl,
     padding: space.lg,
     backgroundColor: palette.accentFill,

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { corner, extent, space, themedStyles } from '../../theme';
-import { Tappable } from '../buttons/Tappable';
-import { Copy } from '../text/Copy';
-import { Glyph, type GlyphName } from '../text/Glyph';
+import { radii, sizes, space, themedStyles } from '../../theme';
+import { AppPressable } from '../buttons/AppPressable';
+import { AppText } from '../text/AppText';
+import { Icon, type IconName } from '../text/Icon';
 
 type Outlined<Name> = Name extends `${infer Filled}-outline` ? Filled : never;
 
 interface Props {
-  icon: Outlined<GlyphName>;
+  icon: Outlined<IconName>;
   label: string;
   spokenLabel: string;
   count: number;
@@ -30,7 +30,7 @@ export function TabButton({
   const restingTone = isInSidebar ? 'onFill' : 'muted';
   const tone = isChosen ? 'accent' : restingTone;
   return (
-    <Tappable
+    <AppPressable
       role="tab"
       aria-label={spokenLabel}
       aria-selected={isChosen}
@@ -38,24 +38,24 @@ export function TabButton({
       style={isInSidebar ? [styles.inSidebar, isChosen && styles.lit] : styles.inBar}
     >
       <View>
-        <Glyph name={isChosen ? icon : `${icon}-outline`} size={26} tone={tone} />
+        <Icon name={isChosen ? icon : `${icon}-outline`} size={26} tone={tone} />
         {count > 0 && (
           <View style={styles.count}>
-            <Copy variant="caption" tone="onPastel" allowFontScaling={false} centered>
+            <AppText variant="caption" tone="onPastel" allowFontScaling={false} centered>
               {count}
-            </Copy>
+            </AppText>
           </View>
         )}
       </View>
-      <Copy
+      <AppText
         variant={isInSidebar ? 'strong' : 'caption'}
         tone={tone}
         numberOfLines={1}
         maxFontSizeMultiplier={1.2}
       >
         {label}
-      </Copy>
-    </Tappable>
+      </AppText>
+    </AppPressable>
   );
 }
 
@@ -71,9 +71,9 @@ const useStyles = themedStyles((palette) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.lg,
-    minHeight: extent.picture,
+    minHeight: sizes.picture,
     paddingHorizontal: space.lg,
-    borderRadius: corner.button,
+    borderRadius: radii.button,
   },
   lit: { backgroundColor: palette.card },
   count: {
@@ -82,7 +82,7 @@ const useStyles = themedStyles((palette) => ({
     right: -space.sm - 2,
     minWidth: 20,
     padding: 2,
-    borderRadius: corner.round,
+    borderRadius: radii.round,
     backgroundColor: palette.star,
   },
 }));

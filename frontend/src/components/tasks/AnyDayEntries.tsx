@@ -2,7 +2,7 @@ import type { ChildIdentity, Day } from '@aile-panosu/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRangeEntries } from '../../hooks/data';
-import { LoadFailure } from '../feedback/LoadFailure';
+import { LoadError } from '../feedback/LoadError';
 import { Spinner } from '../feedback/Spinner';
 import { DayEntries } from './DayEntries';
 
@@ -10,7 +10,7 @@ import { DayEntries } from './DayEntries';
 export function AnyDayEntries({ child, day }: { child: ChildIdentity; day: Day }): ReactElement {
   const { t } = useTranslation();
   const { entries, isLoading, failure, retry } = useRangeEntries(child.id, { from: day, to: day });
-  if (failure) return <LoadFailure failure={failure} retry={retry} />;
+  if (failure) return <LoadError failure={failure} retry={retry} />;
   if (isLoading) return <Spinner />;
   return <DayEntries child={child} day={day} entries={entries} emptyText={t('days.blank')} />;
 }

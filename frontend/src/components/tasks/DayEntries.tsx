@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRestDays, type TaskEntry } from '../../hooks/data';
 import { Callout } from '../feedback/Callout';
-import { Copy } from '../text/Copy';
+import { AppText } from '../text/AppText';
 import { EntryRow } from './EntryRow';
 import { SlotGroups } from './SlotGroups';
 
@@ -21,7 +21,7 @@ export function DayEntries({ child, day, entries, emptyText }: Props): ReactElem
   return (
     <>
       {isResting && <Callout icon="leaf" text={t('entry.restDay')} />}
-      {entries.length === 0 && <Copy tone="muted">{emptyText}</Copy>}
+      {entries.length === 0 && <AppText tone="muted">{emptyText}</AppText>}
       <SlotGroups
         items={entries}
         slotOf={({ task }) => task.slot}

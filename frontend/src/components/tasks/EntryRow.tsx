@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import type { TaskEntry } from '../../hooks/data';
 import { markInstance } from '../../services/marks';
 import { confirmWithPraise } from '../../services/praise';
-import { clearNotice } from '../../store/noticeStore';
-import { corner, space, themedStyles } from '../../theme';
-import { Tappable } from '../buttons/Tappable';
+import { hideToast } from '../../store/toastStore';
+import { radii, space, themedStyles } from '../../theme';
+import { AppPressable } from '../buttons/AppPressable';
 import { ListRow } from '../cards/ListRow';
-import { TickMark } from '../fields/TickMark';
+import { CheckIndicator } from '../fields/CheckIndicator';
 import { TaskPicture } from './TaskPicture';
 
 const TICK_STATES = {
@@ -37,12 +37,12 @@ export const EntryRow = memo(function EntryRow({
 
   function toggle(): void {
     if (!isDone) return confirmWithPraise(instance, birthDate);
-    clearNotice();
+    hideToast();
     markInstance(instance, 'pending');
   }
 
   return (
-    <Tappable
+    <AppPressable
       role="checkbox"
       aria-checked={isDone}
       aria-label={[t('entry.label', { title: task.title, points }), ...state].join(', ')}
@@ -54,9 +54,9 @@ export const EntryRow = memo(function EntryRow({
         leading={<TaskPicture task={task} />}
         title={task.title}
         detail={[t('common.points', { points }), ...state].join(' · ')}
-        trailing={<TickMark state={TICK_STATES[status]} />}
+        trailing={<CheckIndicator state={TICK_STATES[status]} />}
       />
-    </Tappable>
+    </AppPressable>
   );
 });
 
@@ -65,7 +65,7 @@ const useStyles = themedStyles((palette) => ({
     marginHorizontal: -space.sm,
     paddingHorizontal: space.sm,
     paddingVertical: space.xs + 1,
-    borderRadius: corner.tile + 2,
+    borderRadius: radii.tile + 2,
   },
   done: { backgroundColor: palette.growthSoft },
 }));

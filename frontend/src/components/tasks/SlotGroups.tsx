@@ -2,9 +2,9 @@ import { SLOTS, type Slot } from '@aile-panosu/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SLOT_ICONS } from '../../theme';
-import { Column, Row } from '../layout/Flow';
-import { Copy } from '../text/Copy';
-import { Glyph } from '../text/Glyph';
+import { Column, Row } from '../layout/Stack';
+import { AppText } from '../text/AppText';
+import { Icon } from '../text/Icon';
 
 interface Props<Item> {
   items: readonly Item[];
@@ -21,10 +21,10 @@ export function SlotGroups<Item>({ items, slotOf, renderItem }: Props<Item>): Re
     return (
       <Column key={slot} role="group" aria-label={t(`slot.${slot}`)} gap="xs">
         <Row gap="sm">
-          <Glyph name={SLOT_ICONS[slot]} size={16} tone="accent" />
-          <Copy variant="label" tone="accent">
+          <Icon name={SLOT_ICONS[slot]} size={16} tone="accent" />
+          <AppText variant="label" tone="accent">
             {t(`slot.${slot}`)}
-          </Copy>
+          </AppText>
         </Row>
         {inSlot.map(renderItem)}
       </Column>

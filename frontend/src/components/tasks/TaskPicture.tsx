@@ -1,7 +1,7 @@
 import type { Task } from '@aile-panosu/core';
 import type { ReactElement } from 'react';
 import { pictureOf } from '../../content/pictures';
-import { AREA_COLORS, extent } from '../../theme';
+import { AREA_COLORS, sizes } from '../../theme';
 import { PictureTile } from '../cards/PictureTile';
 
 interface Props {
@@ -9,6 +9,6 @@ interface Props {
   size?: number;
 }
 
-export function TaskPicture({ task, size = extent.touch }: Props): ReactElement {
+export function TaskPicture({ task, size = sizes.touch }: Props): ReactElement {
   return <PictureTile emoji={pictureOf(task)} color={AREA_COLORS[task.area]} size={size} />;
 }

@@ -1,5 +1,5 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { Copy } from './Copy';
+import { AppText } from './AppText';
 
 const SHORT_NAME_LENGTH = 7;
 
@@ -7,16 +7,16 @@ const SHORT_NAME_LENGTH = 7;
 export function ChildName({
   name,
   variant = 'heading',
-  ...copy
-}: ComponentProps<typeof Copy> & { name: string }): ReactElement {
+  ...text
+}: ComponentProps<typeof AppText> & { name: string }): ReactElement {
   const isShort = name.length <= SHORT_NAME_LENGTH;
   return (
-    <Copy
+    <AppText
       variant={isShort ? variant : 'strong'}
       numberOfLines={name.includes(' ') ? 2 : 1}
-      {...copy}
+      {...text}
     >
       {name}
-    </Copy>
+    </AppText>
   );
 }

@@ -9,13 +9,13 @@ import {
   type TaskEntry,
 } from '@aile-panosu/core';
 import { useMemo } from 'react';
-import { readInstances } from '../../services/sync/serverReads';
+import { readInstances } from '../../services/sync/serverQueries';
 import { useFamilyStore } from '../../store/familyStore';
-import { useServerRead, type ServerRead } from './serverReads';
+import { useServerQuery, type ServerQuery } from './serverQueries';
 import { useToday } from './status';
 import { useView } from './useView';
 
-interface RangeEntries extends Omit<ServerRead<unknown>, 'data'> {
+interface RangeEntries extends Omit<ServerQuery<unknown>, 'data'> {
   entries: TaskEntry[];
   /** The days older than the cache are still on their way. */
   isLoading: boolean;
@@ -60,7 +60,7 @@ export function useRangeEntries(childId: string, range: DayRange): RangeEntries 
   const lastOldDay = shiftDay(useFirstWholeDay(), -1);
   const to = range.to < lastOldDay ? range.to : lastOldDay;
   const needsServer = range.from <= to;
-  const { data, failure, retry } = useServerRead(
+  const { data, failure, retry } = useServerQuery(
     needsServer ? ['instances', childId, range.from, to] : null,
     () => readInstances(childId, range.from, to),
   );

@@ -4,5 +4,5 @@ export { readFamilyView } from '../../store/viewStore';
 export * from './entries';
 export * from './reminders';
 export * from './rows';
-export { useAboutServer, useStreaks } from './serverReads';
+export { useServerInfo, useStreaks } from './serverQueries';
 export * from './status';

@@ -1,12 +1,12 @@
-import { showDay } from '@aile-panosu/core';
+import { formatDay } from '@aile-panosu/core';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PillButton } from '../../components/buttons/PillButton';
-import { RoundButton } from '../../components/buttons/RoundButton';
+import { IconButton } from '../../components/buttons/IconButton';
 import { Callout } from '../../components/feedback/Callout';
 import { NoChildrenYet } from '../../components/feedback/NoChildrenYet';
-import { Row } from '../../components/layout/Flow';
+import { Row } from '../../components/layout/Stack';
 import { Page } from '../../components/layout/Page';
 import { useRoster, useToday } from '../../hooks/data';
 import { useConnectionStore } from '../../store/connectionStore';
@@ -28,7 +28,7 @@ export function BoardScreen(): ReactElement {
   if (hasChildren) return <FamilyBoard key={today} />;
 
   return (
-    <Page title={t('tabs.Board')} subtitle={showDay(today, 'recent')}>
+    <Page title={t('tabs.Board')} subtitle={formatDay(today, 'recent')}>
       <NoChildrenYet />
     </Page>
   );
@@ -46,7 +46,7 @@ function FamilyBoard(): ReactElement {
 
   const actions = (
     <>
-      <RoundButton
+      <IconButton
         icon="document-text-outline"
         label={t('board.notes')}
         onPress={() => navigation.navigate('Notes', chosen && { childId: chosen.id })}
@@ -61,9 +61,9 @@ function FamilyBoard(): ReactElement {
   );
   return (
     <Page
-      isSpread={children.length > 1}
+      isFullWidth={children.length > 1}
       title={t('tabs.Board')}
-      subtitle={showDay(today, 'recent')}
+      subtitle={formatDay(today, 'recent')}
       actions={actions}
       controls={<BoardFilters filter={filter} onChange={setFilter} />}
       // Below the list, so that a signal that comes and goes never moves a row under a thumb.

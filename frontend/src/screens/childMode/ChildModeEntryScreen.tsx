@@ -7,7 +7,7 @@ import { useRoster } from '../../hooks/data';
 import { enterChildMode } from '../../services/childMode';
 import { NewPin } from '../pin/components/NewPin';
 import { useHasPin } from '../pin/components/PinCheck';
-import { WhoseTurn } from './components/WhoseTurn';
+import { ChildPicker } from './components/ChildPicker';
 
 /** Asks only for what is not known yet: which child, and a PIN to come back with. */
 export function ChildModeEntryScreen(): ReactElement {
@@ -23,7 +23,7 @@ export function ChildModeEntryScreen(): ReactElement {
 
   function step(): ReactElement {
     if (children.length === 0) return <NoChildrenYet />;
-    if (!childId) return <WhoseTurn onPick={pick} />;
+    if (!childId) return <ChildPicker onPick={pick} />;
     return hasPin ? <Spinner /> : <NewPin />;
   }
 

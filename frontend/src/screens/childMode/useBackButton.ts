@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
-import { holdBackButton } from '../../services/device/waysOut';
+import { interceptBackButton } from '../../services/device/backHandler';
 
 export function useBackButton(onBack: () => void): void {
   const goBack = useEffectEvent(onBack);
-  useEffect(() => holdBackButton(() => goBack()), []);
+  useEffect(() => interceptBackButton(() => goBack()), []);
 }

@@ -1,8 +1,8 @@
-import { nextNews, toldAfter, type Day, type News } from '@aile-panosu/core';
+import { nextNews, markNewsSeen, type Day, type News } from '@aile-panosu/core';
 import { useEffect, useMemo, useState } from 'react';
 import { useUtcOffset } from '../../hooks/data';
-import { noteTold } from '../../services/childMode';
-import { useToldStore } from '../../store/childModeStore';
+import { recordSeenNews } from '../../services/childMode';
+import { useSeenNewsStore } from '../../store/childModeStore';
 import { useViewStore } from '../../store/viewStore';
 
 interface Telling {
@@ -19,18 +19,18 @@ interface Telling {
 export function useNews(childId: string, today: Day, isHeld: boolean): Telling {
   const view = useViewStore((state) => state.view);
   const utcOffsetMinutes = useUtcOffset();
-  const [before] = useState(() => useToldStore.getState()[childId]);
-  const [dismissed, setDismissed] = useState(() => toldAfter(before, today));
+  const [before] = useState(() => useSeenNewsStore.getState()[childId]);
+  const [dismissed, setDismissed] = useState(() => markNewsSeen(before, today));
 
   const news = useMemo(
     () => (isHeld ? null : nextNews(view, dismissed, { childId, today, utcOffsetMinutes })),
     [isHeld, view, dismissed, childId, today, utcOffsetMinutes],
   );
-  useEffect(() => noteTold(childId, today, news?.keys), [childId, today, news]);
+  useEffect(() => recordSeenNews(childId, today, news?.keys), [childId, today, news]);
 
   return {
     news,
-    dismiss: () => setDismissed(toldAfter(dismissed, today, news?.keys)),
+    dismiss: () => setDismissed(markNewsSeen(dismissed, today, news?.keys)),
     lastVisit: before?.lastVisit ?? today,
   };
 }

@@ -1,13 +1,13 @@
-import { birthDateRule, fieldRules, LIMITS, tidyText, type Child } from '@aile-panosu/core';
+import { birthDateRule, fieldRules, LIMITS, normalizeText, type Child } from '@aile-panosu/core';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DeleteButton } from '../../components/buttons/DeleteButton';
 import { ChildIcon } from '../../components/cards/ChildIcon';
-import { GonePage } from '../../components/feedback/GonePage';
+import { NotFoundPage } from '../../components/feedback/NotFoundPage';
 import { ConsentField } from '../../components/fields/ConsentField';
-import { MomentField } from '../../components/fields/MomentField';
+import { DateTimeField } from '../../components/fields/DateTimeField';
 import { TextField } from '../../components/fields/TextField';
 import { TILE_PICTURE_SIZE, TileField } from '../../components/fields/TileField';
 import { EditorPage } from '../../components/layout/EditorPage';
@@ -18,7 +18,7 @@ import { useEditor } from '../../hooks/useEditor';
 import { useNotesConsent } from '../../hooks/useNotesConsent';
 import { useStoredValues } from '../../hooks/useStoredValues';
 import { removeChild, saveChild } from '../../services/edits';
-import { CHILD_COLORS, CHILD_ICONS, corner } from '../../theme';
+import { CHILD_COLORS, CHILD_ICONS, radii } from '../../theme';
 import { StyleSheet, View } from 'react-native';
 
 const COLOR_NAMES = Object.keys(CHILD_COLORS) as (keyof typeof CHILD_COLORS)[];
@@ -27,7 +27,7 @@ export function ChildEditorScreen({ route }: RouteProps<'ChildEditor'>): ReactEl
   const children = useChildren();
   const childId = route.params?.childId;
   const child = children.find(({ id }) => id === childId);
-  return childId && !child ? <GonePage /> : <ChildForm child={child} siblings={children} />;
+  return childId && !child ? <NotFoundPage /> : <ChildForm child={child} siblings={children} />;
 }
 
 /** A colour and an icon that no sibling has, while there is one. */
@@ -64,7 +64,7 @@ function ChildForm({
     async ({ consents, ...draft }) => {
       if (consents) await consent.give();
       // An untouched note is left out, so that it stays its writer's.
-      const ownNote = tidyText(draft.note) === note ? undefined : draft.note;
+      const ownNote = normalizeText(draft.note) === note ? undefined : draft.note;
       await saveChild(child?.id ?? draftId(), { ...draft, note: ownNote });
     },
   );
@@ -93,7 +93,7 @@ function ChildForm({
         autoCapitalize="words"
         autoComplete="off"
       />
-      <MomentField
+      <DateTimeField
         control={control}
         name="birthDate"
         mode="date"
@@ -128,5 +128,5 @@ function ChildForm({
 }
 
 const styles = StyleSheet.create({
-  swatch: { width: TILE_PICTURE_SIZE, height: TILE_PICTURE_SIZE, borderRadius: corner.field + 1 },
+  swatch: { width: TILE_PICTURE_SIZE, height: TILE_PICTURE_SIZE, borderRadius: radii.field + 1 },
 });

@@ -12,8 +12,8 @@ import { Page } from '../../components/layout/Page';
 import { AnyDayEntries } from '../../components/tasks/AnyDayEntries';
 import type { RouteProps } from '../../config/routes';
 import { useRoster, useToday } from '../../hooks/data';
-import { nameOfDay } from '../../locales/dayNames';
-import { extent } from '../../theme';
+import { formatRelativeDay } from '../../locales/formatDays';
+import { sizes } from '../../theme';
 
 export function DayListScreen({ route }: RouteProps<'DayList'>): ReactElement {
   const { t } = useTranslation();
@@ -27,7 +27,7 @@ export function DayListScreen({ route }: RouteProps<'DayList'>): ReactElement {
 
   const stepper = (
     <PeriodStepper
-      title={nameOfDay(day, today)}
+      title={formatRelativeDay(day, today)}
       earlierLabel={t('days.earlier')}
       laterLabel={t('days.later')}
       isLatest={day >= today}
@@ -39,7 +39,7 @@ export function DayListScreen({ route }: RouteProps<'DayList'>): ReactElement {
       {children.map((child) => (
         <Panel key={child.id} role="group" aria-label={child.name}>
           <ListRow
-            leading={<ChildIcon child={child} size={extent.touch} />}
+            leading={<ChildIcon child={child} size={sizes.touch} />}
             title={child.name}
             trailing={<BalanceButton child={child} />}
           />

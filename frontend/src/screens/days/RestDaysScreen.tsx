@@ -8,13 +8,13 @@ import { Panel } from '../../components/cards/Panel';
 import { NoChildrenYet } from '../../components/feedback/NoChildrenYet';
 import { Page } from '../../components/layout/Page';
 import { Section } from '../../components/layout/Section';
-import { Copy } from '../../components/text/Copy';
+import { AppText } from '../../components/text/AppText';
 import type { RouteProps } from '../../config/routes';
 import { useRoster, useRestDays, useToday } from '../../hooks/data';
 import { useAction } from '../../hooks/useAction';
-import { nameOfRange } from '../../locales/dayNames';
+import { formatDayRange } from '../../locales/formatDays';
 import { removeRestDay } from '../../services/edits';
-import { LongList } from '../../components/layout/LongList';
+import { PagedList } from '../../components/layout/PagedList';
 import { RestDayForm } from './components/RestDayForm';
 
 export function RestDaysScreen({ route }: RouteProps<'RestDays'>): ReactElement {
@@ -41,7 +41,7 @@ export function RestDaysScreen({ route }: RouteProps<'RestDays'>): ReactElement 
 
   return (
     <Page title={t('rest.title')}>
-      <Copy tone="muted">{t('rest.intro')}</Copy>
+      <AppText tone="muted">{t('rest.intro')}</AppText>
       <RestDayForm
         key={[savedCount, children.length].join()}
         day={'value' in asked ? asked.value : today}
@@ -50,7 +50,7 @@ export function RestDaysScreen({ route }: RouteProps<'RestDays'>): ReactElement 
       {listed.length > 0 && (
         <Section title={t('rest.listed')}>
           <Panel>
-            <LongList
+            <PagedList
               items={listed}
               renderItem={(item) => <RestDayRow key={item.rest.id} {...item} />}
             />
@@ -63,8 +63,8 @@ export function RestDaysScreen({ route }: RouteProps<'RestDays'>): ReactElement 
 
 function RestDayRow({ rest, child }: { rest: RestDay; child: ChildIdentity }): ReactElement {
   const { t } = useTranslation();
-  const removal = useAction(() => removeRestDay(rest.id), { asNotice: true });
-  const days = nameOfRange(rest, 'numeric');
+  const removal = useAction(() => removeRestDay(rest.id), { asToast: true });
+  const days = formatDayRange(rest, 'numeric');
   return (
     <ListRow
       leading={<ChildIcon child={child} size={36} />}

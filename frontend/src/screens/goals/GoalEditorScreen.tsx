@@ -2,7 +2,7 @@ import { fieldRules, type Child, type Goal } from '@aile-panosu/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DeleteButton } from '../../components/buttons/DeleteButton';
-import { GonePage } from '../../components/feedback/GonePage';
+import { NotFoundPage } from '../../components/feedback/NotFoundPage';
 import { TextField } from '../../components/fields/TextField';
 import { EditorPage } from '../../components/layout/EditorPage';
 import type { RouteProps } from '../../config/routes';
@@ -20,7 +20,7 @@ export function GoalEditorScreen({ route }: RouteProps<'GoalEditor'>): ReactElem
   const { childId, goalId } = route.params;
   const child = useChild(childId);
   const goal = useGoals(childId).find(({ id }) => id === goalId);
-  return !child || (goalId && !goal) ? <GonePage /> : <GoalForm child={child} goal={goal} />;
+  return !child || (goalId && !goal) ? <NotFoundPage /> : <GoalForm child={child} goal={goal} />;
 }
 
 function GoalForm({ child, goal }: { child: Child; goal?: Goal }): ReactElement {

@@ -1,7 +1,7 @@
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SegmentSwitch } from '../../components/buttons/SegmentSwitch';
+import { SegmentedControl } from '../../components/buttons/SegmentedControl';
 import { Page } from '../../components/layout/Page';
 import type { RouteProps, TabRoutes } from '../../config/routes';
 import { TASK_PACKAGES } from '../../content/library';
@@ -18,7 +18,7 @@ export function LibraryScreen({ route }: RouteProps<'Library'>): ReactElement {
   const child = useChild(route.params?.childId);
   const showsPackages = route.params?.tab === 'packages';
   const tabs = (
-    <SegmentSwitch<(typeof TABS)[number]>
+    <SegmentedControl<(typeof TABS)[number]>
       label={t('library.sections')}
       choices={TABS.map((value) => ({ value, label: t(`library.${value}`) }))}
       value={showsPackages ? 'packages' : 'templates'}

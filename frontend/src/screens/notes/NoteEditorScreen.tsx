@@ -4,10 +4,10 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DeleteButton } from '../../components/buttons/DeleteButton';
 import { Panel } from '../../components/cards/Panel';
-import { GonePage } from '../../components/feedback/GonePage';
-import { ChoiceField } from '../../components/fields/ChoiceField';
+import { NotFoundPage } from '../../components/feedback/NotFoundPage';
+import { SelectField } from '../../components/fields/SelectField';
 import { ConsentField } from '../../components/fields/ConsentField';
-import { MomentField } from '../../components/fields/MomentField';
+import { DateTimeField } from '../../components/fields/DateTimeField';
 import { ReminderToggle } from '../../components/fields/ReminderToggle';
 import { TextField } from '../../components/fields/TextField';
 import { EditorPage } from '../../components/layout/EditorPage';
@@ -25,7 +25,7 @@ export function NoteEditorScreen({ route }: RouteProps<'NoteEditor'>): ReactElem
   const { childId, noteId } = route.params;
   const child = useChild(childId);
   const note = useNotes(childId).find(({ id }) => id === noteId);
-  return !child || (noteId && !note) ? <GonePage /> : <NoteForm child={child} note={note} />;
+  return !child || (noteId && !note) ? <NotFoundPage /> : <NoteForm child={child} note={note} />;
 }
 
 function NoteForm({ child, note }: { child: Child; note?: Note }): ReactElement {
@@ -61,7 +61,7 @@ function NoteForm({ child, note }: { child: Child; note?: Note }): ReactElement 
       subtitle={child.name}
       submit={submit}
     >
-      <ChoiceField
+      <SelectField
         control={control}
         name="type"
         label={t('notes.type')}
@@ -77,14 +77,14 @@ function NoteForm({ child, note }: { child: Child; note?: Note }): ReactElement 
         multiline
       />
       {consent.isNeededFor(text) && <ConsentField control={control} name="consents" />}
-      <MomentField
+      <DateTimeField
         control={control}
         name="day"
         mode="date"
         label={t('notes.day')}
         rule={fieldRules.day}
       />
-      <MomentField
+      <DateTimeField
         control={control}
         name="time"
         mode="time"

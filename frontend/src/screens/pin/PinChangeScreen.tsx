@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Page } from '../../components/layout/Page';
-import { showNotice } from '../../store/noticeStore';
+import { showToast } from '../../store/toastStore';
 import { NewPin } from './components/NewPin';
 import { PinCheck, useHasPin } from './components/PinCheck';
 
@@ -12,7 +12,7 @@ export function PinChangeScreen(): ReactElement {
   const [needsOldPin, setNeedsOldPin] = useState(useHasPin());
 
   function finish(): void {
-    showNotice(t('pin.saved'));
+    showToast(t('pin.saved'));
     if (navigation.isFocused()) navigation.goBack();
   }
 

@@ -1,14 +1,14 @@
-import { pointsAccountOf, showNumber } from '@aile-panosu/core';
+import { pointsSummaryOf, formatNumber } from '@aile-panosu/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChildIcon } from '../../components/cards/ChildIcon';
-import { FigureTile } from '../../components/cards/FigureTile';
+import { StatTile } from '../../components/cards/StatTile';
 import { Panel } from '../../components/cards/Panel';
-import { GonePage } from '../../components/feedback/GonePage';
-import { Column, Row } from '../../components/layout/Flow';
+import { NotFoundPage } from '../../components/feedback/NotFoundPage';
+import { Column, Row } from '../../components/layout/Stack';
 import { Page } from '../../components/layout/Page';
-import { Copy } from '../../components/text/Copy';
-import { Glyph } from '../../components/text/Glyph';
+import { AppText } from '../../components/text/AppText';
+import { Icon } from '../../components/text/Icon';
 import type { RouteProps } from '../../config/routes';
 import { useChild, useRedemptions } from '../../hooks/data';
 import { RecentMovements } from './components/RecentMovements';
@@ -24,43 +24,43 @@ export function PointsScreen({ route }: RouteProps<'Points'>): ReactElement {
   const { t } = useTranslation();
   const child = useChild(route.params.childId);
   const redemptions = useRedemptions(route.params.childId);
-  if (!child) return <GonePage />;
-  const account = pointsAccountOf(child, redemptions);
+  if (!child) return <NotFoundPage />;
+  const account = pointsSummaryOf(child, redemptions);
 
   return (
     <Page title={t('points.title')} subtitle={child.name}>
-      <Panel ground="accentFill" gap="sm">
+      <Panel background="accentFill" gap="sm">
         <Row>
           <Column gap="none" grow>
-            <Copy variant="label" tone="onFill">
+            <AppText variant="label" tone="onFill">
               {t('points.balance')}
-            </Copy>
+            </AppText>
             <Row gap="sm">
-              <Glyph name="star" tone="star" size={30} />
-              <Copy variant="display" tone="onFill">
-                {showNumber(child.pointsBalance)}
-              </Copy>
+              <Icon name="star" tone="star" size={30} />
+              <AppText variant="display" tone="onFill">
+                {formatNumber(child.pointsBalance)}
+              </AppText>
             </Row>
           </Column>
           <ChildIcon child={child} />
         </Row>
-        <Copy variant="small" tone="onFill">
+        <AppText variant="small" tone="onFill">
           {t('points.promise')}
-        </Copy>
+        </AppText>
       </Panel>
       <Row wrap>
         {FIGURES.map(([figure, icon]) => (
-          <FigureTile
+          <StatTile
             key={figure}
             icon={icon}
             label={t(`points.${figure}`)}
-            figure={showNumber(account[figure])}
+            figure={formatNumber(account[figure])}
           />
         ))}
       </Row>
-      <Copy variant="small" tone="muted">
+      <AppText variant="small" tone="muted">
         {t('points.sum', { ...account, balance: child.pointsBalance })}
-      </Copy>
+      </AppText>
       <RecentMovements childId={child.id} />
     </Page>
   );

@@ -5,7 +5,7 @@ import { OperatorCard } from '../../components/cards/OperatorCard';
 import { Callout } from '../../components/feedback/Callout';
 import { Page } from '../../components/layout/Page';
 import { Section } from '../../components/layout/Section';
-import { Copy } from '../../components/text/Copy';
+import { AppText } from '../../components/text/AppText';
 
 /** The text ships with the app. Only the operator's details come from the server. */
 export function PrivacyScreen(): ReactElement {
@@ -17,9 +17,9 @@ export function PrivacyScreen(): ReactElement {
       {Object.entries(topics).map(([topic, { title, paragraphs }]) => (
         <Section key={topic} title={title}>
           {paragraphs.map((paragraph) => (
-            <Copy key={paragraph} selectable>
+            <AppText key={paragraph} selectable>
               {paragraph}
-            </Copy>
+            </AppText>
           ))}
           {topic === 'who' && <OperatorCard details={['name', 'contact', 'hostingCountry']} />}
         </Section>

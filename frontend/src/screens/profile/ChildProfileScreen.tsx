@@ -3,8 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BadgeShelf } from '../../components/badges/BadgeShelf';
 import { BalanceButton } from '../../components/buttons/BalanceButton';
-import { SegmentSwitch } from '../../components/buttons/SegmentSwitch';
-import { GonePage } from '../../components/feedback/GonePage';
+import { SegmentedControl } from '../../components/buttons/SegmentedControl';
+import { NotFoundPage } from '../../components/feedback/NotFoundPage';
 import { Page } from '../../components/layout/Page';
 import type { RouteProps } from '../../config/routes';
 import { useChild, useToday } from '../../hooks/data';
@@ -20,7 +20,7 @@ export function ChildProfileScreen({ route }: RouteProps<'ChildProfile'>): React
   const today = useToday();
   const child = useChild(route.params.childId);
   const [tab, setTab] = useState<(typeof TABS)[number]>('calendar');
-  if (!child) return <GonePage />;
+  if (!child) return <NotFoundPage />;
 
   return (
     <Page
@@ -29,7 +29,7 @@ export function ChildProfileScreen({ route }: RouteProps<'ChildProfile'>): React
       actions={<BalanceButton child={child} />}
     >
       <ChildSummary child={child} />
-      <SegmentSwitch
+      <SegmentedControl
         label={t('profile.sections')}
         choices={TABS.map((value) => ({ value, label: t(`profile.${value}`) }))}
         value={tab}

@@ -1,7 +1,7 @@
 import {
   dayBeside,
   REPORT_SPANS,
-  showDay,
+  formatDay,
   spanAround,
   type Day,
   type DayRange,
@@ -11,20 +11,20 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChildChips } from '../../components/buttons/ChildChips';
 import { PeriodStepper } from '../../components/buttons/PeriodStepper';
-import { SegmentSwitch } from '../../components/buttons/SegmentSwitch';
+import { SegmentedControl } from '../../components/buttons/SegmentedControl';
 import { NoChildrenYet } from '../../components/feedback/NoChildrenYet';
 import { Page } from '../../components/layout/Page';
 import { useToday } from '../../hooks/data';
 import { useChosenChild } from '../../hooks/useChosenChild';
-import { nameOfDay, nameOfRange } from '../../locales/dayNames';
+import { formatRelativeDay, formatDayRange } from '../../locales/formatDays';
 import { EarnedBadges } from './components/EarnedBadges';
 import { SpanReport } from './components/SpanReport';
-import { StreakFigures } from './components/StreakFigures';
+import { StreakStats } from './components/StreakStats';
 
 function titleOf(span: ReportSpan, range: DayRange, today: Day): string {
-  if (span === 'day') return nameOfDay(range.from, today);
-  if (span === 'month') return showDay(range.from, 'month');
-  return nameOfRange(range, range.to.slice(0, 4) < today.slice(0, 4) ? 'numeric' : 'brief');
+  if (span === 'day') return formatRelativeDay(range.from, today);
+  if (span === 'month') return formatDay(range.from, 'month');
+  return formatDayRange(range, range.to.slice(0, 4) < today.slice(0, 4) ? 'numeric' : 'brief');
 }
 
 export function ReportsScreen(): ReactElement {
@@ -51,7 +51,7 @@ export function ReportsScreen(): ReactElement {
   const controls = (
     <>
       <ChildChips childId={child.id} onChange={chooseChild} />
-      <SegmentSwitch
+      <SegmentedControl
         label={t('reports.span')}
         choices={REPORT_SPANS.map((value) => ({ value, label: t(`reports.${value}.name`) }))}
         value={span}
@@ -69,7 +69,7 @@ export function ReportsScreen(): ReactElement {
         onStep={stepBy}
       />
       <SpanReport child={child} span={span} range={range} />
-      <StreakFigures childId={child.id} />
+      <StreakStats childId={child.id} />
       <EarnedBadges childId={child.id} />
     </Page>
   );

@@ -1,9 +1,9 @@
-import { fieldRules, readWholeNumber, type RewardDraft } from '@aile-panosu/core';
+import { fieldRules, parseWholeNumber, type RewardDraft } from '@aile-panosu/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Panel } from '../../components/cards/Panel';
 import { PLAIN_REWARD_PICTURE } from '../../components/cards/RewardPicture';
-import { GonePage } from '../../components/feedback/GonePage';
+import { NotFoundPage } from '../../components/feedback/NotFoundPage';
 import { PictureField } from '../../components/fields/PictureField';
 import { TextField } from '../../components/fields/TextField';
 import { ToggleField } from '../../components/fields/ToggleRow';
@@ -22,7 +22,8 @@ const BLANK_IDEA = { titleTr: '', cost: 50, icon: PLAIN_REWARD_PICTURE };
 export function RewardEditorScreen({ route }: RouteProps<'RewardEditor'>): ReactElement {
   const { rewardId, suggestionId } = route.params ?? {};
   const reward = useRewards().find(({ id }) => id === rewardId);
-  if (rewardId) return reward ? <RewardForm rewardId={rewardId} draft={reward} /> : <GonePage />;
+  if (rewardId)
+    return reward ? <RewardForm rewardId={rewardId} draft={reward} /> : <NotFoundPage />;
   const { titleTr, cost, icon } =
     SUGGESTED_REWARDS.find(({ id }) => id === suggestionId) ?? BLANK_IDEA;
   return <RewardForm draft={{ title: titleTr, cost, icon, archived: false }} />;
@@ -34,7 +35,7 @@ function RewardForm({ rewardId, draft }: { rewardId?: string; draft: RewardDraft
   const { title, cost, icon, archived } = draft;
   const values = { title, cost: String(cost), icon, archived };
   const form = useEditor(values, (typed) =>
-    saveReward(rewardId ?? draftId(), { ...typed, cost: readWholeNumber(typed.cost) }),
+    saveReward(rewardId ?? draftId(), { ...typed, cost: parseWholeNumber(typed.cost) }),
   );
   useStoredValues(form, values);
   const { control, submit } = form;
@@ -56,7 +57,7 @@ function RewardForm({ rewardId, draft }: { rewardId?: string; draft: RewardDraft
         name="cost"
         label={t('rewardEditor.cost')}
         hint={rewardId && t('rewardEditor.costHint')}
-        rule={(typed) => fieldRules.cost(readWholeNumber(typed))}
+        rule={(typed) => fieldRules.cost(parseWholeNumber(typed))}
         inputMode="numeric"
         selectTextOnFocus
       />

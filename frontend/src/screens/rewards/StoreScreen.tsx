@@ -9,7 +9,7 @@ import { Page } from '../../components/layout/Page';
 import { TextRow } from '../../components/layout/TextRow';
 import { ChildName } from '../../components/text/ChildName';
 import { useRoster } from '../../hooks/data';
-import { extent } from '../../theme';
+import { sizes } from '../../theme';
 import { DecidedRequests } from './components/DecidedRequests';
 import { RewardShelves } from './components/RewardShelves';
 import { WaitingRequests } from './components/WaitingRequests';
@@ -31,11 +31,11 @@ export function StoreScreen(): ReactElement {
     <Page title={t('store.title')} actions={addButton}>
       <WaitingRequests />
       {children.length > 0 && (
-        <Panel ground="accentFill" gap="sm">
+        <Panel background="accentFill" gap="sm">
           {children.map((child) => (
             <TextRow
               key={child.id}
-              leading={<ChildIcon child={child} size={extent.touch} />}
+              leading={<ChildIcon child={child} size={sizes.touch} />}
               trailing={<BalanceButton child={child} />}
             >
               <ChildName name={child.name} tone="onFill" />

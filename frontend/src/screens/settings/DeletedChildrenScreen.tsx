@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { Page } from '../../components/layout/Page';
-import { Copy } from '../../components/text/Copy';
+import { AppText } from '../../components/text/AppText';
 import { useDeletedChildren } from '../../hooks/data';
 import { DeletedChildCard } from './components/DeletedChildCard';
 
@@ -30,7 +30,7 @@ function DeletedChildren(): ReactElement {
   }
   return (
     <>
-      <Copy tone="muted">{t('settings.deleted.explanation')}</Copy>
+      <AppText tone="muted">{t('settings.deleted.explanation')}</AppText>
       {children.map((child) => (
         <DeletedChildCard key={child.id} child={child} />
       ))}

@@ -1,7 +1,7 @@
 import type { Family } from '@aile-panosu/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { GonePage } from '../../components/feedback/GonePage';
+import { NotFoundPage } from '../../components/feedback/NotFoundPage';
 import { FamilyNameField, OwnNameField } from '../../components/fields/FamilyFields';
 import { EditorPage } from '../../components/layout/EditorPage';
 import { useFamily } from '../../hooks/data';
@@ -14,7 +14,7 @@ import { TimeZoneField } from './components/TimeZoneField';
 
 export function FamilyEditorScreen(): ReactElement {
   const family = useFamily();
-  return family ? <FamilyForm family={family} /> : <GonePage />;
+  return family ? <FamilyForm family={family} /> : <NotFoundPage />;
 }
 
 function FamilyForm({ family }: { family: Family }): ReactElement {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FirstSyncWait } from '../../components/feedback/FirstSyncWait';
+import { FirstSyncFallback } from '../../components/feedback/FirstSyncFallback';
 import { Page } from '../../components/layout/Page';
 import { useFamily } from '../../hooks/data';
 import { AccountSection } from './components/AccountSection';
@@ -13,7 +13,7 @@ export function SettingsScreen(): ReactElement {
   const family = useFamily();
   return (
     <Page title={t('tabs.Settings')}>
-      {family ? <FamilySection family={family} /> : <FirstSyncWait />}
+      {family ? <FamilySection family={family} /> : <FirstSyncFallback />}
       <ReminderSection />
       <AccountSection />
       <DataSection />

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { childChoiceOf } from '../../components/buttons/ChildChips';
 import { DeleteButton } from '../../components/buttons/DeleteButton';
 import { Panel } from '../../components/cards/Panel';
-import { GonePage } from '../../components/feedback/GonePage';
+import { NotFoundPage } from '../../components/feedback/NotFoundPage';
 import { NoChildrenYet } from '../../components/feedback/NoChildrenYet';
-import { ChoiceField } from '../../components/fields/ChoiceField';
+import { SelectField } from '../../components/fields/SelectField';
 import { PictureField } from '../../components/fields/PictureField';
-import { SeveralField } from '../../components/fields/SeveralField';
+import { MultiSelectField } from '../../components/fields/MultiSelectField';
 import { TextField } from '../../components/fields/TextField';
 import { ToggleField } from '../../components/fields/ToggleRow';
 import { EditorPage } from '../../components/layout/EditorPage';
@@ -21,7 +21,7 @@ import { useDraftIds } from '../../hooks/useDraftIds';
 import { useEditor } from '../../hooks/useEditor';
 import { useStoredValues } from '../../hooks/useStoredValues';
 import { removeTask, saveTasks } from '../../services/edits';
-import { showNotice } from '../../store/noticeStore';
+import { showToast } from '../../store/toastStore';
 import { PointsField } from './components/PointsField';
 import { ReminderFields } from './components/ReminderFields';
 import { WeekdaysField } from './components/WeekdaysField';
@@ -34,7 +34,7 @@ export function TaskEditorScreen({ route }: RouteProps<'TaskEditor'>): ReactElem
   const presentSlot = useCurrentSlot();
   const task = useTask(taskId);
 
-  if (taskId) return task ? <TaskForm task={task} values={valuesOfTask(task)} /> : <GonePage />;
+  if (taskId) return task ? <TaskForm task={task} values={valuesOfTask(task)} /> : <NotFoundPage />;
   if (children.length === 0) {
     return (
       <Page title={t('taskEditor.newTitle')}>
@@ -58,7 +58,7 @@ function TaskForm({ task, values }: { task?: Task; values: TaskValues }): ReactE
     await saveTasks(
       draftsOf(typed).map((draft) => ({ ...draft, id: task?.id ?? idFor(draft.childId) })),
     );
-    showNotice(t('taskEditor.saved'));
+    showToast(t('taskEditor.saved'));
   });
   useStoredValues(form, task && values);
   const { control, submit, leave } = form;
@@ -70,7 +70,7 @@ function TaskForm({ task, values }: { task?: Task; values: TaskValues }): ReactE
       submit={submit}
     >
       {!task && (
-        <SeveralField
+        <MultiSelectField
           control={control}
           name="childIds"
           label={t('taskEditor.who')}
@@ -85,14 +85,14 @@ function TaskForm({ task, values }: { task?: Task; values: TaskValues }): ReactE
         rule={fieldRules.title}
       />
       <PointsField form={form} task={task} />
-      <ChoiceField
+      <SelectField
         control={control}
         name="slot"
         label={t('taskEditor.slot')}
         choices={SLOTS.map((value) => ({ value, label: t(`slot.${value}`) }))}
       />
       <WeekdaysField form={form} />
-      <ChoiceField
+      <SelectField
         control={control}
         name="area"
         label={t('taskEditor.area')}

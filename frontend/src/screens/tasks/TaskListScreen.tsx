@@ -7,7 +7,7 @@ import { PillButton } from '../../components/buttons/PillButton';
 import { ListRow } from '../../components/cards/ListRow';
 import { Panel } from '../../components/cards/Panel';
 import { EmptyState } from '../../components/feedback/EmptyState';
-import { GonePage } from '../../components/feedback/GonePage';
+import { NotFoundPage } from '../../components/feedback/NotFoundPage';
 import { Page } from '../../components/layout/Page';
 import { Section } from '../../components/layout/Section';
 import { SlotGroups } from '../../components/tasks/SlotGroups';
@@ -15,14 +15,14 @@ import { TaskPicture } from '../../components/tasks/TaskPicture';
 import type { RouteProps } from '../../config/routes';
 import { useTasks } from '../../hooks/data';
 import { useChosenChild } from '../../hooks/useChosenChild';
-import { nameOfWeekdays } from '../../locales/weekdayNames';
+import { formatWeekdays } from '../../locales/formatWeekdays';
 
 export function TaskListScreen({ route }: RouteProps<'TaskList'>): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [child, chooseChild] = useChosenChild(route.params?.childId);
   const tasks = useTasks(child?.id);
-  if (!child) return <GonePage />;
+  if (!child) return <NotFoundPage />;
   const active = tasks.filter((task) => task.active);
   const inactive = tasks.filter((task) => !task.active);
 
@@ -33,7 +33,7 @@ export function TaskListScreen({ route }: RouteProps<'TaskList'>): ReactElement 
       title={task.title}
       detail={[
         t('common.points', { points: task.points }),
-        nameOfWeekdays(task.weekdays),
+        formatWeekdays(task.weekdays),
         task.reminderTime,
       ]
         .filter(Boolean)

@@ -1,6 +1,6 @@
 import {
   EVERY_DAY,
-  readWholeNumber,
+  parseWholeNumber,
   type Area,
   type Slot,
   type Task,
@@ -83,7 +83,7 @@ export function draftsOf({
   return childIds.map((childId) => ({
     ...rest,
     childId,
-    points: readWholeNumber(points),
+    points: parseWholeNumber(points),
     reminderTime: reminds ? reminderTime : null,
   }));
 }

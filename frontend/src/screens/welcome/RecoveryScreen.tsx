@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { failedWith } from '../../api/callFailure';
+import { hasErrorCode } from '../../api/requestError';
 import { ActionButton } from '../../components/buttons/ActionButton';
 import { OperatorCard } from '../../components/cards/OperatorCard';
 import { EmailField, PasswordField } from '../../components/fields/AccountFields';
 import { CodeField } from '../../components/fields/CodeField';
 import { Page } from '../../components/layout/Page';
-import { Copy } from '../../components/text/Copy';
+import { AppText } from '../../components/text/AppText';
 import { useSubmitForm } from '../../hooks/useSubmitForm';
 import { recoverAccount } from '../../services/account';
 
@@ -21,7 +21,7 @@ export function RecoveryScreen(): ReactElement {
       await recoverAccount(email, code, password);
     } catch (error) {
       // The usual words for this refusal speak of a password.
-      if (!failedWith(error, 'wrong_credentials')) throw error;
+      if (!hasErrorCode(error, 'wrong_credentials')) throw error;
       setError('code', { message: t('welcome.recovery.mismatch') }, { shouldFocus: true });
     }
   }
@@ -31,7 +31,7 @@ export function RecoveryScreen(): ReactElement {
       title={t('welcome.forgot')}
       footer={<ActionButton label={t('welcome.recovery.submit')} action={submit} />}
     >
-      <Copy>{t('welcome.recovery.explanation')}</Copy>
+      <AppText>{t('welcome.recovery.explanation')}</AppText>
       <OperatorCard details={['name', 'contact']} />
       <EmailField control={control} name="email" />
       <CodeField

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/buttons/ActionButton';
 import { PillButton } from '../../components/buttons/PillButton';
 import { PrivacyLink } from '../../components/buttons/PrivacyLink';
-import { SegmentSwitch } from '../../components/buttons/SegmentSwitch';
+import { SegmentedControl } from '../../components/buttons/SegmentedControl';
 import { Panel } from '../../components/cards/Panel';
 import { WaitingInvitation } from '../../components/feedback/WaitingInvitation';
 import { EmailField, PasswordField } from '../../components/fields/AccountFields';
-import { EntryPage } from '../../components/layout/EntryPage';
-import { Row } from '../../components/layout/Flow';
+import { OnboardingPage } from '../../components/layout/OnboardingPage';
+import { Row } from '../../components/layout/Stack';
 import { useActionOfTab } from '../../hooks/useActionOfTab';
 import { useSubmitForm } from '../../hooks/useSubmitForm';
 import { signIn, signUp } from '../../services/account';
@@ -30,13 +30,18 @@ export function WelcomeScreen(): ReactElement {
   ];
 
   return (
-    <EntryPage
+    <OnboardingPage
       title={t('appName')}
       lead={t(wasSignedOut ? 'welcome.signedOut' : 'welcome.tagline')}
     >
       <WaitingInvitation text={t('welcome.invited')} />
       <Panel gap="lg">
-        <SegmentSwitch label={t('welcome.mode')} choices={modes} value={isNew} onChange={setNew} />
+        <SegmentedControl
+          label={t('welcome.mode')}
+          choices={modes}
+          value={isNew}
+          onChange={setNew}
+        />
         <EmailField control={control} name="email" />
         <PasswordField
           control={control}
@@ -58,6 +63,6 @@ export function WelcomeScreen(): ReactElement {
         )}
         <PrivacyLink />
       </Row>
-    </EntryPage>
+    </OnboardingPage>
   );
 }

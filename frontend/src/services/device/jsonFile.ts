@@ -10,12 +10,12 @@ const outbox = (): Directory => new Directory(Paths.cache, 'outbox');
 let eraseTimer: ReturnType<typeof setTimeout> | undefined;
 
 /** Also run on opening, in case the app was closed with the share sheet up. */
-export function eraseOfferedFiles(): void {
+export function eraseSharedFiles(): void {
   const folder = outbox();
   if (folder.exists) folder.delete();
 }
 
-export async function offerJsonFile(name: string, json: string): Promise<void> {
+export async function shareJsonFile(name: string, json: string): Promise<void> {
   clearTimeout(eraseTimer);
   try {
     outbox().create({ idempotent: true });
@@ -24,7 +24,7 @@ export async function offerJsonFile(name: string, json: string): Promise<void> {
     file.write(json);
     await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
   } finally {
-    if (Platform.OS === 'android') eraseTimer = setTimeout(eraseOfferedFiles, ANDROID_READ_TIME_MS);
-    else eraseOfferedFiles();
+    if (Platform.OS === 'android') eraseTimer = setTimeout(eraseSharedFiles, ANDROID_READ_TIME_MS);
+    else eraseSharedFiles();
   }
 }

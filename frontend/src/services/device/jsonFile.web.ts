@@ -1,12 +1,12 @@
-let offeredUrl: string | undefined;
+let objectUrl: string | undefined;
 
-export function eraseOfferedFiles(): void {
-  if (offeredUrl) URL.revokeObjectURL(offeredUrl);
+export function eraseSharedFiles(): void {
+  if (objectUrl) URL.revokeObjectURL(objectUrl);
 }
 
-export function offerJsonFile(name: string, json: string): Promise<void> {
-  eraseOfferedFiles();
-  offeredUrl = URL.createObjectURL(new Blob([json], { type: 'application/json' }));
-  Object.assign(document.createElement('a'), { href: offeredUrl, download: name }).click();
+export function shareJsonFile(name: string, json: string): Promise<void> {
+  eraseSharedFiles();
+  objectUrl = URL.createObjectURL(new Blob([json], { type: 'application/json' }));
+  Object.assign(document.createElement('a'), { href: objectUrl, download: name }).click();
   return Promise.resolve();
 }

@@ -19,4 +19,4 @@ export async function watchLinks(onLink: (link: string) => void): Promise<void> 
 }
 
 /** Passes an invitation from the web page to the phone app. Null in the phone app itself. */
-export const handToPhoneApp: ((code: string) => void) | null = null;
+export const openInPhoneApp: ((code: string) => void) | null = null;

@@ -6,6 +6,6 @@ export function watchLinks(onLink: (link: string) => void): Promise<void> {
   return Promise.resolve();
 }
 
-export function handToPhoneApp(code: string): void {
+export function openInPhoneApp(code: string): void {
   window.location.assign(inviteLinkOf('ailepanosu://', code));
 }

@@ -15,7 +15,7 @@ import { subMinutes } from 'date-fns/subMinutes';
 import { translate } from '../../locales/i18n';
 
 /** iOS keeps no more than this many waiting notifications. */
-const MOST_REMINDERS = 64;
+const MAX_REMINDERS = 64;
 /** Places kept for the next appointments, so that daily tasks never crowd them out. */
 const APPOINTMENT_PLACES = 8;
 const APPOINTMENT_LEAD_MINUTES = [60, 0];
@@ -108,6 +108,6 @@ export function planReminders(view: FamilyView, clock: PlanClock): Reminder[] {
     .sort(nearestFirst);
   const others = [...tasks, ...appointments.slice(APPOINTMENT_PLACES)].sort(nearestFirst);
   return [...appointments.slice(0, APPOINTMENT_PLACES), ...others]
-    .slice(0, MOST_REMINDERS)
+    .slice(0, MAX_REMINDERS)
     .sort(nearestFirst);
 }

@@ -3,12 +3,12 @@ import { useFamilyStore, utcOffsetOf } from '../../store/familyStore';
 import { useReminderStore } from '../../store/reminderStore';
 import { readFamilyView, useViewStore } from '../../store/viewStore';
 import { phoneNow, phoneTimeZone } from '../device/phoneClock';
-import { inTurn } from '../inTurn';
+import { oneAtATime } from '../oneAtATime';
 import { deviceNotifier } from './deviceNotifier';
 import { planReminders, type Reminder } from './plan';
 
 /** Planning waits for a pause in the taps. */
-const QUIET_MS = 800;
+const DEBOUNCE_MS = 800;
 
 let timer: ReturnType<typeof setTimeout> | undefined;
 /** After a forced stop, Android still lists the reminders whose alarms it has ended. */
@@ -45,14 +45,14 @@ async function applyPlan(): Promise<void> {
  * Makes the phone's reminders match the family's data, touching only those that differ.
  * A failure of the system's scheduler stops nothing else, and the next run makes up for it.
  */
-export const reconcileReminders = inTurn(() => applyPlan().catch(console.warn));
+export const reconcileReminders = oneAtATime(() => applyPlan().catch(console.warn));
 
 function reconcileSoon(): void {
   clearTimeout(timer);
-  timer = setTimeout(() => void reconcileReminders(), QUIET_MS);
+  timer = setTimeout(() => void reconcileReminders(), DEBOUNCE_MS);
 }
 
-export function keepReminders(): void {
+export function watchReminders(): void {
   useViewStore.subscribe(({ view }, before) => {
     // A reminder that has fired still shows the name of a child who is gone.
     if (view.children.length < before.view.children.length) void deviceNotifier.dismissFired();

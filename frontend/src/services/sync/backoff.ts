@@ -1,5 +1,5 @@
 const FIRST_WAIT_MS = 1000;
-const LONGEST_WAIT_MS = 30_000;
+const MAX_WAIT_MS = 30_000;
 
 interface Backoff {
   /** Plans the next try, after a wait twice as long as the last. */
@@ -15,7 +15,7 @@ export function createBackoff(retry: () => void): Backoff {
       clearTimeout(timer);
       // The random share keeps phones from all returning at once to a restarted server.
       timer = setTimeout(retry, waitMs * (1 - Math.random() / 4));
-      waitMs = Math.min(waitMs * 2, LONGEST_WAIT_MS);
+      waitMs = Math.min(waitMs * 2, MAX_WAIT_MS);
     },
     reset() {
       clearTimeout(timer);

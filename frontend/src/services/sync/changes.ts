@@ -1,17 +1,17 @@
 import {
-  blankCache,
-  fitsCache,
+  emptyCache,
+  canMerge,
   mergeChanges,
   pruneCache,
   type ChangeSet,
   type FamilyCache,
 } from '@aile-panosu/core';
-import { ignoreCallFailure } from '../../api/callFailure';
+import { ignoreRequestError } from '../../api/requestError';
 import { getChanges } from '../../api/families';
 import { useFamilyStore } from '../../store/familyStore';
-import { alignClock, timeCall } from '../clock';
-import { inTurn } from '../inTurn';
-import { forgetServerReads } from './serverReads';
+import { alignClock, withClockSync } from '../clock';
+import { oneAtATime } from '../oneAtATime';
+import { clearServerQueries } from './serverQueries';
 
 type Pages = [ChangeSet, ...ChangeSet[]];
 
@@ -24,13 +24,13 @@ function publish(cache: FamilyCache, pages: Pages): void {
   const hasLostHistory = pages.some(({ removed }) =>
     removed.some(({ kind }) => kind === 'children' || kind === 'instances'),
   );
-  if (hasLostHistory || cache.epoch !== before?.epoch) forgetServerReads();
+  if (hasLostHistory || cache.epoch !== before?.epoch) clearServerQueries();
 }
 
 /** All that changed after a cache, or a first sync without one. Null where the cache is void. */
 async function fetchPages(cache: FamilyCache | null): Promise<Pages | null> {
   const fetchPage = (since: number): Promise<ChangeSet> =>
-    timeCall(() => getChanges(since, cache === null));
+    withClockSync(() => getChanges(since, cache === null));
   let page = await fetchPage(cache?.cursor ?? 0);
   // A database that was put back from a dump or a disk snapshot keeps its epoch.
   if (cache && page.cursor < cache.cursor) return null;
@@ -47,28 +47,28 @@ async function fetchPages(cache: FamilyCache | null): Promise<Pages | null> {
 async function syncFrom(cache: FamilyCache | null): Promise<void> {
   const pages = await fetchPages(cache);
   if (!pages) return syncFrom(null);
-  if (!cache) return publish(pruneCache(pages.reduce(mergeChanges, blankCache(pages[0]))), pages);
+  if (!cache) return publish(pruneCache(pages.reduce(mergeChanges, emptyCache(pages[0]))), pages);
   // Pushes may have moved the cache on meanwhile, or the parent may have left the family.
   const latest = currentCache();
   if (latest) publish(pages.reduce(mergeChanges, latest), pages);
 }
 
 /** Once it resolves, the cache holds all that the server had when it was called. */
-export const syncFamily = inTurn(() => syncFrom(currentCache()));
+export const syncFamily = oneAtATime(() => syncFrom(currentCache()));
 
 /** For a sync that the next poll can make up for. */
 export function trySync(): Promise<void> {
-  return syncFamily().catch(ignoreCallFailure);
+  return syncFamily().catch(ignoreRequestError);
 }
 
 /** The one way in for replies and pushes. Once it resolves, the cache holds their effect. */
-export async function takeChanges(changes: ChangeSet): Promise<void> {
+export async function applyChanges(changes: ChangeSet): Promise<void> {
   const cache = currentCache();
-  if (cache && fitsCache(cache, changes)) publish(mergeChanges(cache, changes), [changes]);
+  if (cache && canMerge(cache, changes)) publish(mergeChanges(cache, changes), [changes]);
   else await syncFamily();
 }
 
 /** Rejects only where the change itself failed, and not for the sync that may follow it. */
 export async function sendChange(request: () => Promise<ChangeSet>): Promise<void> {
-  await takeChanges(await timeCall(request)).catch(ignoreCallFailure);
+  await applyChanges(await withClockSync(request)).catch(ignoreRequestError);
 }

@@ -1,18 +1,18 @@
 import type { ChangeSet, QueuedMark } from '@aile-panosu/core';
-import { CallFailure, ignoreCallFailure, type FailureCode } from '../../api/callFailure';
+import { RequestError, ignoreRequestError, type RequestErrorCode } from '../../api/requestError';
 import { putMark } from '../../api/instances';
 import { translate } from '../../locales/i18n';
 import { eraseMarks, markKeyOf, readMarks, writeMark } from '../../storage/storedMarks';
 import { useAccountStore } from '../../store/accountStore';
-import { showNotice } from '../../store/noticeStore';
+import { showToast } from '../../store/toastStore';
 import { useQueueStore } from '../../store/queueStore';
-import { timeCall } from '../clock';
+import { withClockSync } from '../clock';
 import { createBackoff } from './backoff';
-import { retireMark } from './cacheKeeper';
-import { takeChanges, trySync } from './changes';
+import { eraseMarkAfterCacheSave } from './cachePersistence';
+import { applyChanges, trySync } from './changes';
 
 /** These say nothing about the mark itself, so it stays in the queue. */
-const PASSING: FailureCode[] = [
+const RETRYABLE: RequestErrorCode[] = [
   'offline',
   'timeout',
   'rate_limited',
@@ -38,19 +38,21 @@ function takeFromQueue(mark: QueuedMark): void {
   useQueueStore.setState(({ marks }) => ({ marks: marks.filter((other) => other !== mark) }));
 }
 
-export function showRefusal(code: FailureCode): void {
-  showNotice(translate(`failure.${code}`));
+export function showMarkError(code: RequestErrorCode): void {
+  showToast(translate(`failure.${code}`));
 }
 
 /** Null where the server refused the mark, which is then rolled back. */
-async function offer(mark: QueuedMark): Promise<ChangeSet | null> {
+async function sendMark(mark: QueuedMark): Promise<ChangeSet | null> {
   const { id, taskId, date } = mark.instance;
   try {
-    return await timeCall(() => putMark(id, { taskId, date, status: mark.status, at: mark.at }));
+    return await withClockSync(() =>
+      putMark(id, { taskId, date, status: mark.status, at: mark.at }),
+    );
   } catch (error) {
-    if (!(error instanceof CallFailure) || PASSING.includes(error.code)) throw error;
+    if (!(error instanceof RequestError) || RETRYABLE.includes(error.code)) throw error;
     takeFromQueue(mark);
-    showRefusal(error.code);
+    showMarkError(error.code);
     await eraseMarks([mark]);
     // The preview allowed what the server did not, so the cache is probably behind.
     void trySync();
@@ -60,11 +62,11 @@ async function offer(mark: QueuedMark): Promise<ChangeSet | null> {
 
 async function deliver(mark: QueuedMark): Promise<void> {
   try {
-    const changes = await offer(mark);
+    const changes = await sendMark(mark);
     if (changes) {
-      await takeChanges(changes);
+      await applyChanges(changes);
       takeFromQueue(mark);
-      retireMark(mark);
+      eraseMarkAfterCacheSave(mark);
     }
     backoff.reset();
   } catch (error) {
@@ -83,7 +85,7 @@ export async function sendQueue(): Promise<void> {
 }
 
 export function trySendQueue(): void {
-  sendQueue().catch(ignoreCallFailure);
+  sendQueue().catch(ignoreRequestError);
 }
 
 export function enqueue(mark: QueuedMark): void {
@@ -91,7 +93,7 @@ export function enqueue(mark: QueuedMark): void {
   // A mark that cannot be stored is safe only once the server has it.
   writeMark(mark)
     .catch(sendQueue)
-    .catch(() => showNotice(translate('failure.not_stored'), 'problem'));
+    .catch(() => showToast(translate('failure.not_stored'), 'problem'));
   trySendQueue();
 }
 

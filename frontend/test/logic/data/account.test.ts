@@ -24,7 +24,7 @@ describe('getting into a family', () => {
   test("a founder's family takes the phone's time zone", async () => {
     const phone = await newPhone({ timeZone: 'Europe/Berlin' });
     await phone.app.signUp(`${randomUUID()}@example.com`, TEST_PASSWORD);
-    const family = await phone.app.foundFamily('Kaya', 'Deniz');
+    const family = await phone.app.createFamily('Kaya', 'Deniz');
     await settle();
     expect(phone.view()).toMatchObject({ families: [family], parents: [{ displayName: 'Deniz' }] });
     expect([family.timeZone, phone.cache().utcOffsetMinutes]).toEqual(['Europe/Berlin', 60]);
@@ -32,7 +32,7 @@ describe('getting into a family', () => {
 
   test('a zone that the server does not know gives way to the default', async () => {
     const phone = await phoneOf(await signUpParent(server.url), { timeZone: 'Etc/Unknown' });
-    expect((await phone.app.foundFamily('Kaya', '')).timeZone).toBe('Europe/Istanbul');
+    expect((await phone.app.createFamily('Kaya', '')).timeZone).toBe('Europe/Istanbul');
   });
 
   test('trying again after a lost reply leads into the family', async () => {

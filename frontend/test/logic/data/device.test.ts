@@ -3,7 +3,7 @@ import * as Notifications from 'expo-notifications';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { afterEach, describe, expect, test, vi } from 'vitest';
-import { offerJsonFile } from '../../../src/services/device/jsonFile';
+import { shareJsonFile } from '../../../src/services/device/jsonFile';
 import { watchNetwork } from '../../../src/services/device/network';
 import { deviceNotifier } from '../../../src/services/reminders/deviceNotifier';
 
@@ -108,13 +108,13 @@ describe('a shared file', () => {
   test('is gone when the sheet closes, even after a failure', async () => {
     Platform.OS = 'ios';
     shareAsync.mockImplementationOnce((uri) => Promise.reject(new Error(files.get(uri))));
-    await expect(offerJsonFile('aile.json', '{"aile":1}')).rejects.toThrow('{"aile":1}');
+    await expect(shareJsonFile('aile.json', '{"aile":1}')).rejects.toThrow('{"aile":1}');
     expect(files.size).toBe(0);
   });
 
   test('stays a minute longer on Android, for the app that was chosen', async () => {
     vi.useFakeTimers();
-    await offerJsonFile('aile.json', '{}');
+    await shareJsonFile('aile.json', '{}');
     expect(files.size).toBe(1);
     vi.advanceTimersByTime(60_000);
     expect(files.size).toBe(0);

@@ -94,7 +94,7 @@ test('without a network, what needs the server fails without trying', async () =
   const outcomes = await Promise.allSettled([
     phone.app.saveChild(child.id, DRAFTS.children),
     phone.app.requestReward({ id: randomUUID(), rewardId: randomUUID(), childId: child.id }),
-    phone.app.foundFamily('Kaya', ''),
+    phone.app.createFamily('Kaya', ''),
     phone.app.joinFamily('FAMILY-ABCD2345', ''),
   ]);
   expect(outcomes.map(({ reason }) => reason?.code)).toEqual(Array(4).fill('offline'));

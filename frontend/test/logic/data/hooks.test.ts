@@ -188,6 +188,6 @@ test('streaks follow the ticks', async () => {
 
 test('who runs the server can be read before signing up', async () => {
   const phone = await newPhone();
-  const results = await renders(() => phone.app.useAboutServer());
+  const results = await renders(() => phone.app.useServerInfo());
   expect(results.at(-1).data.publicUrl).toBe(server.url);
 });

@@ -3,10 +3,10 @@ import { act, fireEvent, render, screen, within } from '@testing-library/react-n
 import { Platform } from 'react-native';
 import { translate } from '../../../src/locales/i18n';
 import { signIn, signOut } from '../../../src/services/account';
-import { openApp } from '../../../src/services/lifecycle';
+import { initApp } from '../../../src/services/lifecycle';
 import { trySync } from '../../../src/services/sync/changes';
 import { dropInvitation } from '../../../src/store/invitationStore';
-import { clearNotice } from '../../../src/store/noticeStore';
+import { hideToast } from '../../../src/store/toastStore';
 import { device } from './device';
 import { phoneFaultsIn } from './phoneFaults';
 
@@ -59,10 +59,10 @@ export function launch() {
 
 /** The app as this parent finds it on opening. */
 export async function launchAs({ credentials }, firstTitle = 'Pano') {
-  await openApp();
+  await initApp();
   await signOut();
   dropInvitation();
-  clearNotice();
+  hideToast();
   await signIn(credentials.email, credentials.password);
   await trySync();
   launch();

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { childChoiceOf } from '../../../components/buttons/ChildChips';
 import { ChipRow } from '../../../components/buttons/ChipRow';
-import { SegmentSwitch } from '../../../components/buttons/SegmentSwitch';
+import { SegmentedControl } from '../../../components/buttons/SegmentedControl';
 import { useEntryCount, useRoster, useToday } from '../../../hooks/data';
 
 /** Fewer tasks than this fit on one screen. */
@@ -35,7 +35,7 @@ export function BoardFilters({ filter, onChange }: Props): ReactElement {
         />
       )}
       {(isLongDay || filter.slot !== null) && (
-        <SegmentSwitch
+        <SegmentedControl
           label={t('board.slots')}
           choices={[
             { value: null, label: t('common.all') },

@@ -3,10 +3,10 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../components/cards/ListRow';
 import { Panel } from '../../../components/cards/Panel';
-import { Glyph, type GlyphName } from '../../../components/text/Glyph';
+import { Icon, type IconName } from '../../../components/text/Icon';
 import { useRewards } from '../../../hooks/data';
 
-const icon = (name: GlyphName): ReactElement => <Glyph name={name} tone="accent" />;
+const icon = (name: IconName): ReactElement => <Icon name={name} tone="accent" />;
 
 export const BoardLinks = memo(function BoardLinks(): ReactElement {
   const { t } = useTranslation();

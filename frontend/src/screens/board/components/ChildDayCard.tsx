@@ -5,18 +5,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { BalanceButton } from '../../../components/buttons/BalanceButton';
 import { PillButton } from '../../../components/buttons/PillButton';
-import { Tappable } from '../../../components/buttons/Tappable';
+import { AppPressable } from '../../../components/buttons/AppPressable';
 import { ChildIcon } from '../../../components/cards/ChildIcon';
 import { Panel } from '../../../components/cards/Panel';
-import { Column, Row } from '../../../components/layout/Flow';
+import { Column, Row } from '../../../components/layout/Stack';
 import { TextRow } from '../../../components/layout/TextRow';
-import { FillBar } from '../../../components/progress/FillBar';
+import { LinearProgress } from '../../../components/progress/LinearProgress';
 import { DayEntries } from '../../../components/tasks/DayEntries';
 import { ChildName } from '../../../components/text/ChildName';
-import { Copy } from '../../../components/text/Copy';
-import { Glyph } from '../../../components/text/Glyph';
+import { AppText } from '../../../components/text/AppText';
+import { Icon } from '../../../components/text/Icon';
 import { useDayEntries, useTasks, useToday } from '../../../hooks/data';
-import { corner, extent, space, tintOf } from '../../../theme';
+import { radii, sizes, space, tintOf } from '../../../theme';
 
 interface Props {
   child: ChildIdentity;
@@ -40,23 +40,23 @@ export const ChildDayCard = memo(function ChildDayCard({ child, slot }: Props): 
       <Column gap="sm" style={[styles.band, { backgroundColor: tintOf(child.color, 0.2) }]}>
         <TextRow
           gap="sm"
-          pictures={extent.field + space.xl}
+          pictures={sizes.field + space.xl}
           trailing={<BalanceButton child={child} />}
         >
-          <Tappable
+          <AppPressable
             aria-label={t('board.profileOf', { name: child.name })}
             onPress={() => navigation.navigate('ChildProfile', forChild)}
             style={styles.who}
           >
-            <ChildIcon child={child} size={extent.field} />
+            <ChildIcon child={child} size={sizes.field} />
             <ChildName name={child.name} />
-            <Glyph name="chevron-forward" size={18} tone="muted" />
-          </Tappable>
+            <Icon name="chevron-forward" size={18} tone="muted" />
+          </AppPressable>
         </TextRow>
         {tally.scheduled > 0 && (
           <Row gap="sm">
             <Column grow>
-              <FillBar
+              <LinearProgress
                 value={tally.done}
                 total={tally.scheduled}
                 color={child.color}
@@ -65,8 +65,8 @@ export const ChildDayCard = memo(function ChildDayCard({ child, slot }: Props): 
                 label={t('board.progress', { ...tally })}
               />
             </Column>
-            {isAllDone(tally) && <Glyph name="checkmark-circle" size={18} tone="growth" />}
-            <Copy variant="strong">{`${tally.done}/${tally.scheduled}`}</Copy>
+            {isAllDone(tally) && <Icon name="checkmark-circle" size={18} tone="growth" />}
+            <AppText variant="strong">{`${tally.done}/${tally.scheduled}`}</AppText>
           </Row>
         )}
       </Column>
@@ -109,14 +109,14 @@ export const ChildDayCard = memo(function ChildDayCard({ child, slot }: Props): 
 });
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, flexShrink: 1, flexBasis: 300, maxWidth: extent.column },
+  card: { flexGrow: 1, flexShrink: 1, flexBasis: 300, maxWidth: sizes.column },
   band: {
     margin: -space.lg,
     marginBottom: 0,
     padding: space.lg,
     paddingBottom: space.md,
-    borderTopLeftRadius: corner.card - extent.line,
-    borderTopRightRadius: corner.card - extent.line,
+    borderTopLeftRadius: radii.card - sizes.line,
+    borderTopRightRadius: radii.card - sizes.line,
   },
   who: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
 });

@@ -5,14 +5,14 @@ import { ListRow } from '../../../components/cards/ListRow';
 import { Panel } from '../../../components/cards/Panel';
 import { StarPill } from '../../../components/cards/StarPill';
 import { WaitingRow } from '../../../components/cards/WaitingRow';
-import { Row } from '../../../components/layout/Flow';
+import { Row } from '../../../components/layout/Stack';
 import { TaskPicture } from '../../../components/tasks/TaskPicture';
-import { Copy } from '../../../components/text/Copy';
+import { AppText } from '../../../components/text/AppText';
 import { useRoster, useClaims, useToday, type TaskEntry } from '../../../hooks/data';
-import { nameOfDay } from '../../../locales/dayNames';
+import { formatRelativeDay } from '../../../locales/formatDays';
 import { markInstance } from '../../../services/marks';
 import { confirmWithPraise } from '../../../services/praise';
-import { showNotice } from '../../../store/noticeStore';
+import { showToast } from '../../../store/toastStore';
 import type { BoardFilter } from './BoardFilters';
 
 const SHOWN_AT_FIRST = 3;
@@ -41,14 +41,14 @@ export function WaitingClaims({ childId, slot }: BoardFilter): ReactElement | nu
 
   function handBack({ instance }: TaskEntry): void {
     if (!markInstance(instance, 'returned')) return;
-    showNotice(t(instance.date < today ? 'claims.handedBackEarlier' : 'claims.handedBack'));
+    showToast(t(instance.date < today ? 'claims.handedBackEarlier' : 'claims.handedBack'));
   }
 
   return (
-    <Panel role="group" aria-label={t('claims.title')} ground="waitingSoft">
-      <Copy variant="heading" level={2}>
+    <Panel role="group" aria-label={t('claims.title')} background="waitingSoft">
+      <AppText variant="heading" level={2}>
         {t('claims.title')}
-      </Copy>
+      </AppText>
       {shown.map((claim) => {
         const { instance, task, child } = claim;
         const button = {
@@ -60,7 +60,7 @@ export function WaitingClaims({ childId, slot }: BoardFilter): ReactElement | nu
           <ListRow
             leading={<TaskPicture task={task} />}
             title={task.title}
-            detail={`${child.name} · ${nameOfDay(instance.date, today)}`}
+            detail={`${child.name} · ${formatRelativeDay(instance.date, today)}`}
             trailing={<StarPill points={instance.points} />}
           />
         );

@@ -5,15 +5,15 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/buttons/ActionButton';
 import { PillButton } from '../../../components/buttons/PillButton';
 import { Panel } from '../../../components/cards/Panel';
-import { Row } from '../../../components/layout/Flow';
-import { Copy } from '../../../components/text/Copy';
+import { Row } from '../../../components/layout/Stack';
+import { AppText } from '../../../components/text/AppText';
 import { useCachedEntries, useRestDays, useToday, useUtcOffset } from '../../../hooks/data';
 import { useAction } from '../../../hooks/useAction';
 import { useDraftIds } from '../../../hooks/useDraftIds';
-import { nameOfRange } from '../../../locales/dayNames';
+import { formatDayRange } from '../../../locales/formatDays';
 import { addRestDays } from '../../../services/restDays';
-import { showNotice } from '../../../store/noticeStore';
-import { noteVisit, useVisitStore } from '../../../store/visitStore';
+import { showToast } from '../../../store/toastStore';
+import { recordVisit, useVisitStore } from '../../../store/visitStore';
 
 interface Props {
   /** What shows in the card's place when the family has not been away. */
@@ -38,10 +38,10 @@ function FirstVisit({
   const absence = absenceOf(instances, useRestDays(), { lastVisit, today, utcOffsetMinutes });
   const wasAway = absence !== null;
   useEffect(() => {
-    if (!wasAway) noteVisit(today);
+    if (!wasAway) recordVisit(today);
   }, [wasAway, today]);
   return absence ? (
-    <AbsenceCard absence={absence} onAnswered={() => noteVisit(today)} />
+    <AbsenceCard absence={absence} onAnswered={() => recordVisit(today)} />
   ) : (
     otherwise
   );
@@ -59,7 +59,7 @@ function AbsenceCard({
   const idFor = useDraftIds();
   const rest = useAction(async () => {
     await Promise.all(childIds.map((childId) => addRestDays(idFor(childId), childId, days)));
-    showNotice(t('entry.restDay'));
+    showToast(t('entry.restDay'));
   });
 
   function tickThoseDays(): void {
@@ -69,10 +69,10 @@ function AbsenceCard({
 
   return (
     <Panel>
-      <Copy variant="heading" level={2}>
+      <AppText variant="heading" level={2}>
         {t('away.title')}
-      </Copy>
-      <Copy>{t('away.body', { days: nameOfRange(days) })}</Copy>
+      </AppText>
+      <AppText>{t('away.body', { days: formatDayRange(days) })}</AppText>
       <Row gap="sm" wrap>
         <PillButton
           grow

@@ -2,11 +2,11 @@ import { shiftDay, untickedOf } from '@aile-panosu/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Tappable } from '../../../components/buttons/Tappable';
-import { Copy } from '../../../components/text/Copy';
-import { Glyph } from '../../../components/text/Glyph';
+import { AppPressable } from '../../../components/buttons/AppPressable';
+import { AppText } from '../../../components/text/AppText';
+import { Icon } from '../../../components/text/Icon';
 import { useDayEntries, useRestDays, useToday } from '../../../hooks/data';
-import { corner, space, themedStyles } from '../../../theme';
+import { radii, space, themedStyles } from '../../../theme';
 
 /** An offer, with no count: the app never totals what went unticked. */
 export function YesterdayStrip(): ReactElement | null {
@@ -17,13 +17,13 @@ export function YesterdayStrip(): ReactElement | null {
   const instances = useDayEntries(day).map(({ instance }) => instance);
   if (untickedOf(instances, useRestDays()).length === 0) return null;
   return (
-    <Tappable onPress={() => navigation.navigate('DayList', { day })} style={styles.strip}>
-      <Glyph name="calendar-outline" size={18} tone="muted" />
-      <Copy variant="small" tone="muted" style={styles.text}>
+    <AppPressable onPress={() => navigation.navigate('DayList', { day })} style={styles.strip}>
+      <Icon name="calendar-outline" size={18} tone="muted" />
+      <AppText variant="small" tone="muted" style={styles.text}>
         {t('board.yesterday')}
-      </Copy>
-      <Glyph name="chevron-forward" size={16} tone="muted" />
-    </Tappable>
+      </AppText>
+      <Icon name="chevron-forward" size={16} tone="muted" />
+    </AppPressable>
   );
 }
 
@@ -33,7 +33,7 @@ const useStyles = themedStyles((palette) => ({
     alignItems: 'center',
     gap: space.xs + 2,
     paddingHorizontal: space.md,
-    borderRadius: corner.tile,
+    borderRadius: radii.tile,
     borderWidth: 1,
     borderColor: palette.border,
   },

@@ -3,14 +3,14 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Tappable } from '../../../components/buttons/Tappable';
+import { AppPressable } from '../../../components/buttons/AppPressable';
 import { ChildIcon } from '../../../components/cards/ChildIcon';
 import { StarPill } from '../../../components/cards/StarPill';
-import { Column, Row } from '../../../components/layout/Flow';
+import { Column, Row } from '../../../components/layout/Stack';
 import { ChildName } from '../../../components/text/ChildName';
-import { Glyph } from '../../../components/text/Glyph';
-import { useIsLow } from '../../../hooks/useIsLow';
-import { corner, extent, space, themedStyles, tintOf } from '../../../theme';
+import { Icon } from '../../../components/text/Icon';
+import { useIsShort } from '../../../hooks/useIsShort';
+import { radii, sizes, space, themedStyles, tintOf } from '../../../theme';
 
 interface Props {
   child: Child;
@@ -20,7 +20,7 @@ interface Props {
   isCovered: boolean;
   scene: ReactNode;
   tabs: ReactNode;
-  onDoor: () => void;
+  onOpenGate: () => void;
   children: ReactNode;
 }
 
@@ -31,26 +31,26 @@ export function ChildFrame({
   isCovered,
   scene,
   tabs,
-  onDoor,
+  onOpenGate,
   children,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();
-  const skyStays = !useIsLow();
+  const skyStays = !useIsShort();
 
   const sky = (
     <View style={[styles.sky, { paddingTop: top }]}>
       <View style={[StyleSheet.absoluteFill, { backgroundColor: tintOf(child.color, 0.36) }]} />
       <Row gap="sm" style={[styles.measure, styles.nameRow]}>
-        <ChildIcon child={child} size={extent.field} />
+        <ChildIcon child={child} size={sizes.field} />
         <Column grow>
           <ChildName name={child.name} variant="title" level={1} maxFontSizeMultiplier={1} />
         </Column>
         <StarPill variant="balance" points={child.pointsBalance} />
-        <Tappable aria-label={t('childMode.door')} onPress={onDoor} style={styles.door}>
-          <Glyph name="exit-outline" size={26} />
-        </Tappable>
+        <AppPressable aria-label={t('childMode.door')} onPress={onOpenGate} style={styles.door}>
+          <Icon name="exit-outline" size={26} />
+        </AppPressable>
       </Row>
       {scene}
     </View>
@@ -80,14 +80,14 @@ const useStyles = themedStyles((palette) => ({
   sky: {
     overflow: 'hidden',
     backgroundColor: palette.card,
-    borderBottomLeftRadius: corner.bar,
-    borderBottomRightRadius: corner.bar,
+    borderBottomLeftRadius: radii.bar,
+    borderBottomRightRadius: radii.bar,
   },
-  measure: { width: '100%', maxWidth: extent.column, alignSelf: 'center' },
+  measure: { width: '100%', maxWidth: sizes.column, alignSelf: 'center' },
   nameRow: { paddingLeft: space.lg, paddingVertical: space.xs },
   door: {
-    width: extent.childTouch,
-    height: extent.childTouch,
+    width: sizes.childTouch,
+    height: sizes.childTouch,
     marginLeft: -space.sm,
     alignItems: 'center',
     justifyContent: 'center',

@@ -2,8 +2,8 @@ import { ageBandOn, type Child, type Day } from '@aile-panosu/core';
 import { useState, type ReactElement } from 'react';
 import { BadgeShelf } from '../../../components/badges/BadgeShelf';
 import { useRewards } from '../../../hooks/data';
-import { NewsPage } from '../moments/NewsPage';
-import { WishPage } from '../moments/WishPage';
+import { NewsPage } from '../messages/NewsPage';
+import { RewardRequestPage } from '../messages/RewardRequestPage';
 import { ChildStore } from '../store/ChildStore';
 import { DayGreeting } from '../today/DayGreeting';
 import { TodayTasks } from '../today/TodayTasks';
@@ -16,40 +16,42 @@ import { DoneSoFar } from './DoneSoFar';
 interface Props {
   child: Child;
   today: Day;
-  onDoor: () => void;
+  onOpenGate: () => void;
 }
 
 /** One child's visit on one day. A wish or a piece of news covers the three parts while it lasts. */
-export function ChildHome({ child, today, onDoor }: Props): ReactElement {
+export function ChildHome({ child, today, onOpenGate }: Props): ReactElement {
   const band = ageBandOn(child.birthDate, today);
   const [part, setPart] = useState<ChildPart>('today');
   const [tappedId, setTappedId] = useState<string | null>(null);
-  const [wishId, setWishId] = useState<string | null>(null);
-  const wish = useRewards().find(({ id }) => id === wishId);
-  const { news, dismiss, lastVisit } = useNews(child.id, today, Boolean(wish));
-  const closeWish = (): void => setWishId(null);
+  const [chosenRewardId, setChosenRewardId] = useState<string | null>(null);
+  const chosenReward = useRewards().find(({ id }) => id === chosenRewardId);
+  const { news, dismiss, lastVisit } = useNews(child.id, today, Boolean(chosenReward));
+  const closeRequest = (): void => setChosenRewardId(null);
 
   useBackButton(() => {
-    if (wish) closeWish();
+    if (chosenReward) closeRequest();
     else if (news) dismiss();
     else setPart('today');
   });
 
-  const reader = { child, band };
+  const viewProps = { child, band };
   return (
     <>
       <ChildFrame
         child={child}
         part={part}
-        isCovered={Boolean(wish ?? news)}
-        onDoor={onDoor}
+        isCovered={Boolean(chosenReward ?? news)}
+        onOpenGate={onOpenGate}
         scene={
-          part === 'today' && <DayGreeting {...reader} lastVisit={lastVisit} tappedId={tappedId} />
+          part === 'today' && (
+            <DayGreeting {...viewProps} lastVisit={lastVisit} tappedId={tappedId} />
+          )
         }
-        tabs={<ChildTabs {...reader} part={part} onChange={setPart} />}
+        tabs={<ChildTabs {...viewProps} part={part} onChange={setPart} />}
       >
-        {part === 'today' && <TodayTasks {...reader} onClaimed={setTappedId} />}
-        {part === 'store' && <ChildStore {...reader} onWish={setWishId} />}
+        {part === 'today' && <TodayTasks {...viewProps} onClaimed={setTappedId} />}
+        {part === 'store' && <ChildStore {...viewProps} onChoose={setChosenRewardId} />}
         {part === 'badges' && (
           <>
             <DoneSoFar child={child} />
@@ -57,8 +59,10 @@ export function ChildHome({ child, today, onDoor }: Props): ReactElement {
           </>
         )}
       </ChildFrame>
-      {wish && <WishPage {...reader} reward={wish} onClose={closeWish} />}
-      {news && <NewsPage key={news.kind} {...reader} news={news} onClose={dismiss} />}
+      {chosenReward && (
+        <RewardRequestPage {...viewProps} reward={chosenReward} onClose={closeRequest} />
+      )}
+      {news && <NewsPage key={news.kind} {...viewProps} news={news} onClose={dismiss} />}
     </>
   );
 }

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Tappable } from '../../../components/buttons/Tappable';
+import { AppPressable } from '../../../components/buttons/AppPressable';
 import { PictureTile } from '../../../components/cards/PictureTile';
 import { TabButton } from '../../../components/navigation/TabButton';
-import { Copy } from '../../../components/text/Copy';
-import { corner, extent, raisedSurface, space, themedStyles, tintOf } from '../../../theme';
-import { isSober, type Reader } from '../reader';
+import { AppText } from '../../../components/text/AppText';
+import { radii, sizes, raisedSurface, space, themedStyles, tintOf } from '../../../theme';
+import { isTeen, type ChildViewProps } from '../childView';
 
 const PARTS = [
   { name: 'today', emoji: '🌻', icon: 'checkmark-circle' },
@@ -16,7 +16,7 @@ const PARTS = [
 ] as const;
 export type ChildPart = (typeof PARTS)[number]['name'];
 
-interface Props extends Reader {
+interface Props extends ChildViewProps {
   part: ChildPart;
   onChange: (part: ChildPart) => void;
 }
@@ -31,7 +31,7 @@ export function ChildTabs({ child, band, part, onChange }: Props): ReactElement 
     const label = t(`childMode.parts.${name}`);
     const isChosen = name === part;
     const choose = (): void => onChange(name);
-    return isSober(band) ? (
+    return isTeen(band) ? (
       <TabButton
         key={name}
         icon={icon}
@@ -43,7 +43,7 @@ export function ChildTabs({ child, band, part, onChange }: Props): ReactElement 
         onPress={choose}
       />
     ) : (
-      <Tappable
+      <AppPressable
         key={name}
         role="tab"
         aria-label={label}
@@ -52,12 +52,12 @@ export function ChildTabs({ child, band, part, onChange }: Props): ReactElement 
         style={[styles.pictureTab, isChosen && lit]}
       >
         <View style={styles.picture}>
-          <PictureTile emoji={emoji} size={extent.button} color={null} />
+          <PictureTile emoji={emoji} size={sizes.button} color={null} />
         </View>
-        <Copy variant="label" maxFontSizeMultiplier={1.2}>
+        <AppText variant="label" maxFontSizeMultiplier={1.2}>
           {label}
-        </Copy>
-      </Tappable>
+        </AppText>
+      </AppPressable>
     );
   });
 
@@ -76,16 +76,16 @@ const useStyles = themedStyles((palette) => ({
     ...raisedSurface(palette),
     flexDirection: 'row',
     width: '100%',
-    maxWidth: extent.column,
-    minHeight: extent.childTouch + space.md,
+    maxWidth: sizes.column,
+    minHeight: sizes.childTouch + space.md,
     padding: space.xs,
-    borderRadius: corner.bar,
+    borderRadius: radii.bar,
   },
   pictureTab: {
     flex: 1,
     alignItems: 'center',
     paddingVertical: space.xs,
-    borderRadius: corner.button,
+    borderRadius: radii.button,
     borderWidth: 2,
     borderColor: 'transparent',
   },

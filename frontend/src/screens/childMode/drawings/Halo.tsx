@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
-import { useIsLow } from '../../../hooks/useIsLow';
-import { corner, motion, PASTELS, tintOf } from '../../../theme';
+import { useIsShort } from '../../../hooks/useIsShort';
+import { radii, motion, PASTELS, tintOf } from '../../../theme';
 import { PopIn } from './PopIn';
 
 const SIZE = 280;
@@ -25,12 +25,16 @@ interface Props {
 
 /** A picture in two rings of light, with petals and sparkles around it for good news. */
 export function Halo({ color, isFestive, children }: Props): ReactElement {
-  const isLow = useIsLow();
+  const isShortScreen = useIsShort();
   const glow = { backgroundColor: tintOf(color, 0.2) };
   return (
     <View
       aria-hidden
-      style={[styles.middle, isFestive && styles.roomy, isLow && halved(isFestive ? SIZE : RING)]}
+      style={[
+        styles.middle,
+        isFestive && styles.roomy,
+        isShortScreen && halved(isFestive ? SIZE : RING),
+      ]}
     >
       {isFestive && (
         <PopIn delayMs={motion.quickMs} style={StyleSheet.absoluteFill}>
@@ -61,6 +65,6 @@ export function Halo({ color, isFestive, children }: Props): ReactElement {
 const styles = StyleSheet.create({
   middle: { alignItems: 'center', justifyContent: 'center' },
   roomy: { width: SIZE, height: SIZE },
-  outerRing: { width: RING, height: RING, borderRadius: corner.round },
-  innerRing: { width: 164, height: 164, borderRadius: corner.round },
+  outerRing: { width: RING, height: RING, borderRadius: radii.round },
+  innerRing: { width: 164, height: 164, borderRadius: radii.round },
 });

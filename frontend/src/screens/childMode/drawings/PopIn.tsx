@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Animated, Easing, Platform, type StyleProp, type ViewStyle } from 'react-native';
-import { usePrefersStillness } from '../../../hooks/usePrefersStillness';
+import { useReducedMotion } from '../../../hooks/useReducedMotion';
 import { motion } from '../../../theme';
 
 interface Props {
@@ -11,8 +11,8 @@ interface Props {
 
 /** Grows into place once, unless the phone asks for less motion. */
 export function PopIn({ delayMs = 0, style, children }: Props): ReactElement {
-  const isStill = usePrefersStillness();
-  const [scale] = useState(() => new Animated.Value(isStill ? 1 : 0.01));
+  const reducesMotion = useReducedMotion();
+  const [scale] = useState(() => new Animated.Value(reducesMotion ? 1 : 0.01));
 
   useEffect(() => {
     const growth = Animated.timing(scale, {

@@ -1,4 +1,4 @@
-import { pointsAccountOf, showNumber, type Reward } from '@aile-panosu/core';
+import { pointsSummaryOf, formatNumber, type Reward } from '@aile-panosu/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PillButton } from '../../../components/buttons/PillButton';
@@ -7,74 +7,74 @@ import { Panel } from '../../../components/cards/Panel';
 import { RewardPicture } from '../../../components/cards/RewardPicture';
 import { StarPill } from '../../../components/cards/StarPill';
 import { EmptyState } from '../../../components/feedback/EmptyState';
-import { Column, Row } from '../../../components/layout/Flow';
-import { FillBar } from '../../../components/progress/FillBar';
-import { Copy } from '../../../components/text/Copy';
-import { Glyph } from '../../../components/text/Glyph';
+import { Column, Row } from '../../../components/layout/Stack';
+import { LinearProgress } from '../../../components/progress/LinearProgress';
+import { AppText } from '../../../components/text/AppText';
+import { Icon } from '../../../components/text/Icon';
 import { useRewards } from '../../../hooks/data';
 import { useRewardRequests } from '../../../hooks/useRewardRequests';
 import { SmilingStar } from '../drawings/StarFlower';
-import { isSober, type Reader } from '../reader';
+import { isTeen, type ChildViewProps } from '../childView';
 
-interface Props extends Reader {
-  onWish: (rewardId: string) => void;
+interface Props extends ChildViewProps {
+  onChoose: (rewardId: string) => void;
 }
 
-function Savings({ child, band, setAside }: Reader & { setAside: number }): ReactElement {
+function Savings({ child, band, setAside }: ChildViewProps & { setAside: number }): ReactElement {
   const { t } = useTranslation();
   return (
-    <Panel ground="accentFill">
+    <Panel background="accentFill">
       <Row>
         <Column gap="none" grow>
-          <Copy variant="strong" tone="onFill">
+          <AppText variant="strong" tone="onFill">
             {t('childMode.store.savings')}
-          </Copy>
-          <Copy variant="display" tone="onFill">
-            {showNumber(child.pointsBalance)}
-          </Copy>
+          </AppText>
+          <AppText variant="display" tone="onFill">
+            {formatNumber(child.pointsBalance)}
+          </AppText>
           {setAside > 0 && (
-            <Copy variant="label" tone="onFill">
+            <AppText variant="label" tone="onFill">
               {t('childMode.store.setAside', { points: setAside })}
-            </Copy>
+            </AppText>
           )}
         </Column>
-        {isSober(band) ? <Glyph name="star" size={44} tone="star" /> : <SmilingStar size={88} />}
+        {isTeen(band) ? <Icon name="star" size={44} tone="star" /> : <SmilingStar size={88} />}
       </Row>
     </Panel>
   );
 }
 
-function Offer({ child, band, reward, onWish }: Props & { reward: Reward }): ReactElement {
+function Offer({ child, band, reward, onChoose }: Props & { reward: Reward }): ReactElement {
   const { t } = useTranslation();
   const points = reward.cost - child.pointsBalance;
   const toGo = t('childMode.store.toGo', { points });
   return (
     <Panel role="group" aria-label={reward.title}>
       <ListRow
-        leading={<RewardPicture reward={reward} size={isSober(band) ? undefined : 84} />}
+        leading={<RewardPicture reward={reward} size={isTeen(band) ? undefined : 84} />}
         title={reward.title}
         trailing={<StarPill points={reward.cost} />}
       />
       {points > 0 ? (
         <Column gap="xs">
-          <FillBar
+          <LinearProgress
             value={child.pointsBalance}
             total={reward.cost}
             label={toGo}
             color={child.color}
           />
-          <Copy aria-hidden variant="label" tone="muted">
+          <AppText aria-hidden variant="label" tone="muted">
             {toGo}
-          </Copy>
+          </AppText>
         </Column>
       ) : (
         <PillButton
           size="child"
-          variant={isSober(band) ? 'soft' : 'filled'}
-          icon={isSober(band) ? undefined : 'heart'}
+          variant={isTeen(band) ? 'soft' : 'filled'}
+          icon={isTeen(band) ? undefined : 'heart'}
           label={t('childMode.store.want')}
           about={reward.title}
-          onPress={() => onWish(reward.id)}
+          onPress={() => onChoose(reward.id)}
         />
       )}
     </Panel>
@@ -87,7 +87,7 @@ export function ChildStore(props: Props): ReactElement {
   const waiting = useRewardRequests(props.child.id).filter(
     ({ redemption }) => redemption.status === 'requested',
   );
-  const { setAside } = pointsAccountOf(
+  const { setAside } = pointsSummaryOf(
     props.child,
     waiting.map(({ redemption }) => redemption),
   );
@@ -96,14 +96,14 @@ export function ChildStore(props: Props): ReactElement {
     <>
       <Savings {...props} setAside={setAside} />
       {waiting.length > 0 && (
-        <Panel role="group" aria-label={t('childMode.store.requests')} ground="waitingSoft">
+        <Panel role="group" aria-label={t('childMode.store.requests')} background="waitingSoft">
           {waiting.map(({ redemption, reward }) => (
             <ListRow
               key={redemption.id}
               leading={<RewardPicture reward={reward} />}
               title={reward.title}
               detail={t('childMode.store.waiting')}
-              trailing={<Glyph name="hourglass" size={30} tone="waiting" />}
+              trailing={<Icon name="hourglass" size={30} tone="waiting" />}
             />
           ))}
         </Panel>

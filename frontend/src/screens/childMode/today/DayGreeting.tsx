@@ -1,16 +1,16 @@
-import { dayMoodOf, isRestDay, showDay, type Day } from '@aile-panosu/core';
+import { dayMoodOf, isRestDay, formatDay, type Day } from '@aile-panosu/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Column } from '../../../components/layout/Flow';
-import { Copy } from '../../../components/text/Copy';
+import { Column } from '../../../components/layout/Stack';
+import { AppText } from '../../../components/text/AppText';
 import { useDayEntries, useRestDays, useToday } from '../../../hooks/data';
-import { extent, space } from '../../../theme';
-import { isSober, type Reader } from '../reader';
+import { sizes, space } from '../../../theme';
+import { isTeen, type ChildViewProps } from '../childView';
 import { useLine } from '../useLine';
 import { Garden } from './Garden';
 
-interface Props extends Reader {
+interface Props extends ChildViewProps {
   lastVisit: Day;
   tappedId: string | null;
 }
@@ -27,17 +27,17 @@ export function DayGreeting({ child, band, lastVisit, tappedId }: Props): ReactE
     tappedId,
   );
 
-  if (!isSober(band)) return <Garden instances={instances} color={child.color} line={line} />;
-  const day = showDay(today, 'recent');
+  if (!isTeen(band)) return <Garden instances={instances} color={child.color} line={line} />;
+  const day = formatDay(today, 'recent');
   const points = instances.reduce((sum, { pointsAwarded }) => sum + pointsAwarded, 0);
   return (
     <Column gap="none" style={styles.plain}>
-      <Copy variant="label">
+      <AppText variant="label">
         {points > 0 ? t('childMode.dayWithPoints', { day, points }) : day}
-      </Copy>
-      <Copy role="status" aria-live="polite" variant="heading">
+      </AppText>
+      <AppText role="status" aria-live="polite" variant="heading">
         {line}
-      </Copy>
+      </AppText>
     </Column>
   );
 }
@@ -46,7 +46,7 @@ const styles = StyleSheet.create({
   plain: {
     alignSelf: 'center',
     width: '100%',
-    maxWidth: extent.column,
+    maxWidth: sizes.column,
     padding: space.lg,
     paddingTop: 0,
   },

@@ -1,9 +1,9 @@
 import type { TaskInstance } from '@aile-panosu/core';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { Copy } from '../../../components/text/Copy';
+import { AppText } from '../../../components/text/AppText';
 import { useCurrentSlot } from '../../../hooks/data';
-import { corner, extent, space, themedStyles } from '../../../theme';
+import { radii, sizes, space, themedStyles } from '../../../theme';
 import { Meadow } from '../drawings/Meadow';
 import { PopIn } from '../drawings/PopIn';
 import { StarFlower } from '../drawings/StarFlower';
@@ -57,9 +57,9 @@ export function Garden({ instances, color, line }: Props): ReactElement {
         <View style={styles.beside}>
           <View style={styles.bubble}>
             <View style={styles.tail} />
-            <Copy role="status" aria-live="polite" variant="strong">
+            <AppText role="status" aria-live="polite" variant="strong">
               {line}
-            </Copy>
+            </AppText>
           </View>
           <View style={styles.bed}>{plants}</View>
         </View>
@@ -75,19 +75,19 @@ const useStyles = themedStyles((palette) => ({
     alignSelf: 'center',
     gap: space.md,
     width: '100%',
-    maxWidth: extent.column,
+    maxWidth: sizes.column,
     paddingHorizontal: space.md,
   },
   beside: { flex: 1 },
   // As high as two lines, so that a new line moves no tile.
   bubble: {
     justifyContent: 'center',
-    minHeight: extent.button,
+    minHeight: sizes.button,
     alignSelf: 'flex-start',
     maxWidth: '100%',
     paddingHorizontal: space.md,
     paddingVertical: space.xs,
-    borderRadius: corner.chip,
+    borderRadius: radii.chip,
     backgroundColor: palette.card,
   },
   tail: {

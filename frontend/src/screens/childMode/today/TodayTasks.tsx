@@ -2,17 +2,17 @@ import { slotsFrom, type Slot, type TaskEntry } from '@aile-panosu/core';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Tappable } from '../../../components/buttons/Tappable';
+import { AppPressable } from '../../../components/buttons/AppPressable';
 import { PictureTile } from '../../../components/cards/PictureTile';
 import { Callout } from '../../../components/feedback/Callout';
-import { Column, Row } from '../../../components/layout/Flow';
-import { Copy } from '../../../components/text/Copy';
+import { Column, Row } from '../../../components/layout/Stack';
+import { AppText } from '../../../components/text/AppText';
 import { useClaims, useCurrentSlot, useDayEntries, useToday } from '../../../hooks/data';
 import { markInstance } from '../../../services/marks';
 import { space } from '../../../theme';
 import { DoneSoFar } from '../components/DoneSoFar';
-import { isSober, type Reader } from '../reader';
-import { PictureCard, SoberRow } from './TaskFaces';
+import { isTeen, type ChildViewProps } from '../childView';
+import { TaskTile, TeenTaskRow } from './TaskViews';
 
 const SLOT_PICTURES: Record<Slot, string> = {
   morning: '🐓',
@@ -20,10 +20,10 @@ const SLOT_PICTURES: Record<Slot, string> = {
   evening: '🏡',
   night: '🌙',
 };
-const NARROWEST_TILE = 160;
-const MOST_ABREAST = 3;
+const MIN_TILE_WIDTH = 160;
+const MAX_COLUMNS = 3;
 
-interface Props extends Reader {
+interface Props extends ChildViewProps {
   onClaimed: (instanceId: string) => void;
 }
 
@@ -31,24 +31,24 @@ interface Props extends Reader {
 const ChildTask = memo(function ChildTask({
   entry,
   onClaimed,
-  ...reader
+  ...viewProps
 }: Props & { entry: TaskEntry }): ReactElement {
   const { t } = useTranslation();
   const { instance, task } = entry;
   const state =
     instance.status === 'claimed' || instance.status === 'done' ? instance.status : 'open';
   const label = t(`childMode.taskSpoken.${state}`, { title: task.title, points: instance.points });
-  const Face = isSober(reader.band) ? SoberRow : PictureCard;
-  const face = <Face {...reader} entry={entry} state={state} />;
+  const Face = isTeen(viewProps.band) ? TeenTaskRow : TaskTile;
+  const face = <Face {...viewProps} entry={entry} state={state} />;
 
   return state === 'open' ? (
-    <Tappable
+    <AppPressable
       aria-label={label}
       onPress={() => markInstance(instance, 'claimed') && onClaimed(instance.id)}
       style={styles.whole}
     >
       {face}
-    </Tappable>
+    </AppPressable>
   ) : (
     <View accessible role="group" aria-label={label} style={styles.whole}>
       {face}
@@ -67,9 +67,9 @@ export function TodayTasks(props: Props): ReactElement {
     ({ instance }) => instance.childId === child.id && instance.date < today,
   ).length;
 
-  const tilesAbreast = Math.min(MOST_ABREAST, Math.floor(width / (NARROWEST_TILE * fontScale)));
+  const columns = Math.min(MAX_COLUMNS, Math.floor(width / (MIN_TILE_WIDTH * fontScale)));
   // On a phone three exact thirds can round to more than the whole, and wrap.
-  const cellWidth = `${99.99 / (isSober(band) ? 1 : Math.max(1, tilesAbreast))}%` as const;
+  const cellWidth = `${99.99 / (isTeen(band) ? 1 : Math.max(1, columns))}%` as const;
 
   const slots = slotsFrom(presentSlot).map((slot) => {
     const inSlot = entries.filter(({ task }) => task.slot === slot);
@@ -77,18 +77,18 @@ export function TodayTasks(props: Props): ReactElement {
     return (
       <Column key={slot} gap="xs">
         <Row gap="sm">
-          {!isSober(band) && (
+          {!isTeen(band) && (
             <View style={styles.slotPicture}>
               <PictureTile emoji={SLOT_PICTURES[slot]} color={null} />
             </View>
           )}
-          <Copy variant={isSober(band) ? 'strong' : 'heading'} level={2}>
+          <AppText variant={isTeen(band) ? 'strong' : 'heading'} level={2}>
             {t(`slot.${slot}`)}
-          </Copy>
+          </AppText>
           {slot === presentSlot && (
-            <Copy variant="label" tone="accent">
+            <AppText variant="label" tone="accent">
               {t('childMode.now')}
-            </Copy>
+            </AppText>
           )}
         </Row>
         <View style={styles.grid}>
@@ -106,10 +106,10 @@ export function TodayTasks(props: Props): ReactElement {
     <Column gap="sm">
       {entries.length === 0 && (
         <Column centered gap="none">
-          {!isSober(band) && <PictureTile emoji="🪁" size={180} color={null} />}
-          <Copy tone="muted" centered>
+          {!isTeen(band) && <PictureTile emoji="🪁" size={180} color={null} />}
+          <AppText tone="muted" centered>
             {t('childMode.freeDay')}
-          </Copy>
+          </AppText>
         </Column>
       )}
       {slots}

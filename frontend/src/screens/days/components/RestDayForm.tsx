@@ -5,13 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/buttons/ActionButton';
 import { childChoiceOf } from '../../../components/buttons/ChildChips';
 import { Panel } from '../../../components/cards/Panel';
-import { MomentField } from '../../../components/fields/MomentField';
-import { SeveralField } from '../../../components/fields/SeveralField';
+import { DateTimeField } from '../../../components/fields/DateTimeField';
+import { MultiSelectField } from '../../../components/fields/MultiSelectField';
 import { useRoster } from '../../../hooks/data';
 import { useDraftIds } from '../../../hooks/useDraftIds';
 import { useSubmitForm } from '../../../hooks/useSubmitForm';
 import { addRestDays } from '../../../services/restDays';
-import { showNotice } from '../../../store/noticeStore';
+import { showToast } from '../../../store/toastStore';
 
 interface Props {
   day: Day;
@@ -44,7 +44,7 @@ export function RestDayForm({ day, onSaved }: Props): ReactElement {
   const form = useSubmitForm(initial, async ({ childIds, ...days }) => {
     await Promise.all(childIds.map((childId) => addRestDays(idFor(childId), childId, days)));
     const names = children.filter(({ id }) => childIds.includes(id)).map(({ name }) => name);
-    showNotice(t('rest.added', { names: names.join(', ') }));
+    showToast(t('rest.added', { names: names.join(', ') }));
     onSaved();
   });
   useFollowingEnd(form, day);
@@ -53,21 +53,21 @@ export function RestDayForm({ day, onSaved }: Props): ReactElement {
   return (
     <Panel gap="lg">
       {children.length > 1 && (
-        <SeveralField
+        <MultiSelectField
           control={control}
           name="childIds"
           label={t('rest.who')}
           choices={children.map(childChoiceOf)}
         />
       )}
-      <MomentField
+      <DateTimeField
         control={control}
         name="from"
         mode="date"
         label={t('rest.from')}
         rule={fieldRules.day}
       />
-      <MomentField
+      <DateTimeField
         control={control}
         name="to"
         mode="date"

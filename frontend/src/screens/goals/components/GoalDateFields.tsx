@@ -2,7 +2,7 @@ import {
   fieldRules,
   GOAL_PERIODS,
   suggestedEndDate,
-  type Checked,
+  type ValidationResult,
   type Day,
   type GoalPeriod,
 } from '@aile-panosu/core';
@@ -10,8 +10,8 @@ import type { ReactElement } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ChipRow } from '../../../components/buttons/ChipRow';
-import { FieldFrame } from '../../../components/fields/FieldFrame';
-import { MomentField } from '../../../components/fields/MomentField';
+import { FormField } from '../../../components/fields/FormField';
+import { DateTimeField } from '../../../components/fields/DateTimeField';
 import { useField } from '../../../components/fields/useField';
 import { useToday } from '../../../hooks/data';
 import type { GoalValues } from '../goalForm';
@@ -43,7 +43,7 @@ export function GoalDateFields({ form, initial }: Props): ReactElement {
     onChange(chosen);
   }
 
-  function checkEndDate(typed: string): Checked<Day> | string {
+  function checkEndDate(typed: string): ValidationResult<Day> | string {
     const checked = fieldRules.day(typed);
     const isNewlyPast = 'value' in checked && typed < today && typed !== initial.endDate;
     return isNewlyPast ? t('goals.endsInPast') : checked;
@@ -51,7 +51,7 @@ export function GoalDateFields({ form, initial }: Props): ReactElement {
 
   return (
     <>
-      <FieldFrame {...frame}>
+      <FormField {...frame}>
         <ChipRow
           wrap
           label={frame.label}
@@ -59,8 +59,8 @@ export function GoalDateFields({ form, initial }: Props): ReactElement {
           value={period}
           onChange={choosePeriod}
         />
-      </FieldFrame>
-      <MomentField
+      </FormField>
+      <DateTimeField
         control={control}
         name="endDate"
         mode="date"

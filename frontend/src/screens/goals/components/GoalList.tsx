@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PillButton } from '../../../components/buttons/PillButton';
 import { EmptyState } from '../../../components/feedback/EmptyState';
-import { LongList } from '../../../components/layout/LongList';
+import { PagedList } from '../../../components/layout/PagedList';
 import { useGoals, useToday } from '../../../hooks/data';
 import { GoalPanel } from './GoalPanel';
 
@@ -23,7 +23,7 @@ export function GoalList({ child }: { child: Child }): ReactElement {
         label={t('goals.add')}
         onPress={() => navigation.navigate('GoalEditor', { childId: child.id })}
       />
-      <LongList
+      <PagedList
         items={goals}
         renderItem={(goal) => <GoalPanel key={goal.id} goal={goal} color={child.color} />}
       />

@@ -1,16 +1,16 @@
-import { goalStatusOf, showDay, type Goal, type GoalStep } from '@aile-panosu/core';
+import { goalStatusOf, formatDay, type Goal, type GoalStep } from '@aile-panosu/core';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PillButton } from '../../../components/buttons/PillButton';
-import { RoundButton } from '../../../components/buttons/RoundButton';
+import { IconButton } from '../../../components/buttons/IconButton';
 import { ListRow } from '../../../components/cards/ListRow';
 import { Panel } from '../../../components/cards/Panel';
 import { Callout } from '../../../components/feedback/Callout';
-import { CheckRow } from '../../../components/fields/CheckRow';
-import { Column, Row } from '../../../components/layout/Flow';
-import { FillBar } from '../../../components/progress/FillBar';
-import { Copy } from '../../../components/text/Copy';
+import { CheckboxRow } from '../../../components/fields/CheckboxRow';
+import { Column, Row } from '../../../components/layout/Stack';
+import { LinearProgress } from '../../../components/progress/LinearProgress';
+import { AppText } from '../../../components/text/AppText';
 import { useGoalSteps, useToday } from '../../../hooks/data';
 import { useAction } from '../../../hooks/useAction';
 import { saveGoalStep } from '../../../services/edits';
@@ -32,10 +32,10 @@ export function GoalPanel({ goal, color }: { goal: Goal; color: string }): React
         title={goal.title}
         detail={t('goals.until', {
           period: t(`goals.periods.${goal.period}`),
-          day: showDay(goal.endDate, 'numeric'),
+          day: formatDay(goal.endDate, 'numeric'),
         })}
         trailing={
-          <RoundButton
+          <IconButton
             icon="create-outline"
             label={`${t('common.edit')}: ${goal.title}`}
             onPress={edit}
@@ -48,14 +48,14 @@ export function GoalPanel({ goal, color }: { goal: Goal; color: string }): React
         <Column gap="xs">
           <Row gap="sm">
             <Column grow>
-              <FillBar
+              <LinearProgress
                 value={done}
                 total={steps.length}
                 color={color}
                 label={t('goals.progress', { done, total: steps.length })}
               />
             </Column>
-            <Copy variant="strong">{`${done}/${steps.length}`}</Copy>
+            <AppText variant="strong">{`${done}/${steps.length}`}</AppText>
           </Row>
           {steps.map((step) => (
             <StepTick key={step.id} step={step} />
@@ -80,9 +80,9 @@ function StepTick({ step: { id, ...step } }: { step: GoalStep }): ReactElement {
       setWanted(done);
       return saveGoalStep(id, { ...step, done });
     },
-    { asNotice: true },
+    { asToast: true },
   );
   return (
-    <CheckRow label={step.title} value={tick.isBusy ? wanted : step.done} onChange={tick.run} />
+    <CheckboxRow label={step.title} value={tick.isBusy ? wanted : step.done} onChange={tick.run} />
   );
 }

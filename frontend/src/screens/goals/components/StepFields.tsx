@@ -1,12 +1,12 @@
-import { fieldRules, tidyLine, type Checked, type GoalStep } from '@aile-panosu/core';
+import { fieldRules, normalizeLine, type ValidationResult, type GoalStep } from '@aile-panosu/core';
 import type { ReactElement } from 'react';
 import { useFieldArray, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { PillButton } from '../../../components/buttons/PillButton';
-import { RoundButton } from '../../../components/buttons/RoundButton';
+import { IconButton } from '../../../components/buttons/IconButton';
 import { TextField } from '../../../components/fields/TextField';
 import { Section } from '../../../components/layout/Section';
-import { Copy } from '../../../components/text/Copy';
+import { AppText } from '../../../components/text/AppText';
 import { blankStep, type GoalValues } from '../goalForm';
 
 interface Props {
@@ -15,17 +15,17 @@ interface Props {
 }
 
 /** A new row that stays blank is left out. A stored step goes only by its button. */
-const titleOrBlank = (typed: string): Checked<string> | null =>
-  tidyLine(typed) === '' ? null : fieldRules.title(typed);
+const titleOrBlank = (typed: string): ValidationResult<string> | null =>
+  normalizeLine(typed) === '' ? null : fieldRules.title(typed);
 
 export function StepFields({ control, storedSteps }: Props): ReactElement {
   const { t } = useTranslation();
   const { fields, append, remove } = useFieldArray({ control, name: 'steps' });
   return (
     <Section title={t('goals.steps')}>
-      <Copy variant="small" tone="muted">
+      <AppText variant="small" tone="muted">
         {t('goals.stepsHint')}
-      </Copy>
+      </AppText>
       {fields.map(({ id: key, stepId }, index) => {
         const label = t('goals.step', { n: index + 1 });
         return (
@@ -36,7 +36,7 @@ export function StepFields({ control, storedSteps }: Props): ReactElement {
             label={label}
             rule={storedSteps.some(({ id }) => id === stepId) ? fieldRules.title : titleOrBlank}
             trailing={
-              <RoundButton
+              <IconButton
                 icon="trash-outline"
                 label={`${t('rest.remove')}: ${label}`}
                 onPress={() => remove(index)}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../components/cards/ListRow';
 import { PictureTile } from '../../../components/cards/PictureTile';
 import type { TaskPackage } from '../../../content/library';
-import { nameOfWeekdays } from '../../../locales/weekdayNames';
+import { formatWeekdays } from '../../../locales/formatWeekdays';
 
 export function PackageHeading({ pack }: { pack: TaskPackage }): ReactElement {
   const { t } = useTranslation();
@@ -12,7 +12,7 @@ export function PackageHeading({ pack }: { pack: TaskPackage }): ReactElement {
     <ListRow
       leading={<PictureTile emoji={pack.icon} />}
       title={pack.titleTr}
-      detail={`${size} · ${nameOfWeekdays(pack.weekdays)}`}
+      detail={`${size} · ${formatWeekdays(pack.weekdays)}`}
     />
   );
 }

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { PillButton } from '../../../components/buttons/PillButton';
 import { Panel } from '../../../components/cards/Panel';
 import { StarPill } from '../../../components/cards/StarPill';
-import { Column, Row } from '../../../components/layout/Flow';
+import { Column, Row } from '../../../components/layout/Stack';
 import { TaskPicture } from '../../../components/tasks/TaskPicture';
-import { Copy } from '../../../components/text/Copy';
+import { AppText } from '../../../components/text/AppText';
 import { templatesOf, type TaskPackage } from '../../../content/library';
 import { PackageHeading } from './PackageHeading';
 import { PackageSheet } from './PackageSheet';
@@ -26,7 +26,7 @@ export function PackagePanel({ pack, childId }: Props): ReactElement {
           <Row key={template.id} gap="sm">
             <TaskPicture task={template} size={32} />
             <Column grow>
-              <Copy variant="small">{template.titleTr}</Copy>
+              <AppText variant="small">{template.titleTr}</AppText>
             </Column>
             <StarPill points={template.defaultPoints} />
           </Row>

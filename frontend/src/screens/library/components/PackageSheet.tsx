@@ -8,7 +8,7 @@ import { ChipRow } from '../../../components/buttons/ChipRow';
 import { PillButton } from '../../../components/buttons/PillButton';
 import { Callout } from '../../../components/feedback/Callout';
 import { Sheet } from '../../../components/feedback/Sheet';
-import { Column } from '../../../components/layout/Flow';
+import { Column } from '../../../components/layout/Stack';
 import type { TaskPackage } from '../../../content/library';
 import { useRoster, useToday } from '../../../hooks/data';
 import { useAction } from '../../../hooks/useAction';

@@ -12,14 +12,14 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { ChipRow } from '../../../components/buttons/ChipRow';
 import { PillButton } from '../../../components/buttons/PillButton';
-import { RoundButton } from '../../../components/buttons/RoundButton';
+import { IconButton } from '../../../components/buttons/IconButton';
 import { EmptyState } from '../../../components/feedback/EmptyState';
-import { TextBox } from '../../../components/fields/TextBox';
-import { Column, Row } from '../../../components/layout/Flow';
-import { Copy } from '../../../components/text/Copy';
+import { AppTextInput } from '../../../components/fields/AppTextInput';
+import { Column, Row } from '../../../components/layout/Stack';
+import { AppText } from '../../../components/text/AppText';
 import { findTemplates, type TaskTemplate } from '../../../content/library';
 import { useToday } from '../../../hooks/data';
-import { corner, space } from '../../../theme';
+import { radii, space } from '../../../theme';
 import { TemplateRow } from './TemplateRow';
 
 interface Filter {
@@ -66,9 +66,9 @@ export function TemplateBrowser({ child }: { child?: Child }): ReactElement {
         value={filter.area}
         onChange={(area) => refine({ area })}
       />
-      <Copy variant="small" tone="muted" aria-live="polite">
+      <AppText variant="small" tone="muted" aria-live="polite">
         {t('library.tasks', { n: templates.length })}
-      </Copy>
+      </AppText>
     </Column>
   );
   const nothingFound = (
@@ -85,7 +85,7 @@ export function TemplateBrowser({ child }: { child?: Child }): ReactElement {
   return (
     <Column gap="sm" grow>
       <Row gap="sm">
-        <TextBox
+        <AppTextInput
           label={t('library.search')}
           placeholder={t('library.searchExample')}
           value={filter.query}
@@ -96,7 +96,7 @@ export function TemplateBrowser({ child }: { child?: Child }): ReactElement {
           style={styles.search}
         />
         {filter.query !== '' && (
-          <RoundButton
+          <IconButton
             icon="close"
             label={t('library.clearSearch')}
             onPress={() => refine({ query: '' })}
@@ -119,7 +119,7 @@ export function TemplateBrowser({ child }: { child?: Child }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  search: { borderRadius: corner.chip, paddingHorizontal: space.lg },
+  search: { borderRadius: radii.chip, paddingHorizontal: space.lg },
   toPageEdges: { marginHorizontal: -space.lg },
   rows: { paddingHorizontal: space.lg, paddingBottom: space.xxl },
 });

@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Tappable } from '../../../components/buttons/Tappable';
+import { AppPressable } from '../../../components/buttons/AppPressable';
 import { ListRow } from '../../../components/cards/ListRow';
 import { Panel } from '../../../components/cards/Panel';
 import { StarPill } from '../../../components/cards/StarPill';
 import { TaskPicture } from '../../../components/tasks/TaskPicture';
 import type { TaskTemplate } from '../../../content/library';
-import { corner, space } from '../../../theme';
+import { radii, space } from '../../../theme';
 
 interface Props {
   template: TaskTemplate;
@@ -21,7 +21,7 @@ export const TemplateRow = memo(function TemplateRow({ template, childId }: Prop
   const ages = template.ageGroups.map((band) => t(`library.ages.${band}`)).join(', ');
   const params = { templateId: template.id, ...(childId && { childId }) };
   return (
-    <Tappable onPress={() => navigation.navigate('TaskEditor', params)} style={styles.row}>
+    <AppPressable onPress={() => navigation.navigate('TaskEditor', params)} style={styles.row}>
       <Panel style={styles.panel}>
         <ListRow
           leading={<TaskPicture task={template} />}
@@ -30,11 +30,11 @@ export const TemplateRow = memo(function TemplateRow({ template, childId }: Prop
           trailing={<StarPill points={template.defaultPoints} />}
         />
       </Panel>
-    </Tappable>
+    </AppPressable>
   );
 });
 
 const styles = StyleSheet.create({
   row: { marginTop: space.sm },
-  panel: { padding: space.md, paddingVertical: space.sm, borderRadius: corner.chip },
+  panel: { padding: space.md, paddingVertical: space.sm, borderRadius: radii.chip },
 });

@@ -1,20 +1,20 @@
-import { showDay, type Note, type NoteType } from '@aile-panosu/core';
+import { formatDay, type Note, type NoteType } from '@aile-panosu/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PillButton } from '../../../components/buttons/PillButton';
-import { RoundButton } from '../../../components/buttons/RoundButton';
+import { IconButton } from '../../../components/buttons/IconButton';
 import { ListRow } from '../../../components/cards/ListRow';
 import { Panel } from '../../../components/cards/Panel';
 import { PictureTile } from '../../../components/cards/PictureTile';
 import { EmptyState } from '../../../components/feedback/EmptyState';
-import { Row } from '../../../components/layout/Flow';
-import { LongList } from '../../../components/layout/LongList';
-import { Copy } from '../../../components/text/Copy';
-import { Glyph } from '../../../components/text/Glyph';
+import { Row } from '../../../components/layout/Stack';
+import { PagedList } from '../../../components/layout/PagedList';
+import { AppText } from '../../../components/text/AppText';
+import { Icon } from '../../../components/text/Icon';
 import { useNotes } from '../../../hooks/data';
 import { useZoneClock } from '../../../hooks/useZoneClock';
-import { extent, PASTELS } from '../../../theme';
+import { sizes, PASTELS } from '../../../theme';
 
 const PICTURES: Record<NoteType, { emoji: string; color: string }> = {
   observation: { emoji: '🔎', color: PASTELS.yellow },
@@ -31,28 +31,28 @@ export function NoteList({ childId }: { childId: string }): ReactElement {
   function panelOf({ id, type, date, text, remind }: Note): ReactElement {
     const { day, time } = wallClockOf(date);
     const title = t(`notes.types.${type}`);
-    const when = `${showDay(day, 'numeric')} · ${time}`;
+    const when = `${formatDay(day, 'numeric')} · ${time}`;
     return (
       <Panel key={id} role="group" aria-label={`${title}, ${when}`} gap="sm">
         <ListRow
-          leading={<PictureTile {...PICTURES[type]} size={extent.touch} />}
+          leading={<PictureTile {...PICTURES[type]} size={sizes.touch} />}
           title={title}
           detail={when}
           trailing={
-            <RoundButton
+            <IconButton
               icon="create-outline"
               label={`${t('common.edit')}: ${title}, ${when}`}
               onPress={() => navigation.navigate('NoteEditor', { childId, noteId: id })}
             />
           }
         />
-        <Copy selectable>{text}</Copy>
+        <AppText selectable>{text}</AppText>
         {remind && (
           <Row gap="xs">
-            <Glyph name="notifications" size={16} tone="accent" />
-            <Copy variant="label" tone="accent">
+            <Icon name="notifications" size={16} tone="accent" />
+            <AppText variant="label" tone="accent">
               {t('notes.reminds')}
-            </Copy>
+            </AppText>
           </Row>
         )}
       </Panel>
@@ -70,7 +70,7 @@ export function NoteList({ childId }: { childId: string }): ReactElement {
         label={t('notes.add')}
         onPress={() => navigation.navigate('NoteEditor', { childId })}
       />
-      <LongList items={notes} renderItem={panelOf} />
+      <PagedList items={notes} renderItem={panelOf} />
     </>
   );
 }

@@ -2,13 +2,13 @@ import { PIN_LENGTH } from '@aile-panosu/core';
 import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Tappable } from '../../../components/buttons/Tappable';
+import { AppPressable } from '../../../components/buttons/AppPressable';
 import { Callout } from '../../../components/feedback/Callout';
-import { Column, Row } from '../../../components/layout/Flow';
-import { Copy } from '../../../components/text/Copy';
-import { Glyph } from '../../../components/text/Glyph';
+import { Column, Row } from '../../../components/layout/Stack';
+import { AppText } from '../../../components/text/AppText';
+import { Icon } from '../../../components/text/Icon';
 import { watchHardwareKeys } from '../../../services/device/hardwareKeys';
-import { corner, extent, raisedSurface, space, themedStyles } from '../../../theme';
+import { radii, sizes, raisedSurface, space, themedStyles } from '../../../theme';
 
 const ERASE = 'Backspace';
 const KEYS = [...'1234567890', ERASE];
@@ -48,15 +48,15 @@ export function PinPad({
 
   return (
     <Column centered style={styles.frame}>
-      <Copy variant="title" level={2} centered>
+      <AppText variant="title" level={2} centered>
         {title}
-      </Copy>
+      </AppText>
       <Column centered style={styles.message}>
         <Callout tone="problem" text={problem} />
         {problem === null && (
-          <Copy tone="muted" centered>
+          <AppText tone="muted" centered>
             {hint}
-          </Copy>
+          </AppText>
         )}
       </Column>
       <Row accessible role="img" aria-label={t('pin.typed', { digits: digits.length })} gap="lg">
@@ -66,7 +66,7 @@ export function PinPad({
       </Row>
       <Row wrap style={styles.keys}>
         {KEYS.map((key) => (
-          <Tappable
+          <AppPressable
             key={key}
             aria-label={key === ERASE ? t('pin.erase') : key}
             disabled={disabled}
@@ -74,11 +74,11 @@ export function PinPad({
             style={[styles.key, key !== ERASE && styles.raised]}
           >
             {key === ERASE ? (
-              <Glyph name="backspace-outline" size={30} tone="accent" />
+              <Icon name="backspace-outline" size={30} tone="accent" />
             ) : (
-              <Copy variant="title">{key}</Copy>
+              <AppText variant="title">{key}</AppText>
             )}
-          </Tappable>
+          </AppPressable>
         ))}
       </Row>
       {children}
@@ -88,11 +88,11 @@ export function PinPad({
 
 const useStyles = themedStyles((palette) => ({
   frame: { flexGrow: 1 },
-  message: { minHeight: extent.childTouch, alignSelf: 'stretch' },
+  message: { minHeight: sizes.childTouch, alignSelf: 'stretch' },
   dot: {
     width: 20,
     height: 20,
-    borderRadius: corner.round,
+    borderRadius: radii.round,
     borderWidth: 2,
     borderColor: palette.outline,
   },
@@ -104,10 +104,10 @@ const useStyles = themedStyles((palette) => ({
   },
   key: {
     width: KEY_WIDTH,
-    minHeight: extent.childTouch + space.xs,
+    minHeight: sizes.childTouch + space.xs,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: corner.button,
+    borderRadius: radii.button,
   },
   raised: raisedSurface(palette),
 }));

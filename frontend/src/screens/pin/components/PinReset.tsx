@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import { ActionButton } from '../../../components/buttons/ActionButton';
 import { Panel } from '../../../components/cards/Panel';
 import { PasswordField } from '../../../components/fields/AccountFields';
-import { Copy } from '../../../components/text/Copy';
+import { AppText } from '../../../components/text/AppText';
 import { useSubmitForm } from '../../../hooks/useSubmitForm';
 import { checkPassword } from '../../../services/account';
 import { NewPin } from './NewPin';
@@ -24,9 +24,9 @@ export function PinReset({ onSaved }: { onSaved: () => void }): ReactElement {
   if (isParent) return <NewPin onSaved={onSaved} />;
   return (
     <Panel>
-      <Copy variant="heading" level={2}>
+      <AppText variant="heading" level={2}>
         {t('pin.passwordTitle')}
-      </Copy>
+      </AppText>
       <PasswordField
         control={control}
         name="password"

@@ -6,14 +6,14 @@ import { PillButton } from '../../../components/buttons/PillButton';
 import { ListRow } from '../../../components/cards/ListRow';
 import { Panel } from '../../../components/cards/Panel';
 import { RewardPicture } from '../../../components/cards/RewardPicture';
-import { LongList } from '../../../components/layout/LongList';
+import { PagedList } from '../../../components/layout/PagedList';
 import { Section } from '../../../components/layout/Section';
 import { TaskPicture } from '../../../components/tasks/TaskPicture';
-import { Copy } from '../../../components/text/Copy';
+import { AppText } from '../../../components/text/AppText';
 import { useCachedEntries, useToday, useUtcOffset } from '../../../hooks/data';
 import { useRewardRequests } from '../../../hooks/useRewardRequests';
-import { nameOfDay } from '../../../locales/dayNames';
-import { extent } from '../../../theme';
+import { formatRelativeDay } from '../../../locales/formatDays';
+import { sizes } from '../../../theme';
 
 export function RecentMovements({ childId }: { childId: string }): ReactElement {
   const { t } = useTranslation();
@@ -37,7 +37,7 @@ export function RecentMovements({ childId }: { childId: string }): ReactElement 
       id: redemption.id,
       day: wallClockAt(at, utcOffset).day,
       at,
-      picture: <RewardPicture reward={reward} size={extent.touch} />,
+      picture: <RewardPicture reward={reward} size={sizes.touch} />,
       title: reward.title,
       change: t(`points.line.${redemption.status}`, { points: redemption.cost }),
     };
@@ -49,15 +49,15 @@ export function RecentMovements({ childId }: { childId: string }): ReactElement 
   return (
     <Section title={t('points.recent')}>
       <Panel>
-        {movements.length === 0 && <Copy tone="muted">{t('points.none')}</Copy>}
-        <LongList
+        {movements.length === 0 && <AppText tone="muted">{t('points.none')}</AppText>}
+        <PagedList
           items={movements}
           renderItem={({ id, day, picture, title, change }) => (
             <ListRow
               key={id}
               leading={picture}
               title={title}
-              detail={`${change} · ${nameOfDay(day, today)}`}
+              detail={`${change} · ${formatRelativeDay(day, today)}`}
             />
           )}
         />

@@ -1,15 +1,15 @@
-import { showPercent } from '@aile-panosu/core';
+import { formatPercent } from '@aile-panosu/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Row } from '../../../components/layout/Flow';
-import { Copy } from '../../../components/text/Copy';
+import { Row } from '../../../components/layout/Stack';
+import { AppText } from '../../../components/text/AppText';
 import { DayTile } from './DayTile';
 
 /** Hidden from screen readers, to which each day says its own figure. */
 export function CalendarLegend({ color }: { color: string }): ReactElement {
   const { t } = useTranslation();
   const samples = [
-    ...[0, 50, 100].map((percent) => ({ label: showPercent(percent), percent })),
+    ...[0, 50, 100].map((percent) => ({ label: formatPercent(percent), percent })),
     { label: t('reports.restDay'), percent: null, isRest: true },
   ];
   return (
@@ -17,9 +17,9 @@ export function CalendarLegend({ color }: { color: string }): ReactElement {
       {samples.map(({ label, ...sample }) => (
         <Row key={label} gap="xs">
           <DayTile color={color} {...sample} />
-          <Copy variant="caption" tone="muted">
+          <AppText variant="caption" tone="muted">
             {label}
-          </Copy>
+          </AppText>
         </Row>
       ))}
     </Row>

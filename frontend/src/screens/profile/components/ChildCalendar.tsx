@@ -1,16 +1,16 @@
-import { dayBeside, isWithin, monthOf, showDay, type Child, type Day } from '@aile-panosu/core';
+import { dayBeside, isWithin, monthOf, formatDay, type Child, type Day } from '@aile-panosu/core';
 import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { PeriodStepper } from '../../../components/buttons/PeriodStepper';
 import { Panel } from '../../../components/cards/Panel';
-import { AwaitedRead } from '../../../components/feedback/AwaitedRead';
+import { QueryFallback } from '../../../components/feedback/QueryFallback';
 import { Section } from '../../../components/layout/Section';
 import { AnyDayEntries } from '../../../components/tasks/AnyDayEntries';
-import { Copy } from '../../../components/text/Copy';
+import { AppText } from '../../../components/text/AppText';
 import { useToday } from '../../../hooks/data';
-import { useRangeFigures } from '../../../hooks/useRangeFigures';
-import { nameOfDay } from '../../../locales/dayNames';
+import { useRangeStats } from '../../../hooks/useRangeStats';
+import { formatRelativeDay } from '../../../locales/formatDays';
 import { space } from '../../../theme';
 import { CalendarLegend } from './CalendarLegend';
 import { MonthGrid } from './MonthGrid';
@@ -20,7 +20,7 @@ export function ChildCalendar({ child }: { child: Child }): ReactElement {
   const today = useToday();
   const [month, setMonth] = useState(monthOf(today));
   const [chosenDay, chooseDay] = useState(today);
-  const figures = useRangeFigures(child.id, month);
+  const stats = useRangeStats(child.id, month);
   // The grid is drawn first, and the day's rows a moment later.
   const listedDay = useDeferredValue<Day | null>(chosenDay, null);
 
@@ -28,35 +28,35 @@ export function ChildCalendar({ child }: { child: Child }): ReactElement {
     <>
       <Panel gap="sm" style={styles.calendar}>
         <PeriodStepper
-          title={showDay(month.from, 'month')}
+          title={formatDay(month.from, 'month')}
           earlierLabel={t('reports.month.earlier')}
           laterLabel={t('reports.month.later')}
           isLatest={month.to >= today}
           onStep={(step) => setMonth(monthOf(dayBeside(month, step)))}
         />
-        {figures.data ? (
+        {stats.data ? (
           <MonthGrid
-            days={figures.data.days}
+            days={stats.data.days}
             color={child.color}
             chosenDay={chosenDay}
             onChoose={chooseDay}
           />
         ) : (
-          <AwaitedRead read={figures} />
+          <QueryFallback read={stats} />
         )}
         <CalendarLegend color={child.color} />
       </Panel>
       {listedDay && isWithin(listedDay, month) && (
-        <Section title={nameOfDay(listedDay, today)}>
+        <Section title={formatRelativeDay(listedDay, today)}>
           <Panel>
             <AnyDayEntries child={child} day={listedDay} />
           </Panel>
         </Section>
       )}
-      {figures.data && !isWithin(chosenDay, month) && (
-        <Copy tone="muted" centered>
+      {stats.data && !isWithin(chosenDay, month) && (
+        <AppText tone="muted" centered>
           {t('profile.chooseDay')}
-        </Copy>
+        </AppText>
       )}
     </>
   );

@@ -4,10 +4,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { PillButton } from '../../../components/buttons/PillButton';
-import { Tappable } from '../../../components/buttons/Tappable';
+import { AppPressable } from '../../../components/buttons/AppPressable';
 import { ChildIcon } from '../../../components/cards/ChildIcon';
-import { Column, Row } from '../../../components/layout/Flow';
-import { Copy } from '../../../components/text/Copy';
+import { Column, Row } from '../../../components/layout/Stack';
+import { AppText } from '../../../components/text/AppText';
 
 /** Kept low, so that a tapped day's tasks start on the same screen as the calendar. */
 export function ChildSummary({ child }: { child: Child }): ReactElement {
@@ -32,15 +32,15 @@ export function ChildSummary({ child }: { child: Child }): ReactElement {
         />
       </Row>
       {child.note !== '' && (
-        <Tappable
+        <AppPressable
           aria-expanded={isNoteOpen}
           onPress={() => setNoteOpen(!isNoteOpen)}
           style={styles.note}
         >
-          <Copy variant="small" tone="muted" numberOfLines={isNoteOpen ? undefined : 2}>
+          <AppText variant="small" tone="muted" numberOfLines={isNoteOpen ? undefined : 2}>
             {child.note}
-          </Copy>
-        </Tappable>
+          </AppText>
+        </AppPressable>
       )}
     </Column>
   );

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Column } from '../../../components/layout/Flow';
-import { Copy } from '../../../components/text/Copy';
-import { Glyph } from '../../../components/text/Glyph';
-import { corner, space, themedStyles, usePalette } from '../../../theme';
+import { Column } from '../../../components/layout/Stack';
+import { AppText } from '../../../components/text/AppText';
+import { Icon } from '../../../components/text/Icon';
+import { radii, space, themedStyles, usePalette } from '../../../theme';
 import { dayShadeOf } from '../../../theme/dayShades';
 
 interface Props {
@@ -18,8 +18,8 @@ interface Props {
 
 export function DayTile({ color, percent, isRest, isToday, dayOfMonth }: Props): ReactElement {
   const styles = useStyles();
-  const { ground, ink } = dayShadeOf(color, percent ?? 0, usePalette());
-  const numberTone = percent === null ? 'muted' : ink;
+  const { background, foreground } = dayShadeOf(color, percent ?? 0, usePalette());
+  const numberTone = percent === null ? 'muted' : foreground;
   return (
     <Column
       gap="none"
@@ -27,38 +27,38 @@ export function DayTile({ color, percent, isRest, isToday, dayOfMonth }: Props):
       style={[
         dayOfMonth === undefined ? styles.sample : styles.tile,
         percent === 0 && styles.outlined,
-        { backgroundColor: ground },
+        { backgroundColor: background },
         isRest && percent === null && styles.resting,
       ]}
     >
       {dayOfMonth !== undefined && (
-        <Copy
+        <AppText
           variant="label"
           tone={isToday ? 'onFill' : numberTone}
           maxFontSizeMultiplier={1.3}
           style={isToday && styles.today}
         >
           {dayOfMonth}
-        </Copy>
+        </AppText>
       )}
-      <View style={dayOfMonth !== undefined && styles.corner}>
-        {isRest && <Glyph name="leaf" size={13} tone={percent === null ? 'growth' : ink} />}
-        {!isRest && percent === 100 && <Glyph name="checkmark" size={13} tone={ink} />}
+      <View style={dayOfMonth !== undefined && styles.radii}>
+        {isRest && <Icon name="leaf" size={13} tone={percent === null ? 'growth' : foreground} />}
+        {!isRest && percent === 100 && <Icon name="checkmark" size={13} tone={foreground} />}
       </View>
     </Column>
   );
 }
 
 const useStyles = themedStyles((palette) => ({
-  tile: { minHeight: 40, borderRadius: corner.field },
-  sample: { width: 18, height: 18, borderRadius: corner.field / 2 },
-  corner: { position: 'absolute', top: 1, left: '50%', marginLeft: space.xs - 1 },
+  tile: { minHeight: 40, borderRadius: radii.field },
+  sample: { width: 18, height: 18, borderRadius: radii.field / 2 },
+  radii: { position: 'absolute', top: 1, left: '50%', marginLeft: space.xs - 1 },
   resting: { backgroundColor: palette.sunken },
   outlined: { borderWidth: 1, borderColor: palette.outline },
   today: {
     overflow: 'hidden',
     paddingHorizontal: space.xs + 2,
-    borderRadius: corner.field - 3,
+    borderRadius: radii.field - 3,
     backgroundColor: palette.accentFill,
   },
 }));

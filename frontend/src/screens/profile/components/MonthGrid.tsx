@@ -1,18 +1,18 @@
-import { EVERY_DAY, inWeeks, percentOf, type Day, type DayFigures } from '@aile-panosu/core';
+import { EVERY_DAY, inWeeks, percentOf, type Day, type DayStats } from '@aile-panosu/core';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Tappable } from '../../../components/buttons/Tappable';
-import { Column, Row } from '../../../components/layout/Flow';
-import { Copy } from '../../../components/text/Copy';
+import { AppPressable } from '../../../components/buttons/AppPressable';
+import { Column, Row } from '../../../components/layout/Stack';
+import { AppText } from '../../../components/text/AppText';
 import { useToday } from '../../../hooks/data';
-import { nameOfDayFigures } from '../../../locales/figureNames';
-import { weekdayName } from '../../../locales/weekdayNames';
-import { corner, themedStyles } from '../../../theme';
+import { formatDayStats } from '../../../locales/formatStats';
+import { weekdayName } from '../../../locales/formatWeekdays';
+import { radii, themedStyles } from '../../../theme';
 import { DayTile } from './DayTile';
 
 interface Props {
-  days: readonly DayFigures[];
+  days: readonly DayStats[];
   color: string;
   chosenDay: Day;
   onChoose: (day: Day) => void;
@@ -25,19 +25,17 @@ export function MonthGrid({ days, chosenDay, ...cell }: Props): ReactElement {
       <Row aria-hidden gap="none">
         {EVERY_DAY.map((weekday) => (
           <Column key={weekday} grow>
-            <Copy variant="caption" tone="muted" maxFontSizeMultiplier={1.3} centered>
+            <AppText variant="caption" tone="muted" maxFontSizeMultiplier={1.3} centered>
               {weekdayName(weekday)}
-            </Copy>
+            </AppText>
           </Column>
         ))}
       </Row>
       {inWeeks(days).map((week, row) => (
         <Row key={row} gap="none">
-          {week.map((figures, column) => (
+          {week.map((stats, column) => (
             <Column key={column} grow>
-              {figures && (
-                <DayCell {...cell} figures={figures} isChosen={figures.day === chosenDay} />
-              )}
+              {stats && <DayCell {...cell} stats={stats} isChosen={stats.day === chosenDay} />}
             </Column>
           ))}
         </Row>
@@ -47,20 +45,20 @@ export function MonthGrid({ days, chosenDay, ...cell }: Props): ReactElement {
 }
 
 interface CellProps extends Pick<Props, 'color' | 'onChoose'> {
-  figures: DayFigures;
+  stats: DayStats;
   isChosen: boolean;
 }
 
-const DayCell = memo(function DayCell({ figures, color, isChosen, onChoose }: CellProps) {
+const DayCell = memo(function DayCell({ stats, color, isChosen, onChoose }: CellProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const today = useToday();
-  const { day, isRest } = figures;
-  const label = nameOfDayFigures(figures, day > today);
+  const { day, isRest } = stats;
+  const label = formatDayStats(stats, day > today);
   const tile = (
     <DayTile
       color={color}
-      percent={percentOf(figures)}
+      percent={percentOf(stats)}
       isRest={isRest}
       isToday={day === today}
       dayOfMonth={Number(day.slice(8))}
@@ -75,18 +73,18 @@ const DayCell = memo(function DayCell({ figures, color, isChosen, onChoose }: Ce
     );
   }
   return (
-    <Tappable
+    <AppPressable
       aria-label={day === today ? `${t('common.today')}, ${label}` : label}
       aria-expanded={isChosen}
       onPress={() => onChoose(day)}
       style={[styles.cell, isChosen && styles.chosen]}
     >
       {tile}
-    </Tappable>
+    </AppPressable>
   );
 });
 
 const useStyles = themedStyles((palette) => ({
-  cell: { minWidth: 0, borderWidth: 2, borderRadius: corner.field + 2, borderColor: 'transparent' },
+  cell: { minWidth: 0, borderWidth: 2, borderRadius: radii.field + 2, borderColor: 'transparent' },
   chosen: { borderColor: palette.accent },
 }));

@@ -1,18 +1,18 @@
-import { areaHighlightsOf, percentOf, showPercent, type AreaTally } from '@aile-panosu/core';
+import { areaHighlightsOf, percentOf, formatPercent, type AreaTally } from '@aile-panosu/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Panel } from '../../../components/cards/Panel';
-import { Column, Row } from '../../../components/layout/Flow';
+import { Column, Row } from '../../../components/layout/Stack';
 import { TextRow } from '../../../components/layout/TextRow';
-import { FillBar } from '../../../components/progress/FillBar';
-import { Copy } from '../../../components/text/Copy';
-import { Glyph } from '../../../components/text/Glyph';
-import { nameOfTally } from '../../../locales/figureNames';
+import { LinearProgress } from '../../../components/progress/LinearProgress';
+import { AppText } from '../../../components/text/AppText';
+import { Icon } from '../../../components/text/Icon';
+import { formatTally } from '../../../locales/formatStats';
 import { AREA_COLORS } from '../../../theme';
 
 const HIGHLIGHTS = [
-  { kind: 'strongest', icon: 'sparkles', ink: 'growth', ground: 'growthSoft' },
-  { kind: 'toSupport', icon: 'heart', ink: 'waiting', ground: 'waitingSoft' },
+  { kind: 'strongest', icon: 'sparkles', foreground: 'growth', background: 'growthSoft' },
+  { kind: 'toSupport', icon: 'heart', foreground: 'waiting', background: 'waitingSoft' },
 ] as const;
 
 export function AreaReport({ areas }: { areas: readonly AreaTally[] }): ReactElement {
@@ -25,29 +25,35 @@ export function AreaReport({ areas }: { areas: readonly AreaTally[] }): ReactEle
           <Column key={tally.area} gap="xs">
             <AreaLine tally={tally} />
             {tally.scheduled > 0 && (
-              <FillBar
+              <LinearProgress
                 value={tally.done}
                 total={tally.scheduled}
                 color={AREA_COLORS[tally.area]}
                 height={12}
-                label={`${t(`area.${tally.area}`)}: ${nameOfTally(tally)}`}
+                label={`${t(`area.${tally.area}`)}: ${formatTally(tally)}`}
               />
             )}
           </Column>
         ))}
       </Panel>
       {highlights &&
-        HIGHLIGHTS.map(({ kind, icon, ink, ground }) => (
-          <Panel key={kind} role="group" aria-label={t(`reports.${kind}`)} ground={ground} gap="xs">
+        HIGHLIGHTS.map(({ kind, icon, foreground, background }) => (
+          <Panel
+            key={kind}
+            role="group"
+            aria-label={t(`reports.${kind}`)}
+            background={background}
+            gap="xs"
+          >
             <Row gap="sm">
-              <Glyph name={icon} size={18} tone={ink} />
-              <Copy variant="label" tone={ink}>
+              <Icon name={icon} size={18} tone={foreground} />
+              <AppText variant="label" tone={foreground}>
                 {t(`reports.${kind}`)}
-              </Copy>
+              </AppText>
             </Row>
             <AreaLine tally={highlights[kind]} />
             {kind === 'toSupport' && (
-              <Copy variant="small">{t(`reports.tips.${highlights.toSupport.area}`)}</Copy>
+              <AppText variant="small">{t(`reports.tips.${highlights.toSupport.area}`)}</AppText>
             )}
           </Panel>
         ))}
@@ -58,16 +64,16 @@ export function AreaReport({ areas }: { areas: readonly AreaTally[] }): ReactEle
 function AreaLine({ tally }: { tally: AreaTally }): ReactElement {
   const { t } = useTranslation();
   const percent = percentOf(tally);
-  const figures = (
-    <Copy variant="label" tone="muted">
+  const stats = (
+    <AppText variant="label" tone="muted">
       {percent === null
         ? t('reports.noTasks')
-        : `${t('reports.counts', { ...tally })} · ${showPercent(percent)}`}
-    </Copy>
+        : `${t('reports.counts', { ...tally })} · ${formatPercent(percent)}`}
+    </AppText>
   );
   return (
-    <TextRow gap="sm" trailing={figures}>
-      <Copy variant="strong">{t(`area.${tally.area}`)}</Copy>
+    <TextRow gap="sm" trailing={stats}>
+      <AppText variant="strong">{t(`area.${tally.area}`)}</AppText>
     </TextRow>
   );
 }

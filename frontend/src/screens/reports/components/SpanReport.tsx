@@ -1,6 +1,6 @@
 import {
   percentOf,
-  showPercent,
+  formatPercent,
   type ChildIdentity,
   type DayRange,
   type ReportSpan,
@@ -11,13 +11,13 @@ import { PillButton } from '../../../components/buttons/PillButton';
 import { ChildIcon } from '../../../components/cards/ChildIcon';
 import { ListRow } from '../../../components/cards/ListRow';
 import { Panel } from '../../../components/cards/Panel';
-import { AwaitedRead } from '../../../components/feedback/AwaitedRead';
-import { FillBar } from '../../../components/progress/FillBar';
+import { QueryFallback } from '../../../components/feedback/QueryFallback';
+import { LinearProgress } from '../../../components/progress/LinearProgress';
 import { AnyDayEntries } from '../../../components/tasks/AnyDayEntries';
-import { Copy } from '../../../components/text/Copy';
-import { useRangeFigures } from '../../../hooks/useRangeFigures';
-import { nameOfTally } from '../../../locales/figureNames';
-import { extent } from '../../../theme';
+import { AppText } from '../../../components/text/AppText';
+import { useRangeStats } from '../../../hooks/useRangeStats';
+import { formatTally } from '../../../locales/formatStats';
+import { sizes } from '../../../theme';
 import { AreaReport } from './AreaReport';
 import { WeekGraph } from './WeekGraph';
 
@@ -30,10 +30,10 @@ interface Props {
 export function SpanReport({ child, span, range }: Props): ReactElement {
   const { t } = useTranslation();
   const [isDayOpen, setDayOpen] = useState(false);
-  const figures = useRangeFigures(child.id, range);
-  if (!figures.data) return <AwaitedRead read={figures} />;
+  const stats = useRangeStats(child.id, range);
+  if (!stats.data) return <QueryFallback read={stats} />;
 
-  const { days, areas, total, points } = figures.data;
+  const { days, areas, total, points } = stats.data;
   const percent = percentOf(total);
   const blankKey = days.every(({ isRest }) => isRest)
     ? 'entry.restDay'
@@ -45,18 +45,18 @@ export function SpanReport({ child, span, range }: Props): ReactElement {
     <>
       <Panel role="group" aria-label={t('reports.summaryOf', { name: child.name })}>
         <ListRow
-          leading={<ChildIcon child={child} size={extent.touch} />}
+          leading={<ChildIcon child={child} size={sizes.touch} />}
           title={percent === null ? t(blankKey) : t(tallyKey, { ...total })}
           detail={points > 0 ? t('points.line.done', { points }) : undefined}
-          trailing={percent !== null && <Copy variant="title">{showPercent(percent)}</Copy>}
+          trailing={percent !== null && <AppText variant="title">{formatPercent(percent)}</AppText>}
         />
         {percent !== null && span === 'week' && <WeekGraph days={days} color={child.color} />}
         {percent !== null && span !== 'week' && (
-          <FillBar
+          <LinearProgress
             value={total.done}
             total={total.scheduled}
             color={child.color}
-            label={nameOfTally(total)}
+            label={formatTally(total)}
           />
         )}
         {hasDayTasks && (

@@ -1,20 +1,20 @@
-import { percentOf, showPercent, weekdayOf, type DayFigures } from '@aile-panosu/core';
+import { percentOf, formatPercent, weekdayOf, type DayStats } from '@aile-panosu/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
-import { Column, Row } from '../../../components/layout/Flow';
-import { Copy } from '../../../components/text/Copy';
-import { Glyph } from '../../../components/text/Glyph';
+import { Column, Row } from '../../../components/layout/Stack';
+import { AppText } from '../../../components/text/AppText';
+import { Icon } from '../../../components/text/Icon';
 import { useToday } from '../../../hooks/data';
-import { nameOfDayFigures } from '../../../locales/figureNames';
-import { weekdayName } from '../../../locales/weekdayNames';
+import { formatDayStats } from '../../../locales/formatStats';
+import { weekdayName } from '../../../locales/formatWeekdays';
 import { space, usePalette } from '../../../theme';
 
 const BAR = { width: 26, height: 120, corner: 8, blankHeight: 2 };
 
 interface Props {
-  days: readonly DayFigures[];
+  days: readonly DayStats[];
   color: string;
 }
 
@@ -25,18 +25,18 @@ export function WeekGraph({ days, color }: Props): ReactElement {
   const caption = { variant: 'caption', maxFontSizeMultiplier: 1.1 } as const;
   return (
     <Row role="group" aria-label={t('reports.graph')} gap="none" style={styles.graph}>
-      {days.map((figures) => {
-        const { day, isRest } = figures;
-        const percent = percentOf(figures);
-        const label = nameOfDayFigures(figures, day > today);
+      {days.map((stats) => {
+        const { day, isRest } = stats;
+        const percent = percentOf(stats);
+        const label = formatDayStats(stats, day > today);
         return (
           <Column key={day} accessible role="img" aria-label={label} gap="xs" grow centered>
-            {isRest && <Glyph name="leaf" size={16} tone="growth" />}
-            {percent !== null && <Copy {...caption}>{showPercent(percent)}</Copy>}
+            {isRest && <Icon name="leaf" size={16} tone="growth" />}
+            {percent !== null && <AppText {...caption}>{formatPercent(percent)}</AppText>}
             <DayBar percent={percent} color={color} />
-            <Copy {...caption} tone={day === today ? 'accent' : 'muted'}>
+            <AppText {...caption} tone={day === today ? 'accent' : 'muted'}>
               {day === today ? t('common.today') : weekdayName(weekdayOf(day))}
-            </Copy>
+            </AppText>
           </Column>
         );
       })}

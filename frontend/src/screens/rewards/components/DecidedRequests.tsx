@@ -6,7 +6,7 @@ import { RewardPicture } from '../../../components/cards/RewardPicture';
 import { StarPill } from '../../../components/cards/StarPill';
 import { Section } from '../../../components/layout/Section';
 import { useRewardRequests } from '../../../hooks/useRewardRequests';
-import { extent } from '../../../theme';
+import { sizes } from '../../../theme';
 
 const SHOWN = 5;
 
@@ -18,7 +18,7 @@ export function DecidedRequests(): ReactElement | null {
     ) : (
       <ListRow
         key={id}
-        leading={<RewardPicture reward={reward} size={extent.touch} />}
+        leading={<RewardPicture reward={reward} size={sizes.touch} />}
         title={reward.title}
         detail={`${child.name} · ${t(`store.decided.${status}`)}`}
         trailing={<StarPill points={cost} />}

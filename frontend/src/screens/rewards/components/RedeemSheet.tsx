@@ -13,8 +13,8 @@ import { useChildren } from '../../../hooks/data';
 import { useAction } from '../../../hooks/useAction';
 import { useDraftIds } from '../../../hooks/useDraftIds';
 import { requestReward } from '../../../services/edits';
-import { showNotice } from '../../../store/noticeStore';
-import { extent } from '../../../theme';
+import { showToast } from '../../../store/toastStore';
+import { sizes } from '../../../theme';
 
 interface Props {
   reward: Reward;
@@ -34,7 +34,7 @@ export function RedeemSheet({ reward, onClose }: Props): ReactElement {
       approve: true,
     });
     onClose();
-    showNotice(t('store.redeemed', { name: child.name, title: reward.title }), 'praise');
+    showToast(t('store.redeemed', { name: child.name, title: reward.title }), 'praise');
   });
 
   return (
@@ -50,7 +50,7 @@ export function RedeemSheet({ reward, onClose }: Props): ReactElement {
           return (
             <ListRow
               key={child.id}
-              leading={<ChildIcon child={child} size={extent.touch} />}
+              leading={<ChildIcon child={child} size={sizes.touch} />}
               title={child.name}
               detail={
                 toGo > 0

@@ -6,7 +6,7 @@ import { ListRow } from '../../../components/cards/ListRow';
 import { Panel } from '../../../components/cards/Panel';
 import { RewardPicture } from '../../../components/cards/RewardPicture';
 import { Section } from '../../../components/layout/Section';
-import { Glyph } from '../../../components/text/Glyph';
+import { Icon } from '../../../components/text/Icon';
 import { SUGGESTED_REWARDS } from '../../../content/suggestedRewards';
 
 export function RewardIdeas({ rewards }: { rewards: readonly Reward[] }): ReactElement | null {
@@ -25,7 +25,7 @@ export function RewardIdeas({ rewards }: { rewards: readonly Reward[] }): ReactE
             leading={<RewardPicture reward={idea} />}
             title={idea.titleTr}
             detail={t('common.points', { points: idea.cost })}
-            trailing={<Glyph name="add-circle" size={28} tone="accent" />}
+            trailing={<Icon name="add-circle" size={28} tone="accent" />}
             onPress={() => navigation.navigate('RewardEditor', { suggestionId: idea.id })}
           />
         ))}

@@ -3,17 +3,17 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PillButton } from '../../../components/buttons/PillButton';
-import { SegmentSwitch } from '../../../components/buttons/SegmentSwitch';
+import { SegmentedControl } from '../../../components/buttons/SegmentedControl';
 import { ListRow } from '../../../components/cards/ListRow';
 import { Panel } from '../../../components/cards/Panel';
 import { RewardPicture } from '../../../components/cards/RewardPicture';
 import { EmptyState } from '../../../components/feedback/EmptyState';
-import { Column } from '../../../components/layout/Flow';
-import { LongList } from '../../../components/layout/LongList';
+import { Column } from '../../../components/layout/Stack';
+import { PagedList } from '../../../components/layout/PagedList';
 import { TextRow } from '../../../components/layout/TextRow';
-import { Glyph } from '../../../components/text/Glyph';
+import { Icon } from '../../../components/text/Icon';
 import { useRoster, useRewards } from '../../../hooks/data';
-import { extent, space } from '../../../theme';
+import { sizes, space } from '../../../theme';
 import { RedeemSheet } from './RedeemSheet';
 import { RewardIdeas } from './RewardIdeas';
 
@@ -52,7 +52,7 @@ export function RewardShelves(): ReactElement {
   return (
     <Column>
       {hasArchive && (
-        <SegmentSwitch
+        <SegmentedControl
           label={t('store.shelves')}
           choices={shelves}
           value={isArchive}
@@ -62,16 +62,16 @@ export function RewardShelves(): ReactElement {
       {shelf.length === 0 && (
         <EmptyState emoji="🎁" title={t('store.empty')} body={t('store.emptyBody')} />
       )}
-      <LongList
+      <PagedList
         items={shelf}
         renderItem={(reward) => (
           <Panel key={reward.id} style={{ padding: space.md }}>
-            <TextRow gap="sm" pictures={2 * extent.touch} trailing={redeemButtonOf(reward)}>
+            <TextRow gap="sm" pictures={2 * sizes.touch} trailing={redeemButtonOf(reward)}>
               <ListRow
                 leading={<RewardPicture reward={reward} />}
                 title={reward.title}
                 detail={t('common.points', { points: reward.cost })}
-                trailing={<Glyph name="create-outline" size={20} tone="muted" />}
+                trailing={<Icon name="create-outline" size={20} tone="muted" />}
                 onPress={() => navigation.navigate('RewardEditor', { rewardId: reward.id })}
               />
             </TextRow>

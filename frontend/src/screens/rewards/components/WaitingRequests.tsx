@@ -5,7 +5,7 @@ import { ListRow } from '../../../components/cards/ListRow';
 import { Panel } from '../../../components/cards/Panel';
 import { RewardPicture } from '../../../components/cards/RewardPicture';
 import { WaitingRow } from '../../../components/cards/WaitingRow';
-import { Copy } from '../../../components/text/Copy';
+import { AppText } from '../../../components/text/AppText';
 import { useAction } from '../../../hooks/useAction';
 import { useRewardRequests, type RewardRequest } from '../../../hooks/useRewardRequests';
 import { answerRequest } from '../../../services/requestAnswers';
@@ -18,10 +18,10 @@ export function WaitingRequests(): ReactElement | null {
     .reverse();
   if (waiting.length === 0) return null;
   return (
-    <Panel role="group" aria-label={t('store.requests')} ground="waitingSoft">
-      <Copy variant="heading" level={2}>
+    <Panel role="group" aria-label={t('store.requests')} background="waitingSoft">
+      <AppText variant="heading" level={2}>
         {t('store.requests')}
-      </Copy>
+      </AppText>
       {waiting.map((request) => (
         <RequestRow key={request.redemption.id} {...request} />
       ))}
@@ -31,8 +31,8 @@ export function WaitingRequests(): ReactElement | null {
 
 function RequestRow({ redemption, reward, child }: RewardRequest): ReactElement {
   const { t } = useTranslation();
-  const approval = useAction(() => answerRequest(redemption.id, 'approve'), { asNotice: true });
-  const decline = useAction(() => answerRequest(redemption.id, 'decline'), { asNotice: true });
+  const approval = useAction(() => answerRequest(redemption.id, 'approve'), { asToast: true });
+  const decline = useAction(() => answerRequest(redemption.id, 'decline'), { asToast: true });
   const button = {
     size: 'compact',
     grow: true,

@@ -11,13 +11,13 @@ import { updateOwnParent } from '../../../services/account';
 import { downloadFamilyData } from '../../../services/dataExport';
 import { useAccountStore } from '../../../store/accountStore';
 import { askToConfirm } from '../../../store/confirmationStore';
-import { showNotice } from '../../../store/noticeStore';
+import { showToast } from '../../../store/toastStore';
 import { SettingRow } from './SettingRow';
 
 export function DataSection(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const download = useAction(downloadFamilyData, { asNotice: true });
+  const download = useAction(downloadFamilyData, { asToast: true });
   return (
     <Section title={t('settings.data.title')}>
       <Panel>
@@ -52,9 +52,9 @@ function ConsentRow(): ReactElement | null {
   const withdrawal = useAction(
     async () => {
       await updateOwnParent({ notesConsent: false });
-      showNotice(t('settings.consent.withdrawn'));
+      showToast(t('settings.consent.withdrawn'));
     },
-    { asNotice: true },
+    { asToast: true },
   );
 
   async function confirmAndWithdraw(): Promise<void> {

@@ -1,4 +1,4 @@
-import { purgeDayOf, showDay, type Child } from '@aile-panosu/core';
+import { purgeDayOf, formatDay, type Child } from '@aile-panosu/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DeleteButton } from '../../../components/buttons/DeleteButton';
@@ -6,20 +6,20 @@ import { PillButton } from '../../../components/buttons/PillButton';
 import { ChildIcon } from '../../../components/cards/ChildIcon';
 import { ListRow } from '../../../components/cards/ListRow';
 import { Panel } from '../../../components/cards/Panel';
-import { Row } from '../../../components/layout/Flow';
+import { Row } from '../../../components/layout/Stack';
 import { useUtcOffset } from '../../../hooks/data';
 import { useAction } from '../../../hooks/useAction';
 import { removeChild, restoreChild } from '../../../services/edits';
-import { showNotice } from '../../../store/noticeStore';
+import { showToast } from '../../../store/toastStore';
 
 export function DeletedChildCard({ child }: { child: Child }): ReactElement {
   const { t } = useTranslation();
   const { id, name, deletedAt } = child;
   const utcOffset = useUtcOffset();
-  const day = deletedAt && showDay(purgeDayOf(deletedAt, utcOffset), 'numeric');
+  const day = deletedAt && formatDay(purgeDayOf(deletedAt, utcOffset), 'numeric');
   const restoring = useAction(
-    () => restoreChild(id).then(() => showNotice(t('settings.deleted.restored', { name }))),
-    { asNotice: true },
+    () => restoreChild(id).then(() => showToast(t('settings.deleted.restored', { name }))),
+    { asToast: true },
   );
   return (
     <Panel role="group" aria-label={name}>

@@ -12,7 +12,7 @@ import { useAction } from '../../../hooks/useAction';
 import { renewInviteCode } from '../../../services/edits';
 import { useAccountStore } from '../../../store/accountStore';
 import { askToConfirm } from '../../../store/confirmationStore';
-import { showNotice } from '../../../store/noticeStore';
+import { showToast } from '../../../store/toastStore';
 import { ParentDisc } from './ParentDisc';
 import { SettingRow } from './SettingRow';
 
@@ -22,8 +22,8 @@ export function FamilySection({ family }: { family: Family }): ReactElement {
   const parents = useParents();
   const ownId = useAccountStore(({ parent }) => parent?.userId);
   const renewal = useAction(
-    () => renewInviteCode().then(() => showNotice(t('settings.code.renewed'))),
-    { asNotice: true },
+    () => renewInviteCode().then(() => showToast(t('settings.code.renewed'))),
+    { asToast: true },
   );
 
   async function confirmAndRenew(): Promise<void> {

@@ -1,20 +1,20 @@
 import { initialOf } from '@aile-panosu/core';
 import type { ReactElement } from 'react';
-import { Column } from '../../../components/layout/Flow';
-import { Copy } from '../../../components/text/Copy';
-import { Glyph } from '../../../components/text/Glyph';
-import { corner, space, themedStyles } from '../../../theme';
+import { Column } from '../../../components/layout/Stack';
+import { AppText } from '../../../components/text/AppText';
+import { Icon } from '../../../components/text/Icon';
+import { radii, space, themedStyles } from '../../../theme';
 
 export function ParentDisc({ name }: { name: string }): ReactElement {
   const styles = useStyles();
   return (
     <Column aria-hidden centered style={styles.disc}>
       {name ? (
-        <Copy variant="strong" tone="onFill" allowFontScaling={false}>
+        <AppText variant="strong" tone="onFill" allowFontScaling={false}>
           {initialOf(name)}
-        </Copy>
+        </AppText>
       ) : (
-        <Glyph name="person" size={16} tone="onFill" />
+        <Icon name="person" size={16} tone="onFill" />
       )}
     </Column>
   );
@@ -26,7 +26,7 @@ const useStyles = themedStyles((palette) => ({
     height: space.xxl,
     // Takes the room of the other rows' icons.
     marginHorizontal: -space.xs,
-    borderRadius: corner.round,
+    borderRadius: radii.round,
     backgroundColor: palette.accentFill,
   },
 }));

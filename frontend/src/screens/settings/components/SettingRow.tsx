@@ -1,13 +1,13 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { ListRow } from '../../../components/cards/ListRow';
-import { Glyph, type GlyphName } from '../../../components/text/Glyph';
+import { Icon, type IconName } from '../../../components/text/Icon';
 
 interface Props extends Omit<ComponentProps<typeof ListRow>, 'leading'> {
-  icon: GlyphName;
+  icon: IconName;
   isDestructive?: boolean;
 }
 
 export function SettingRow({ icon, isDestructive, ...row }: Props): ReactElement {
   const tone = isDestructive ? 'danger' : 'accent';
-  return <ListRow {...row} leading={<Glyph name={icon} size={24} tone={tone} />} />;
+  return <ListRow {...row} leading={<Icon name={icon} size={24} tone={tone} />} />;
 }

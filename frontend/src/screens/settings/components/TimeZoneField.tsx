@@ -5,9 +5,9 @@ import { ListRow } from '../../../components/cards/ListRow';
 import { Panel } from '../../../components/cards/Panel';
 import { Callout } from '../../../components/feedback/Callout';
 import { Sheet } from '../../../components/feedback/Sheet';
-import { FieldFrame } from '../../../components/fields/FieldFrame';
-import { TextBox } from '../../../components/fields/TextBox';
-import { TickMark } from '../../../components/fields/TickMark';
+import { FormField } from '../../../components/fields/FormField';
+import { AppTextInput } from '../../../components/fields/AppTextInput';
+import { CheckIndicator } from '../../../components/fields/CheckIndicator';
 import { useField, type FieldProps } from '../../../components/fields/useField';
 import { findZones, placeOfZone } from '../../../content/timeZones';
 import { phoneTimeZone } from '../../../services/device/phoneClock';
@@ -41,7 +41,7 @@ export function TimeZoneField<Values extends FieldValues>({
   }
 
   return (
-    <FieldFrame {...frame}>
+    <FormField {...frame}>
       <Panel>
         <SettingRow icon="earth" title={placeOfZone(value)} onPress={() => setOpen(true)} />
       </Panel>
@@ -50,7 +50,7 @@ export function TimeZoneField<Values extends FieldValues>({
           <ZoneSearch chosen={value} familyZone={familyZone} onChoose={choose} />
         </Sheet>
       )}
-    </FieldFrame>
+    </FormField>
   );
 }
 
@@ -75,15 +75,15 @@ function ZoneSearch({ chosen, familyZone, onChoose }: SearchProps): ReactElement
   ]);
   return (
     <>
-      <FieldFrame label={t('settings.zone.search')}>
-        <TextBox
+      <FormField label={t('settings.zone.search')}>
+        <AppTextInput
           label={t('settings.zone.search')}
           value={query}
           onChangeText={setQuery}
           inputMode="search"
           autoCorrect={false}
         />
-      </FieldFrame>
+      </FormField>
       {matches.length === 0 && <Callout text={t('settings.zone.none')} />}
       <Panel gap="xs">
         {[...zones].map((zone) => (
@@ -91,7 +91,7 @@ function ZoneSearch({ chosen, familyZone, onChoose }: SearchProps): ReactElement
             key={zone}
             title={placeOfZone(zone)}
             detail={alwaysOffered.get(zone)}
-            trailing={<TickMark state={zone === chosen ? 'ticked' : 'open'} size={28} />}
+            trailing={<CheckIndicator state={zone === chosen ? 'ticked' : 'open'} size={28} />}
             onPress={() => onChoose(zone)}
           />
         ))}

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { PillButton } from '../../../components/buttons/PillButton';
 import { PrivacyLink } from '../../../components/buttons/PrivacyLink';
 import { ErasureSheet } from '../../../components/feedback/ErasureSheet';
-import { Column, Row } from '../../../components/layout/Flow';
-import { Copy } from '../../../components/text/Copy';
+import { Column, Row } from '../../../components/layout/Stack';
+import { AppText } from '../../../components/text/AppText';
 import { signOut } from '../../../services/account';
 import { useAccountStore } from '../../../store/accountStore';
 
@@ -15,9 +15,9 @@ export function AccountLinks(): ReactElement {
   const [isErasing, setErasing] = useState(false);
   return (
     <Column gap="none">
-      <Copy variant="small" tone="muted" centered>
+      <AppText variant="small" tone="muted" centered>
         {email}
-      </Copy>
+      </AppText>
       <Row gap="none" wrap centered>
         <PrivacyLink />
         <PillButton

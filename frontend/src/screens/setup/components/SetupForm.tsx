@@ -1,19 +1,19 @@
-import { readInviteCode, type Family } from '@aile-panosu/core';
+import { parseInviteCode, type Family } from '@aile-panosu/core';
 import { useEffect, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/buttons/ActionButton';
-import { SegmentSwitch } from '../../../components/buttons/SegmentSwitch';
+import { SegmentedControl } from '../../../components/buttons/SegmentedControl';
 import { Panel } from '../../../components/cards/Panel';
 import { CodeField } from '../../../components/fields/CodeField';
 import { FamilyNameField, OwnNameField } from '../../../components/fields/FamilyFields';
 import { useActionOfTab } from '../../../hooks/useActionOfTab';
 import { useSubmitForm } from '../../../hooks/useSubmitForm';
-import { foundAndShowCode, joinWithTypedCode } from '../../../services/familySetup';
+import { createFamilyAndShowCode, joinWithTypedCode } from '../../../services/familySetup';
 import { useInvitationStore } from '../../../store/invitationStore';
 
 /** One form for both ways, so that switching between them keeps what was typed. */
-export function SetupForm({ onFounded }: { onFounded: (family: Family) => void }): ReactElement {
+export function SetupForm({ onCreated }: { onCreated: (family: Family) => void }): ReactElement {
   const { t } = useTranslation();
   const invited = useInvitationStore((state) => state.code);
   const { control, setValue, ...form } = useSubmitForm(
@@ -21,7 +21,7 @@ export function SetupForm({ onFounded }: { onFounded: (family: Family) => void }
     ({ isJoining, name, code, displayName }) =>
       isJoining
         ? joinWithTypedCode(code, displayName)
-        : foundAndShowCode(name, displayName).then(onFounded),
+        : createFamilyAndShowCode(name, displayName).then(onCreated),
   );
   const isJoining = useWatch({ control, name: 'isJoining' });
   const submit = useActionOfTab(isJoining, form.submit);
@@ -39,7 +39,7 @@ export function SetupForm({ onFounded }: { onFounded: (family: Family) => void }
 
   return (
     <Panel gap="lg">
-      <SegmentSwitch
+      <SegmentedControl
         label={t('setup.way')}
         choices={ways}
         value={isJoining}
@@ -52,7 +52,7 @@ export function SetupForm({ onFounded }: { onFounded: (family: Family) => void }
           label={t('setup.code.label')}
           hint={t('setup.code.hint')}
           placeholder={t('setup.code.pattern')}
-          rule={(typed) => (readInviteCode(typed) ? null : t('setup.code.misshapen'))}
+          rule={(typed) => (parseInviteCode(typed) ? null : t('setup.code.misshapen'))}
         />
       ) : (
         <FamilyNameField control={control} name="name" />

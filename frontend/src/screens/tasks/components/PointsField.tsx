@@ -1,8 +1,8 @@
-import { fieldRules, LIMITS, readWholeNumber, type Task } from '@aile-panosu/core';
+import { fieldRules, LIMITS, parseWholeNumber, type Task } from '@aile-panosu/core';
 import type { ReactElement } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { RoundButton } from '../../../components/buttons/RoundButton';
+import { IconButton } from '../../../components/buttons/IconButton';
 import { TextField } from '../../../components/fields/TextField';
 import { useDayEntries, useToday } from '../../../hooks/data';
 import { AS_IF_TYPED, type TaskValues } from '../taskForm';
@@ -14,7 +14,7 @@ interface Props {
 
 export function PointsField({ form: { control, setValue }, task }: Props): ReactElement {
   const { t } = useTranslation();
-  const points = readWholeNumber(useWatch({ control, name: 'points' }));
+  const points = parseWholeNumber(useWatch({ control, name: 'points' }));
   const todays = useDayEntries(useToday()).find((entry) => entry.task.id === task?.id)?.instance;
   const holdsFrom = todays
     ? t('taskEditor.pointsFromTomorrow', { points: todays.points })
@@ -31,13 +31,13 @@ export function PointsField({ form: { control, setValue }, task }: Props): React
       name="points"
       label={t('taskEditor.points')}
       hint={task && points !== (todays ?? task).points ? holdsFrom : undefined}
-      rule={(typed) => fieldRules.points(readWholeNumber(typed))}
+      rule={(typed) => fieldRules.points(parseWholeNumber(typed))}
       inputMode="numeric"
       selectTextOnFocus
       trailing={
         <>
-          <RoundButton icon="remove" label={t('taskEditor.fewerPoints')} onPress={() => step(-1)} />
-          <RoundButton icon="add" label={t('taskEditor.morePoints')} onPress={() => step(1)} />
+          <IconButton icon="remove" label={t('taskEditor.fewerPoints')} onPress={() => step(-1)} />
+          <IconButton icon="add" label={t('taskEditor.morePoints')} onPress={() => step(1)} />
         </>
       }
     />

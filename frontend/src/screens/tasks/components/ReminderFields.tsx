@@ -2,7 +2,7 @@ import { fieldRules } from '@aile-panosu/core';
 import type { ReactElement } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { MomentField } from '../../../components/fields/MomentField';
+import { DateTimeField } from '../../../components/fields/DateTimeField';
 import { ReminderToggle } from '../../../components/fields/ReminderToggle';
 import { USUAL_REMINDER_TIMES, type TaskValues } from '../taskForm';
 
@@ -25,7 +25,7 @@ export function ReminderFields({ form }: { form: UseFormReturn<TaskValues> }): R
         onTurnOn={suggestTime}
       />
       {reminds && (
-        <MomentField
+        <DateTimeField
           control={control}
           name="reminderTime"
           mode="time"

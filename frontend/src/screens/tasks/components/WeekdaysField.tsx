@@ -3,16 +3,16 @@ import type { ReactElement } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { PillButton } from '../../../components/buttons/PillButton';
-import { SeveralField } from '../../../components/fields/SeveralField';
-import { Row } from '../../../components/layout/Flow';
-import { REPEAT_PATTERNS, weekdayName } from '../../../locales/weekdayNames';
+import { MultiSelectField } from '../../../components/fields/MultiSelectField';
+import { Row } from '../../../components/layout/Stack';
+import { REPEAT_PATTERNS, weekdayName } from '../../../locales/formatWeekdays';
 import { AS_IF_TYPED, type TaskValues } from '../taskForm';
 
 export function WeekdaysField({ form }: { form: UseFormReturn<TaskValues> }): ReactElement {
   const { t } = useTranslation();
   const days = EVERY_DAY.map((value) => ({ value, label: weekdayName(value) }));
   return (
-    <SeveralField
+    <MultiSelectField
       control={form.control}
       name="weekdays"
       label={t('taskEditor.weekdays')}
@@ -30,6 +30,6 @@ export function WeekdaysField({ form }: { form: UseFormReturn<TaskValues> }): Re
           />
         ))}
       </Row>
-    </SeveralField>
+    </MultiSelectField>
   );
 }

@@ -17,7 +17,7 @@ const APP_MODULES = [
   'store/confirmationStore',
   'store/connectionStore',
   'store/familyStore',
-  'store/noticeStore',
+  'store/toastStore',
   'store/queueStore',
   'store/reminderStore',
   'store/viewStore',
@@ -72,10 +72,10 @@ function deviceStandIns(phone, run) {
       },
     },
     [`${device}/foreground`]: { watchForeground: (listener) => (run.onForeground = listener) },
-    [`${device}/otherTabs`]: { watchOtherTabs: (listener) => (run.onOtherTab = listener) },
+    [`${device}/storageEvents`]: { watchOtherTabs: (listener) => (run.onOtherTab = listener) },
     [`${device}/jsonFile`]: {
-      offerJsonFile: async (name, json) => phone.offeredFiles.push({ name, json }),
-      eraseOfferedFiles: () => phone.offeredFiles.splice(0),
+      shareJsonFile: async (name, json) => phone.offeredFiles.push({ name, json }),
+      eraseSharedFiles: () => phone.offeredFiles.splice(0),
     },
     [`${device}/phoneClock`]: {
       phoneNow: () => Date.now() + phone.clockErrorMs,
@@ -112,7 +112,7 @@ export function createPhone(serverUrl, traits = {}) {
       for (const [path, standIn] of Object.entries(standIns)) vi.doMock(path, () => standIn);
       phone.app = {};
       for (const path of APP_MODULES) Object.assign(phone.app, await import(`${SOURCE}/${path}`));
-      await phone.app.openApp();
+      await phone.app.initApp();
       return phone;
     },
 
@@ -144,7 +144,7 @@ export function createPhone(serverUrl, traits = {}) {
     parent: () => phone.app.useAccountStore.getState().parent,
     today: () => phone.app.useClockStore.getState().today,
     unsent: () => phone.app.useQueueStore.getState().marks,
-    notice: () => phone.app.useNoticeStore.getState().notice?.text,
+    notice: () => phone.app.useToastStore.getState().toast?.text,
     isOnline: () => phone.app.useConnectionStore.getState().isOnline,
     balance: () => phone.view().children[0]?.pointsBalance,
     storedKeys: (start) => [...phone.disk.keys()].filter((key) => key.startsWith(start)),

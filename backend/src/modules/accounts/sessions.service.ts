@@ -1,0 +1,59 @@
+import { randomBytes } from 'node:crypto';
+import type { Session } from '@aile-panosu/core';
+import { inTransaction, type Backend, type Caller, type Transaction } from '../../context';
+import { DAY_MS, HOUR_MS, instantNow } from '../../utils/clock';
+import { HttpError } from '../../utils/httpError';
+import { hashSecret } from '../../utils/secrets';
+import { readOwnParent } from './profile.service';
+import {
+  deleteSessions,
+  deleteSessionsUnusedSince,
+  findSession,
+  insertSession,
+  touchSession,
+  type SessionFilter,
+} from './sessions.repository';
+
+const TOKEN_BYTES = 32;
+const MAX_IDLE_MS = 180 * DAY_MS;
+/** Use is noted this seldom, so that reading does not write. */
+const TOUCH_EVERY_MS = 12 * HOUR_MS;
+
+export async function createSession({ db }: Transaction, userId: string): Promise<Session> {
+  const token = randomBytes(TOKEN_BYTES).toString('base64url');
+  await insertSession(db, { id: hashSecret(token), userId, lastUsedAt: instantNow() });
+  return { token, parent: await readOwnParent(db, userId) };
+}
+
+export async function authenticate({ database }: Backend, token: string): Promise<Caller> {
+  const sessionId = hashSecret(token);
+  const [session] = await findSession(database.db, { id: sessionId });
+  if (!session) throw new HttpError('unauthorized');
+  const idleMs = Date.now() - Date.parse(session.lastUsedAt);
+  if (idleMs > MAX_IDLE_MS) throw new HttpError('unauthorized');
+  if (idleMs > TOUCH_EVERY_MS) {
+    await database.transact(({ db }) => touchSession(db, sessionId, instantNow()));
+  }
+  return { sessionId, userId: session.userId, familyId: session.familyId };
+}
+
+/** Their live sockets close too. */
+export async function endSessions(
+  { db, publishOnCommit }: Transaction,
+  userId: string,
+  filter: SessionFilter = {},
+): Promise<void> {
+  publishOnCommit({
+    type: 'sessionsEnded',
+    userId,
+    sessionIds: await deleteSessions(db, userId, filter),
+  });
+}
+
+export function endIdleSessions(backend: Backend): Promise<void> {
+  return inTransaction(backend, async ({ db, publishOnCommit }) => {
+    for (const { id, userId } of await deleteSessionsUnusedSince(db, instantNow(-MAX_IDLE_MS))) {
+      publishOnCommit({ type: 'sessionsEnded', userId, sessionIds: [id] });
+    }
+  });
+}

@@ -1,0 +1,31 @@
+import { format } from 'date-fns/format';
+import { tr } from 'date-fns/locale/tr';
+import type { Day } from '../model/entities';
+import { dayToDate } from '../rules/days';
+
+const DAY_PATTERNS = {
+  /** 10.01.2027 */
+  numeric: 'dd.MM.yyyy',
+  /** 10 Ocak 2027 Pazar */
+  full: 'd MMMM yyyy EEEE',
+  /** 10 Ocak Pazar */
+  recent: 'd MMMM EEEE',
+  /** 10 Ocak */
+  brief: 'd MMMM',
+  /** Ocak 2027 */
+  month: 'MMMM yyyy',
+} as const;
+
+export function formatDay(day: Day, pattern: keyof typeof DAY_PATTERNS): string {
+  return format(dayToDate(day), DAY_PATTERNS[pattern], { locale: tr });
+}
+
+const numberFormat = new Intl.NumberFormat('tr-TR');
+
+export function formatNumber(value: number): string {
+  return numberFormat.format(value);
+}
+
+export function formatPercent(percent: number): string {
+  return `%${percent}`;
+}

@@ -1,0 +1,26 @@
+import type { ErrorCode } from '@aile-panosu/core';
+
+export type RequestErrorCode = ErrorCode | 'offline' | 'timeout';
+
+/** What every failed call rejects with. */
+export class RequestError extends Error {
+  readonly code: RequestErrorCode;
+  /** For `validation`: the problem of each field. */
+  readonly fields?: Record<string, string>;
+
+  constructor(code: RequestErrorCode, fields?: Record<string, string>) {
+    super(code);
+    this.name = 'CallFailure';
+    this.code = code;
+    this.fields = fields;
+  }
+}
+
+export function hasErrorCode(error: unknown, ...codes: RequestErrorCode[]): boolean {
+  return error instanceof RequestError && codes.includes(error.code);
+}
+
+/** For background calls that a later poll repeats. Anything else is a bug, and is thrown on. */
+export function ignoreRequestError(error: unknown): void {
+  if (!(error instanceof RequestError)) throw error;
+}

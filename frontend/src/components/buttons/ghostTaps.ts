@@ -1,0 +1,15 @@
+import type { GestureResponderEvent } from 'react-native';
+import { sizes } from '../../theme';
+import { isDoubleTap } from './pressEvents';
+
+let last = { id: '', pageX: NaN, pageY: NaN };
+
+/** A double tap's second half must not press whatever its first half brought under the thumb. */
+export function isGhostTap(id: string, press?: GestureResponderEvent): boolean {
+  // A press by a screen reader or a keyboard has no place.
+  const { pageX = NaN, pageY = NaN } = press?.nativeEvent ?? {};
+  const isInPlace = Math.hypot(pageX - last.pageX, pageY - last.pageY) < sizes.touch / 2;
+  const isAnother = id !== last.id;
+  last = { id, pageX, pageY };
+  return press !== undefined && isDoubleTap(press) && isInPlace && isAnother;
+}

@@ -1,0 +1,11 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useConnectionStore } from '../../store/connectionStore';
+import { Callout } from './Callout';
+import { Spinner } from './Spinner';
+
+export function FirstSyncFallback(): ReactElement {
+  const { t } = useTranslation();
+  const isOnline = useConnectionStore((state) => state.isOnline);
+  return isOnline ? <Spinner /> : <Callout icon="cloud-offline" text={t('common.offlineFirst')} />;
+}

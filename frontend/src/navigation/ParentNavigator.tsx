@@ -1,0 +1,80 @@
+import type { PathConfigMap } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import type { StackRoutes } from '../config/routes';
+import { useInvitationToast } from '../hooks/useInvitationToast';
+import { useReminderPermissionPrompt } from '../hooks/useReminderPermissionPrompt';
+import { ChildModeEntryScreen } from '../screens/childMode/ChildModeEntryScreen';
+import { ChildEditorScreen } from '../screens/children/ChildEditorScreen';
+import { DayListScreen } from '../screens/days/DayListScreen';
+import { RestDaysScreen } from '../screens/days/RestDaysScreen';
+import { GoalEditorScreen } from '../screens/goals/GoalEditorScreen';
+import { NoteEditorScreen } from '../screens/notes/NoteEditorScreen';
+import { NotesScreen } from '../screens/notes/NotesScreen';
+import { PinChangeScreen } from '../screens/pin/PinChangeScreen';
+import { PointsScreen } from '../screens/points/PointsScreen';
+import { PrivacyScreen } from '../screens/privacy/PrivacyScreen';
+import { ChildProfileScreen } from '../screens/profile/ChildProfileScreen';
+import { RewardEditorScreen } from '../screens/rewards/RewardEditorScreen';
+import { DeletedChildrenScreen } from '../screens/settings/DeletedChildrenScreen';
+import { FamilyEditorScreen } from '../screens/settings/FamilyEditorScreen';
+import { PasswordChangeScreen } from '../screens/settings/PasswordChangeScreen';
+import { TaskEditorScreen } from '../screens/tasks/TaskEditorScreen';
+import { TaskListScreen } from '../screens/tasks/TaskListScreen';
+import { ParentTabs } from './ParentTabs';
+import { Stack, StackNavigator } from './StackNavigator';
+
+const PATHS: PathConfigMap<StackRoutes> = {
+  Tabs: {
+    screens: {
+      Board: 'pano',
+      Library: 'kutuphane',
+      Store: 'oduller',
+      Reports: 'raporlar',
+      Settings: 'ayarlar',
+    },
+  },
+  ChildEditor: 'cocuk-bilgileri',
+  ChildProfile: 'cocuk/:childId',
+  Points: 'puanlar/:childId',
+  TaskList: 'gorevler',
+  TaskEditor: 'gorev',
+  RewardEditor: 'odul',
+  DayList: 'gunler',
+  RestDays: 'dinlenme-gunleri',
+  Notes: 'notlar',
+  NoteEditor: 'not/:childId',
+  GoalEditor: 'hedef/:childId',
+  ChildModeEntry: 'cocuk-modu',
+  PinChange: 'ayarlar/pin',
+  FamilyEditor: 'ayarlar/aile',
+  PasswordChange: 'ayarlar/sifre',
+  DeletedChildren: 'ayarlar/silinenler',
+  Privacy: 'gizlilik',
+};
+
+export function ParentNavigator(): ReactElement {
+  useInvitationToast();
+  useReminderPermissionPrompt();
+  return (
+    <StackNavigator first="Tabs" paths={PATHS}>
+      <Stack.Screen name="Tabs" component={ParentTabs} />
+      <Stack.Screen name="ChildEditor" component={ChildEditorScreen} />
+      <Stack.Screen name="ChildProfile" component={ChildProfileScreen} />
+      <Stack.Screen name="Points" component={PointsScreen} />
+      <Stack.Screen name="TaskList" component={TaskListScreen} />
+      <Stack.Screen name="TaskEditor" component={TaskEditorScreen} />
+      <Stack.Screen name="RewardEditor" component={RewardEditorScreen} />
+      <Stack.Screen name="DayList" component={DayListScreen} />
+      <Stack.Screen name="RestDays" component={RestDaysScreen} />
+      <Stack.Screen name="Notes" component={NotesScreen} />
+      <Stack.Screen name="NoteEditor" component={NoteEditorScreen} />
+      <Stack.Screen name="GoalEditor" component={GoalEditorScreen} />
+      <Stack.Screen name="ChildModeEntry" component={ChildModeEntryScreen} />
+      <Stack.Screen name="PinChange" component={PinChangeScreen} />
+      <Stack.Screen name="FamilyEditor" component={FamilyEditorScreen} />
+      <Stack.Screen name="PasswordChange" component={PasswordChangeScreen} />
+      <Stack.Screen name="DeletedChildren" component={DeletedChildrenScreen} />
+      <Stack.Screen name="Privacy" component={PrivacyScreen} />
+    </StackNavigator>
+  );
+}

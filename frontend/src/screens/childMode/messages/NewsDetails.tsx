@@ -1,0 +1,84 @@
+import type { News, Reward, TaskEntry } from '@aile-panosu/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { BadgeMedal } from '../../../components/badges/BadgeMedal';
+import { ListRow } from '../../../components/cards/ListRow';
+import { Panel } from '../../../components/cards/Panel';
+import { RewardPicture } from '../../../components/cards/RewardPicture';
+import { Row } from '../../../components/layout/Stack';
+import { TaskPicture } from '../../../components/tasks/TaskPicture';
+import { AppText } from '../../../components/text/AppText';
+import { Icon } from '../../../components/text/Icon';
+import { sizes } from '../../../theme';
+
+const MAX_PICTURES = 5;
+
+function PointsLine({ words }: { words: string }): ReactElement {
+  return (
+    <Row gap="sm" centered>
+      <Icon name="star" size={26} tone="starEdge" />
+      <AppText variant="title" centered>
+        {words}
+      </AppText>
+    </Row>
+  );
+}
+
+function Earnings({ entries }: { entries: TaskEntry[] }): ReactElement {
+  const { t } = useTranslation();
+  const points = entries.reduce((sum, { instance }) => sum + instance.pointsAwarded, 0);
+  return (
+    <>
+      <Row gap="xs" wrap centered>
+        {entries.slice(-MAX_PICTURES).map(({ instance, task }) => (
+          <TaskPicture key={instance.id} task={task} size={sizes.picture} />
+        ))}
+      </Row>
+      <AppText variant="strong" centered>
+        {entries.length > 1
+          ? t('childMode.news.tasks', { tasks: entries.length })
+          : entries[0]?.task.title}
+      </AppText>
+      <PointsLine words={t('childMode.news.earned', { points })} />
+    </>
+  );
+}
+
+/** What the news is about, in pictures first. */
+export function NewsDetails({
+  news,
+  rewards,
+}: {
+  news: News;
+  rewards: Reward[];
+}): ReactElement | null {
+  const { t } = useTranslation();
+  if (news.kind === 'finished') return null;
+  return (
+    <Panel gap="sm" style={styles.card}>
+      {news.kind === 'confirmed' && <Earnings entries={news.subjects} />}
+      {news.kind === 'badge' &&
+        news.subjects.map((key) => (
+          <ListRow
+            key={key}
+            leading={<BadgeMedal badgeKey={key} isEarned size={sizes.picture} />}
+            title={t(`badges.${key}.name`)}
+            detail={t(`badges.${key}.earned`)}
+          />
+        ))}
+      {rewards.map((reward) => (
+        <ListRow key={reward.id} leading={<RewardPicture reward={reward} />} title={reward.title} />
+      ))}
+      {news.kind === 'declined' && (
+        <PointsLine
+          words={t('childMode.news.refund', {
+            points: news.subjects.reduce((sum, { cost }) => sum + cost, 0),
+          })}
+        />
+      )}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({ card: { width: '100%', maxWidth: sizes.sheet } });

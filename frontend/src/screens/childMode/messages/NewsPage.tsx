@@ -1,0 +1,58 @@
+import type { News, Reward } from '@aile-panosu/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BadgeMedal } from '../../../components/badges/BadgeMedal';
+import { PLAIN_REWARD_PICTURE } from '../../../components/cards/RewardPicture';
+import { Icon } from '../../../components/text/Icon';
+import { useRewards, useToday } from '../../../hooks/data';
+import { Bouquet } from '../drawings/Bouquet';
+import { SmilingStar } from '../drawings/StarFlower';
+import { isTeen, type ChildViewProps } from '../childView';
+import { useLine } from '../useLine';
+import { FullScreenMessage } from './FullScreenMessage';
+import { NewsDetails } from './NewsDetails';
+import { ContinueButton } from './ContinueButton';
+
+function rewardsIn(news: News, rewards: Reward[]): Reward[] {
+  if (news.kind !== 'approved' && news.kind !== 'declined') return [];
+  return rewards.filter(({ id }) => news.subjects.some(({ rewardId }) => rewardId === id));
+}
+
+function pictureFor(news: News, [reward]: Reward[], isPlain: boolean): ReactElement | string {
+  if (news.kind === 'badge' && news.subjects[0])
+    return <BadgeMedal badgeKey={news.subjects[0]} isEarned size={148} />;
+  if (news.kind === 'approved') return reward?.icon || PLAIN_REWARD_PICTURE;
+  if (news.kind === 'declined')
+    return isPlain ? <Icon name="wallet" size={88} tone="accent" /> : '👛';
+  if (news.kind === 'finished')
+    return isPlain ? <Icon name="checkmark-done" size={88} tone="growth" /> : <Bouquet />;
+  return isPlain ? <Icon name="star" size={88} tone="starEdge" /> : <SmilingStar size={128} />;
+}
+
+interface Props extends ChildViewProps {
+  news: News;
+  onClose: () => void;
+}
+
+/** A celebration, or the quiet word that a request's points have come back. */
+export function NewsPage({ child, band, news, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const rewards = rewardsIn(news, useRewards());
+  const finishesToday = news.kind === 'finished' && news.subjects.includes(today);
+  const sentence = useLine(finishesToday ? 'allDone' : news.kind, band);
+  const isPlain = isTeen(band);
+  const isFestive = !isPlain && news.kind !== 'declined';
+  return (
+    <FullScreenMessage
+      picture={pictureFor(news, rewards, isPlain)}
+      color={isFestive ? undefined : child.color}
+      isFestive={isFestive}
+      title={t(`childMode.news.${isPlain ? 'sober' : 'bright'}.${news.kind}`)}
+      sentence={sentence}
+      answers={<ContinueButton onPress={onClose} />}
+    >
+      <NewsDetails news={news} rewards={rewards} />
+    </FullScreenMessage>
+  );
+}

@@ -1,8 +1,0 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { PillButton } from '../../../components/buttons/PillButton';
-
-export function OnwardButton({ onPress }: { onPress: () => void }): ReactElement {
-  const { t } = useTranslation();
-  return <PillButton size="child" icon="checkmark" label={t('common.ok')} onPress={onPress} />;
-}

@@ -1,4 +1,0 @@
-/** A phone gives an app no say when it is closed. */
-export function askBeforeClosing(): () => void {
-  return () => {};
-}

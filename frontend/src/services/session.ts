@@ -1,0 +1,61 @@
+import type { OwnParent, Session } from '@aile-panosu/core';
+import { getMe } from '../api/account';
+import { ignoreRequestError } from '../api/requestError';
+import { eraseSession, readSession, writeSession } from '../storage/storedSession';
+import { useAccountStore } from '../store/accountStore';
+import { dismissConfirmation } from '../store/confirmationStore';
+import { useFamilyStore } from '../store/familyStore';
+import { eraseSharedFiles } from './device/jsonFile';
+import { oneAtATime } from './oneAtATime';
+import { reconcileReminders } from './reminders/reconcile';
+import { saveCache } from './sync/cachePersistence';
+import { loadStoredMarks, trySendQueue, unloadQueue } from './sync/queue';
+import { clearServerQueries } from './sync/serverQueries';
+
+const saveSession = oneAtATime(() => {
+  const { token, parent } = useAccountStore.getState();
+  return token && parent ? writeSession({ token, parent }) : eraseSession();
+});
+
+async function forgetFamily(): Promise<void> {
+  useFamilyStore.setState({ cache: null });
+  clearServerQueries();
+  dismissConfirmation();
+  await Promise.all([saveCache(), reconcileReminders()]);
+  eraseSharedFiles();
+}
+
+export async function restoreSession(): Promise<void> {
+  const stored = await readSession();
+  if (stored) useAccountStore.setState(stored);
+  else await eraseSession();
+}
+
+export async function startSession({ token, parent }: Session): Promise<void> {
+  useAccountStore.setState({ token, parent });
+  await Promise.all([saveSession(), loadStoredMarks()]);
+  trySendQueue();
+}
+
+/** The sign-in may have ended with an erasure, so only the stored marks, which hold no text, stay. */
+export async function endSession(): Promise<void> {
+  useAccountStore.setState({ token: null, parent: null });
+  unloadQueue();
+  await Promise.all([saveSession(), forgetFamily()]);
+}
+
+export async function setOwnParent(parent: OwnParent): Promise<void> {
+  const familyBefore = useAccountStore.getState().parent?.familyId;
+  useAccountStore.setState({ parent });
+  if (familyBefore && familyBefore !== parent.familyId) await forgetFamily();
+  await saveSession();
+}
+
+/** Catches up with what the parent did on another device: a new PIN, consent or family. */
+export async function refreshOwnParent(): Promise<void> {
+  const before = useAccountStore.getState().parent;
+  const reply = await getMe().catch(ignoreRequestError);
+  if (!reply || JSON.stringify(reply.parent) === JSON.stringify(before)) return;
+  const isOvertaken = useAccountStore.getState().parent !== before;
+  await (isOvertaken ? refreshOwnParent() : setOwnParent(reply.parent));
+}

@@ -1,0 +1,85 @@
+import { LIVE_CLOSE_CODES, type LiveMessage } from '@aile-panosu/core';
+import { ignoreRequestError } from '../../api/requestError';
+import { postEnsure } from '../../api/instances';
+import { openLiveSocket } from '../../api/live';
+import { serverAddressProblem } from '../../config/server';
+import { useAccountStore } from '../../store/accountStore';
+import { useClockStore } from '../../store/clockStore';
+import { setServerReachable, useConnectionStore } from '../../store/connectionStore';
+import { useFamilyStore } from '../../store/familyStore';
+import { refreshOwnParent } from '../session';
+import { createBackoff } from './backoff';
+import { sendChange, syncFamily, applyChanges, trySync } from './changes';
+import { trySendQueue } from './queue';
+
+const POLL_MS = 10_000;
+/** A socket can die without a word, so even a live one is backed by a poll now and then. */
+const TICKS_PER_LIVE_POLL = 6;
+
+const backoff = createBackoff(connect);
+let disconnect: (() => void) | undefined;
+let pollTimer: ReturnType<typeof setInterval> | undefined;
+
+function onMessage(message: LiveMessage): void {
+  setServerReachable(true);
+  if (message.type === 'changes') {
+    applyChanges(message.data).catch(ignoreRequestError);
+  } else if (message.type === 'ready') {
+    backoff.reset();
+    useConnectionStore.setState({ isLive: true });
+    // Even an equal cursor proves nothing: the server may be back with another epoch.
+    void trySync();
+    trySendQueue();
+  }
+}
+
+function onClose(code?: number): void {
+  useConnectionStore.setState({ isLive: false });
+  backoff.retryLater();
+  // The answer ends the sign-in or the membership, and with it this link.
+  if (code === LIVE_CLOSE_CODES.unauthorized || code === LIVE_CLOSE_CODES.no_family) {
+    void refreshOwnParent();
+  }
+}
+
+function connect(): void {
+  const { token } = useAccountStore.getState();
+  if (token) disconnect = openLiveSocket(token, { onMessage, onClose });
+}
+
+function startPolling(): void {
+  let ticks = 0;
+  pollTimer = setInterval(() => {
+    ticks += 1;
+    const { isLive, isOnline } = useConnectionStore.getState();
+    const isCurrent = isLive && isOnline && useFamilyStore.getState().cache !== null;
+    if (isCurrent && ticks % TICKS_PER_LIVE_POLL !== 0) return;
+    syncFamily().then(trySendQueue, ignoreRequestError);
+  }, POLL_MS);
+}
+
+function ensureToday(): void {
+  sendChange(postEnsure).catch(ignoreRequestError);
+}
+
+/** Has the server open the day that the phone's clock has reached. */
+export function followMidnight(): void {
+  const { cache } = useFamilyStore.getState();
+  if (cache && cache.today < useClockStore.getState().today) ensureToday();
+}
+
+/** Drops the socket and the poll, and starts afresh if there is a family and a network. */
+export function reconnect(): void {
+  disconnect?.();
+  backoff.reset();
+  clearInterval(pollTimer);
+  useConnectionStore.setState({ isLive: false });
+
+  const { parent } = useAccountStore.getState();
+  if (serverAddressProblem || !parent?.familyId || !useConnectionStore.getState().hasNetwork)
+    return;
+  trySendQueue();
+  ensureToday();
+  connect();
+  startPolling();
+}
