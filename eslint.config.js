@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import js from '@eslint/js';
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
@@ -19,6 +20,34 @@ const APP_LAYERS = [
   'navigation',
 ].map((folder) => `./frontend/src/${folder}`);
 
+// The same for the server's modules. One that is not listed may import no other.
+const MODULE_ORDER = [
+  'rows',
+  'progress',
+  'days',
+  'changes',
+  'instances',
+  'notes',
+  'children',
+  'tasks',
+  'restDays',
+  'rewards',
+  'goals',
+  'sync',
+  'accounts',
+  'families',
+  'privacy',
+  'live',
+];
+const MODULES = './backend/src/modules';
+
+const moduleZones = readdirSync(new URL(MODULES, import.meta.url)).map((name) => ({
+  target: `${MODULES}/${name}`,
+  from: MODULES,
+  except: [name, ...MODULE_ORDER.filter((_, index) => index < MODULE_ORDER.indexOf(name))],
+  message: 'A module may import only those before it in MODULE_ORDER.',
+}));
+
 const oneWayZones = [
   { target: './core/src', from: ['./backend', './frontend'] },
   { target: './backend/src', from: './frontend' },
@@ -27,6 +56,13 @@ const oneWayZones = [
     target,
     from: APP_LAYERS.slice(index + 1),
   })),
+  ...moduleZones,
+  {
+    target: ['config', 'database', 'http', 'utils', 'context.ts', 'publisher.ts'].map(
+      (name) => `./backend/src/${name}`,
+    ),
+    from: MODULES,
+  },
 ];
 
 const forbid = (message, ...names) => ({
@@ -35,6 +71,18 @@ const forbid = (message, ...names) => ({
     { paths: names.map((name) => ({ name, message, allowTypeImports: true })) },
   ],
 });
+
+const NO_SQL = 'Only repositories and database/ hold SQL.';
+const QUERY_METHODS = [
+  'selectFrom',
+  'insertInto',
+  'updateTable',
+  'deleteFrom',
+  'execute',
+  'executeQuery',
+  'executeTakeFirst',
+  'executeTakeFirstOrThrow',
+];
 
 export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', 'test-results', 'playwright-report']),
@@ -65,8 +113,16 @@ export default defineConfig(
     },
   },
   {
-    files: ['backend/src/**/*.{routes,service,validator}.ts', 'backend/src/middleware/**'],
-    rules: forbid('Only repositories hold SQL.', 'kysely', 'pg', 'better-sqlite3'),
+    files: ['backend/src/**/*.ts'],
+    ignores: ['backend/src/database/**', '**/*.repository.ts'],
+    rules: {
+      ...forbid(NO_SQL, 'kysely', 'pg', 'better-sqlite3'),
+      // A query on the `db` that a service is handed needs no import.
+      'no-restricted-properties': [
+        'error',
+        ...QUERY_METHODS.map((property) => ({ property, message: NO_SQL })),
+      ],
+    },
   },
   {
     files: ['frontend/src/**/*.{ts,tsx}'],

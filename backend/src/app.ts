@@ -4,13 +4,13 @@ import { LIMITS, type ApiResponse } from '@aile-panosu/core';
 import compression from 'compression';
 import cors from 'cors';
 import express, { type Express, type RequestHandler } from 'express';
-import { createExpressApp } from './config/httpMessages';
 import type { Settings } from './config/settings';
 import type { ApiRoute, Backend, SignedInRequest } from './context';
+import { createExpressApp } from './http/httpMessages';
+import { callerOf, requireSession } from './middleware/auth';
 import { handleErrors, notFound } from './middleware/errors';
 import { rateLimiter } from './middleware/rateLimits';
 import { logRequests } from './middleware/requestLog';
-import { callerOf, requireSession } from './middleware/auth';
 import { securityHeaders, serveWebApp } from './middleware/webApp';
 import { isApiPath, PUBLIC_ROUTES, SIGNED_IN_ROUTES } from './routes';
 

@@ -1,7 +1,7 @@
 import type { OperatorDetails } from '@aile-panosu/core';
 import type { Logger } from 'pino';
-import type { DbConnection, DbTransaction } from './config/connection';
-import type { LiveEvent, Publisher } from './modules/live/live.publisher';
+import type { DbConnection } from './database/connection';
+import type { Publisher } from './publisher';
 
 /** What the services work with. */
 export interface Backend {
@@ -41,23 +41,6 @@ export interface ApiRoute<Request = SignedInRequest> {
   path: string;
   /** For a route that checks a secret or is costly: by what its few tries are counted. */
   tightLimit?: 'address' | 'account';
-  /** Returns the reply's `data` or a stream of the whole reply, or throws a `HttpError`. */
+  /** Returns the reply's `data` or a stream of the whole reply, or throws an `HttpError`. */
   handler: (request: Request) => Promise<object | void> | object;
-}
-
-export interface Transaction extends DbTransaction {
-  /** Publishes the event once the transaction has committed. */
-  publishOnCommit: (event: LiveEvent) => void;
-}
-
-export async function inTransaction<Result>(
-  { database, publisher }: Backend,
-  work: (tx: Transaction) => Promise<Result>,
-): Promise<Result> {
-  const events: LiveEvent[] = [];
-  const result = await database.transact(({ db, lock, scrub }) =>
-    work({ db, lock, scrub, publishOnCommit: (event) => events.push(event) }),
-  );
-  for (const event of events) publisher.publish(event);
-  return result;
 }

@@ -1,14 +1,14 @@
 import type { DestinationStream } from 'pino';
 import { buildApp } from './app';
-import { openDatabase } from './config/database';
-import { createListener, drain, listen, trackUpgrades } from './config/listener';
 import type { Settings } from './config/settings';
 import type { Backend } from './context';
+import { openDatabase } from './database/open';
+import { createListener, drain, listen, trackUpgrades } from './http/listener';
 import { rateOf } from './middleware/rateLimits';
-import { createLocalPublisher } from './modules/live/live.publisher';
 import { connectRelay, type Relay } from './modules/live/live.relay';
 import { serveLiveSockets } from './modules/live/live.sockets';
 import { startRetentionSweeps } from './modules/privacy/retention.service';
+import { createLocalPublisher } from './publisher';
 import { createLog } from './utils/log';
 
 const PASSWORD_COST = 12;

@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 import { describe, expect, onTestFinished, test } from 'vitest';
-import { openDatabase } from '../src/config/database';
-import { migrate } from '../src/config/migrate';
-import { IN_MEMORY } from '../src/config/sqlite';
+import { migrate } from '../src/database/migrate';
+import { openDatabase } from '../src/database/open';
+import { IN_MEMORY } from '../src/database/sqlite/connect';
 import { createTestDatabase } from './support/testServer';
 
 async function open(location?) {

@@ -1,9 +1,9 @@
 import type { ChangeSet, Session } from '@aile-panosu/core';
-import type { DbConnection } from '../../backend/src/config/connection';
 import type { ApiRoute, Backend } from '../../backend/src/context';
+import type { DbConnection } from '../../backend/src/database/connection';
 import { signUp } from '../../backend/src/modules/accounts/passwords.service';
 import { authenticate } from '../../backend/src/modules/accounts/sessions.service';
-import { createLocalPublisher } from '../../backend/src/modules/live/live.publisher';
+import { createLocalPublisher } from '../../backend/src/publisher';
 import { SIGNED_IN_ROUTES } from '../../backend/src/routes';
 import { createLog } from '../../backend/src/utils/log';
 

@@ -13,7 +13,7 @@ import {
   type TimeOfDay,
 } from '@aile-panosu/core';
 import MockDate from 'mockdate';
-import type { DbConnection } from '../../backend/src/config/connection';
+import type { DbConnection } from '../../backend/src/database/connection';
 import sample from './family.json';
 import { nthOf, setUpHousehold, type Household, type HouseholdSize } from './household';
 

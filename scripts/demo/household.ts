@@ -8,7 +8,7 @@ import {
   type Family,
   type Slot,
 } from '@aile-panosu/core';
-import type { DbConnection } from '../../backend/src/config/connection';
+import type { DbConnection } from '../../backend/src/database/connection';
 import { findTemplates, type TaskTemplate } from '../../frontend/src/content/library';
 import { SUGGESTED_REWARDS } from '../../frontend/src/content/suggestedRewards';
 import { signUpDirectly, type DirectClient } from './directClient';

@@ -4,7 +4,7 @@ import { parseArgs } from 'node:util';
 import { runCommand } from '../../backend/src/commands/runCommand';
 import { serveUntilStopped } from '../../backend/src/commands/serve';
 import { readSettings, type Settings } from '../../backend/src/config/settings';
-import { IN_MEMORY } from '../../backend/src/config/sqlite';
+import { IN_MEMORY } from '../../backend/src/database/sqlite/connect';
 import { makeHistory } from './history';
 import { expoCommandFor, findHomeAddress } from './homeNetwork';
 

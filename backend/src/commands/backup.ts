@@ -1,21 +1,18 @@
 import { existsSync } from 'node:fs';
 import { mkdir, rename } from 'node:fs/promises';
 import { dirname, resolve } from 'node:path';
-import { sql } from 'kysely';
-import { openDatabase, type DatabaseLocation } from '../config/database';
-import type { Db } from '../config/tables';
+import { openDatabase, type DatabaseLocation } from '../database/open';
+import { makeSelfContained } from '../database/sqlite/backupFile';
+import type { Db } from '../database/tables';
+import { describeContents, replaceAllRows, withSnapshot } from '../database/wholeTables';
 import { closeAfter, describeDatabase, withExistingDatabase, withTempFile } from './databaseAccess';
-import { describeContents, replaceAllRows } from './tables.repository';
 
-/** Copies one moment of the source, without holding up its writers. */
 async function writeSnapshot(source: Db, file: string): Promise<string> {
   return closeAfter(await openDatabase({ engine: 'sqlite', file }), async (copy) => {
-    await source
-      .transaction()
-      .setIsolationLevel('repeatable read')
-      .execute((snapshot) => copy.transact(({ db }) => replaceAllRows(snapshot, db)));
-    // So that it opens with no side files, from a read-only disk too.
-    await sql`pragma journal_mode = delete`.execute(copy.db);
+    await withSnapshot(source, (snapshot) =>
+      copy.transact(({ db }) => replaceAllRows(snapshot, db)),
+    );
+    await makeSelfContained(copy.db);
     return describeContents(copy.db);
   });
 }

@@ -1,11 +1,11 @@
 import { existsSync } from 'node:fs';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { join } from 'node:path';
-import type { DbConnection } from '../config/connection';
-import { openDatabase, type DatabaseLocation } from '../config/database';
-import { connectPostgres } from '../config/postgres';
-import { connectSqlite, IN_MEMORY } from '../config/sqlite';
-import { countMigrations } from './tables.repository';
+import type { DbConnection } from '../database/connection';
+import { openDatabase, type DatabaseLocation } from '../database/open';
+import { connectPostgres } from '../database/postgres/connect';
+import { connectSqlite, IN_MEMORY } from '../database/sqlite/connect';
+import { countMigrations } from '../database/wholeTables';
 
 /** Without the user name and password. */
 export function describeDatabase(location: DatabaseLocation): string {

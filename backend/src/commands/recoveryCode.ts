@@ -1,4 +1,4 @@
-import type { DatabaseLocation } from '../config/database';
+import type { DatabaseLocation } from '../database/open';
 import { issueRecoveryCode } from '../modules/accounts/recovery.service';
 import { withExistingDatabase } from './databaseAccess';
 

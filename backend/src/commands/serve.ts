@@ -1,8 +1,8 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Settings } from '../config/settings';
-import { IN_MEMORY } from '../config/sqlite';
-import { lockForServing } from '../config/sqliteLock';
+import { IN_MEMORY } from '../database/sqlite/connect';
+import { lockForServing } from '../database/sqlite/serverLock';
 import { startServer, type RunningServer } from '../server';
 import { runCommand } from './runCommand';
 

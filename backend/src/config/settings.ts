@@ -3,7 +3,7 @@ import type { OperatorDetails } from '@aile-panosu/core';
 import envPaths from 'env-paths';
 import type { LevelWithSilent } from 'pino';
 import { z } from 'zod';
-import type { DatabaseLocation } from './database';
+import type { DatabaseLocation } from '../database/open';
 
 export interface Settings {
   host: string;

@@ -1,8 +1,8 @@
 import { ERROR_STATUS, type ApiResponse } from '@aile-panosu/core';
 import type { ErrorRequestHandler, RequestHandler } from 'express';
 import type { Logger } from 'pino';
-import { logFault } from '../utils/log';
 import { HttpError } from '../utils/httpError';
+import { logFault } from '../utils/log';
 
 export const notFound: RequestHandler = () => {
   throw new HttpError('not_found');

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import pg from 'pg';
 import { readSettings, type Settings } from '../../src/config/settings';
-import { IN_MEMORY } from '../../src/config/sqlite';
+import { IN_MEMORY } from '../../src/database/sqlite/connect';
 import { startServer, type ServerOptions } from '../../src/server';
 
 export * from './client';

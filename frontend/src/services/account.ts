@@ -10,8 +10,8 @@ import {
   putMe,
   type OwnParentPatch,
 } from '../api/account';
-import { RequestError, hasErrorCode, ignoreRequestError } from '../api/requestError';
 import { postFamily, postJoin, type Membership } from '../api/families';
+import { RequestError, hasErrorCode, ignoreRequestError } from '../api/requestError';
 import { eraseMarksOf } from '../storage/storedMarks';
 import { useAccountStore } from '../store/accountStore';
 import { phoneTimeZone } from './device/phoneClock';

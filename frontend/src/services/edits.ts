@@ -9,7 +9,6 @@ import type {
   RewardDraft,
   TaskDraft,
 } from '@aile-panosu/core';
-import { RequestError, hasErrorCode } from '../api/requestError';
 import {
   deleteOrPurgeChild,
   deleteRestDay,
@@ -20,6 +19,7 @@ import {
 import { postCodeRenewal, putFamily } from '../api/families';
 import { deleteGoal, deleteGoalStep, putGoal, putGoalStep } from '../api/goals';
 import { deleteNote, putNote } from '../api/notes';
+import { RequestError, hasErrorCode } from '../api/requestError';
 import { postDecision, postRedemption, putReward, type Decision } from '../api/rewards';
 import { deleteTask, putTask, putTasks } from '../api/tasks';
 import { useAccountStore } from '../store/accountStore';

@@ -2,8 +2,8 @@ import { parseInviteCode, type Family } from '@aile-panosu/core';
 import { hasErrorCode } from '../api/requestError';
 import { translate } from '../locales/i18n';
 import { dropInvitation, useInvitationStore } from '../store/invitationStore';
-import { showToast } from '../store/toastStore';
 import { setCreatingFamily } from '../store/setupStore';
+import { showToast } from '../store/toastStore';
 import { createFamily, joinFamily } from './account';
 
 /** That refusal opens the family's Board, so the form is gone before it could say why. */

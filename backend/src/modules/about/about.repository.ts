@@ -1,4 +1,4 @@
-import type { Db } from '../../config/tables';
+import type { Db } from '../../database/tables';
 
 /** Throws where the database cannot be read. */
 export async function probeDatabase(db: Db): Promise<void> {

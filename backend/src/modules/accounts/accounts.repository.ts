@@ -1,4 +1,4 @@
-import type { AccountRecord, Db, ParentRecord } from '../../config/tables';
+import type { AccountRecord, Db, ParentRecord } from '../../database/tables';
 
 /** A parent who is in no family and has given no name. */
 export const EMPTY_PARENT = { familyId: null, displayName: '', role: null, joinedAt: null, seq: 0 };

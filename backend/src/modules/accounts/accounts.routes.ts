@@ -1,4 +1,5 @@
-import { inTransaction, type ApiRoute, type PublicRequest } from '../../context';
+import type { ApiRoute, PublicRequest } from '../../context';
+import { inTransaction } from '../../database/transaction';
 import { parseInput } from '../../utils/validation';
 import {
   credentialsSchema,

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { fieldRules, type Session } from '@aile-panosu/core';
 import bcrypt from 'bcrypt';
-import type { AccountRecord } from '../../config/tables';
-import { inTransaction, type Backend, type RequestContext, type Transaction } from '../../context';
+import type { Backend, RequestContext } from '../../context';
+import type { AccountRecord } from '../../database/tables';
+import { inTransaction, type Transaction } from '../../database/transaction';
 import { instantNow } from '../../utils/clock';
 import { HttpError } from '../../utils/httpError';
 import { findAccount, insertAccount, updateAccount } from './accounts.repository';

@@ -1,12 +1,13 @@
 import { NOTES_CONSENT_VERSION, type OwnParent } from '@aile-panosu/core';
-import type { AccountRecord, Db, ParentRecord } from '../../config/tables';
-import { inTransaction, type RequestContext, type Transaction } from '../../context';
+import type { RequestContext } from '../../context';
+import type { AccountRecord, Db, ParentRecord } from '../../database/tables';
+import { inTransaction, type Transaction } from '../../database/transaction';
 import { instantNow } from '../../utils/clock';
 import { HttpError } from '../../utils/httpError';
-import { toWire } from '../changes/change';
-import { runParentChange } from '../changes/changes.service';
-import { updateRow } from '../changes/rows.repository';
+import { lockOwnFamily, runChange } from '../changes/changes.service';
 import { eraseNotesOf } from '../notes/notes.service';
+import { toWire } from '../rows/familyChange';
+import { updateRow } from '../rows/rows.repository';
 import { findAccount, findParent, updateAccount, updateLoneParent } from './accounts.repository';
 import type { ProfileEdits } from './accounts.validator';
 
@@ -58,7 +59,8 @@ export function saveProfile(
   return inTransaction(backend, async (tx) => {
     const { account, parent } = await lockProfile(tx, caller.userId);
     if (parent.familyId !== null) {
-      await runParentChange(tx, toWire('parents', parent), async (change) => {
+      const family = await lockOwnFamily(tx, toWire('parents', parent));
+      await runChange(tx, family, async (change) => {
         // Read again under the family's lock: the role changes when the other parent leaves.
         const seated = (await requireProfile(tx.db, parent.id)).parent;
         await updateRow(change, 'parents', seated, { displayName });

@@ -1,7 +1,8 @@
 import { foldCase, normalizeEmail, type Instant, type Session } from '@aile-panosu/core';
-import type { DbConnection } from '../../config/connection';
-import type { AccountRecord } from '../../config/tables';
-import { inTransaction, type Backend } from '../../context';
+import type { Backend } from '../../context';
+import type { DbConnection } from '../../database/connection';
+import type { AccountRecord } from '../../database/tables';
+import { inTransaction } from '../../database/transaction';
 import { DAY_MS, instantNow } from '../../utils/clock';
 import { HttpError } from '../../utils/httpError';
 import { hashSecret, randomCode } from '../../utils/secrets';

@@ -1,6 +1,6 @@
 import type { Instant } from '@aile-panosu/core';
-import { compileOnce } from '../../config/compileOnce';
-import type { Db, SessionRecord } from '../../config/tables';
+import { compileOnce } from '../../database/compileOnce';
+import type { Db, SessionRecord } from '../../database/tables';
 
 export const findSession = compileOnce((db, { id }: { id: string }) =>
   db

@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import type { Session } from '@aile-panosu/core';
-import { inTransaction, type Backend, type Caller, type Transaction } from '../../context';
+import type { Backend, Caller } from '../../context';
+import { inTransaction, type Transaction } from '../../database/transaction';
 import { DAY_MS, HOUR_MS, instantNow } from '../../utils/clock';
 import { HttpError } from '../../utils/httpError';
 import { hashSecret } from '../../utils/secrets';

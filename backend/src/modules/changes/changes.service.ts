@@ -1,11 +1,12 @@
 import type { ChangeSet } from '@aile-panosu/core';
-import type { FamilyRecord } from '../../config/tables';
-import { inTransaction, type Caller, type RequestContext, type Transaction } from '../../context';
+import type { Caller, RequestContext } from '../../context';
+import type { FamilyRecord } from '../../database/tables';
+import { inTransaction, type Transaction } from '../../database/transaction';
 import { instantNow } from '../../utils/clock';
 import { HttpError } from '../../utils/httpError';
-import { findFamilyOfParent, saveFamilyProgress } from '../families/families.repository';
-import { settleDays } from '../instances/settling.service';
-import { changeSetOf, type FamilyChange } from './change';
+import { settleDays } from '../days/settling.service';
+import { changeSetOf, type FamilyChange } from '../rows/familyChange';
+import { findFamilyOfParent, saveFamilyProgress } from './changes.repository';
 
 type Work<Result> = (change: FamilyChange) => Promise<Result> | Result;
 
@@ -46,37 +47,35 @@ export async function runChange<Result>(
 }
 
 /** Membership is read again under the lock, since the parent may just have left. */
-export async function runParentChange<Result>(
-  tx: Transaction,
+export async function lockOwnFamily(
+  { db, lock }: Transaction,
   { userId, familyId }: Pick<Caller, 'userId' | 'familyId'>,
-  work: Work<Result>,
-): Promise<Outcome<Result>> {
+): Promise<FamilyRecord> {
   if (familyId === null) throw new HttpError('no_family');
-  await tx.lock(familyId);
-  const [family] = await findFamilyOfParent(tx.db, { userId, familyId });
+  await lock(familyId);
+  const [family] = await findFamilyOfParent(db, { userId, familyId });
   if (!family) throw new HttpError('no_family');
-  return runChange(tx, family, work);
-}
-
-function transactOnFamily<Result>(
-  { backend, caller }: RequestContext,
-  work: Work<Result>,
-): Promise<Outcome<Result>> {
-  return inTransaction(backend, (tx) => runParentChange(tx, caller, work));
+  return family;
 }
 
 /** Changes the caller's family, and answers with the change set. */
-export async function changeFamily(
-  context: RequestContext,
+export function changeFamily(
+  { backend, caller }: RequestContext,
   work: Work<unknown>,
 ): Promise<ChangeSet> {
-  return (await transactOnFamily(context, work)).changeSet;
+  return inTransaction(backend, async (tx) => {
+    const { changeSet } = await runChange(tx, await lockOwnFamily(tx, caller), work);
+    return changeSet;
+  });
 }
 
 /** Like `changeFamily`, but answers with what the work returns. */
-export async function withFamily<Result>(
-  context: RequestContext,
+export function withFamily<Result>(
+  { backend, caller }: RequestContext,
   work: Work<Result>,
 ): Promise<Result> {
-  return (await transactOnFamily(context, work)).result;
+  return inTransaction(backend, async (tx) => {
+    const { result } = await runChange(tx, await lockOwnFamily(tx, caller), work);
+    return result;
+  });
 }

@@ -1,7 +1,7 @@
 import { firstCachedDay, type Instant } from '@aile-panosu/core';
-import type { Db, Records } from '../../config/tables';
-import { includeRow, takeSeq, type FamilyChange } from '../changes/change';
-import { anyTable, CHILD_KINDS, type ChildKind } from '../changes/rows.repository';
+import { anyTable, type Db, type Records } from '../../database/tables';
+import { includeRow, takeSeq, type FamilyChange } from '../rows/familyChange';
+import { CHILD_KINDS, type ChildKind } from '../rows/rows.repository';
 
 /** Puts all that a phone keeps of a child into this change again. */
 export async function resendChildRows(change: FamilyChange, childId: string): Promise<void> {

@@ -1,7 +1,7 @@
 import type { ApiRoute } from '../../context';
 import { parseId, parseInput } from '../../utils/validation';
-import { putRoute, rowRoute } from '../changes/changes.routes';
 import { changeFamily, withFamily } from '../changes/changes.service';
+import { putRoute, rowRoute } from '../changes/routeBuilders';
 import { readStreaks } from '../progress/progress.service';
 import { removeChild, restoreChild, saveChild } from './children.service';
 import { childRemovalSchema, childSchema } from './children.validator';

@@ -1,11 +1,11 @@
 import { birthDateRule, LIMITS, type ChildDraft } from '@aile-panosu/core';
-import type { ChildRecord } from '../../config/tables';
+import type { ChildRecord } from '../../database/tables';
 import { HttpError } from '../../utils/httpError';
-import { includeRow, type FamilyChange } from '../changes/change';
-import { findRow, listRows, nextCreatedAt, updateRow } from '../changes/rows.repository';
-import { createRow, eraseOnce, requireUnderLimit, requireRow } from '../changes/rows.service';
 import { updateTodayInstance, excuseToday } from '../instances/instances.service';
 import { requireNotesConsent } from '../notes/notes.service';
+import { includeRow, type FamilyChange } from '../rows/familyChange';
+import { findRow, listRows, nextCreatedAt, updateRow } from '../rows/rows.repository';
+import { createRow, eraseOnce, requireUnderLimit, requireRow } from '../rows/rows.service';
 import { resendChildRows } from './children.repository';
 
 const STARTING_FIGURES = {

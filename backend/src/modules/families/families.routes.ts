@@ -1,7 +1,7 @@
 import type { ApiRoute } from '../../context';
 import { parseInput } from '../../utils/validation';
-import { putRoute } from '../changes/changes.routes';
 import { withFamily } from '../changes/changes.service';
+import { putRoute } from '../changes/routeBuilders';
 import { createFamily, joinFamily, renewInviteCode, saveFamily } from './families.service';
 import { familySchema, createFamilySchema, joinFamilySchema } from './families.validator';
 

@@ -8,16 +8,17 @@ import {
   type OwnParent,
   type ParentRole,
 } from '@aile-panosu/core';
-import type { Db, FamilyRecord, ParentRecord } from '../../config/tables';
-import { inTransaction, type RequestContext, type Transaction } from '../../context';
+import type { RequestContext } from '../../context';
+import type { Db, FamilyRecord, ParentRecord } from '../../database/tables';
+import { inTransaction, type Transaction } from '../../database/transaction';
 import { dayInZone, instantNow } from '../../utils/clock';
 import { HttpError } from '../../utils/httpError';
 import { randomCode } from '../../utils/secrets';
 import { lockProfile, readOwnParent } from '../accounts/profile.service';
-import { toWire, type FamilyChange } from '../changes/change';
 import { runChange } from '../changes/changes.service';
-import { deleteTombstone, listRows, updateRow } from '../changes/rows.repository';
-import { settleDays } from '../instances/settling.service';
+import { settleDays } from '../days/settling.service';
+import { toWire, type FamilyChange } from '../rows/familyChange';
+import { deleteTombstone, listRows, updateRow } from '../rows/rows.repository';
 import { findFamily, insertFamily } from './families.repository';
 import type { CreateFamilyInput, JoinFamilyInput } from './families.validator';
 

@@ -1,5 +1,5 @@
 import type { ApiRoute } from '../../context';
-import { putRoute, rowRoute } from '../changes/changes.routes';
+import { putRoute, rowRoute } from '../changes/routeBuilders';
 import { removeGoal, removeGoalStep, saveGoal, saveGoalStep } from './goals.service';
 import { goalSchema, goalStepSchema } from './goals.validator';
 

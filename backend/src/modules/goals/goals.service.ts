@@ -1,14 +1,8 @@
 import { goalStatusOf, type Goal, type GoalDraft, type GoalStepDraft } from '@aile-panosu/core';
-import type { Records } from '../../config/tables';
-import type { FamilyChange } from '../changes/change';
-import { eraseRow, listRows, updateRow } from '../changes/rows.repository';
-import {
-  createRow,
-  eraseOnce,
-  findChildRow,
-  requireChild,
-  requireRow,
-} from '../changes/rows.service';
+import type { Records } from '../../database/tables';
+import type { FamilyChange } from '../rows/familyChange';
+import { eraseRow, listRows, updateRow } from '../rows/rows.repository';
+import { createRow, eraseOnce, findChildRow, requireChild, requireRow } from '../rows/rows.service';
 
 function stepsOf(change: FamilyChange, { id, childId }: Goal): Promise<Records['goalSteps'][]> {
   return listRows(change, 'goalSteps', { childId, goalId: id });
@@ -18,12 +12,6 @@ async function refreshStatus(change: FamilyChange, goalId: string): Promise<void
   const goal = await requireRow(change, 'goals', goalId);
   const status = goalStatusOf(goal.endDate, await stepsOf(change, goal), change.family.today);
   await updateRow(change, 'goals', goal, { status });
-}
-
-export async function expireGoals(change: FamilyChange): Promise<void> {
-  for (const { id, endDate } of await listRows(change, 'goals', { status: 'open' })) {
-    if (endDate < change.family.today) await refreshStatus(change, id);
-  }
 }
 
 export async function saveGoal(

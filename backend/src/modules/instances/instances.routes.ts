@@ -1,6 +1,6 @@
 import type { ApiRoute } from '../../context';
-import { putRoute, queryRoute } from '../changes/changes.routes';
 import { changeFamily } from '../changes/changes.service';
+import { putRoute, queryRoute } from '../changes/routeBuilders';
 import { markInstance, readInstances } from './instances.service';
 import { instanceQuerySchema, markSchema } from './instances.validator';
 

@@ -10,14 +10,14 @@ import {
   type Task,
   type TaskInstance,
 } from '@aile-panosu/core';
-import type { ChildRecord, InstanceRecord } from '../../config/tables';
+import type { ChildRecord, InstanceRecord } from '../../database/tables';
 import { HttpError } from '../../utils/httpError';
-import { isHidden, toWire, type FamilyChange } from '../changes/change';
-import { findRow, insertRows, updateRow } from '../changes/rows.repository';
-import { requireChild, requireRow } from '../changes/rows.service';
+import { listInstances } from '../days/days.repository';
+import { familyDayOf, fillSkippedDay } from '../days/settling.service';
 import { recordProgress } from '../progress/progress.service';
-import { listInstances } from './instances.repository';
-import { familyDayOf, fillSkippedDay } from './settling.service';
+import { isHidden, toWire, type FamilyChange } from '../rows/familyChange';
+import { findRow, insertRows, updateRow } from '../rows/rows.repository';
+import { requireChild, requireRow } from '../rows/rows.service';
 
 const isAfter = (at: Instant, limit: Instant | null): boolean => limit !== null && at > limit;
 

@@ -1,10 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { sql } from 'kysely';
 import type { Logger } from 'pino';
-import type { Db } from '../../config/tables';
+import { listenOnChannel, notifyChannel } from '../../database/postgres/notifications';
+import type { Db } from '../../database/tables';
+import { createLocalPublisher, type LiveEvent, type Publisher } from '../../publisher';
 import { logFault } from '../../utils/log';
-import { listenOnChannel } from './live.channel';
-import { createLocalPublisher, type LiveEvent, type Publisher } from './live.publisher';
 
 const CHANNEL = 'aile_panosu_live';
 /** A notification holds less than 8000 bytes. */
@@ -61,8 +60,7 @@ export async function connectRelay({ url, db, log, onGap }: RelayOptions): Promi
   }
 
   async function emptyOutbox(): Promise<void> {
-    if (outbox.length === 0) return;
-    await sql`select pg_notify(${CHANNEL}, unnest(${outbox.splice(0)}::text[]))`.execute(db);
+    if (outbox.length > 0) await notifyChannel(db, CHANNEL, outbox.splice(0));
   }
 
   const stopListening = await listenOnChannel(url, CHANNEL, { onPayload, onGap, onFault });

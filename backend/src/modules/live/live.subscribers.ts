@@ -1,7 +1,7 @@
 import { LIVE_CLOSE_CODES, type LiveMessage } from '@aile-panosu/core';
 import type { WebSocket } from 'ws';
 import type { Caller } from '../../context';
-import type { LiveEvent } from './live.publisher';
+import type { LiveEvent } from '../../publisher';
 
 export const SOCKETS_PER_ACCOUNT = 20;
 const REPLACED_CLOSE_CODE = 1013;

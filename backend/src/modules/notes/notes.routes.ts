@@ -1,6 +1,6 @@
 import type { ApiRoute } from '../../context';
-import { putRoute, rowRoute } from '../changes/changes.routes';
-import { eraseOnce } from '../changes/rows.service';
+import { putRoute, rowRoute } from '../changes/routeBuilders';
+import { eraseOnce } from '../rows/rows.service';
 import { saveNote } from './notes.service';
 import { noteSchema } from './notes.validator';
 

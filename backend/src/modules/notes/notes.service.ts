@@ -1,13 +1,12 @@
 import type { Note, NoteDraft } from '@aile-panosu/core';
 import { HttpError } from '../../utils/httpError';
-import { findAccount } from '../accounts/accounts.repository';
-import type { FamilyChange } from '../changes/change';
-import { eraseRow, listRows, updateRow } from '../changes/rows.repository';
-import { createRow, findChildRow, requireChild } from '../changes/rows.service';
+import type { FamilyChange } from '../rows/familyChange';
+import { eraseRow, listRows, updateRow } from '../rows/rows.repository';
+import { createRow, findChildRow, requireChild } from '../rows/rows.service';
+import { hasNotesConsent } from './notes.repository';
 
 export async function requireNotesConsent({ db }: FamilyChange, parentId: string): Promise<void> {
-  const account = await findAccount(db, 'id', parentId);
-  if (!account?.notesConsentAt) throw new HttpError('consent_required');
+  if (!(await hasNotesConsent(db, parentId))) throw new HttpError('consent_required');
 }
 
 /** A note's author is the parent who last wrote its text. Only that needs consent. */

@@ -1,4 +1,5 @@
-import { inTransaction, type RequestContext } from '../../context';
+import type { RequestContext } from '../../context';
+import { inTransaction } from '../../database/transaction';
 import { HttpError } from '../../utils/httpError';
 import {
   EMPTY_PARENT,
@@ -10,12 +11,12 @@ import type { Erasure } from '../accounts/accounts.validator';
 import { confirmPassword, lockCheckedAccount, NO_RECOVERY } from '../accounts/passwords.service';
 import { NO_CONSENT, readOwnParent } from '../accounts/profile.service';
 import { endSessions } from '../accounts/sessions.service';
-import type { FamilyChange } from '../changes/change';
-import { runParentChange } from '../changes/changes.service';
-import { insertTombstone, listRows } from '../changes/rows.repository';
+import { lockOwnFamily, runChange } from '../changes/changes.service';
 import { deleteFamily } from '../families/families.repository';
 import { handOverFamily } from '../families/families.service';
 import { eraseNotesOf } from '../notes/notes.service';
+import type { FamilyChange } from '../rows/familyChange';
+import { insertTombstone, listRows } from '../rows/rows.repository';
 
 const BARE_LOGIN = { ...NO_CONSENT, ...NO_RECOVERY, childModePinHash: null };
 
@@ -44,8 +45,12 @@ export async function eraseOwnData(
     await endSessions(tx, account.id);
 
     const parent = await readOwnParent(db, account.id);
-    if (parent.familyId === null) await updateLoneParent(db, account.id, EMPTY_PARENT);
-    else await runParentChange(tx, parent, (change) => leaveFamily(change, account.id));
+    if (parent.familyId === null) {
+      await updateLoneParent(db, account.id, EMPTY_PARENT);
+    } else {
+      const family = await lockOwnFamily(tx, parent);
+      await runChange(tx, family, (change) => leaveFamily(change, account.id));
+    }
 
     if (eraseAccount) await deleteAccount(db, account.id);
     else await updateAccount(db, account.id, BARE_LOGIN);

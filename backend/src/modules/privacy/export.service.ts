@@ -3,11 +3,11 @@ import { shiftDay, type DayRange } from '@aile-panosu/core';
 import type { RequestContext } from '../../context';
 import { instantNow } from '../../utils/clock';
 import { requireProfile } from '../accounts/profile.service';
-import { toWire, type FamilyChange } from '../changes/change';
 import { withFamily } from '../changes/changes.service';
-import { listRows } from '../changes/rows.repository';
-import { findFirstDay } from '../instances/instances.repository';
+import { findFirstDay } from '../days/days.repository';
 import { listShownInstances } from '../instances/instances.service';
+import { toWire, type FamilyChange } from '../rows/familyChange';
+import { listRows } from '../rows/rows.repository';
 import { MEMBER_KINDS } from '../sync/sync.repository';
 
 const DAYS_PER_PIECE = 28;

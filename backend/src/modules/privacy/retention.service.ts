@@ -1,10 +1,11 @@
-import { inTransaction, type Backend } from '../../context';
+import type { Backend } from '../../context';
+import { inTransaction } from '../../database/transaction';
 import { HOUR_MS } from '../../utils/clock';
 import { logFault } from '../../utils/log';
 import { endIdleSessions } from '../accounts/sessions.service';
 import { runChange } from '../changes/changes.service';
 import { listFamiliesWithChildDeletedBy } from '../children/children.repository';
-import { purgeCutoff, purgeOverdueChildren } from '../children/purge.service';
+import { purgeCutoff, purgeOverdueChildren } from '../days/purge.service';
 import { findFamily } from '../families/families.repository';
 
 async function sweep(backend: Backend): Promise<void> {

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { AREAS, badgesDue, type BadgeKey } from '@aile-panosu/core';
-import type { ChildRecord } from '../../config/tables';
-import type { FamilyChange } from '../changes/change';
-import { insertRows, listRows } from '../changes/rows.repository';
+import type { ChildRecord } from '../../database/tables';
+import type { FamilyChange } from '../rows/familyChange';
+import { insertRows, listRows } from '../rows/rows.repository';
 import type { BestStreak } from './streaks.service';
 
 function badgesOf(child: ChildRecord, bestStreak: number): BadgeKey[] {

@@ -1,6 +1,6 @@
 import { NO_STREAKS, type Day, type DayRange, type Streaks } from '@aile-panosu/core';
-import { compileOnce } from '../../config/compileOnce';
-import type { Db, TallyRecord } from '../../config/tables';
+import { compileOnce } from '../../database/compileOnce';
+import type { Db, TallyRecord } from '../../database/tables';
 
 interface FromDay {
   childId: string;

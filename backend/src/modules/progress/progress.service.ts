@@ -1,8 +1,8 @@
 import { EMPTY_TALLY, tallyOf, type Day, type Streaks, type Tally } from '@aile-panosu/core';
-import type { ChildRecord, InstanceRecord } from '../../config/tables';
-import { isHidden, type FamilyChange } from '../changes/change';
-import { updateRow } from '../changes/rows.repository';
-import { requireChild } from '../changes/rows.service';
+import type { ChildRecord, InstanceRecord } from '../../database/tables';
+import { isHidden, type FamilyChange } from '../rows/familyChange';
+import { updateRow } from '../rows/rows.repository';
+import { requireChild } from '../rows/rows.service';
 import { awardBadges } from './badges.service';
 import { findStreaks } from './progress.repository';
 import { addTallies, recomputeStreaks } from './streaks.service';

@@ -7,7 +7,7 @@ import {
   type Streaks,
   type Tally,
 } from '@aile-panosu/core';
-import type { FamilyChange } from '../changes/change';
+import type { FamilyChange } from '../rows/familyChange';
 import { listRestDaysFrom, listTalliesAround, saveTally } from './progress.repository';
 
 const FIGURES = ['scheduled', 'done', 'forgiven', 'current', 'best'] as const;

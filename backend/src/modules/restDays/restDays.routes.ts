@@ -1,5 +1,5 @@
 import type { ApiRoute } from '../../context';
-import { putRoute, rowRoute } from '../changes/changes.routes';
+import { putRoute, rowRoute } from '../changes/routeBuilders';
 import { childDaysSchema } from '../instances/instances.validator';
 import { removeRestDays, saveRestDays } from './restDays.service';
 

@@ -1,8 +1,8 @@
 import type { Day, RestDayDraft } from '@aile-panosu/core';
-import type { FamilyChange } from '../changes/change';
-import { updateRow } from '../changes/rows.repository';
-import { createRow, eraseOnce, findChildRow, requireChild } from '../changes/rows.service';
 import { recordProgress } from '../progress/progress.service';
+import type { FamilyChange } from '../rows/familyChange';
+import { updateRow } from '../rows/rows.repository';
+import { createRow, eraseOnce, findChildRow, requireChild } from '../rows/rows.service';
 
 async function recountStreaks(change: FamilyChange, childId: string, from: Day): Promise<void> {
   await recordProgress(change, await requireChild(change, childId), { from });

@@ -1,5 +1,5 @@
 import type { ApiRoute } from '../../context';
-import { bodyRoute, putRoute, rowRoute } from '../changes/changes.routes';
+import { bodyRoute, putRoute, rowRoute } from '../changes/routeBuilders';
 import { decideRequest, requestReward, saveReward } from './rewards.service';
 import { redemptionSchema, rewardSchema } from './rewards.validator';
 

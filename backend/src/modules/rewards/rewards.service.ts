@@ -1,10 +1,10 @@
 import type { RedemptionDraft, Reward, RewardDraft } from '@aile-panosu/core';
-import type { Records } from '../../config/tables';
+import type { Records } from '../../database/tables';
 import { HttpError } from '../../utils/httpError';
-import { includeRow, type FamilyChange } from '../changes/change';
-import { findRow, updateRow } from '../changes/rows.repository';
-import { createRow, requireChild, requireRow } from '../changes/rows.service';
 import { awardBadges } from '../progress/badges.service';
+import { includeRow, type FamilyChange } from '../rows/familyChange';
+import { findRow, updateRow } from '../rows/rows.repository';
+import { createRow, requireChild, requireRow } from '../rows/rows.service';
 
 export async function saveReward(
   change: FamilyChange,

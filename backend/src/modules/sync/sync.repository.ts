@@ -1,8 +1,8 @@
 import { firstCachedDay } from '@aile-panosu/core';
 import { sql, type SelectQueryBuilder } from 'kysely';
-import type { InstanceRecord, Tables } from '../../config/tables';
-import type { FamilyChange } from '../changes/change';
-import { anyTable, CHILD_KINDS, type AnyTables } from '../changes/rows.repository';
+import { anyTable, type AnyTables, type InstanceRecord, type Tables } from '../../database/tables';
+import type { FamilyChange } from '../rows/familyChange';
+import { CHILD_KINDS } from '../rows/rows.repository';
 
 /** Every kind of row but the family's own. */
 export const MEMBER_KINDS = ['parents', 'children', 'rewards', ...CHILD_KINDS] as const;

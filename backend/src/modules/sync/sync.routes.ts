@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { ApiRoute } from '../../context';
-import { queryRoute } from '../changes/changes.routes';
+import { queryRoute } from '../changes/routeBuilders';
 import { readChangesSince } from './sync.service';
 
 const syncQuerySchema = z.object({

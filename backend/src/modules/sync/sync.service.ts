@@ -5,7 +5,7 @@ import {
   changeSetOf,
   type FamilyChange,
   type ChangedRows,
-} from '../changes/change';
+} from '../rows/familyChange';
 import {
   findNthSeq,
   listChanged,

@@ -1,5 +1,5 @@
 import type { ApiRoute } from '../../context';
-import { bodyRoute, putRoute, rowRoute } from '../changes/changes.routes';
+import { bodyRoute, putRoute, rowRoute } from '../changes/routeBuilders';
 import { removeTask, saveTask } from './tasks.service';
 import { taskListSchema, taskSchema } from './tasks.validator';
 

@@ -1,9 +1,9 @@
 import { LIMITS, type Task, type TaskDraft } from '@aile-panosu/core';
 import { HttpError } from '../../utils/httpError';
-import type { FamilyChange } from '../changes/change';
-import { nextCreatedAt, updateRow } from '../changes/rows.repository';
-import { createRow, findChildRow, requireChild, requireUnderLimit } from '../changes/rows.service';
 import { updateTodayInstance } from '../instances/instances.service';
+import type { FamilyChange } from '../rows/familyChange';
+import { nextCreatedAt, updateRow } from '../rows/rows.repository';
+import { createRow, findChildRow, requireChild, requireUnderLimit } from '../rows/rows.service';
 
 async function addTask(change: FamilyChange, id: string, draft: TaskDraft): Promise<Task> {
   const { childId, icon = '', reminderTime = null } = draft;

@@ -9,8 +9,8 @@ import {
 } from 'react-native';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { sizes, motion } from '../../theme';
-import { pressOnSpace } from './pressEvents';
 import { isGhostTap } from './ghostTaps';
+import { pressOnSpace } from './pressEvents';
 
 interface Props extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   onPress: () => unknown;

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { radii, sizes, raisedSurface, space, themedStyles } from '../../theme';
 import { AppText } from '../text/AppText';
-import type { SelectProps } from './ChipRow';
 import { AppPressable } from './AppPressable';
+import type { SelectProps } from './ChipRow';
 
 /** Tabs within a screen. */
 export function SegmentedControl<Value>({

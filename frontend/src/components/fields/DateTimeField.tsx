@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { sendOnEnter } from '../../hooks/useSubmitForm';
-import { FormField } from './FormField';
 import { DateTimeInput } from './DateTimeInput';
 import type { DateTimeInputProps } from './dateTimeInputProps';
+import { FormField } from './FormField';
 import { useField, type FieldProps } from './useField';
 
 type Props<Values extends FieldValues> = FieldProps<Values, string> &

@@ -9,8 +9,8 @@ import { PillButton } from '../buttons/PillButton';
 import { Row } from '../layout/Stack';
 import { AppText } from '../text/AppText';
 import { Icon } from '../text/Icon';
-import { useInputStyles } from './inputStyles';
 import type { DateTimeInputProps } from './dateTimeInputProps';
+import { useInputStyles } from './inputStyles';
 
 const MODES = {
   date: {

@@ -3,8 +3,8 @@ import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../buttons/IconButton';
 import { Row } from '../layout/Stack';
-import type { DateTimeInputProps } from './dateTimeInputProps';
 import { AppTextInput } from './AppTextInput';
+import type { DateTimeInputProps } from './dateTimeInputProps';
 
 const MODES = {
   date: {

@@ -3,8 +3,8 @@ import type { FieldValues } from 'react-hook-form';
 import type { TextInputProps } from 'react-native';
 import { sendOnEnter } from '../../hooks/useSubmitForm';
 import { Row } from '../layout/Stack';
-import { FormField } from './FormField';
 import { AppTextInput } from './AppTextInput';
+import { FormField } from './FormField';
 import { useField, type FieldProps } from './useField';
 
 export interface TextFieldProps<Values extends FieldValues>

@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 import { sizes, space } from '../../theme';
 import { AppLogo } from '../cards/AppLogo';
 import { AppText } from '../text/AppText';
-import { Column } from './Stack';
 import { PageFrame } from './PageFrame';
+import { Column } from './Stack';
 
 interface Props {
   title: string;

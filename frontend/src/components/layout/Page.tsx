@@ -6,8 +6,8 @@ import { useIsShort } from '../../hooks/useIsShort';
 import { useIsWide } from '../../hooks/useIsWide';
 import { IconButton } from '../buttons/IconButton';
 import { AppText, TextScaleLimit } from '../text/AppText';
-import { Column, Row } from './Stack';
 import { PageFrame, type PageFrameProps } from './PageFrame';
+import { Column, Row } from './Stack';
 
 const TITLE_SCALE = 1.2;
 

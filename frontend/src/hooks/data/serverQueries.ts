@@ -2,8 +2,8 @@ import type { ServerInfo, Streaks } from '@aile-panosu/core';
 import { useCallback, useEffect } from 'react';
 import useSWR from 'swr';
 import { getAbout } from '../../api/account';
-import type { RequestError } from '../../api/requestError';
 import { getStreaks } from '../../api/children';
+import type { RequestError } from '../../api/requestError';
 import { useConnectionStore } from '../../store/connectionStore';
 import { useFamilyStore } from '../../store/familyStore';
 

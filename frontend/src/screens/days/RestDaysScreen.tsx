@@ -7,6 +7,7 @@ import { ListRow } from '../../components/cards/ListRow';
 import { Panel } from '../../components/cards/Panel';
 import { NoChildrenYet } from '../../components/feedback/NoChildrenYet';
 import { Page } from '../../components/layout/Page';
+import { PagedList } from '../../components/layout/PagedList';
 import { Section } from '../../components/layout/Section';
 import { AppText } from '../../components/text/AppText';
 import type { RouteProps } from '../../config/routes';
@@ -14,7 +15,6 @@ import { useRoster, useRestDays, useToday } from '../../hooks/data';
 import { useAction } from '../../hooks/useAction';
 import { formatDayRange } from '../../locales/formatDays';
 import { removeRestDay } from '../../services/edits';
-import { PagedList } from '../../components/layout/PagedList';
 import { RestDayForm } from './components/RestDayForm';
 
 export function RestDaysScreen({ route }: RouteProps<'RestDays'>): ReactElement {

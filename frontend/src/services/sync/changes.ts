@@ -6,8 +6,8 @@ import {
   type ChangeSet,
   type FamilyCache,
 } from '@aile-panosu/core';
-import { ignoreRequestError } from '../../api/requestError';
 import { getChanges } from '../../api/families';
+import { ignoreRequestError } from '../../api/requestError';
 import { useFamilyStore } from '../../store/familyStore';
 import { alignClock, withClockSync } from '../clock';
 import { oneAtATime } from '../oneAtATime';

@@ -1,7 +1,7 @@
 import { LIVE_CLOSE_CODES, type LiveMessage } from '@aile-panosu/core';
-import { ignoreRequestError } from '../../api/requestError';
 import { postEnsure } from '../../api/instances';
 import { openLiveSocket } from '../../api/live';
+import { ignoreRequestError } from '../../api/requestError';
 import { serverAddressProblem } from '../../config/server';
 import { useAccountStore } from '../../store/accountStore';
 import { useClockStore } from '../../store/clockStore';

@@ -1,11 +1,11 @@
 import type { ChangeSet, QueuedMark } from '@aile-panosu/core';
-import { RequestError, ignoreRequestError, type RequestErrorCode } from '../../api/requestError';
 import { putMark } from '../../api/instances';
+import { RequestError, ignoreRequestError, type RequestErrorCode } from '../../api/requestError';
 import { translate } from '../../locales/i18n';
 import { eraseMarks, markKeyOf, readMarks, writeMark } from '../../storage/storedMarks';
 import { useAccountStore } from '../../store/accountStore';
-import { showToast } from '../../store/toastStore';
 import { useQueueStore } from '../../store/queueStore';
+import { showToast } from '../../store/toastStore';
 import { withClockSync } from '../clock';
 import { createBackoff } from './backoff';
 import { eraseMarkAfterCacheSave } from './cachePersistence';

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { shiftDay } from '@aile-panosu/core';
 import { describe, expect, test } from 'vitest';
-import { inTransaction } from '../../../../backend/src/context';
+import { inTransaction } from '../../../../backend/src/database/transaction';
 import {
   addRow,
   DRAFTS,

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PillButton } from '../../../components/buttons/PillButton';
 import { IconButton } from '../../../components/buttons/IconButton';
-import { Row } from '../../../components/layout/Stack';
+import { PillButton } from '../../../components/buttons/PillButton';
 import { PageFrame } from '../../../components/layout/PageFrame';
+import { Row } from '../../../components/layout/Stack';
 import { AppText } from '../../../components/text/AppText';
 import { useRoster } from '../../../hooks/data';
 import { enterChildMode, leaveChildMode } from '../../../services/childMode';

@@ -1,8 +1,8 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { PictureTile } from '../../../components/cards/PictureTile';
-import { Column } from '../../../components/layout/Stack';
 import { PageFrame } from '../../../components/layout/PageFrame';
+import { Column } from '../../../components/layout/Stack';
 import { AppText } from '../../../components/text/AppText';
 import { PASTELS } from '../../../theme';
 import { Halo } from '../drawings/Halo';

@@ -5,13 +5,13 @@ import { BadgeMedal } from '../../../components/badges/BadgeMedal';
 import { PLAIN_REWARD_PICTURE } from '../../../components/cards/RewardPicture';
 import { Icon } from '../../../components/text/Icon';
 import { useRewards, useToday } from '../../../hooks/data';
+import { isTeen, type ChildViewProps } from '../childView';
 import { Bouquet } from '../drawings/Bouquet';
 import { SmilingStar } from '../drawings/StarFlower';
-import { isTeen, type ChildViewProps } from '../childView';
 import { useLine } from '../useLine';
+import { ContinueButton } from './ContinueButton';
 import { FullScreenMessage } from './FullScreenMessage';
 import { NewsDetails } from './NewsDetails';
-import { ContinueButton } from './ContinueButton';
 
 function rewardsIn(news: News, rewards: Reward[]): Reward[] {
   if (news.kind !== 'approved' && news.kind !== 'declined') return [];

@@ -12,8 +12,8 @@ import { requestReward } from '../../../services/edits';
 import { newId } from '../../../services/ids';
 import type { ChildViewProps } from '../childView';
 import { useLine } from '../useLine';
-import { FullScreenMessage } from './FullScreenMessage';
 import { ContinueButton } from './ContinueButton';
+import { FullScreenMessage } from './FullScreenMessage';
 
 /** The second half of a double tap on the reward must not answer the question. */
 const DOUBLE_TAP_MS = 500;

@@ -13,8 +13,8 @@ import { AppText } from '../../../components/text/AppText';
 import { Icon } from '../../../components/text/Icon';
 import { useRewards } from '../../../hooks/data';
 import { useRewardRequests } from '../../../hooks/useRewardRequests';
-import { SmilingStar } from '../drawings/StarFlower';
 import { isTeen, type ChildViewProps } from '../childView';
+import { SmilingStar } from '../drawings/StarFlower';
 
 interface Props extends ChildViewProps {
   onChoose: (rewardId: string) => void;

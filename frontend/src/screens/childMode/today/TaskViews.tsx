@@ -12,9 +12,9 @@ import { AppText } from '../../../components/text/AppText';
 import { Icon } from '../../../components/text/Icon';
 import { pictureOf } from '../../../content/pictures';
 import { AREA_COLORS, radii, sizes, PASTELS, space, tintOf, usePalette } from '../../../theme';
+import type { ChildViewProps } from '../childView';
 import { PopIn } from '../drawings/PopIn';
 import { SmilingStar } from '../drawings/StarFlower';
-import type { ChildViewProps } from '../childView';
 
 const VARIANTS = {
   open: { background: undefined, icon: 'thumbs-up', foreground: 'onPastel' },

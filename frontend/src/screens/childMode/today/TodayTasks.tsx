@@ -10,8 +10,8 @@ import { AppText } from '../../../components/text/AppText';
 import { useClaims, useCurrentSlot, useDayEntries, useToday } from '../../../hooks/data';
 import { markInstance } from '../../../services/marks';
 import { space } from '../../../theme';
-import { DoneSoFar } from '../components/DoneSoFar';
 import { isTeen, type ChildViewProps } from '../childView';
+import { DoneSoFar } from '../components/DoneSoFar';
 import { TaskTile, TeenTaskRow } from './TaskViews';
 
 const SLOT_PICTURES: Record<Slot, string> = {

@@ -2,8 +2,8 @@ import { goalStatusOf, formatDay, type Goal, type GoalStep } from '@aile-panosu/
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PillButton } from '../../../components/buttons/PillButton';
 import { IconButton } from '../../../components/buttons/IconButton';
+import { PillButton } from '../../../components/buttons/PillButton';
 import { ListRow } from '../../../components/cards/ListRow';
 import { Panel } from '../../../components/cards/Panel';
 import { Callout } from '../../../components/feedback/Callout';

@@ -2,8 +2,8 @@ import { fieldRules, normalizeLine, type ValidationResult, type GoalStep } from 
 import type { ReactElement } from 'react';
 import { useFieldArray, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { PillButton } from '../../../components/buttons/PillButton';
 import { IconButton } from '../../../components/buttons/IconButton';
+import { PillButton } from '../../../components/buttons/PillButton';
 import { TextField } from '../../../components/fields/TextField';
 import { Section } from '../../../components/layout/Section';
 import { AppText } from '../../../components/text/AppText';

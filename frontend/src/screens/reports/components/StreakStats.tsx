@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatTile } from '../../../components/cards/StatTile';
-import { QueryFallback } from '../../../components/feedback/QueryFallback';
 import { Callout } from '../../../components/feedback/Callout';
+import { QueryFallback } from '../../../components/feedback/QueryFallback';
 import { Row } from '../../../components/layout/Stack';
 import { useStreaks } from '../../../hooks/data';
 

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { DEFAULT_MIGRATION_TABLE, sql } from 'kysely';
-import type { Db, Tables } from '../config/tables';
-import { anyTable } from '../modules/changes/rows.repository';
+import { anyTable, type Db, type Tables } from './tables';
 
 /** Each table's primary key. A table comes after those that it refers to. */
 const KEYS: { [Table in keyof Tables]: (keyof Tables[Table] & string)[] } = {
@@ -51,6 +50,11 @@ function readBatch(db: Db, table: string, key: string[], after?: Row): Promise<R
   if (!after) return batch.execute();
   const last = sql.join(key.map((column) => after[column]));
   return batch.where(sql<boolean>`(${columns}) > (${last})`).execute();
+}
+
+/** Reads one moment of the database, without holding up its writers. */
+export function withSnapshot(db: Db, read: (snapshot: Db) => Promise<void>): Promise<void> {
+  return db.transaction().setIsolationLevel('repeatable read').execute(read);
 }
 
 /** Makes the target's rows those of the source. Either may be SQLite or PostgreSQL. */

@@ -1,5 +1,5 @@
 import type { Day, DayRange } from '@aile-panosu/core';
-import type { Db, InstanceRecord } from '../../config/tables';
+import type { Db, InstanceRecord } from '../../database/tables';
 
 /** Hidden ones too. */
 export function listInstances(

@@ -1,10 +1,10 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Instant, RemovedRow, RowKind } from '@aile-panosu/core';
-import type { Kysely, SelectQueryBuilder } from 'kysely';
-import { compileOnce, type PreparedQuery } from '../../config/compileOnce';
-import type { Db, Records, SyncColumns } from '../../config/tables';
+import type { SelectQueryBuilder } from 'kysely';
+import { compileOnce, type PreparedQuery } from '../../database/compileOnce';
+import { anyTable, type AnyTables, type Records, type SyncColumns } from '../../database/tables';
 import { HttpError } from '../../utils/httpError';
-import { includeRemoval, includeRow, takeSeq, type FamilyChange } from './change';
+import { includeRemoval, includeRow, takeSeq, type FamilyChange } from './familyChange';
 
 /** The kinds of row that belong to a child. */
 export const CHILD_KINDS = [
@@ -25,13 +25,9 @@ export type OwnedKind = ChildKind | 'children' | 'rewards';
 export type NewRecord<Kind extends RowKind> = Omit<Records[Kind], keyof SyncColumns>;
 
 type Columns = Record<string, unknown>;
-export type AnyTables = Record<string, Columns>;
 
 /** Keeps a bulk insert within both databases' limits on parameters. */
 const ROWS_PER_INSERT = 500;
-
-/** For queries that are the same for every table, which Kysely's types cannot express. */
-export const anyTable = (db: Db): Kysely<AnyTables> => db as unknown as Kysely<AnyTables>;
 
 const queriesByShape = new Map<string, PreparedQuery<Columns, unknown>>();
 

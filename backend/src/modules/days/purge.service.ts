@@ -1,7 +1,7 @@
 import { LIMITS, type Instant } from '@aile-panosu/core';
 import { DAY_MS, instantNow } from '../../utils/clock';
-import type { FamilyChange } from '../changes/change';
-import { eraseRow, listRows } from '../changes/rows.repository';
+import type { FamilyChange } from '../rows/familyChange';
+import { eraseRow, listRows } from '../rows/rows.repository';
 
 /** A child who was deleted at this instant or earlier is due to be erased. */
 export function purgeCutoff(): Instant {

@@ -1,6 +1,6 @@
 import type { ChangeSet, Instant, RemovedRow, RowKind, RowTypes } from '@aile-panosu/core';
-import type { FamilyRecord, InstanceRecord, Records } from '../../config/tables';
-import type { Transaction } from '../../context';
+import type { FamilyRecord, InstanceRecord, Records } from '../../database/tables';
+import type { Transaction } from '../../database/transaction';
 import { utcOffsetAt } from '../../utils/clock';
 
 /** The rows of a change set in the making, by kind and id. Null stands for a removed row. */

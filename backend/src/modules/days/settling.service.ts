@@ -1,6 +1,7 @@
 import {
   daysBetween,
   daysIn,
+  goalStatusOf,
   isScheduledOn,
   isWithin,
   LIMITS,
@@ -11,15 +12,14 @@ import {
   type Mark,
   type Task,
 } from '@aile-panosu/core';
-import type { ChildRecord, FamilyRecord, InstanceRecord } from '../../config/tables';
+import type { ChildRecord, FamilyRecord, InstanceRecord } from '../../database/tables';
 import { dayInZone } from '../../utils/clock';
-import { takeSeq, type FamilyChange } from '../changes/change';
-import { countRows, insertRows, listRows, updateRow } from '../changes/rows.repository';
-import { requireRow } from '../changes/rows.service';
-import { purgeOverdueChildren } from '../children/purge.service';
-import { expireGoals } from '../goals/goals.service';
 import { recordProgress } from '../progress/progress.service';
-import { listInstances } from './instances.repository';
+import { takeSeq, type FamilyChange } from '../rows/familyChange';
+import { countRows, insertRows, listRows, updateRow } from '../rows/rows.repository';
+import { requireRow } from '../rows/rows.service';
+import { listInstances } from './days.repository';
+import { purgeOverdueChildren } from './purge.service';
 
 interface Elapsed {
   /** The day that was today until now. */
@@ -79,6 +79,14 @@ async function settleChild(
   );
   const opened = await insertRows(change, 'instances', due);
   await recordProgress(change, child, { from: ended, before, after: [...closed, ...opened] });
+}
+
+async function expireGoals(change: FamilyChange): Promise<void> {
+  for (const goal of await listRows(change, 'goals', { status: 'open' })) {
+    // An open goal is not achieved, so its steps need not be read.
+    const status = goalStatusOf(goal.endDate, [], change.family.today);
+    if (status !== goal.status) await updateRow(change, 'goals', goal, { status });
+  }
 }
 
 /**

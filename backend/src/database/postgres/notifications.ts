@@ -1,4 +1,6 @@
+import { sql } from 'kysely';
 import pg from 'pg';
+import type { Db } from '../tables';
 
 /** Every running server holds this advisory lock, shared. A restore needs it alone. */
 export const SERVING_LOCK = 0x41494c45;
@@ -11,6 +13,10 @@ interface ChannelListener {
   /** Called when the connection is lost, and again when it is back. */
   onGap: () => void;
   onFault: (fault: unknown) => void;
+}
+
+export async function notifyChannel(db: Db, channel: string, payloads: string[]): Promise<void> {
+  await sql`select pg_notify(${channel}, unnest(${payloads}::text[]))`.execute(db);
 }
 
 /** Keeps a LISTEN connection open through restarts. Returns the function that ends it. */

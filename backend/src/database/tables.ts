@@ -106,3 +106,8 @@ export interface Tables extends Records {
 }
 
 export type Db = Kysely<Tables>;
+
+export type AnyTables = Record<string, Record<string, unknown>>;
+
+/** For queries that are the same for every table, which Kysely's types cannot express. */
+export const anyTable = (db: Db): Kysely<AnyTables> => db as unknown as Kysely<AnyTables>;

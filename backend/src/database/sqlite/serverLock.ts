@@ -1,6 +1,6 @@
 import { dirname, join } from 'node:path';
 import Sqlite from 'better-sqlite3';
-import { ensurePrivateFile } from './sqlite';
+import { ensurePrivateFile } from './connect';
 
 /** Long enough for a server that is shutting down. */
 const TIMEOUT_MS = 6000;

@@ -5,8 +5,8 @@ import { createServer as createTlsServer } from 'node:https';
 import { isIPv6, type AddressInfo } from 'node:net';
 import type { Duplex } from 'node:stream';
 import { setTimeout as sleep } from 'node:timers/promises';
+import type { Settings } from '../config/settings';
 import { EXPRESS_MESSAGES } from './httpMessages';
-import type { Settings } from './settings';
 
 const SHUTDOWN_GRACE_MS = 5000;
 const IDLE_CHECK_MS = 50;

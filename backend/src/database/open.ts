@@ -1,7 +1,7 @@
 import type { DbConnection } from './connection';
 import { migrate } from './migrate';
-import { connectPostgres } from './postgres';
-import { connectSqlite } from './sqlite';
+import { connectPostgres } from './postgres/connect';
+import { connectSqlite } from './sqlite/connect';
 
 export type DatabaseLocation =
   { engine: 'sqlite'; file: string } | { engine: 'postgres'; url: string };

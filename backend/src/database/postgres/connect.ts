@@ -1,7 +1,7 @@
 import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
-import type { DbConnection } from './connection';
-import type { Tables } from './tables';
+import type { DbConnection } from '../connection';
+import type { Tables } from '../tables';
 
 const CONNECT_TIMEOUT_MS = 10_000;
 

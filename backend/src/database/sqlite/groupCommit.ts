@@ -1,7 +1,7 @@
 import type Sqlite from 'better-sqlite3';
-import type { DbConnection, DbTransaction } from './connection';
-import type { Scrubber } from './sqliteScrub';
-import type { Db } from './tables';
+import type { DbConnection, DbTransaction } from '../connection';
+import type { Db } from '../tables';
+import type { Scrubber } from './scrub';
 
 interface Job {
   /** Does the work, and returns the step that tells its caller. */

@@ -2,11 +2,11 @@ import { closeSync, existsSync, mkdirSync, openSync } from 'node:fs';
 import { dirname } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { Kysely, SqliteDialect } from 'kysely';
-import type { DbConnection } from './connection';
-import { groupCommits } from './sqliteGroupCommit';
-import { createScrubber } from './sqliteScrub';
-import { withStatementCache } from './sqliteStatements';
-import type { Tables } from './tables';
+import type { DbConnection } from '../connection';
+import type { Tables } from '../tables';
+import { groupCommits } from './groupCommit';
+import { createScrubber } from './scrub';
+import { withStatementCache } from './statements';
 
 export const IN_MEMORY = ':memory:';
 

@@ -1,7 +1,7 @@
 import { LIMITS } from '@aile-panosu/core';
-import type { ChildRecord, Records } from '../../config/tables';
+import type { ChildRecord, Records } from '../../database/tables';
 import { HttpError } from '../../utils/httpError';
-import { includeRemoval, type FamilyChange } from './change';
+import { includeRemoval, type FamilyChange } from './familyChange';
 import {
   countRows,
   eraseRow,

@@ -1,5 +1,5 @@
 import type Sqlite from 'better-sqlite3';
-import type { Tables } from './tables';
+import type { Tables } from '../tables';
 
 /** The tables that hold what people type. History, which is nearly all of the file, is not here. */
 const TEXT_TABLES: (keyof Tables)[] = [

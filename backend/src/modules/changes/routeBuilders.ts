@@ -1,7 +1,7 @@
 import type { ZodType } from 'zod';
 import type { ApiRoute } from '../../context';
 import { parseId, parseInput } from '../../utils/validation';
-import type { FamilyChange } from './change';
+import type { FamilyChange } from '../rows/familyChange';
 import { changeFamily, withFamily } from './changes.service';
 
 /** `PUT /collection/:id`, answered with a change set. */

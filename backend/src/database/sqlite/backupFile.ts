@@ -1,0 +1,23 @@
+import Sqlite from 'better-sqlite3';
+import { sql } from 'kysely';
+import type { Db } from '../tables';
+
+/** So that it opens with no side files, from a read-only disk too. */
+export async function makeSelfContained(db: Db): Promise<void> {
+  await sql`pragma journal_mode = delete`.execute(db);
+}
+
+/** Throws unless the file is a whole backup of ours. */
+export async function copyCheckedBackup(file: string, copy: string): Promise<void> {
+  const backup = new Sqlite(file, { readonly: true });
+  try {
+    const isWhole = backup.pragma('integrity_check', { simple: true }) === 'ok';
+    if (!isWhole) throw new Error('it is damaged');
+    const columns = backup.pragma('table_info(families)') as { name: string }[];
+    const isOurs = columns.some(({ name }) => name === 'epoch');
+    if (!isOurs) throw new Error('it is not a backup of Aile Panosu');
+    await backup.backup(copy);
+  } finally {
+    backup.close();
+  }
+}

@@ -1,0 +1,18 @@
+import type { LiveEvent, Publisher } from '../publisher';
+import type { DbConnection, DbTransaction } from './connection';
+
+export interface Transaction extends DbTransaction {
+  publishOnCommit: (event: LiveEvent) => void;
+}
+
+export async function inTransaction<Result>(
+  { database, publisher }: { database: DbConnection; publisher: Publisher },
+  work: (tx: Transaction) => Promise<Result>,
+): Promise<Result> {
+  const events: LiveEvent[] = [];
+  const result = await database.transact(({ db, lock, scrub }) =>
+    work({ db, lock, scrub, publishOnCommit: (event) => events.push(event) }),
+  );
+  for (const event of events) publisher.publish(event);
+  return result;
+}
