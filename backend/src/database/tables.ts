@@ -1,21 +1,17 @@
 import type {
   Area,
-  BadgeAward,
   Child,
   Day,
   Family,
-  Goal,
   GoalStep,
   Instant,
   Note,
   Parent,
-  Redemption,
   RemovedRow,
-  RestDay,
-  Reward,
+  RowKind,
+  RowTypes,
   Streaks,
   Tally,
-  Task,
   TaskInstance,
 } from '@aile-panosu/core';
 import type { Kysely } from 'kysely';
@@ -57,21 +53,20 @@ export interface InstanceRecord extends TaskInstance, SyncColumns {
   droppedAt: Instant | null;
 }
 
-/** The tables that phones mirror, under their names in a change set. */
-export interface Records {
+/** The kinds of row that have columns of the server's own. */
+export interface ExtendedRecords {
   families: FamilyRecord;
   parents: ParentRecord;
   children: ChildRecord;
-  tasks: Task & SyncColumns;
   instances: InstanceRecord;
-  rewards: Reward & SyncColumns;
-  redemptions: Redemption & SyncColumns;
-  badges: BadgeAward & SyncColumns;
   notes: Note & SyncColumns & { authorId: string };
-  goals: Goal & SyncColumns;
   goalSteps: GoalStep & SyncColumns & { childId: string };
-  restDays: RestDay & SyncColumns;
 }
+
+/** The tables that phones mirror. */
+export type Records = ExtendedRecords & {
+  [Kind in Exclude<RowKind, keyof ExtendedRecords>]: RowTypes[Kind] & SyncColumns;
+};
 
 export interface AccountRecord {
   id: string;

@@ -1,23 +1,18 @@
 import { randomUUID } from 'node:crypto';
+import { ALL_KINDS, type RowKind } from '@aile-panosu/core';
 import { DEFAULT_MIGRATION_TABLE, sql } from 'kysely';
 import { anyTable, type Db, type Tables } from './tables';
+
+const ROW_KEYS = Object.fromEntries(ALL_KINDS.map((kind) => [kind, ['id']])) as Record<
+  RowKind,
+  ['id']
+>;
 
 /** Each table's primary key. A table comes after those that it refers to. */
 const KEYS: { [Table in keyof Tables]: (keyof Tables[Table] & string)[] } = {
   accounts: ['id'],
   signIns: ['id'],
-  families: ['id'],
-  parents: ['id'],
-  children: ['id'],
-  tasks: ['id'],
-  instances: ['id'],
-  rewards: ['id'],
-  redemptions: ['id'],
-  badges: ['id'],
-  notes: ['id'],
-  goals: ['id'],
-  goalSteps: ['id'],
-  restDays: ['id'],
+  ...ROW_KEYS,
   tallies: ['childId', 'date'],
   tombstones: ['familyId', 'kind', 'id'],
 };

@@ -1,5 +1,5 @@
 import { SLOTS, type Task, type TaskInstance } from '../model/entities';
-import { ascending } from './rows';
+import { ascending } from '../model/order';
 
 /** An instance with the task that gives it its title, picture and slot. */
 export interface TaskEntry {

@@ -1,7 +1,17 @@
 import type { Day, TaskInstance } from '../model/entities';
-import type { ChangeSet, RowKind, RowTypes } from '../model/wire';
+import {
+  ALL_KINDS,
+  isOwnerKind,
+  OWNER_FIELDS,
+  ROW_KINDS,
+  rowIdOf,
+  type AnyRow,
+  type RowKind,
+  type RowTypes,
+} from '../model/rowKinds';
+import type { ChangeSet } from '../model/wire';
 import { firstCachedDay, wallClockAt } from '../rules/days';
-import { reuseList } from './rows';
+import { reuseList } from './reuse';
 
 export type ListKind = Exclude<RowKind, 'instances'>;
 export type RowLists = { [Kind in ListKind]: RowTypes[Kind][] };
@@ -17,19 +27,15 @@ export interface FamilyCache extends Pick<
   days: InstancesByDay;
 }
 
-export const NO_ROWS: RowLists = {
-  families: [],
-  parents: [],
-  children: [],
-  tasks: [],
-  rewards: [],
-  redemptions: [],
-  badges: [],
-  notes: [],
-  goals: [],
-  goalSteps: [],
-  restDays: [],
-};
+export const LIST_KINDS = ALL_KINDS.filter((kind) => kind !== 'instances');
+
+export function buildLists(
+  listOf: <Kind extends ListKind>(kind: Kind) => RowTypes[Kind][],
+): RowLists {
+  return Object.fromEntries(LIST_KINDS.map((kind) => [kind, listOf(kind)])) as RowLists;
+}
+
+export const NO_ROWS = buildLists(() => []);
 
 /** The cache into which a first sync is merged. */
 export function emptyCache({ epoch, today, utcOffsetMinutes }: ChangeSet): FamilyCache {
@@ -47,32 +53,16 @@ export function filterInstances(
   );
 }
 
-/** The lists without these children and all that is theirs. */
-export function withoutChildren(lists: RowLists, childIds: ReadonlySet<string>): RowLists {
-  if (childIds.size === 0) return lists;
-  const ofOthers = <Row extends { childId: string }>(rows: Row[]): Row[] =>
-    rows.filter(({ childId }) => !childIds.has(childId));
-  return withoutStraySteps(
-    {
-      ...lists,
-      children: lists.children.filter(({ id }) => !childIds.has(id)),
-      tasks: ofOthers(lists.tasks),
-      redemptions: ofOthers(lists.redemptions),
-      badges: ofOthers(lists.badges),
-      notes: ofOthers(lists.notes),
-      goals: ofOthers(lists.goals),
-      restDays: ofOthers(lists.restDays),
-    },
-    lists,
+/** The lists without these rows and all that they own. */
+export function withoutRows(lists: RowLists, kind: ListKind, ids: ReadonlySet<unknown>): RowLists {
+  if (ids.size === 0) return lists;
+  const rest = { ...lists, [kind]: lists[kind].filter((row) => !ids.has(rowIdOf(row))) };
+  if (!isOwnerKind(kind)) return rest;
+  const isOwned = (row: AnyRow): boolean => ids.has(Reflect.get(row, OWNER_FIELDS[kind]));
+  return LIST_KINDS.filter((owned) => ROW_KINDS[owned].owner === kind).reduce(
+    (kept, owned) => withoutRows(kept, owned, new Set(lists[owned].filter(isOwned).map(rowIdOf))),
+    rest,
   );
-}
-
-/** The lists without the steps of the goals that they have lost since `before`. */
-export function withoutStraySteps(lists: RowLists, before: RowLists): RowLists {
-  if (lists.goals === before.goals) return lists;
-  const lost = new Set(before.goals.map(({ id }) => id));
-  for (const { id } of lists.goals) lost.delete(id);
-  return { ...lists, goalSteps: lists.goalSteps.filter(({ goalId }) => !lost.has(goalId)) };
 }
 
 /** What is worth storing: the recent days, whatever waits for a parent, and the named instances. */

@@ -2,12 +2,12 @@ import type { Child, Day, Task, TaskInstance } from '../model/entities';
 import { entriesOf, type TaskEntry } from './entries';
 import {
   NO_ROWS,
-  withoutChildren,
+  withoutRows,
   type FamilyCache,
   type InstancesByDay,
   type RowLists,
 } from './familyCache';
-import { reuse, reuseList } from './rows';
+import { reuse, reuseList } from './reuse';
 
 export type ChildIdentity = Pick<Child, 'id' | 'name' | 'birthDate' | 'color' | 'icon'>;
 
@@ -50,7 +50,7 @@ function indexTasks(tasks: Task[], known: FamilyView['tasksById']): FamilyView['
 /** Every row and entry that says the same as in `previous` is the same object. */
 export function viewOf(cache: FamilyCache, previous: FamilyView): FamilyView {
   const deletedChildren = cache.lists.children.filter(({ deletedAt }) => deletedAt !== null);
-  const lists = withoutChildren(cache.lists, new Set(deletedChildren.map(({ id }) => id)));
+  const lists = withoutRows(cache.lists, 'children', new Set(deletedChildren.map(({ id }) => id)));
   const tasksById = indexTasks(lists.tasks, previous.tasksById);
 
   const entriesOn = (day: Day, instances: TaskInstance[] = []): TaskEntry[] => {

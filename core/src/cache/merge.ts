@@ -1,64 +1,37 @@
 import type { Day, TaskInstance } from '../model/entities';
-import type { ChangeSet, RowKind, RowTypes } from '../model/wire';
-import { compareTurkish } from '../text/turkish';
+import { ROW_KINDS, rowIdOf, type RowKind, type RowTypes } from '../model/rowKinds';
+import type { ChangeSet } from '../model/wire';
 import {
+  buildLists,
   filterInstances,
-  withoutChildren,
-  withoutStraySteps,
+  LIST_KINDS,
+  withoutRows,
   type FamilyCache,
   type InstancesByDay,
-  type ListKind,
   type RowLists,
 } from './familyCache';
-import { descending, reuse, reuseList, ascending, type Comparator } from './rows';
+import { reuse, reuseList } from './reuse';
 
-type AnyRow = RowTypes[RowKind];
-
-const idOf = (row: AnyRow): string => ('userId' in row ? row.userId : row.id);
-
-/** Ids break ties, so that both phones show one order however the rows reached them. */
-const LIST_ORDER: { [Kind in ListKind]: Comparator<RowTypes[Kind]> } = {
-  families: ascending(idOf),
-  parents: ascending((parent) => parent.joinedAt ?? '', idOf),
-  children: ascending((child) => child.createdAt, idOf),
-  tasks: ascending((task) => task.createdAt, idOf),
-  rewards: (a, b) =>
-    a.cost - b.cost || compareTurkish(a.title, b.title) || ascending<AnyRow>(idOf)(a, b),
-  redemptions: descending((redemption) => redemption.createdAt, idOf),
-  badges: ascending((badge) => badge.awardedAt, idOf),
-  notes: descending((note) => note.date, idOf),
-  goals: ascending((goal) => goal.endDate, idOf),
-  goalSteps: ascending((step) => step.order, idOf),
-  restDays: ascending((restDay) => restDay.from, idOf),
-};
-const LIST_KINDS = Object.keys(LIST_ORDER) as ListKind[];
-
-function upsert<Row extends AnyRow>(known: Row[], changed: Row[], order: Comparator<Row>): Row[] {
+function upsert<Kind extends RowKind>(
+  kind: Kind,
+  known: RowTypes[Kind][] = [],
+  changed: RowTypes[Kind][] = [],
+): RowTypes[Kind][] {
   if (changed.length === 0) return known;
-  const byId = new Map(known.map((row) => [idOf(row), row]));
-  for (const row of changed) byId.set(idOf(row), reuse(byId.get(idOf(row)), row));
-  return reuseList(known, [...byId.values()].sort(order));
+  const byId = new Map(known.map((row) => [rowIdOf(row), row]));
+  for (const row of changed) byId.set(rowIdOf(row), reuse(byId.get(rowIdOf(row)), row));
+  return reuseList(known, [...byId.values()].sort(ROW_KINDS[kind].order));
 }
 
 function removedIds({ removed }: ChangeSet, kind: RowKind): Set<string> {
   return new Set(removed.filter((row) => row.kind === kind).map(({ id }) => id));
 }
 
-function mergeList<Kind extends ListKind>(
-  kind: Kind,
-  known: RowTypes[Kind][],
-  changes: ChangeSet,
-): RowTypes[Kind][] {
-  const removed = removedIds(changes, kind);
-  const kept = removed.size === 0 ? known : known.filter((row) => !removed.has(idOf(row)));
-  return upsert<RowTypes[Kind]>(kept, changes.rows[kind] ?? [], LIST_ORDER[kind]);
-}
-
 function mergeLists(known: RowLists, changes: ChangeSet): RowLists {
-  const lists = Object.fromEntries(
-    LIST_KINDS.map((kind) => [kind, mergeList(kind, known[kind], changes)]),
-  ) as RowLists;
-  return withoutChildren(withoutStraySteps(lists, known), removedIds(changes, 'children'));
+  return LIST_KINDS.reduce(
+    (lists, kind) => withoutRows(lists, kind, removedIds(changes, kind)),
+    buildLists((kind) => upsert(kind, known[kind], changes.rows[kind])),
+  );
 }
 
 function mergeDays(known: InstancesByDay, changes: ChangeSet): InstancesByDay {
@@ -73,7 +46,7 @@ function mergeDays(known: InstancesByDay, changes: ChangeSet): InstancesByDay {
       ? { ...known }
       : filterInstances(known, ({ id, childId }) => !instanceIds.has(id) && !childIds.has(childId));
   for (const [day, instances] of Object.entries(changed)) {
-    days[day] = upsert<TaskInstance>(days[day] ?? [], instances, ascending(idOf));
+    days[day] = upsert('instances', days[day], instances);
   }
   return days;
 }

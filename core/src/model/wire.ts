@@ -1,5 +1,4 @@
 import type {
-  BadgeAward,
   Child,
   Day,
   Family,
@@ -8,29 +7,12 @@ import type {
   Instant,
   Note,
   OwnParent,
-  Parent,
   Redemption,
   RestDay,
   Reward,
   Task,
-  TaskInstance,
 } from './entities';
-
-export interface RowTypes {
-  families: Family;
-  parents: Parent;
-  children: Child;
-  tasks: Task;
-  instances: TaskInstance;
-  rewards: Reward;
-  redemptions: Redemption;
-  badges: BadgeAward;
-  notes: Note;
-  goals: Goal;
-  goalSteps: GoalStep;
-  restDays: RestDay;
-}
-export type RowKind = keyof RowTypes;
+import type { RowKind, RowTypes } from './rowKinds';
 
 export interface RemovedRow {
   kind: RowKind;

@@ -1,17 +1,11 @@
+import { ALL_KINDS, ROW_KINDS } from '@aile-panosu/core';
 import type Sqlite from 'better-sqlite3';
 import type { Tables } from '../tables';
 
 /** The tables that hold what people type. History, which is nearly all of the file, is not here. */
 const TEXT_TABLES: (keyof Tables)[] = [
   'accounts',
-  'parents',
-  'families',
-  'children',
-  'tasks',
-  'rewards',
-  'notes',
-  'goals',
-  'goalSteps',
+  ...ALL_KINDS.filter((kind) => ROW_KINDS[kind].hasText),
 ];
 
 /** After a slower rewrite, the next waits many times as long, so that it cannot hog the server. */

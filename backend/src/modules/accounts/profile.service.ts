@@ -6,8 +6,8 @@ import { instantNow } from '../../utils/clock';
 import { HttpError } from '../../utils/httpError';
 import { lockOwnFamily, runChange } from '../changes/changes.service';
 import { eraseNotesOf } from '../notes/notes.service';
-import { toWire } from '../rows/familyChange';
 import { updateRow } from '../rows/rows.repository';
+import { toWire } from '../rows/toWire';
 import { findAccount, findParent, updateAccount, updateLoneParent } from './accounts.repository';
 import type { ProfileEdits } from './accounts.validator';
 

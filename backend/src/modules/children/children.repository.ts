@@ -1,12 +1,12 @@
-import { firstCachedDay, type Instant } from '@aile-panosu/core';
+import { firstCachedDay, kindsUnder, type Instant } from '@aile-panosu/core';
 import { anyTable, type Db, type Records } from '../../database/tables';
 import { includeRow, takeSeq, type FamilyChange } from '../rows/familyChange';
-import { CHILD_KINDS, type ChildKind } from '../rows/rows.repository';
+import type { ChildKind } from '../rows/rows.repository';
 
 /** Puts all that a phone keeps of a child into this change again. */
 export async function resendChildRows(change: FamilyChange, childId: string): Promise<void> {
   const firstDay = firstCachedDay(change.family.today);
-  for (const kind of CHILD_KINDS) {
+  for (const kind of kindsUnder('children')) {
     const records: unknown[] = await anyTable(change.db)
       .updateTable<string>(kind)
       .set({ seq: takeSeq(change) })

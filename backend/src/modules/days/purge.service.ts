@@ -1,7 +1,8 @@
 import { LIMITS, type Instant } from '@aile-panosu/core';
 import { DAY_MS, instantNow } from '../../utils/clock';
+import { eraseRow } from '../rows/erasure.repository';
 import type { FamilyChange } from '../rows/familyChange';
-import { eraseRow, listRows } from '../rows/rows.repository';
+import { listRows } from '../rows/rows.repository';
 
 /** A child who was deleted at this instant or earlier is due to be erased. */
 export function purgeCutoff(): Instant {

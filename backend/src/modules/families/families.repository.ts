@@ -11,8 +11,3 @@ export function findFamily(
 export async function insertFamily(db: Db, family: FamilyRecord): Promise<void> {
   await db.insertInto('families').values(family).execute();
 }
-
-/** Takes all that is the family's along. */
-export async function deleteFamily(db: Db, id: string): Promise<void> {
-  await db.deleteFrom('families').where('id', '=', id).execute();
-}

@@ -17,8 +17,10 @@ import { randomCode } from '../../utils/secrets';
 import { lockProfile, readOwnParent } from '../accounts/profile.service';
 import { runChange } from '../changes/changes.service';
 import { settleDays } from '../days/settling.service';
-import { toWire, type FamilyChange } from '../rows/familyChange';
-import { deleteTombstone, listRows, updateRow } from '../rows/rows.repository';
+import { deleteTombstone } from '../rows/erasure.repository';
+import type { FamilyChange } from '../rows/familyChange';
+import { listRows, updateRow } from '../rows/rows.repository';
+import { toWire } from '../rows/toWire';
 import { findFamily, insertFamily } from './families.repository';
 import type { CreateFamilyInput, JoinFamilyInput } from './families.validator';
 

@@ -1,16 +1,12 @@
-import { goalStatusOf, type Goal, type GoalDraft, type GoalStepDraft } from '@aile-panosu/core';
-import type { Records } from '../../database/tables';
+import { goalStatusOf, type GoalDraft, type GoalStepDraft } from '@aile-panosu/core';
 import type { FamilyChange } from '../rows/familyChange';
-import { eraseRow, listRows, updateRow } from '../rows/rows.repository';
+import { listRows, updateRow } from '../rows/rows.repository';
 import { createRow, eraseOnce, findChildRow, requireChild, requireRow } from '../rows/rows.service';
-
-function stepsOf(change: FamilyChange, { id, childId }: Goal): Promise<Records['goalSteps'][]> {
-  return listRows(change, 'goalSteps', { childId, goalId: id });
-}
 
 async function refreshStatus(change: FamilyChange, goalId: string): Promise<void> {
   const goal = await requireRow(change, 'goals', goalId);
-  const status = goalStatusOf(goal.endDate, await stepsOf(change, goal), change.family.today);
+  const steps = await listRows(change, 'goalSteps', { childId: goal.childId, goalId });
+  const status = goalStatusOf(goal.endDate, steps, change.family.today);
   await updateRow(change, 'goals', goal, { status });
 }
 
@@ -24,12 +20,6 @@ export async function saveGoal(
   if (stored) await updateRow(change, 'goals', stored, edits);
   else await createRow(change, 'goals', { ...edits, id, childId, status: 'open' });
   await refreshStatus(change, id);
-}
-
-export async function removeGoal(change: FamilyChange, id: string): Promise<void> {
-  const erased = await eraseOnce(change, 'goals', id);
-  if (!erased) return;
-  for (const step of await stepsOf(change, erased)) await eraseRow(change, 'goalSteps', step);
 }
 
 export async function saveGoalStep(

@@ -15,9 +15,10 @@ import { HttpError } from '../../utils/httpError';
 import { listInstances } from '../days/days.repository';
 import { familyDayOf, fillSkippedDay } from '../days/settling.service';
 import { recordProgress } from '../progress/progress.service';
-import { isHidden, toWire, type FamilyChange } from '../rows/familyChange';
+import { isHidden, type FamilyChange } from '../rows/familyChange';
 import { findRow, insertRows, updateRow } from '../rows/rows.repository';
 import { requireChild, requireRow } from '../rows/rows.service';
+import { toWire } from '../rows/toWire';
 
 const isAfter = (at: Instant, limit: Instant | null): boolean => limit !== null && at > limit;
 

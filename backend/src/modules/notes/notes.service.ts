@@ -1,7 +1,8 @@
 import type { Note, NoteDraft } from '@aile-panosu/core';
 import { HttpError } from '../../utils/httpError';
+import { eraseRow } from '../rows/erasure.repository';
 import type { FamilyChange } from '../rows/familyChange';
-import { eraseRow, listRows, updateRow } from '../rows/rows.repository';
+import { listRows, updateRow } from '../rows/rows.repository';
 import { createRow, findChildRow, requireChild } from '../rows/rows.service';
 import { hasNotesConsent } from './notes.repository';
 

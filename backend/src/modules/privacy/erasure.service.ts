@@ -12,18 +12,18 @@ import { confirmPassword, lockCheckedAccount, NO_RECOVERY } from '../accounts/pa
 import { NO_CONSENT, readOwnParent } from '../accounts/profile.service';
 import { endSessions } from '../accounts/sessions.service';
 import { lockOwnFamily, runChange } from '../changes/changes.service';
-import { deleteFamily } from '../families/families.repository';
 import { handOverFamily } from '../families/families.service';
 import { eraseNotesOf } from '../notes/notes.service';
+import { deleteWithOwnedRows, insertTombstone } from '../rows/erasure.repository';
 import type { FamilyChange } from '../rows/familyChange';
-import { insertTombstone, listRows } from '../rows/rows.repository';
+import { listRows } from '../rows/rows.repository';
 
 const BARE_LOGIN = { ...NO_CONSENT, ...NO_RECOVERY, childModePinHash: null };
 
 async function leaveFamily(change: FamilyChange, userId: string): Promise<void> {
   await updateLoneParent(change.db, userId, EMPTY_PARENT);
   const [remainingParent] = await listRows(change, 'parents');
-  if (!remainingParent) return deleteFamily(change.db, change.family.id);
+  if (!remainingParent) return deleteWithOwnedRows(change, 'families', change.family.id);
 
   await insertTombstone(change, { kind: 'parents', id: userId });
   // The consent on which their notes rest leaves with them.

@@ -1,14 +1,14 @@
 import { Readable } from 'node:stream';
-import { shiftDay, type DayRange } from '@aile-panosu/core';
+import { kindsUnder, shiftDay, type DayRange } from '@aile-panosu/core';
 import type { RequestContext } from '../../context';
 import { instantNow } from '../../utils/clock';
 import { requireProfile } from '../accounts/profile.service';
 import { withFamily } from '../changes/changes.service';
 import { findFirstDay } from '../days/days.repository';
 import { listShownInstances } from '../instances/instances.service';
-import { toWire, type FamilyChange } from '../rows/familyChange';
+import type { FamilyChange } from '../rows/familyChange';
 import { listRows } from '../rows/rows.repository';
-import { MEMBER_KINDS } from '../sync/sync.repository';
+import { toWire } from '../rows/toWire';
 
 const DAYS_PER_PIECE = 28;
 
@@ -17,7 +17,7 @@ type Piece = DayRange & { childId: string };
 async function readAllButInstances(change: FamilyChange): Promise<object> {
   const { inviteCode, ...family } = toWire('families', change.family);
   const data: Record<string, object> = { family };
-  for (const kind of MEMBER_KINDS.filter((name) => name !== 'instances')) {
+  for (const kind of kindsUnder('families').filter((name) => name !== 'instances')) {
     data[kind] = (await listRows(change, kind)).map((record) => toWire(kind, record));
   }
   return data;

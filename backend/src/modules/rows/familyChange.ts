@@ -2,6 +2,7 @@ import type { ChangeSet, Instant, RemovedRow, RowKind, RowTypes } from '@aile-pa
 import type { FamilyRecord, InstanceRecord, Records } from '../../database/tables';
 import type { Transaction } from '../../database/transaction';
 import { utcOffsetAt } from '../../utils/clock';
+import { toWire } from './toWire';
 
 /** The rows of a change set in the making, by kind and id. Null stands for a removed row. */
 export type ChangedRows = Map<RowKind, Map<string, RowTypes[RowKind] | null>>;
@@ -18,53 +19,6 @@ export interface FamilyChange extends Transaction {
 /** A dropped instance shows only while a mark holds it up. */
 export function isHidden({ droppedAt, status }: InstanceRecord): boolean {
   return droppedAt !== null && (status === 'pending' || status === 'missed');
-}
-
-const withoutSyncColumns = <Row>({
-  familyId,
-  seq,
-  ...row
-}: Row & { familyId: string; seq: number }): Omit<Row, 'familyId' | 'seq'> => row;
-
-const WIRE_FORMS: { [Kind in RowKind]: (record: Records[Kind]) => RowTypes[Kind] } = {
-  families: ({ id, name, inviteCode, timeZone, createdBy, createdAt }) => ({
-    id,
-    name,
-    inviteCode,
-    timeZone,
-    createdBy,
-    createdAt,
-  }),
-  parents: ({ id, seq, ...parent }) => ({ userId: id, ...parent }),
-  children: (child) => ({
-    id: child.id,
-    familyId: child.familyId,
-    name: child.name,
-    birthDate: child.birthDate,
-    color: child.color,
-    icon: child.icon,
-    note: child.note,
-    pointsBalance: child.pointsBalance,
-    pointsSpent: child.pointsSpent,
-    pointsReturned: child.pointsReturned,
-    doneCount: child.doneCount,
-    createdAt: child.createdAt,
-    deletedAt: child.deletedAt,
-  }),
-  tasks: withoutSyncColumns,
-  instances: ({ familyId, seq, droppedAt, ...instance }) => instance,
-  rewards: ({ seq, ...reward }) => reward,
-  redemptions: withoutSyncColumns,
-  badges: withoutSyncColumns,
-  notes: ({ authorId, ...note }) => withoutSyncColumns(note),
-  goals: withoutSyncColumns,
-  goalSteps: ({ childId, ...step }) => withoutSyncColumns(step),
-  restDays: withoutSyncColumns,
-};
-
-/** A record without the columns that only the server needs. */
-export function toWire<Kind extends RowKind>(kind: Kind, record: Records[Kind]): RowTypes[Kind] {
-  return WIRE_FORMS[kind](record);
 }
 
 function include(

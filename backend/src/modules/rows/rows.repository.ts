@@ -1,26 +1,15 @@
 import { isDeepStrictEqual } from 'node:util';
-import type { Instant, RemovedRow, RowKind } from '@aile-panosu/core';
+import type { Instant, KindUnder, RowKind } from '@aile-panosu/core';
 import type { SelectQueryBuilder } from 'kysely';
 import { compileOnce, type PreparedQuery } from '../../database/compileOnce';
 import { anyTable, type AnyTables, type Records, type SyncColumns } from '../../database/tables';
 import { HttpError } from '../../utils/httpError';
-import { includeRemoval, includeRow, takeSeq, type FamilyChange } from './familyChange';
+import { includeRow, takeSeq, type FamilyChange } from './familyChange';
 
-/** The kinds of row that belong to a child. */
-export const CHILD_KINDS = [
-  'tasks',
-  'instances',
-  'redemptions',
-  'badges',
-  'notes',
-  'goals',
-  'goalSteps',
-  'restDays',
-] as const;
-export type ChildKind = (typeof CHILD_KINDS)[number];
+export type ChildKind = KindUnder<'children'>;
 
 /** The kinds of row that are made in a family and never leave it. */
-export type OwnedKind = ChildKind | 'children' | 'rewards';
+export type OwnedKind = Exclude<KindUnder<'families'>, 'parents'>;
 
 export type NewRecord<Kind extends RowKind> = Omit<Records[Kind], keyof SyncColumns>;
 
@@ -136,48 +125,6 @@ export async function updateRow<Kind extends RowKind>(
   }
   includeRow(change.changed, kind, updated);
   return updated;
-}
-
-/** Tells phones, now and at their next sync, that the row is gone. */
-export async function insertTombstone(change: FamilyChange, removed: RemovedRow): Promise<void> {
-  await change.db
-    .insertInto('tombstones')
-    .values({ ...removed, familyId: change.family.id, seq: takeSeq(change) })
-    .execute();
-  includeRemoval(change.changed, removed);
-}
-
-export async function hasTombstone(
-  { db, family }: FamilyChange,
-  removed: RemovedRow,
-): Promise<boolean> {
-  const found = await db
-    .selectFrom('tombstones')
-    .select('id')
-    .where((where) => where.and({ ...removed, familyId: family.id }))
-    .executeTakeFirst();
-  return found !== undefined;
-}
-
-export async function deleteTombstone(
-  { db, family }: FamilyChange,
-  removed: RemovedRow,
-): Promise<void> {
-  await db
-    .deleteFrom('tombstones')
-    .where((where) => where.and({ ...removed, familyId: family.id }))
-    .execute();
-}
-
-/** Deletes for good, from the database's files too. A child takes all that is theirs along. */
-export async function eraseRow<Kind extends OwnedKind>(
-  change: FamilyChange,
-  kind: Kind,
-  { id }: Records[Kind],
-): Promise<void> {
-  await anyTable(change.db).deleteFrom<string>(kind).where('id', '=', id).execute();
-  await insertTombstone(change, { kind, id });
-  change.scrub();
 }
 
 /** Later than that of any such row of the family, since rows are shown in the order of it. */

@@ -1,12 +1,11 @@
 import { LIMITS } from '@aile-panosu/core';
 import type { ChildRecord, Records } from '../../database/tables';
 import { HttpError } from '../../utils/httpError';
+import { eraseRow, hasTombstone } from './erasure.repository';
 import { includeRemoval, type FamilyChange } from './familyChange';
 import {
   countRows,
-  eraseRow,
   findRow,
-  hasTombstone,
   insertRows,
   type ChildKind,
   type OwnedKind,

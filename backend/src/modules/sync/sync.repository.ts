@@ -1,12 +1,11 @@
-import { firstCachedDay } from '@aile-panosu/core';
+import { firstCachedDay, kindsUnder, type KindUnder } from '@aile-panosu/core';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { anyTable, type AnyTables, type InstanceRecord, type Tables } from '../../database/tables';
 import type { FamilyChange } from '../rows/familyChange';
-import { CHILD_KINDS } from '../rows/rows.repository';
 
-/** Every kind of row but the family's own. */
-export const MEMBER_KINDS = ['parents', 'children', 'rewards', ...CHILD_KINDS] as const;
-type SyncedTable = (typeof MEMBER_KINDS)[number] | 'tombstones';
+type SyncedTable = KindUnder<'families'> | 'tombstones';
+
+const CHILD_KINDS = kindsUnder('children');
 
 export interface SyncScope {
   since: number;

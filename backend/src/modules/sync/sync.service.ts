@@ -1,4 +1,4 @@
-import type { ChangeSet } from '@aile-panosu/core';
+import { kindsUnder, type ChangeSet } from '@aile-panosu/core';
 import {
   includeRemoval,
   includeRow,
@@ -6,13 +6,9 @@ import {
   type FamilyChange,
   type ChangedRows,
 } from '../rows/familyChange';
-import {
-  findNthSeq,
-  listChanged,
-  listOldClaims,
-  MEMBER_KINDS,
-  type SyncScope,
-} from './sync.repository';
+import { findNthSeq, listChanged, listOldClaims, type SyncScope } from './sync.repository';
+
+const MEMBER_KINDS = kindsUnder('families');
 
 /** A page ends with the change that brings one kind to this many rows. It never splits a change. */
 const ROWS_PER_PAGE = 1000;

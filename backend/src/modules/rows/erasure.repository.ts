@@ -1,0 +1,78 @@
+import {
+  isOwnerKind,
+  kindsOwnedBy,
+  kindsUnder,
+  OWNER_FIELDS,
+  type RemovedRow,
+} from '@aile-panosu/core';
+import { anyTable } from '../../database/tables';
+import { includeRemoval, takeSeq, type FamilyChange } from './familyChange';
+import { listRows, type OwnedKind } from './rows.repository';
+
+/** Tells phones, now and at their next sync, that the row is gone. */
+export async function insertTombstone(change: FamilyChange, removed: RemovedRow): Promise<void> {
+  await change.db
+    .insertInto('tombstones')
+    .values({ ...removed, familyId: change.family.id, seq: takeSeq(change) })
+    .execute();
+  includeRemoval(change.changed, removed);
+}
+
+export async function hasTombstone(
+  { db, family }: FamilyChange,
+  removed: RemovedRow,
+): Promise<boolean> {
+  const found = await db
+    .selectFrom('tombstones')
+    .select('id')
+    .where((where) => where.and({ ...removed, familyId: family.id }))
+    .executeTakeFirst();
+  return found !== undefined;
+}
+
+export async function deleteTombstone(
+  { db, family }: FamilyChange,
+  removed: RemovedRow,
+): Promise<void> {
+  await db
+    .deleteFrom('tombstones')
+    .where((where) => where.and({ ...removed, familyId: family.id }))
+    .execute();
+}
+
+/** Deletes a family or a child with all that is theirs, and tells no phone. */
+export async function deleteWithOwnedRows(
+  { db }: FamilyChange,
+  owner: 'families' | 'children',
+  id: string,
+): Promise<void> {
+  // A parent's row stays with their account.
+  for (const kind of kindsUnder(owner)
+    .filter((name) => name !== 'parents')
+    .reverse()) {
+    await anyTable(db).deleteFrom<string>(kind).where(OWNER_FIELDS[owner], '=', id).execute();
+  }
+  await db.deleteFrom(owner).where('id', '=', id).execute();
+}
+
+async function eraseOwnedRows(change: FamilyChange, owner: OwnedKind, id: string): Promise<void> {
+  if (!isOwnerKind(owner)) return;
+  for (const kind of kindsOwnedBy(owner)) {
+    const owned = await listRows(change, kind, { [OWNER_FIELDS[owner]]: id });
+    for (const row of owned) await eraseRow(change, kind, row);
+  }
+}
+
+/** Deletes a row and all that it owns for good, from the database's files too. */
+export async function eraseRow(
+  change: FamilyChange,
+  kind: OwnedKind,
+  { id }: { id: string },
+): Promise<void> {
+  await insertTombstone(change, { kind, id });
+  change.scrub();
+  // One tombstone stands for a child's years of rows.
+  if (kind === 'children') return deleteWithOwnedRows(change, kind, id);
+  await eraseOwnedRows(change, kind, id);
+  await anyTable(change.db).deleteFrom<string>(kind).where('id', '=', id).execute();
+}

@@ -1,0 +1,44 @@
+import { ROW_KINDS, type RowKind, type RowTypes } from '@aile-panosu/core';
+import type { ExtendedRecords, Records, SyncColumns } from '../../database/tables';
+
+type WireForms<Kinds extends RowKind> = {
+  [Kind in Kinds]: (record: Records[Kind]) => RowTypes[Kind];
+};
+
+const WIRE_FORMS: WireForms<keyof ExtendedRecords> = {
+  families: ({ id, name, inviteCode, timeZone, createdBy, createdAt }) => ({
+    id,
+    name,
+    inviteCode,
+    timeZone,
+    createdBy,
+    createdAt,
+  }),
+  parents: ({ id, seq, ...parent }) => ({ userId: id, ...parent }),
+  children: (child) => ({
+    id: child.id,
+    familyId: child.familyId,
+    name: child.name,
+    birthDate: child.birthDate,
+    color: child.color,
+    icon: child.icon,
+    note: child.note,
+    pointsBalance: child.pointsBalance,
+    pointsSpent: child.pointsSpent,
+    pointsReturned: child.pointsReturned,
+    doneCount: child.doneCount,
+    createdAt: child.createdAt,
+    deletedAt: child.deletedAt,
+  }),
+  instances: ({ familyId, seq, droppedAt, ...instance }) => instance,
+  notes: ({ familyId, seq, authorId, ...note }) => note,
+  goalSteps: ({ familyId, seq, childId, ...step }) => step,
+};
+
+/** A record without the columns that only the server needs. */
+export function toWire<Kind extends RowKind>(kind: Kind, record: Records[Kind]): RowTypes[Kind] {
+  const form = (WIRE_FORMS as Partial<WireForms<RowKind>>)[kind];
+  if (form) return form(record);
+  const { familyId, seq, ...row } = record as SyncColumns;
+  return (ROW_KINDS[kind].owner === 'families' ? { ...row, familyId } : row) as RowTypes[Kind];
+}
