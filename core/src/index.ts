@@ -15,6 +15,7 @@ export * from './rules/days';
 export * from './rules/goalDates';
 export * from './rules/goals';
 export * from './rules/marks';
+export * from './rules/midnight';
 export * from './rules/packages';
 export * from './rules/news';
 export * from './rules/pinWait';

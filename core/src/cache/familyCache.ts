@@ -42,6 +42,12 @@ export function emptyCache({ epoch, today, utcOffsetMinutes }: ChangeSet): Famil
   return { epoch, cursor: 0, today, utcOffsetMinutes, lists: NO_ROWS, days: {} };
 }
 
+export function groupByDay(instances: readonly TaskInstance[] = []): InstancesByDay {
+  const days: InstancesByDay = {};
+  for (const instance of instances) (days[instance.date] ??= []).push(instance);
+  return days;
+}
+
 export function filterInstances(
   days: InstancesByDay,
   keeps: (instance: TaskInstance) => boolean,

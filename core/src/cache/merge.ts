@@ -1,9 +1,9 @@
-import type { Day, TaskInstance } from '../model/entities';
 import { ROW_KINDS, rowIdOf, type RowKind, type RowTypes } from '../model/rowKinds';
 import type { ChangeSet } from '../model/wire';
 import {
   buildLists,
   filterInstances,
+  groupByDay,
   LIST_KINDS,
   withoutRows,
   type FamilyCache,
@@ -35,17 +35,13 @@ function mergeLists(known: RowLists, changes: ChangeSet): RowLists {
 }
 
 function mergeDays(known: InstancesByDay, changes: ChangeSet): InstancesByDay {
-  const changed: Record<Day, TaskInstance[]> = {};
-  for (const instance of changes.rows.instances ?? []) {
-    (changed[instance.date] ??= []).push(instance);
-  }
   const instanceIds = removedIds(changes, 'instances');
   const childIds = removedIds(changes, 'children');
   const days =
     instanceIds.size + childIds.size === 0
       ? { ...known }
       : filterInstances(known, ({ id, childId }) => !instanceIds.has(id) && !childIds.has(childId));
-  for (const [day, instances] of Object.entries(changed)) {
+  for (const [day, instances] of Object.entries(groupByDay(changes.rows.instances))) {
     days[day] = upsert('instances', days[day], instances);
   }
   return days;

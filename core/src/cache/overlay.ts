@@ -1,7 +1,8 @@
-import type { Child, TaskInstance } from '../model/entities';
+import type { TaskInstance } from '../model/entities';
 import type { Mark } from '../model/wire';
 import { firstCachedDay, wallClockAt } from '../rules/days';
 import { applyMark, type MarkRefusal } from '../rules/marks';
+import { moveBalance } from '../rules/points';
 import type { FamilyCache } from './familyCache';
 
 /** A tap whose effect the cache does not hold yet. */
@@ -9,16 +10,6 @@ export interface QueuedMark extends Pick<Mark, 'status' | 'at'> {
   parentId: string;
   /** As it was before the tap. It stands in where the cache lacks the row, as on an old day. */
   instance: TaskInstance;
-}
-
-const doneCountOf = ({ status }: TaskInstance): number => (status === 'done' ? 1 : 0);
-
-function credit(child: Child, before: TaskInstance, after: TaskInstance): Child {
-  return {
-    ...child,
-    pointsBalance: child.pointsBalance + after.pointsAwarded - before.pointsAwarded,
-    doneCount: child.doneCount + doneCountOf(after) - doneCountOf(before),
-  };
 }
 
 /** What the server will make of a mark. One whose effect the cache already holds adds nothing. */
@@ -46,7 +37,7 @@ export function previewMark(
   if ('refusal' in outcome) return outcome;
 
   const children = cache.lists.children.map((row) =>
-    row === child ? credit(child, before, outcome.instance) : row,
+    row === child ? moveBalance(child, [before], [outcome.instance]) : row,
   );
   const instances = [...sameDay.filter((row) => row !== before), outcome.instance];
   const days = { ...cache.days, [date]: instances };

@@ -80,10 +80,7 @@ const MARK_RULES: Record<MarkStatus, MarkRule> = {
   returned: handBack,
 };
 
-/**
- * What a mark does to an instance, on the server and in a phone's preview alike.
- * The balance moves by the change in `pointsAwarded`, and by nothing else.
- */
+/** What a mark does to an instance, on the server and in a phone's preview alike. */
 export function applyMark(
   instance: TaskInstance,
   mark: Pick<Mark, 'status' | 'at'>,

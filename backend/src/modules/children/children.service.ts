@@ -1,4 +1,4 @@
-import { birthDateRule, LIMITS, type ChildDraft } from '@aile-panosu/core';
+import { birthDateRule, LIMITS, ZERO_TOTALS, type ChildDraft } from '@aile-panosu/core';
 import type { ChildRecord } from '../../database/tables';
 import { HttpError } from '../../utils/httpError';
 import { updateTodayInstance, excuseToday } from '../instances/instances.service';
@@ -8,11 +8,8 @@ import { findRow, listRows, nextCreatedAt, updateRow } from '../rows/rows.reposi
 import { createRow, eraseOnce, requireUnderLimit, requireRow } from '../rows/rows.service';
 import { resendChildRows } from './children.repository';
 
-const STARTING_FIGURES = {
-  pointsBalance: 0,
-  pointsSpent: 0,
-  pointsReturned: 0,
-  doneCount: 0,
+const STARTING_TOTALS = {
+  ...ZERO_TOTALS,
   responsibilityDone: 0,
   selfcareDone: 0,
   socialDone: 0,
@@ -57,7 +54,7 @@ export async function saveChild(
 
   await requireUnderChildLimit(change);
   const createdAt = await nextCreatedAt(change, 'children');
-  const child = { ...draft, ...note, ...STARTING_FIGURES, id, createdAt, deletedAt: null };
+  const child = { ...draft, ...note, ...STARTING_TOTALS, id, createdAt, deletedAt: null };
   return createRow(change, 'children', child);
 }
 

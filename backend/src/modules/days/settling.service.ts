@@ -1,33 +1,25 @@
 import {
   daysBetween,
-  daysIn,
   goalStatusOf,
   isScheduledOn,
   isWithin,
   LIMITS,
   openInstance,
-  shiftDay,
+  rollOverDays,
   type Day,
   type Instant,
   type Mark,
+  type Rollover,
   type Task,
 } from '@aile-panosu/core';
 import type { ChildRecord, FamilyRecord, InstanceRecord } from '../../database/tables';
 import { dayInZone } from '../../utils/clock';
 import { recordProgress } from '../progress/progress.service';
 import { takeSeq, type FamilyChange } from '../rows/familyChange';
-import { countRows, insertRows, listRows, updateRow } from '../rows/rows.repository';
+import { insertRows, listRows, updateRow } from '../rows/rows.repository';
 import { requireRow } from '../rows/rows.service';
 import { listInstances } from './days.repository';
 import { purgeOverdueChildren } from './purge.service';
-
-interface Elapsed {
-  /** The day that was today until now. */
-  ended: Day;
-  /** The days to fill, up to the new today. */
-  days: Day[];
-  cutShort: boolean;
-}
 
 /** After a move to a zone further west, today stays put until the new calendar catches up. */
 export function familyDayOf(instant: Instant, family: FamilyRecord): Day {
@@ -35,50 +27,23 @@ export function familyDayOf(instant: Instant, family: FamilyRecord): Day {
   return dayInZone(instant, instant < family.movedAt ? family.formerZone : family.timeZone);
 }
 
-/** A family with very many tasks gets fewer days, so that its return holds up nobody else. */
-async function firstDayToFill(change: FamilyChange): Promise<Day> {
-  const tasks = await countRows(change, 'tasks', { active: true, deletedAt: null });
-  const days = Math.min(LIMITS.settledDays, Math.ceil(LIMITS.settledInstances / tasks));
-  return shiftDay(change.family.today, 1 - days);
-}
-
-/** Returns the first day to fill, and notes the days before it that stay blank. */
-async function skipOldDays(change: FamilyChange, ended: Day): Promise<Day> {
-  const [skippedFrom, first] = [shiftDay(ended, 1), await firstDayToFill(change)];
-  if (first <= skippedFrom) return skippedFrom;
-  const skipped = { skippedFrom, skippedTo: shiftDay(first, -1) };
-  change.family = await updateRow(change, 'families', change.family, skipped);
-  return first;
-}
-
-async function settleChild(
+async function saveRollover(
   change: FamilyChange,
   child: ChildRecord,
-  { ended, days, cutShort }: Elapsed,
+  ended: Day,
+  { close, opened }: Rollover,
 ): Promise<void> {
-  const isDeleted = child.deletedAt !== null;
   const lastDay = await listInstances(change.db, child.id, { from: ended, to: ended });
-  const before = lastDay.filter(({ status }) => status === 'pending');
+  const before = lastDay.filter((instance) => close(instance) !== instance);
   const closed = [];
   for (const instance of before) {
-    const excused = instance.excused || cutShort || isDeleted;
-    closed.push(await updateRow(change, 'instances', instance, { status: 'missed', excused }));
+    closed.push(await updateRow(change, 'instances', instance, close(instance)));
   }
-
-  const tasks = isDeleted
-    ? []
-    : await listRows(change, 'tasks', { childId: child.id, deletedAt: null });
-  const due = days.flatMap((date) =>
-    tasks
-      .filter((task) => isScheduledOn(task, date))
-      .map((task) => ({
-        ...openInstance(task, date, change.family.today),
-        excused: cutShort,
-        droppedAt: null,
-      })),
-  );
-  const opened = await insertRows(change, 'instances', due);
-  await recordProgress(change, child, { from: ended, before, after: [...closed, ...opened] });
+  const due = opened
+    .filter(({ childId }) => childId === child.id)
+    .map((instance) => ({ ...instance, droppedAt: null }));
+  const after = [...closed, ...(await insertRows(change, 'instances', due))];
+  await recordProgress(change, child, { from: ended, before, after });
 }
 
 async function expireGoals(change: FamilyChange): Promise<void> {
@@ -89,10 +54,7 @@ async function expireGoals(change: FamilyChange): Promise<void> {
   }
 }
 
-/**
- * Does what each midnight since the family's last call would have done. `cutShort` says that a
- * change of time zone, and not the clock, has turned the day, so neither day may end a streak.
- */
+/** Does what each midnight since the family's last call would have done. */
 export async function settleDays(change: FamilyChange, { cutShort = false } = {}): Promise<void> {
   const ended = change.family.today;
   const today = dayInZone(change.now, change.family.timeZone);
@@ -101,14 +63,16 @@ export async function settleDays(change: FamilyChange, { cutShort = false } = {}
   change.family = { ...change.family, today, settledAt: change.now };
   // A new day is news even to a family with no tasks.
   takeSeq(change);
-  const elapsed = {
-    ended,
-    days: daysIn({ from: await skipOldDays(change, ended), to: today }),
-    cutShort,
-  };
-
   await purgeOverdueChildren(change);
-  for (const child of await listRows(change, 'children')) await settleChild(change, child, elapsed);
+
+  const children = await listRows(change, 'children');
+  const tasks = await listRows(change, 'tasks', { deletedAt: null });
+  const rollover = rollOverDays({ children, tasks }, { ended, today, cutShort });
+  if (rollover.skipped) {
+    const { from: skippedFrom, to: skippedTo } = rollover.skipped;
+    change.family = await updateRow(change, 'families', change.family, { skippedFrom, skippedTo });
+  }
+  for (const child of children) await saveRollover(change, child, ended, rollover);
   await expireGoals(change);
 }
 

@@ -1,4 +1,11 @@
-import { EMPTY_TALLY, tallyOf, type Day, type Streaks, type Tally } from '@aile-panosu/core';
+import {
+  EMPTY_TALLY,
+  moveBalance,
+  tallyOf,
+  type Day,
+  type Streaks,
+  type Tally,
+} from '@aile-panosu/core';
 import type { ChildRecord, InstanceRecord } from '../../database/tables';
 import { isHidden, type FamilyChange } from '../rows/familyChange';
 import { updateRow } from '../rows/rows.repository';
@@ -22,17 +29,15 @@ export async function recordProgress(
   { from, before = [], after = [] }: InstanceChanges,
 ): Promise<void> {
   const shifts = new Map<Day, Tally>();
-  const totals: Partial<ChildRecord> = {};
+  const totals: Partial<ChildRecord> = moveBalance(child, before, after);
 
   function count(instance: InstanceRecord, sign: 1 | -1): void {
     if (isHidden(instance)) return;
-    const { date, status, area, pointsAwarded } = instance;
+    const { date, status, area } = instance;
     shifts.set(date, addTallies(shifts.get(date) ?? EMPTY_TALLY, tallyOf([instance]), sign));
     if (status !== 'done') return;
-    totals.pointsBalance = (totals.pointsBalance ?? child.pointsBalance) + sign * pointsAwarded;
-    for (const counter of ['doneCount', `${area}Done`] as const) {
-      totals[counter] = (totals[counter] ?? child[counter]) + sign;
-    }
+    const counter = `${area}Done` as const;
+    totals[counter] = (totals[counter] ?? child[counter]) + sign;
   }
 
   for (const instance of before) count(instance, -1);

@@ -1,4 +1,9 @@
-import type { RedemptionDraft, Reward, RewardDraft } from '@aile-panosu/core';
+import {
+  moveBalance,
+  type RedemptionDraft,
+  type Reward,
+  type RewardDraft,
+} from '@aile-panosu/core';
 import type { Records } from '../../database/tables';
 import { HttpError } from '../../utils/httpError';
 import { awardBadges } from '../progress/badges.service';
@@ -36,13 +41,9 @@ export async function decideRequest(
   }
 
   const decision = { status, decidedBy: parentId, decidedAt: change.now };
-  await updateRow(change, 'redemptions', request, decision);
-  const { cost } = request;
-  const points =
-    status === 'approved'
-      ? { pointsSpent: child.pointsSpent + cost }
-      : { pointsBalance: child.pointsBalance + cost, pointsReturned: child.pointsReturned + cost };
-  await awardBadges(change, child, await updateRow(change, 'children', child, points));
+  const decided = await updateRow(change, 'redemptions', request, decision);
+  const totals = moveBalance(child, [request], [decided]);
+  await awardBadges(change, child, await updateRow(change, 'children', child, totals));
 }
 
 /** Sets the cost aside at once. */
@@ -59,7 +60,7 @@ export async function requestReward(
   if (archived) throw new HttpError('not_found');
   if (child.pointsBalance < cost) throw new HttpError('not_enough_points');
 
-  await createRow(change, 'redemptions', {
+  const request = await createRow(change, 'redemptions', {
     ...draft,
     cost,
     status: 'requested',
@@ -67,6 +68,6 @@ export async function requestReward(
     decidedBy: null,
     decidedAt: null,
   });
-  await updateRow(change, 'children', child, { pointsBalance: child.pointsBalance - cost });
+  await updateRow(change, 'children', child, moveBalance(child, [], [request]));
   if (approve) await decideRequest(change, draft.id, 'approved', parentId);
 }
