@@ -1,5 +1,6 @@
 import { shiftDay } from '@aile-panosu/core';
-import { describe, expect, test } from 'vitest';
+import bcrypt from 'bcrypt';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { issueRecoveryCode } from '../src/modules/accounts/recovery.service';
 import { expectRefusal, MON, serveThisFile, setClock, TUE } from './support/household';
 import { clientOf, signUpParent, TEST_PASSWORD } from './support/testServer';
@@ -8,6 +9,8 @@ const server = serveThisFile();
 const enter = (route, body) => clientOf(server.url).post(`/auth/${route}`, body);
 const signInAgain = async ({ credentials }) =>
   clientOf(server.url, (await enter('login', credentials)).token);
+const setPassword = (parent, newPassword) =>
+  parent.post('/me/password', { currentPassword: TEST_PASSWORD, newPassword });
 
 describe('signing up and in', () => {
   test('a new account has no family, PIN or consent', async () => {
@@ -119,6 +122,28 @@ describe('a signed-in parent', () => {
   });
 });
 
+describe('a password that is changed while it is being checked', () => {
+  test.each([
+    ['signs nobody in', (parent) => signInAgain(parent)],
+    [
+      'erases nothing',
+      (parent) => parent.delete('/me', { ...parent.credentials, eraseAccount: true }),
+    ],
+    ['sets no other', (parent) => setPassword(parent, 'bambaşka şifre')],
+  ])('%s', async (_, useOldPassword) => {
+    const parent = await signUpParent(server.url);
+    const { compare } = bcrypt;
+    const check = vi.spyOn(bcrypt, 'compare').mockImplementationOnce(async (password, hash) => {
+      await setPassword(parent, 'yepyeni şifre');
+      return compare(password, hash);
+    });
+    onTestFinished(() => check.mockRestore());
+
+    await expectRefusal(useOldPassword(parent), 'unauthorized');
+    await enter('login', { ...parent.credentials, password: 'yepyeni şifre' });
+  });
+});
+
 describe('a recovery code', () => {
   const issueFor = async ({ credentials }) =>
     (await issueRecoveryCode(server.backend.database, credentials.email.toUpperCase())).code;
@@ -149,6 +174,13 @@ describe('a recovery code', () => {
     await expectRefusal(recover(await signUpParent(server.url), code), 'wrong_credentials');
     await expectRefusal(recover(parent, replaced), 'wrong_credentials');
     setClock(TUE, '08:01');
+    await expectRefusal(recover(parent, code), 'wrong_credentials');
+  });
+
+  test('ends with a change of password', async () => {
+    const parent = await signUpParent(server.url);
+    const code = await issueFor(parent);
+    await setPassword(parent, 'bambaşka şifre');
     await expectRefusal(recover(parent, code), 'wrong_credentials');
   });
 
