@@ -1,4 +1,4 @@
-import { ERROR_STATUS, type ApiResponse } from '@aile-panosu/core';
+import { ERROR_STATUS, type ApiResponse, type ChangeSet } from '@aile-panosu/core';
 import axios, { type AxiosResponse } from 'axios';
 import { serverAddress, serverAddressProblem } from '../config/server';
 import { RequestError, hasErrorCode } from './requestError';
@@ -13,6 +13,8 @@ interface ClientHooks {
   hasNetwork: () => boolean;
   onContact: (hasReachedServer: boolean) => void;
   onUnauthorized: () => void;
+  /** Sends an edit, and merges its reply into the cache. */
+  applyEdit: (send: () => Promise<ChangeSet>) => Promise<void>;
 }
 
 let hooks: ClientHooks | undefined;
@@ -77,4 +79,10 @@ export function request<Data>(method: Method, url: string, body?: object): Promi
   return requestWithToken<Data>(method, url, body).finally(() => {
     if (hooks?.token() !== token) throw new RequestError('unauthorized');
   });
+}
+
+/** Unlike a mark, an edit needs a connection. Its reply goes into the cache. */
+export async function sendEdit(method: Method, url: string, body?: object): Promise<void> {
+  if (!hooks) throw new RequestError('unauthorized');
+  await hooks.applyEdit(() => request(method, url, body));
 }

@@ -1,5 +1,5 @@
 import type { ChangeSet, Family, FamilyDraft, OwnParent } from '@aile-panosu/core';
-import { request } from './client';
+import { request, sendEdit } from './client';
 
 export interface Membership {
   family: Family;
@@ -17,8 +17,8 @@ export const postJoin = (code: string, displayName: string): Promise<Membership>
 
 export const postCodeRenewal = (): Promise<unknown> => request('POST', '/families/code/regenerate');
 
-export const putFamily = (id: string, draft: FamilyDraft): Promise<ChangeSet> =>
-  request('PUT', `/families/${id}`, draft);
+export const putFamily = (id: string, draft: FamilyDraft): Promise<void> =>
+  sendEdit('PUT', `/families/${id}`, draft);
 
 export const getChanges = (since: number, isFirstSync: boolean): Promise<ChangeSet> =>
   request('GET', `/sync?since=${since}${isFirstSync ? '&initial=true' : ''}`);

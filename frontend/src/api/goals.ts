@@ -1,13 +1,13 @@
-import type { ChangeSet, GoalDraft, GoalStepDraft } from '@aile-panosu/core';
-import { request } from './client';
+import type { GoalDraft, GoalStepDraft } from '@aile-panosu/core';
+import { sendEdit } from './client';
 
-export const putGoal = (id: string, draft: GoalDraft): Promise<ChangeSet> =>
-  request('PUT', `/goals/${id}`, draft);
+export const saveGoal = (id: string, draft: GoalDraft): Promise<void> =>
+  sendEdit('PUT', `/goals/${id}`, draft);
 
-export const deleteGoal = (id: string): Promise<ChangeSet> => request('DELETE', `/goals/${id}`);
+export const removeGoal = (id: string): Promise<void> => sendEdit('DELETE', `/goals/${id}`);
 
-export const putGoalStep = (id: string, draft: GoalStepDraft): Promise<ChangeSet> =>
-  request('PUT', `/goal-steps/${id}`, draft);
+export const saveGoalStep = (id: string, draft: GoalStepDraft): Promise<void> =>
+  sendEdit('PUT', `/goal-steps/${id}`, draft);
 
-export const deleteGoalStep = (id: string): Promise<ChangeSet> =>
-  request('DELETE', `/goal-steps/${id}`);
+export const removeGoalStep = (id: string): Promise<void> =>
+  sendEdit('DELETE', `/goal-steps/${id}`);

@@ -1,7 +1,7 @@
 import type { ChangeSet, DayRange, Mark, TaskInstance } from '@aile-panosu/core';
-import { request } from './client';
+import { request, sendEdit } from './client';
 
-export const postEnsure = (): Promise<ChangeSet> => request('POST', '/instances/ensure');
+export const ensureInstances = (): Promise<void> => sendEdit('POST', '/instances/ensure');
 
 export const putMark = (id: string, mark: Mark): Promise<ChangeSet> =>
   request('PUT', `/instances/${id}`, mark);

@@ -1,7 +1,7 @@
-import type { ChangeSet, NoteDraft } from '@aile-panosu/core';
-import { request } from './client';
+import type { NoteDraft } from '@aile-panosu/core';
+import { sendEdit } from './client';
 
-export const putNote = (id: string, draft: NoteDraft): Promise<ChangeSet> =>
-  request('PUT', `/notes/${id}`, draft);
+export const saveNote = (id: string, draft: NoteDraft): Promise<void> =>
+  sendEdit('PUT', `/notes/${id}`, draft);
 
-export const deleteNote = (id: string): Promise<ChangeSet> => request('DELETE', `/notes/${id}`);
+export const removeNote = (id: string): Promise<void> => sendEdit('DELETE', `/notes/${id}`);

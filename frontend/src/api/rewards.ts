@@ -1,13 +1,13 @@
-import type { ChangeSet, RedemptionDraft, RewardDraft } from '@aile-panosu/core';
-import { request } from './client';
+import type { RedemptionDraft, RewardDraft } from '@aile-panosu/core';
+import { sendEdit } from './client';
 
 export type Decision = 'approve' | 'decline';
 
-export const putReward = (id: string, draft: RewardDraft): Promise<ChangeSet> =>
-  request('PUT', `/rewards/${id}`, draft);
+export const saveReward = (id: string, draft: RewardDraft): Promise<void> =>
+  sendEdit('PUT', `/rewards/${id}`, draft);
 
-export const postRedemption = (draft: RedemptionDraft): Promise<ChangeSet> =>
-  request('POST', '/redemptions', draft);
+export const postRedemption = (draft: RedemptionDraft): Promise<void> =>
+  sendEdit('POST', '/redemptions', draft);
 
-export const postDecision = (id: string, decision: Decision): Promise<ChangeSet> =>
-  request('POST', `/redemptions/${id}/${decision}`);
+export const postDecision = (id: string, decision: Decision): Promise<void> =>
+  sendEdit('POST', `/redemptions/${id}/${decision}`);

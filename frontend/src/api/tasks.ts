@@ -1,10 +1,8 @@
-import type { ChangeSet, TaskDraft } from '@aile-panosu/core';
-import { request } from './client';
+import type { TaskDraft } from '@aile-panosu/core';
+import { sendEdit } from './client';
 
-export const putTask = (id: string, draft: TaskDraft): Promise<ChangeSet> =>
-  request('PUT', `/tasks/${id}`, draft);
+/** Saves all of them or none. */
+export const saveTasks = (tasks: (TaskDraft & { id: string })[]): Promise<void> =>
+  sendEdit('PUT', '/tasks', { tasks });
 
-export const putTasks = (tasks: (TaskDraft & { id: string })[]): Promise<ChangeSet> =>
-  request('PUT', '/tasks', { tasks });
-
-export const deleteTask = (id: string): Promise<ChangeSet> => request('DELETE', `/tasks/${id}`);
+export const removeTask = (id: string): Promise<void> => sendEdit('DELETE', `/tasks/${id}`);

@@ -1,7 +1,7 @@
 import { normalizeLine, type GoalDraft } from '@aile-panosu/core';
+import { removeGoalStep, saveGoal, saveGoalStep } from '../api/goals';
 import { hasErrorCode } from '../api/requestError';
 import { readFamilyView } from '../store/viewStore';
-import { removeGoalStep, saveGoal, saveGoalStep } from './edits';
 
 export interface TypedStep {
   stepId: string;

@@ -11,6 +11,7 @@ import { watchReminders, reconcileReminders } from './reminders/reconcile';
 import { loadReminderSettings } from './reminders/settings';
 import { endSession, refreshOwnParent, restoreSession } from './session';
 import { flushCacheSave, persistCache } from './sync/cachePersistence';
+import { applyEdit } from './sync/changes';
 import { followMidnight, reconnect } from './sync/connection';
 import { loadStoredMarks, trySendQueue } from './sync/queue';
 
@@ -66,6 +67,7 @@ async function open(): Promise<void> {
     hasNetwork: () => useConnectionStore.getState().hasNetwork,
     onContact: setServerReachable,
     onUnauthorized: () => void endSession(),
+    applyEdit,
   });
   // Even with its storage unreadable, the app can work from the server.
   await readStorage().finally(startBackgroundWork);

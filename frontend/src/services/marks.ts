@@ -1,6 +1,14 @@
-import { previewMark, type Instant, type MarkStatus, type TaskInstance } from '@aile-panosu/core';
+import {
+  previewMark,
+  type Day,
+  type Instant,
+  type MarkStatus,
+  type TaskInstance,
+} from '@aile-panosu/core';
+import { praiseFor } from '../locales/praise';
 import { useAccountStore } from '../store/accountStore';
 import { useQueueStore } from '../store/queueStore';
+import { showToast } from '../store/toastStore';
 import { useViewStore } from '../store/viewStore';
 import { serverNow } from './clock';
 import { enqueue, showMarkError } from './sync/queue';
@@ -28,4 +36,9 @@ export function markInstance(instance: TaskInstance, status: MarkStatus): boolea
   }
   enqueue(mark);
   return true;
+}
+
+/** A parent's tick, which also hands them a line of praise. */
+export function markDone(instance: TaskInstance, birthDate: Day, name?: string): void {
+  if (markInstance(instance, 'done')) showToast(praiseFor(instance, birthDate, name), 'praise');
 }

@@ -1,7 +1,7 @@
 import { matchPackageTask } from '@aile-panosu/core';
+import { saveTasks } from '../api/tasks';
 import { templatesOf, type TaskPackage } from '../content/library';
 import { readFamilyView } from '../store/viewStore';
-import { saveTasks } from './edits';
 import { syncFamily } from './sync/changes';
 
 export interface PackageOutcome {

@@ -1,6 +1,6 @@
 import { mergeRestDays, type DayRange } from '@aile-panosu/core';
+import { removeRestDay, saveRestDay } from '../api/children';
 import { readFamilyView } from '../store/viewStore';
-import { removeRestDay, saveRestDay } from './edits';
 
 /** The wider range is saved before those inside it go, so a failure half-way loses no day. */
 export async function addRestDays(newId: string, childId: string, added: DayRange): Promise<void> {

@@ -2,8 +2,7 @@ import type { Day } from '@aile-panosu/core';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TaskEntry } from '../../hooks/data';
-import { markInstance } from '../../services/marks';
-import { confirmWithPraise } from '../../services/praise';
+import { markDone, markInstance } from '../../services/marks';
 import { hideToast } from '../../store/toastStore';
 import { radii, space, themedStyles } from '../../theme';
 import { AppPressable } from '../buttons/AppPressable';
@@ -36,7 +35,7 @@ export const EntryRow = memo(function EntryRow({
   const state = status === 'claimed' || status === 'missed' ? [t(`entry.${status}`)] : [];
 
   function toggle(): void {
-    if (!isDone) return confirmWithPraise(instance, birthDate);
+    if (!isDone) return markDone(instance, birthDate);
     hideToast();
     markInstance(instance, 'pending');
   }

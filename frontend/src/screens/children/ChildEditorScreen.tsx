@@ -3,6 +3,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { removeChild, saveChild } from '../../api/children';
 import { DeleteButton } from '../../components/buttons/DeleteButton';
 import { ChildIcon } from '../../components/cards/ChildIcon';
 import { NotFoundPage } from '../../components/feedback/NotFoundPage';
@@ -17,7 +18,6 @@ import { useDraftIds } from '../../hooks/useDraftIds';
 import { useEditor } from '../../hooks/useEditor';
 import { useNotesConsent } from '../../hooks/useNotesConsent';
 import { useStoredValues } from '../../hooks/useStoredValues';
-import { removeChild, saveChild } from '../../services/edits';
 import { CHILD_COLORS, CHILD_ICONS, radii } from '../../theme';
 import { StyleSheet, View } from 'react-native';
 

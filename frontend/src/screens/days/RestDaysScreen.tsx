@@ -1,6 +1,7 @@
 import { fieldRules, type ChildIdentity, type RestDay } from '@aile-panosu/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { removeRestDay } from '../../api/children';
 import { ActionButton } from '../../components/buttons/ActionButton';
 import { ChildIcon } from '../../components/cards/ChildIcon';
 import { ListRow } from '../../components/cards/ListRow';
@@ -14,7 +15,6 @@ import type { RouteProps } from '../../config/routes';
 import { useRoster, useRestDays, useToday } from '../../hooks/data';
 import { useAction } from '../../hooks/useAction';
 import { formatDayRange } from '../../locales/formatDays';
-import { removeRestDay } from '../../services/edits';
 import { RestDayForm } from './components/RestDayForm';
 
 export function RestDaysScreen({ route }: RouteProps<'RestDays'>): ReactElement {

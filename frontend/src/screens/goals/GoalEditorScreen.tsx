@@ -1,6 +1,7 @@
 import { fieldRules, type Child, type Goal } from '@aile-panosu/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { removeGoal } from '../../api/goals';
 import { DeleteButton } from '../../components/buttons/DeleteButton';
 import { NotFoundPage } from '../../components/feedback/NotFoundPage';
 import { TextField } from '../../components/fields/TextField';
@@ -10,7 +11,6 @@ import { useChild, useGoals, useGoalSteps, useToday } from '../../hooks/data';
 import { useDraftIds } from '../../hooks/useDraftIds';
 import { useEditor } from '../../hooks/useEditor';
 import { useStoredValues } from '../../hooks/useStoredValues';
-import { removeGoal } from '../../services/edits';
 import { goalSaverFor } from '../../services/goalSaving';
 import { GoalDateFields } from './components/GoalDateFields';
 import { StepFields } from './components/StepFields';

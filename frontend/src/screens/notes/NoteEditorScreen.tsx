@@ -2,6 +2,7 @@ import { fieldRules, NOTE_TYPES, type Child, type Note } from '@aile-panosu/core
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { removeNote, saveNote } from '../../api/notes';
 import { DeleteButton } from '../../components/buttons/DeleteButton';
 import { Panel } from '../../components/cards/Panel';
 import { NotFoundPage } from '../../components/feedback/NotFoundPage';
@@ -19,7 +20,6 @@ import { useNotesConsent } from '../../hooks/useNotesConsent';
 import { useStoredValues } from '../../hooks/useStoredValues';
 import { useZoneClock } from '../../hooks/useZoneClock';
 import { serverNow } from '../../services/clock';
-import { removeNote, saveNote } from '../../services/edits';
 
 export function NoteEditorScreen({ route }: RouteProps<'NoteEditor'>): ReactElement {
   const { childId, noteId } = route.params;

@@ -1,6 +1,7 @@
 import { fieldRules, parseWholeNumber, type RewardDraft } from '@aile-panosu/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { saveReward } from '../../api/rewards';
 import { Panel } from '../../components/cards/Panel';
 import { PLAIN_REWARD_PICTURE } from '../../components/cards/RewardPicture';
 import { NotFoundPage } from '../../components/feedback/NotFoundPage';
@@ -15,7 +16,6 @@ import { useRewards } from '../../hooks/data';
 import { useDraftIds } from '../../hooks/useDraftIds';
 import { useEditor } from '../../hooks/useEditor';
 import { useStoredValues } from '../../hooks/useStoredValues';
-import { saveReward } from '../../services/edits';
 
 const BLANK_IDEA = { titleTr: '', cost: 50, icon: PLAIN_REWARD_PICTURE };
 

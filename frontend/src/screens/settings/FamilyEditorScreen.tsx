@@ -8,7 +8,7 @@ import { useFamily } from '../../hooks/data';
 import { useEditor } from '../../hooks/useEditor';
 import { useStoredValues } from '../../hooks/useStoredValues';
 import { updateOwnParent } from '../../services/account';
-import { saveFamily } from '../../services/edits';
+import { saveFamily } from '../../services/family';
 import { useAccountStore } from '../../store/accountStore';
 import { TimeZoneField } from './components/TimeZoneField';
 

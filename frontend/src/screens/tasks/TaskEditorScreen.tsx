@@ -1,6 +1,7 @@
 import { AREAS, fieldRules, SLOTS, type Task } from '@aile-panosu/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { removeTask, saveTasks } from '../../api/tasks';
 import { childChoiceOf } from '../../components/buttons/ChildChips';
 import { DeleteButton } from '../../components/buttons/DeleteButton';
 import { Panel } from '../../components/cards/Panel';
@@ -20,7 +21,6 @@ import { useRoster, useCurrentSlot, useTask } from '../../hooks/data';
 import { useDraftIds } from '../../hooks/useDraftIds';
 import { useEditor } from '../../hooks/useEditor';
 import { useStoredValues } from '../../hooks/useStoredValues';
-import { removeTask, saveTasks } from '../../services/edits';
 import { showToast } from '../../store/toastStore';
 import { PointsField } from './components/PointsField';
 import { ReminderFields } from './components/ReminderFields';

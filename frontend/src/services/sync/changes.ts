@@ -68,7 +68,7 @@ export async function applyChanges(changes: ChangeSet): Promise<void> {
   else await syncFamily();
 }
 
-/** Rejects only where the change itself failed, and not for the sync that may follow it. */
-export async function sendChange(request: () => Promise<ChangeSet>): Promise<void> {
-  await applyChanges(await withClockSync(request)).catch(ignoreRequestError);
+/** Rejects only where the edit itself failed, and not for the sync that may follow it. */
+export async function applyEdit(send: () => Promise<ChangeSet>): Promise<void> {
+  await applyChanges(await withClockSync(send)).catch(ignoreRequestError);
 }

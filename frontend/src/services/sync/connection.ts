@@ -1,5 +1,5 @@
 import { LIVE_CLOSE_CODES, type LiveMessage } from '@aile-panosu/core';
-import { postEnsure } from '../../api/instances';
+import { ensureInstances } from '../../api/instances';
 import { openLiveSocket } from '../../api/live';
 import { ignoreRequestError } from '../../api/requestError';
 import { serverAddressProblem } from '../../config/server';
@@ -9,7 +9,7 @@ import { setServerReachable, useConnectionStore } from '../../store/connectionSt
 import { useFamilyStore } from '../../store/familyStore';
 import { refreshOwnParent } from '../session';
 import { createBackoff } from './backoff';
-import { sendChange, syncFamily, applyChanges, trySync } from './changes';
+import { applyChanges, syncFamily, trySync } from './changes';
 import { trySendQueue } from './queue';
 
 const POLL_MS = 10_000;
@@ -36,7 +36,7 @@ function onMessage(message: LiveMessage): void {
 function onClose(code?: number): void {
   useConnectionStore.setState({ isLive: false });
   backoff.retryLater();
-  // The answer ends the sign-in or the membership, and with it this link.
+  // The answer ends the sign-in or the membership, and with it this connection.
   if (code === LIVE_CLOSE_CODES.unauthorized || code === LIVE_CLOSE_CODES.no_family) {
     void refreshOwnParent();
   }
@@ -59,7 +59,7 @@ function startPolling(): void {
 }
 
 function ensureToday(): void {
-  sendChange(postEnsure).catch(ignoreRequestError);
+  ensureInstances().catch(ignoreRequestError);
 }
 
 /** Has the server open the day that the phone's clock has reached. */

@@ -12,18 +12,28 @@ async function familyWithoutPushes() {
 }
 
 test.each([
-  ['tasks', 'saveTask', 'removeTask', DRAFTS.tasks],
-  ['restDays', 'saveRestDay', 'removeRestDay', DRAFTS['rest-days']],
-  ['notes', 'saveNote', 'removeNote', DRAFTS.notes],
-  ['goals', 'saveGoal', 'removeGoal', DRAFTS.goals],
-  ['goalSteps', 'saveGoalStep', 'removeGoalStep', DRAFTS['goal-steps']],
+  ['tasks', (app, id, draft) => app.saveTasks([{ ...draft, id }]), 'removeTask', DRAFTS.tasks],
+  [
+    'restDays',
+    (app, id, draft) => app.saveRestDay(id, draft),
+    'removeRestDay',
+    DRAFTS['rest-days'],
+  ],
+  ['notes', (app, id, draft) => app.saveNote(id, draft), 'removeNote', DRAFTS.notes],
+  ['goals', (app, id, draft) => app.saveGoal(id, draft), 'removeGoal', DRAFTS.goals],
+  [
+    'goalSteps',
+    (app, id, draft) => app.saveGoalStep(id, draft),
+    'removeGoalStep',
+    DRAFTS['goal-steps'],
+  ],
 ])('%s show once saved, and go once removed', async (list, save, remove, draft) => {
   const { phone, founder, child } = await familyWithoutPushes();
   await phone.app.updateOwnParent({ notesConsent: true });
   const goal = await addRow(founder, 'goals', { childId: child.id });
   const id = randomUUID();
   const shown = () => phone.view()[list].find((row) => row.id === id);
-  await phone.app[save](id, { ...draft, childId: child.id, goalId: goal.id });
+  await save(phone.app, id, { ...draft, childId: child.id, goalId: goal.id });
   expect(shown()).toMatchObject(draft);
   await phone.app[remove](id);
   expect(shown()).toBeUndefined();

@@ -71,7 +71,7 @@ describe('a tap', () => {
     phone.mark(teeth);
     phone.mark(bed);
     await passSeconds(1);
-    await phone.app.saveTask(teeth.id, { ...teeth, active: false });
+    await phone.app.saveTasks([{ ...teeth, active: false }]);
     const balances = phone.record(phone.balance);
     phone.mark(teeth, 'pending');
     await settle();

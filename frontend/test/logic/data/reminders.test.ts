@@ -21,7 +21,7 @@ setUpWorld();
 async function familyWithReminder(fields = {}, traits = {}) {
   const family = await familyWithPhone(traits);
   const teeth = { ...family.teeth, reminderTime: '19:00', ...fields };
-  await family.phone.app.saveTask(teeth.id, teeth);
+  await family.phone.app.saveTasks([teeth]);
   await passSeconds(1);
   return { ...family, teeth };
 }
@@ -104,7 +104,7 @@ describe("a task's reminder", () => {
 
   test('follows a new title, and is otherwise left alone', async () => {
     const { phone, teeth } = await familyWithReminder();
-    await phone.app.saveTask(teeth.id, { ...teeth, title: "Ali'yle {{name}} oyna" });
+    await phone.app.saveTasks([{ ...teeth, title: "Ali'yle {{name}} oyna" }]);
     await passSeconds(1);
     phone.notifier.calls.length = 0;
     await phone.setInFront(true);
@@ -209,7 +209,7 @@ describe('reminders as a whole', () => {
     Object.assign(phone.notifier, { allowed: 'undetermined', answer: 'denied' });
     await phone.app.askReminderPermission();
     await phone.app.askReminderPermission();
-    await phone.app.saveTask(teeth.id, { ...teeth, reminderTime: '19:00' });
+    await phone.app.saveTasks([{ ...teeth, reminderTime: '19:00' }]);
     await passSeconds(1);
     expect([permission(), phone.notifier.calls]).toEqual(['denied', ['askPermission']]);
 

@@ -88,7 +88,9 @@ const STEPS = {
       weekdays: pick([EVERY_DAY, EVERY_DAY, SCHOOL_WEEK, [2, 4, 6]], b),
     };
     await attempt(
-      b % 13 === 1 ? phone.app.removeTask(task.id) : phone.app.saveTask(task.id, draft),
+      b % 13 === 1
+        ? phone.app.removeTask(task.id)
+        : phone.app.saveTasks([{ ...draft, id: task.id }]),
     );
   },
 

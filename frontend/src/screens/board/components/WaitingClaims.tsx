@@ -10,8 +10,7 @@ import { TaskPicture } from '../../../components/tasks/TaskPicture';
 import { AppText } from '../../../components/text/AppText';
 import { useRoster, useClaims, useToday, type TaskEntry } from '../../../hooks/data';
 import { formatRelativeDay } from '../../../locales/formatDays';
-import { markInstance } from '../../../services/marks';
-import { confirmWithPraise } from '../../../services/praise';
+import { markDone, markInstance } from '../../../services/marks';
 import { showToast } from '../../../store/toastStore';
 import type { BoardFilter } from './BoardFilters';
 
@@ -35,8 +34,7 @@ export function WaitingClaims({ childId, slot }: BoardFilter): ReactElement | nu
   const folded = claims.length - shown.length;
 
   function confirmAll(): void {
-    for (const { instance, child } of claims)
-      confirmWithPraise(instance, child.birthDate, child.name);
+    for (const { instance, child } of claims) markDone(instance, child.birthDate, child.name);
   }
 
   function handBack({ instance }: TaskEntry): void {
@@ -75,7 +73,7 @@ export function WaitingClaims({ childId, slot }: BoardFilter): ReactElement | nu
             <PillButton
               {...button}
               label={t('claims.confirm')}
-              onPress={() => confirmWithPraise(instance, child.birthDate)}
+              onPress={() => markDone(instance, child.birthDate)}
             />
           </WaitingRow>
         );

@@ -2,6 +2,7 @@ import { goalStatusOf, formatDay, type Goal, type GoalStep } from '@aile-panosu/
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { saveGoalStep } from '../../../api/goals';
 import { IconButton } from '../../../components/buttons/IconButton';
 import { PillButton } from '../../../components/buttons/PillButton';
 import { ListRow } from '../../../components/cards/ListRow';
@@ -13,7 +14,6 @@ import { LinearProgress } from '../../../components/progress/LinearProgress';
 import { AppText } from '../../../components/text/AppText';
 import { useGoalSteps, useToday } from '../../../hooks/data';
 import { useAction } from '../../../hooks/useAction';
-import { saveGoalStep } from '../../../services/edits';
 
 export function GoalPanel({ goal, color }: { goal: Goal; color: string }): ReactElement {
   const { t } = useTranslation();

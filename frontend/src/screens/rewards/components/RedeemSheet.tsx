@@ -12,7 +12,7 @@ import { Sheet } from '../../../components/feedback/Sheet';
 import { useChildren } from '../../../hooks/data';
 import { useAction } from '../../../hooks/useAction';
 import { useDraftIds } from '../../../hooks/useDraftIds';
-import { requestReward } from '../../../services/edits';
+import { requestReward } from '../../../services/rewardRequests';
 import { showToast } from '../../../store/toastStore';
 import { sizes } from '../../../theme';
 

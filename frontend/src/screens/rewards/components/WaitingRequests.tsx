@@ -8,7 +8,7 @@ import { WaitingRow } from '../../../components/cards/WaitingRow';
 import { AppText } from '../../../components/text/AppText';
 import { useAction } from '../../../hooks/useAction';
 import { useRewardRequests, type RewardRequest } from '../../../hooks/useRewardRequests';
-import { answerRequest } from '../../../services/requestAnswers';
+import { answerRequest } from '../../../services/rewardRequests';
 
 export function WaitingRequests(): ReactElement | null {
   const { t } = useTranslation();

@@ -1,6 +1,7 @@
 import { purgeDayOf, formatDay, type Child } from '@aile-panosu/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { removeChild, restoreChild } from '../../../api/children';
 import { DeleteButton } from '../../../components/buttons/DeleteButton';
 import { PillButton } from '../../../components/buttons/PillButton';
 import { ChildIcon } from '../../../components/cards/ChildIcon';
@@ -9,7 +10,6 @@ import { Panel } from '../../../components/cards/Panel';
 import { Row } from '../../../components/layout/Stack';
 import { useUtcOffset } from '../../../hooks/data';
 import { useAction } from '../../../hooks/useAction';
-import { removeChild, restoreChild } from '../../../services/edits';
 import { showToast } from '../../../store/toastStore';
 
 export function DeletedChildCard({ child }: { child: Child }): ReactElement {

@@ -9,7 +9,7 @@ import { Panel } from '../../../components/cards/Panel';
 import { Section } from '../../../components/layout/Section';
 import { useParents } from '../../../hooks/data';
 import { useAction } from '../../../hooks/useAction';
-import { renewInviteCode } from '../../../services/edits';
+import { renewInviteCode } from '../../../services/family';
 import { useAccountStore } from '../../../store/accountStore';
 import { askToConfirm } from '../../../store/confirmationStore';
 import { showToast } from '../../../store/toastStore';
