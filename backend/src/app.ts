@@ -7,6 +7,7 @@ import express, { type Express, type RequestHandler } from 'express';
 import type { Settings } from './config/settings';
 import type { ApiRoute, Backend, SignedInRequest } from './context';
 import { createExpressApp } from './http/httpMessages';
+import { checkApiVersion } from './middleware/apiVersion';
 import { callerOf, requireSession } from './middleware/auth';
 import { handleErrors, notFound } from './middleware/errors';
 import { rateLimiter } from './middleware/rateLimits';
@@ -57,6 +58,7 @@ export function buildApp(backend: Backend, settings: Settings, webFolder?: strin
     isApiPath(request.path) ? next() : web(request, response, next),
   );
 
+  app.use(checkApiVersion);
   PUBLIC_ROUTES.forEach(mount);
   app.use(requireSession(backend), rateLimiter('everyday', 'account', rateLimitFactor));
   SIGNED_IN_ROUTES.forEach(mount);

@@ -20,6 +20,7 @@ const MESSAGES: Record<ErrorCode, string> = {
   already_decided: 'This request has already been decided.',
   limit_reached: 'There is no room for another of these.',
   too_large: 'The request is too large.',
+  app_outdated: 'This server no longer serves this version of the app.',
   rate_limited: 'Too many requests. Try again later.',
   server_fault: 'The server could not finish the call. Try again.',
 };

@@ -1,4 +1,4 @@
-import { SLOTS, type Task, type TaskInstance } from '../model/entities';
+import { SLOT_GROUPS, type Task, type TaskInstance } from '../model/entities';
 import { ascending } from '../model/order';
 
 /** An instance with the task that gives it its title, picture and slot. */
@@ -9,7 +9,7 @@ export interface TaskEntry {
 
 const ENTRY_ORDER = ascending<TaskEntry>(
   ({ instance }) => instance.date,
-  ({ task }) => SLOTS.indexOf(task.slot),
+  ({ task }) => SLOT_GROUPS.indexOf(task.slot),
   ({ task }) => task.createdAt,
   ({ task }) => task.id,
 );

@@ -11,6 +11,18 @@ export type Area = (typeof AREAS)[number];
 export const SLOTS = ['morning', 'noon', 'evening', 'night'] as const;
 export type Slot = (typeof SLOTS)[number];
 
+/** What the app makes of a newer server's value that it does not know. No server sends it. */
+export const UNKNOWN = 'unknown';
+export type OrUnknown<Value> = Value | typeof UNKNOWN;
+
+export interface WithUnknownValues {
+  /** On a phone, what the server sent for each field that is `UNKNOWN`. An edit sends it back. */
+  unknownValues?: Record<string, unknown>;
+}
+
+/** The groups of a day's list, in order. */
+export const SLOT_GROUPS = [...SLOTS, UNKNOWN] as const;
+
 export const AGE_GROUPS = ['3-5', '6-8', '9-12', '13+'] as const;
 export type AgeBand = (typeof AGE_GROUPS)[number];
 
@@ -32,9 +44,15 @@ export const BADGE_KEYS = [
 ] as const;
 export type BadgeKey = (typeof BADGE_KEYS)[number];
 
-export type ParentRole = 'founder' | 'partner';
-export type InstanceStatus = 'pending' | 'claimed' | 'done' | 'missed';
-export type RedemptionStatus = 'requested' | 'approved' | 'declined';
+export const PARENT_ROLES = ['founder', 'partner'] as const;
+export type ParentRole = (typeof PARENT_ROLES)[number];
+
+export const INSTANCE_STATUSES = ['pending', 'claimed', 'done', 'missed'] as const;
+export type InstanceStatus = (typeof INSTANCE_STATUSES)[number];
+
+export const REDEMPTION_STATUSES = ['requested', 'approved', 'declined'] as const;
+export type RedemptionStatus = (typeof REDEMPTION_STATUSES)[number];
+
 export type GoalStatus = 'open' | 'achieved' | 'expired';
 
 export interface Family {
@@ -79,15 +97,15 @@ export interface Child {
   deletedAt: Instant | null;
 }
 
-export interface Task {
+export interface Task extends WithUnknownValues {
   id: string;
   childId: string;
   title: string;
   /** An emoji. Empty where the parent chose none. */
   icon: string;
-  area: Area;
+  area: OrUnknown<Area>;
   points: number;
-  slot: Slot;
+  slot: OrUnknown<Slot>;
   /** 1 is Monday, 7 is Sunday. */
   weekdays: number[];
   reminderTime: TimeOfDay | null;
@@ -104,7 +122,7 @@ export interface TaskInstance {
   status: InstanceStatus;
   /** The task's points and area when this instance was created. */
   points: number;
-  area: Area;
+  area: OrUnknown<Area>;
   /** The child had no fair chance, so leaving it unfinished ends no streak. */
   excused: boolean;
   pointsAwarded: number;
@@ -143,20 +161,20 @@ export interface BadgeAward {
   awardedAt: Instant;
 }
 
-export interface Note {
+export interface Note extends WithUnknownValues {
   id: string;
   childId: string;
-  type: NoteType;
+  type: OrUnknown<NoteType>;
   date: Instant;
   text: string;
   remind: boolean;
 }
 
-export interface Goal {
+export interface Goal extends WithUnknownValues {
   id: string;
   childId: string;
   title: string;
-  period: GoalPeriod;
+  period: OrUnknown<GoalPeriod>;
   endDate: Day;
   status: GoalStatus;
 }

@@ -14,6 +14,12 @@ import type {
 } from './entities';
 import type { RowKind, RowTypes } from './rowKinds';
 
+/** What this app tells the server that it is. Raise it whenever the wire grows. */
+export const API_VERSION = 1;
+export const API_VERSION_HEADER = 'Api-Version';
+/** The oldest app that this server serves. */
+export const MIN_API_VERSION = 1;
+
 export interface RemovedRow {
   kind: RowKind;
   /** A parent's id is their `userId`. */
@@ -36,7 +42,11 @@ export interface ChangeSet {
 export type LiveMessage = { type: 'ready'; cursor: number } | { type: 'changes'; data: ChangeSet };
 
 /** Why the server closed a live socket for good. Any other close is worth a reconnect. */
-export const LIVE_CLOSE_CODES = { unauthorized: 4401, no_family: 4403 } as const;
+export const LIVE_CLOSE_CODES = {
+  unauthorized: 4401,
+  no_family: 4403,
+  app_outdated: 4426,
+} as const;
 
 export const ERROR_STATUS = {
   validation: 400,
@@ -57,6 +67,7 @@ export const ERROR_STATUS = {
   already_decided: 409,
   limit_reached: 409,
   too_large: 413,
+  app_outdated: 426,
   rate_limited: 429,
   server_fault: 500,
 } as const;

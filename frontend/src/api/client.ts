@@ -1,6 +1,13 @@
-import { ERROR_STATUS, type ApiResponse, type ChangeSet } from '@aile-panosu/core';
-import axios, { type AxiosResponse } from 'axios';
+import {
+  API_VERSION,
+  API_VERSION_HEADER,
+  ERROR_STATUS,
+  type ApiResponse,
+  type ChangeSet,
+} from '@aile-panosu/core';
+import axios from 'axios';
 import { serverAddress, serverAddressProblem } from '../config/server';
+import { decodeChangeSet, decodeResponse, isApiResponse } from './decode';
 import { RequestError, hasErrorCode } from './requestError';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
@@ -12,6 +19,7 @@ interface ClientHooks {
   token: () => string | null;
   hasNetwork: () => boolean;
   onContact: (hasReachedServer: boolean) => void;
+  onVersionCheck: (isOutdated: boolean) => void;
   onUnauthorized: () => void;
   /** Sends an edit, and merges its reply into the cache. */
   applyEdit: (send: () => Promise<ChangeSet>) => Promise<void>;
@@ -25,19 +33,11 @@ export function configureClient(appHooks: ClientHooks): void {
 
 const http = axios.create({
   baseURL: serverAddress,
+  headers: { [API_VERSION_HEADER]: API_VERSION },
   timeout: REQUEST_TIMEOUT_MS,
   transitional: { clarifyTimeoutError: true },
   validateStatus: () => true,
 });
-
-/** A proxy's error page or a hotel's sign-in page is no refusal: it must not roll a mark back. */
-function unwrap<Data>({ data: reply, status }: AxiosResponse<ApiResponse<Data> | null>): Data {
-  if (reply?.ok === true) return reply.data;
-  if (reply?.error && reply.error.code in ERROR_STATUS) {
-    throw new RequestError(reply.error.code, reply.error.fields);
-  }
-  throw new RequestError(status === ERROR_STATUS.rate_limited ? 'rate_limited' : 'server_fault');
-}
 
 export async function publicRequest<Data>(
   method: Method,
@@ -46,15 +46,17 @@ export async function publicRequest<Data>(
   headers?: Record<string, string>,
 ): Promise<Data> {
   if (serverAddressProblem || hooks?.hasNetwork() === false) throw new RequestError('offline');
-  const response = await http
+  const { status, data: body } = await http
     .request<ApiResponse<Data> | null>({ method, url, data, headers })
     .catch((error: unknown) => {
       hooks?.onContact(false);
       const isTimeout = axios.isAxiosError(error) && error.code === 'ETIMEDOUT';
       throw new RequestError(isTimeout ? 'timeout' : 'offline');
     });
-  hooks?.onContact(typeof response.data?.ok === 'boolean');
-  return unwrap(response);
+  const isFromServer = isApiResponse(body);
+  hooks?.onContact(isFromServer);
+  if (isFromServer) hooks?.onVersionCheck(status === ERROR_STATUS.app_outdated);
+  return decodeResponse(status, body);
 }
 
 /** Used alone only by a call that ends the sign-in, since its reply still counts after that. */
@@ -81,8 +83,12 @@ export function request<Data>(method: Method, url: string, body?: object): Promi
   });
 }
 
+export function requestChanges(method: Method, url: string, body?: object): Promise<ChangeSet> {
+  return request<ChangeSet>(method, url, body).then(decodeChangeSet);
+}
+
 /** Unlike a mark, an edit needs a connection. Its reply goes into the cache. */
 export async function sendEdit(method: Method, url: string, body?: object): Promise<void> {
   if (!hooks) throw new RequestError('unauthorized');
-  await hooks.applyEdit(() => request(method, url, body));
+  await hooks.applyEdit(() => requestChanges(method, url, body));
 }

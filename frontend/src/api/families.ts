@@ -1,5 +1,5 @@
 import type { ChangeSet, Family, FamilyDraft, OwnParent } from '@aile-panosu/core';
-import { request, sendEdit } from './client';
+import { request, requestChanges, sendEdit } from './client';
 
 export interface Membership {
   family: Family;
@@ -21,4 +21,4 @@ export const putFamily = (id: string, draft: FamilyDraft): Promise<void> =>
   sendEdit('PUT', `/families/${id}`, draft);
 
 export const getChanges = (since: number, isFirstSync: boolean): Promise<ChangeSet> =>
-  request('GET', `/sync?since=${since}${isFirstSync ? '&initial=true' : ''}`);
+  requestChanges('GET', `/sync?since=${since}${isFirstSync ? '&initial=true' : ''}`);

@@ -1,6 +1,7 @@
-import type { LiveMessage } from '@aile-panosu/core';
+import { API_VERSION, type LiveMessage } from '@aile-panosu/core';
 import { serverAddress } from '../config/server';
 import { REQUEST_TIMEOUT_MS } from './client';
+import { decodeLiveMessage } from './decode';
 
 interface LiveListener {
   onMessage: (message: LiveMessage) => void;
@@ -23,10 +24,11 @@ export function openLiveSocket(token: string, { onMessage, onClose }: LiveListen
   }
   const answerTimer = setTimeout(() => end(), REQUEST_TIMEOUT_MS);
 
-  socket.onopen = () => socket.send(JSON.stringify({ token }));
+  socket.onopen = () => socket.send(JSON.stringify({ token, apiVersion: API_VERSION }));
   socket.onmessage = ({ data }: MessageEvent<string>) => {
     clearTimeout(answerTimer);
-    onMessage(JSON.parse(data) as LiveMessage);
+    const message = decodeLiveMessage(data);
+    if (message) onMessage(message);
   };
   socket.onclose = ({ code }) => end(code);
   return disconnect;

@@ -1,6 +1,6 @@
-import type { ErrorCode } from '@aile-panosu/core';
+import type { ErrorCode, OrUnknown } from '@aile-panosu/core';
 
-export type RequestErrorCode = ErrorCode | 'offline' | 'timeout';
+export type RequestErrorCode = OrUnknown<ErrorCode> | 'offline' | 'timeout';
 
 /** What every failed call rejects with. */
 export class RequestError extends Error {

@@ -1,4 +1,4 @@
-import type { Area, Task } from '@aile-panosu/core';
+import { UNKNOWN, type Area, type Task } from '@aile-panosu/core';
 import pictureSets from './pictureSets.json';
 
 export interface NamedPicture {
@@ -13,5 +13,5 @@ export const AREA_PICTURES: Readonly<Record<Area, string>> = pictureSets.areas;
 
 /** Every task has a picture, so that a child who cannot read never meets an empty tile. */
 export function pictureOf({ icon, area }: Pick<Task, 'icon' | 'area'>): string {
-  return icon || AREA_PICTURES[area];
+  return icon || (area === UNKNOWN ? '🌟' : AREA_PICTURES[area]);
 }

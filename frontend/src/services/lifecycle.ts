@@ -66,6 +66,7 @@ async function open(): Promise<void> {
     token: () => useAccountStore.getState().token,
     hasNetwork: () => useConnectionStore.getState().hasNetwork,
     onContact: setServerReachable,
+    onVersionCheck: (isOutdated) => useConnectionStore.setState({ isOutdated }),
     onUnauthorized: () => void endSession(),
     applyEdit,
   });

@@ -1,4 +1,4 @@
-/** Raise it with any change to a stored shape, and teach `decode` to read the older ones. */
+/** Raise it when a stored shape does more than gain a field, and teach `decode` the older ones. */
 const FORMAT_VERSION = 1;
 
 export function encode(value: unknown): string {

@@ -1,5 +1,6 @@
-import type { Day, FamilyCache } from '@aile-panosu/core';
+import { buildLists, groupByDay, type Day, type FamilyCache } from '@aile-panosu/core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { DECODER_FINGERPRINT, decodeRows } from '../api/decode';
 import { decode, encode } from './format';
 import { eraseRecords, keysUnder, textsUnder } from './records';
 
@@ -20,17 +21,31 @@ function split(text: string): string[] {
   return [text.slice(0, end), ...split(text.slice(end))];
 }
 
+/**
+ * Another version of the app wrote it, and may have left rows out. It shows as it is until the next
+ * sync, which finds an epoch that no server has, and so reads the family afresh.
+ */
+function upgradeCache(cache: FamilyCache): FamilyCache {
+  const lists = buildLists((kind) => decodeRows(kind, cache.lists[kind]));
+  const days = groupByDay(decodeRows('instances', Object.values(cache.days).flat()));
+  return { ...cache, epoch: '', lists, days };
+}
+
 /** Each part starts with a line that names its write, so that parts of two writes are never joined. */
 export async function readCache(): Promise<StoredCache | null> {
   const parts = await textsUnder(PREFIX);
   const stamp = `${parts[0]?.split('\n', 1)[0]}\n`;
   const ofOneWrite = parts.filter((part) => part.startsWith(stamp));
-  return decode<StoredCache>(ofOneWrite.map((part) => part.slice(stamp.length)).join(''));
+  const text = ofOneWrite.map((part) => part.slice(stamp.length)).join('');
+  const stored = decode<StoredCache & { decoder?: string }>(text);
+  if (!stored || stored.decoder === DECODER_FINGERPRINT) return stored;
+  return { ...stored, cache: upgradeCache(stored.cache) };
 }
 
 export async function writeCache(stored: StoredCache): Promise<void> {
   const stamp = `${stored.cache.cursor}@${Date.now()}\n`;
-  const parts = split(encode(stored)).map((part, index): [string, string] => [
+  const text = encode({ ...stored, decoder: DECODER_FINGERPRINT });
+  const parts = split(text).map((part, index): [string, string] => [
     PREFIX + String(index).padStart(3, '0'),
     stamp + part,
   ]);

@@ -7,12 +7,15 @@ interface ConnectionState {
   isOnline: boolean;
   /** The live socket is signed in. */
   isLive: boolean;
+  /** The server's last answer was that it no longer serves this app. */
+  isOutdated: boolean;
 }
 
 export const useConnectionStore = create<ConnectionState>(() => ({
   hasNetwork: true,
   isOnline: true,
   isLive: false,
+  isOutdated: false,
 }));
 
 export function setServerReachable(hasReachedServer: boolean): void {

@@ -1,12 +1,13 @@
-import type { Area, Slot } from '@aile-panosu/core';
+import type { Area, OrUnknown, Slot } from '@aile-panosu/core';
 import { PASTELS } from './palette';
 
-export const AREA_COLORS: Record<Area, string> = {
+export const AREA_COLORS: Record<OrUnknown<Area>, string> = {
   responsibility: PASTELS.orange,
   selfcare: PASTELS.sky,
   social: PASTELS.pink,
   academic: PASTELS.lavender,
   physical: PASTELS.green,
+  unknown: PASTELS.yellow,
 };
 
 export const SLOT_ICONS = {
@@ -14,4 +15,5 @@ export const SLOT_ICONS = {
   noon: 'sunny',
   evening: 'home',
   night: 'moon',
-} as const satisfies Record<Slot, string>;
+  unknown: 'time',
+} as const satisfies Record<OrUnknown<Slot>, string>;

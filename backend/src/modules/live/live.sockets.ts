@@ -1,10 +1,11 @@
 import type { Server } from 'node:http';
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { LIVE_CLOSE_CODES, type LiveMessage } from '@aile-panosu/core';
+import { LIVE_CLOSE_CODES, type ErrorCode, type LiveMessage } from '@aile-panosu/core';
 import { MemoryStore, type Options } from 'express-rate-limit';
 import { WebSocketServer, type WebSocket } from 'ws';
 import { z } from 'zod';
 import type { Backend } from '../../context';
+import { requireSupportedVersion } from '../../middleware/apiVersion';
 import { HttpError } from '../../utils/httpError';
 import { logFault } from '../../utils/log';
 import { authenticate } from '../accounts/sessions.service';
@@ -17,11 +18,11 @@ const HEARTBEAT_MS = 30_000;
 const MAX_MESSAGE_BYTES = 1024;
 const CLOSE_CODES = { goingAway: 1001, tooSlow: 1008, fault: 1011, tooOften: 1013 } as const;
 
-const handshakeSchema = z.object({ token: z.string() });
+const handshakeSchema = z.object({ token: z.string(), apiVersion: z.unknown().optional() });
 
-function readToken(handshake: string): string {
+function parseHandshake(handshake: string): z.infer<typeof handshakeSchema> {
   try {
-    return handshakeSchema.parse(JSON.parse(handshake)).token;
+    return handshakeSchema.parse(JSON.parse(handshake));
   } catch {
     throw new HttpError('unauthorized');
   }
@@ -45,7 +46,8 @@ export function serveLiveSockets(
   signIns.init(signInRate as Options);
 
   async function signInSocket(socket: WebSocket, handshake: string): Promise<void> {
-    const token = readToken(handshake);
+    const { token, apiVersion } = parseHandshake(handshake);
+    requireSupportedVersion(apiVersion);
     const caller = await authenticate(backend, token);
     const { totalHits } = await signIns.increment(caller.userId);
     if (totalHits > signInRate.limit) socket.close(CLOSE_CODES.tooOften);
@@ -60,12 +62,9 @@ export function serveLiveSockets(
   }
 
   function rejectSocket(socket: WebSocket, error: unknown): void {
-    if (
-      error instanceof HttpError &&
-      (error.code === 'unauthorized' || error.code === 'no_family')
-    ) {
-      return socket.close(LIVE_CLOSE_CODES[error.code]);
-    }
+    const closeCodes: Partial<Record<ErrorCode, number>> = LIVE_CLOSE_CODES;
+    const code = error instanceof HttpError && closeCodes[error.code];
+    if (code) return socket.close(code);
     logFault(backend.log, error, 'a live sign-in');
     socket.close(CLOSE_CODES.fault);
   }

@@ -1,7 +1,9 @@
 import {
+  AREAS,
   EMPTY_TALLY,
   moveBalance,
   tallyOf,
+  type Area,
   type Day,
   type Streaks,
   type Tally,
@@ -22,6 +24,11 @@ interface InstanceChanges {
   after?: InstanceRecord[];
 }
 
+function countDone(instances: InstanceRecord[], area: Area): number {
+  return instances.filter((instance) => instance.status === 'done' && instance.area === area)
+    .length;
+}
+
 /** Brings a child's balance, counts, streaks and badges in step with their instances. */
 export async function recordProgress(
   change: FamilyChange,
@@ -29,19 +36,18 @@ export async function recordProgress(
   { from, before = [], after = [] }: InstanceChanges,
 ): Promise<void> {
   const shifts = new Map<Day, Tally>();
-  const totals: Partial<ChildRecord> = moveBalance(child, before, after);
-
-  function count(instance: InstanceRecord, sign: 1 | -1): void {
+  function shiftTally(instance: InstanceRecord, sign: 1 | -1): void {
     if (isHidden(instance)) return;
-    const { date, status, area } = instance;
+    const { date } = instance;
     shifts.set(date, addTallies(shifts.get(date) ?? EMPTY_TALLY, tallyOf([instance]), sign));
-    if (status !== 'done') return;
-    const counter = `${area}Done` as const;
-    totals[counter] = (totals[counter] ?? child[counter]) + sign;
   }
+  for (const instance of before) shiftTally(instance, -1);
+  for (const instance of after) shiftTally(instance, 1);
 
-  for (const instance of before) count(instance, -1);
-  for (const instance of after) count(instance, 1);
+  const totals = moveBalance(child, before, after);
+  for (const area of AREAS) {
+    totals[`${area}Done`] += countDone(after, area) - countDone(before, area);
+  }
 
   const bestStreak = await recomputeStreaks(change, child.id, from, shifts);
   const updated = await updateRow(change, 'children', child, totals);

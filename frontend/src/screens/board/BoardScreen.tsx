@@ -6,6 +6,7 @@ import { IconButton } from '../../components/buttons/IconButton';
 import { PillButton } from '../../components/buttons/PillButton';
 import { Callout } from '../../components/feedback/Callout';
 import { NoChildrenYet } from '../../components/feedback/NoChildrenYet';
+import { UpdatePrompt } from '../../components/feedback/UpdatePrompt';
 import { Page } from '../../components/layout/Page';
 import { Row } from '../../components/layout/Stack';
 import { useRoster, useToday } from '../../hooks/data';
@@ -40,6 +41,7 @@ function FamilyBoard(): ReactElement {
   const today = useToday();
   const children = useRoster();
   const isOnline = useConnectionStore((state) => state.isOnline);
+  const isOutdated = useConnectionStore((state) => state.isOutdated);
   const [{ childId, slot }, setFilter] = useState(NO_FILTER);
   const chosen = children.find(({ id }) => id === childId);
   const filter = { childId: chosen?.id ?? null, slot };
@@ -67,7 +69,13 @@ function FamilyBoard(): ReactElement {
       actions={actions}
       controls={<BoardFilters filter={filter} onChange={setFilter} />}
       // Below the list, so that a signal that comes and goes never moves a row under a thumb.
-      footer={!isOnline && <Callout icon="cloud-offline" text={t('board.offline')} />}
+      footer={
+        isOnline ? (
+          isOutdated && <UpdatePrompt />
+        ) : (
+          <Callout icon="cloud-offline" text={t('board.offline')} />
+        )
+      }
     >
       <WelcomeBack otherwise={<YesterdayStrip />} />
       <WaitingClaims {...filter} />

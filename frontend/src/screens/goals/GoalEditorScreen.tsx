@@ -1,6 +1,7 @@
 import { fieldRules, type Child, type Goal } from '@aile-panosu/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { restoreUnknownValues } from '../../api/decode';
 import { removeGoal } from '../../api/goals';
 import { DeleteButton } from '../../components/buttons/DeleteButton';
 import { NotFoundPage } from '../../components/feedback/NotFoundPage';
@@ -34,7 +35,7 @@ function GoalForm({ child, goal }: { child: Child; goal?: Goal }): ReactElement 
   );
   const [save] = useState(() => goalSaverFor(goalId, initial.steps));
   const form = useEditor(initial, ({ steps, ...draft }) =>
-    save({ ...draft, childId: child.id }, steps),
+    save({ ...restoreUnknownValues(draft, goal), childId: child.id }, steps),
   );
   useStoredValues(form, goal && { title: goal.title, period: goal.period, endDate: goal.endDate });
 

@@ -1,7 +1,8 @@
-import { fieldRules, NOTE_TYPES, type Child, type Note } from '@aile-panosu/core';
+import { fieldRules, NOTE_TYPES, UNKNOWN, type Child, type Note } from '@aile-panosu/core';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { restoreUnknownValues } from '../../api/decode';
 import { removeNote, saveNote } from '../../api/notes';
 import { DeleteButton } from '../../components/buttons/DeleteButton';
 import { Panel } from '../../components/cards/Panel';
@@ -43,13 +44,14 @@ function NoteForm({ child, note }: { child: Child; note?: Note }): ReactElement 
 
   const form = useEditor(values, async (typed) => {
     if (typed.consents) await consent.give();
-    await saveNote(note?.id ?? draftId(), {
+    const draft = {
       childId: child.id,
       type: typed.type,
       text: typed.text,
       date: instantOf(typed),
       remind: typed.remind && typed.type === 'appointment',
-    });
+    };
+    await saveNote(note?.id ?? draftId(), restoreUnknownValues(draft, note));
   });
   useStoredValues(form, note && values);
   const { control, submit, leave } = form;
@@ -71,7 +73,7 @@ function NoteForm({ child, note }: { child: Child; note?: Note }): ReactElement 
         control={control}
         name="text"
         label={t('notes.text')}
-        placeholder={t(`notes.examples.${type}`)}
+        placeholder={type === UNKNOWN ? undefined : t(`notes.examples.${type}`)}
         hint={t('childEditor.noteHint')}
         rule={fieldRules.note}
         multiline

@@ -1,6 +1,7 @@
 import { AREAS, fieldRules, SLOTS, type Task } from '@aile-panosu/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { restoreUnknownValues } from '../../api/decode';
 import { removeTask, saveTasks } from '../../api/tasks';
 import { childChoiceOf } from '../../components/buttons/ChildChips';
 import { DeleteButton } from '../../components/buttons/DeleteButton';
@@ -56,7 +57,10 @@ function TaskForm({ task, values }: { task?: Task; values: TaskValues }): ReactE
   const [initial] = useState(values);
   const form = useEditor(initial, async (typed) => {
     await saveTasks(
-      draftsOf(typed).map((draft) => ({ ...draft, id: task?.id ?? idFor(draft.childId) })),
+      draftsOf(typed).map((draft) => ({
+        ...restoreUnknownValues(draft, task),
+        id: task?.id ?? idFor(draft.childId),
+      })),
     );
     showToast(t('taskEditor.saved'));
   });

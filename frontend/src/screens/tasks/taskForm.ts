@@ -1,7 +1,6 @@
 import {
   EVERY_DAY,
   parseWholeNumber,
-  type Area,
   type Slot,
   type Task,
   type TaskDraft,
@@ -12,20 +11,21 @@ export interface TaskValues {
   childIds: string[];
   title: string;
   icon: string;
-  area: Area;
+  area: Task['area'];
   points: string;
-  slot: Slot;
+  slot: Task['slot'];
   weekdays: number[];
   reminds: boolean;
   reminderTime: string;
   active: boolean;
 }
 
-export const USUAL_REMINDER_TIMES: Record<Slot, string> = {
+export const USUAL_REMINDER_TIMES: Record<Task['slot'], string> = {
   morning: '07:30',
   noon: '13:00',
   evening: '18:30',
   night: '20:30',
+  unknown: '18:30',
 };
 
 export function valuesOfTask({

@@ -24,7 +24,7 @@ function onMessage(message: LiveMessage): void {
   setServerReachable(true);
   if (message.type === 'changes') {
     applyChanges(message.data).catch(ignoreRequestError);
-  } else if (message.type === 'ready') {
+  } else {
     backoff.reset();
     useConnectionStore.setState({ isLive: true });
     // Even an equal cursor proves nothing: the server may be back with another epoch.
@@ -36,10 +36,8 @@ function onMessage(message: LiveMessage): void {
 function onClose(code?: number): void {
   useConnectionStore.setState({ isLive: false });
   backoff.retryLater();
-  // The answer ends the sign-in or the membership, and with it this connection.
-  if (code === LIVE_CLOSE_CODES.unauthorized || code === LIVE_CLOSE_CODES.no_family) {
-    void refreshOwnParent();
-  }
+  // A call meets the same refusal, and acts on it.
+  if (Object.values(LIVE_CLOSE_CODES).some((known) => known === code)) void refreshOwnParent();
 }
 
 function connect(): void {

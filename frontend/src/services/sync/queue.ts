@@ -18,6 +18,7 @@ const RETRYABLE: RequestErrorCode[] = [
   'rate_limited',
   'server_fault',
   'unauthorized',
+  'app_outdated',
 ];
 
 /** Every mark that this sign-in has queued, so that none is taken from storage a second time. */

@@ -14,6 +14,6 @@ export function clearServerQueries(): void {
 export async function readInstances(childId: string, from: Day, to: Day): Promise<TaskInstance[]> {
   const fits = daysBetween(from, to) < LIMITS.instanceRangeDays;
   const end = fits ? to : shiftDay(from, LIMITS.instanceRangeDays - 1);
-  const { instances } = await getInstances(childId, { from, to: end });
+  const instances = await getInstances(childId, { from, to: end });
   return fits ? instances : [...instances, ...(await readInstances(childId, shiftDay(end, 1), to))];
 }

@@ -1,4 +1,4 @@
-import { slotsFrom, type Slot, type TaskEntry } from '@aile-panosu/core';
+import { slotsFrom, UNKNOWN, type OrUnknown, type Slot, type TaskEntry } from '@aile-panosu/core';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -14,11 +14,12 @@ import { isTeen, type ChildViewProps } from '../childView';
 import { DoneSoFar } from '../components/DoneSoFar';
 import { TaskTile, TeenTaskRow } from './TaskViews';
 
-const SLOT_PICTURES: Record<Slot, string> = {
+const SLOT_PICTURES: Record<OrUnknown<Slot>, string> = {
   morning: '🐓',
   noon: '☀️',
   evening: '🏡',
   night: '🌙',
+  unknown: '🌈',
 };
 const MIN_TILE_WIDTH = 160;
 const MAX_COLUMNS = 3;
@@ -71,7 +72,7 @@ export function TodayTasks(props: Props): ReactElement {
   // On a phone three exact thirds can round to more than the whole, and wrap.
   const cellWidth = `${99.99 / (isTeen(band) ? 1 : Math.max(1, columns))}%` as const;
 
-  const slots = slotsFrom(presentSlot).map((slot) => {
+  const slots = ([...slotsFrom(presentSlot), UNKNOWN] as const).map((slot) => {
     const inSlot = entries.filter(({ task }) => task.slot === slot);
     if (inSlot.length === 0) return null;
     return (

@@ -2,9 +2,9 @@ import {
   fieldRules,
   GOAL_PERIODS,
   suggestedEndDate,
+  UNKNOWN,
   type ValidationResult,
   type Day,
-  type GoalPeriod,
 } from '@aile-panosu/core';
 import type { ReactElement } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
@@ -15,6 +15,8 @@ import { FormField } from '../../../components/fields/FormField';
 import { useField } from '../../../components/fields/useField';
 import { useToday } from '../../../hooks/data';
 import type { GoalValues } from '../goalForm';
+
+type Period = GoalValues['period'];
 
 interface Props {
   form: UseFormReturn<GoalValues>;
@@ -30,15 +32,17 @@ export function GoalDateFields({ form, initial }: Props): ReactElement {
     value: period,
     onChange,
     frame,
-  } = useField<GoalValues, GoalPeriod>({
+  } = useField<GoalValues, Period>({
     control,
     name: 'period',
     label: t('goals.period'),
   });
-  const endOf = (chosen: GoalPeriod): Day =>
-    chosen === initial.period ? initial.endDate : suggestedEndDate(chosen, today);
+  const endOf = (chosen: Period): Day =>
+    chosen === initial.period || chosen === UNKNOWN
+      ? initial.endDate
+      : suggestedEndDate(chosen, today);
 
-  function choosePeriod(chosen: GoalPeriod): void {
+  function choosePeriod(chosen: Period): void {
     if (getValues('endDate') === endOf(period)) setValue('endDate', endOf(chosen));
     onChange(chosen);
   }

@@ -1,4 +1,4 @@
-import { formatDay, type Note, type NoteType } from '@aile-panosu/core';
+import { formatDay, type Note } from '@aile-panosu/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,10 +16,11 @@ import { useNotes } from '../../../hooks/data';
 import { useZoneClock } from '../../../hooks/useZoneClock';
 import { sizes, PASTELS } from '../../../theme';
 
-const PICTURES: Record<NoteType, { emoji: string; color: string }> = {
+const PICTURES: Record<Note['type'], { emoji: string; color: string }> = {
   observation: { emoji: '🔎', color: PASTELS.yellow },
   appointment: { emoji: '🩺', color: PASTELS.sky },
   behaviour: { emoji: '💬', color: PASTELS.pink },
+  unknown: { emoji: '📝', color: PASTELS.lavender },
 };
 
 export function NoteList({ childId }: { childId: string }): ReactElement {

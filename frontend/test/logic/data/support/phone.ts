@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import * as core from '@aile-panosu/core';
 import axios from 'axios';
 import { onTestFinished, vi } from 'vitest';
 import { createMemoryNotifier } from './memoryNotifier';
@@ -102,6 +103,8 @@ export function createPhone(serverUrl, traits = {}) {
     hasNetwork: true,
     clockErrorMs: 0,
     timeZone: 'Europe/Istanbul',
+    /** Takes the place of constants in `core`, which makes the app one of another version. */
+    release: {},
     ...traits,
 
     /** Starts the app. One that is running dies first, with no chance to tidy up. */
@@ -116,6 +119,7 @@ export function createPhone(serverUrl, traits = {}) {
       axios.defaults.adapter = phone.wire.adapter;
       const standIns = { ...storageStandIns(phone, run), ...deviceStandIns(phone, run) };
       for (const [path, standIn] of Object.entries(standIns)) vi.doMock(path, () => standIn);
+      vi.doMock('@aile-panosu/core', () => ({ ...core, ...phone.release }));
       phone.app = {};
       for (const path of APP_MODULES) Object.assign(phone.app, await import(`${SOURCE}/${path}`));
       await phone.app.initApp();

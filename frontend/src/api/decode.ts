@@ -1,0 +1,118 @@
+import {
+  ALL_KINDS,
+  API_VERSION,
+  AREAS,
+  BADGE_KEYS,
+  ERROR_STATUS,
+  GOAL_PERIODS,
+  INSTANCE_STATUSES,
+  NOTE_TYPES,
+  PARENT_ROLES,
+  REDEMPTION_STATUSES,
+  SLOTS,
+  UNKNOWN,
+  type ApiResponse,
+  type ChangeSet,
+  type ErrorCode,
+  type LiveMessage,
+  type RowKind,
+  type RowTypes,
+  type WithUnknownValues,
+} from '@aile-panosu/core';
+import { RequestError } from './requestError';
+
+// The server may be newer than the app. Past this file, every value is one that the types name.
+
+const KNOWN = {
+  area: AREAS,
+  slot: SLOTS,
+  badge: BADGE_KEYS,
+  noteType: NOTE_TYPES,
+  goalPeriod: GOAL_PERIODS,
+  parentRole: PARENT_ROLES,
+  instanceStatus: INSTANCE_STATUSES,
+  redemptionStatus: REDEMPTION_STATUSES,
+};
+
+/** Differs between two apps where one of them reads something that the other leaves out. */
+export const DECODER_FINGERPRINT = [API_VERSION, ALL_KINDS, ...Object.values(KNOWN)].join(';');
+
+/** Their statuses say nothing about the call itself, whatever code comes with them. */
+const GENERAL_ERRORS: ErrorCode[] = ['unauthorized', 'app_outdated', 'rate_limited'];
+
+/** False for a proxy's error page or a hotel's sign-in page, which must not roll a mark back. */
+export function isApiResponse<Data>(body: ApiResponse<Data> | null): body is ApiResponse<Data> {
+  return body?.ok === true || (body?.ok === false && typeof body.error?.code === 'string');
+}
+
+export function decodeResponse<Data>(status: number, body: ApiResponse<Data> | null): Data {
+  if (!isApiResponse(body)) {
+    throw new RequestError(status === ERROR_STATUS.rate_limited ? 'rate_limited' : 'server_fault');
+  }
+  if (body.ok) return body.data;
+  const { code, fields } = body.error;
+  if (Object.keys(ERROR_STATUS).includes(code)) throw new RequestError(code, fields);
+  if (status >= 500) throw new RequestError('server_fault');
+  const general = GENERAL_ERRORS.find((known) => ERROR_STATUS[known] === status);
+  throw new RequestError(general ?? UNKNOWN, fields);
+}
+
+const isIn = (known: readonly unknown[], value: unknown): boolean => known.includes(value);
+
+function orUnknown<Row extends WithUnknownValues>(
+  row: Row,
+  field: keyof Row,
+  known: readonly string[],
+): Row {
+  if (isIn(known, row[field])) return row;
+  // A stored row is decoded a second time, and keeps what the server first sent.
+  return { ...row, [field]: UNKNOWN, unknownValues: { [field]: row[field], ...row.unknownValues } };
+}
+
+/** An edit of a row, with the server's own value in each field that is still `UNKNOWN`. */
+export function restoreUnknownValues<Draft extends object>(
+  draft: Draft,
+  row?: WithUnknownValues,
+): Draft {
+  const untouched = Object.entries(row?.unknownValues ?? {}).filter(
+    ([field]) => Reflect.get(draft, field) === UNKNOWN,
+  );
+  return { ...draft, ...Object.fromEntries(untouched) };
+}
+
+/** Null leaves the row out. Fields that the app does not know pass through. */
+const ROW_DECODERS: { [Kind in RowKind]?: (row: RowTypes[Kind]) => RowTypes[Kind] | null } = {
+  parents: (row) => (isIn(KNOWN.parentRole, row.role) ? row : { ...row, role: 'partner' }),
+  tasks: (row) => orUnknown(orUnknown(row, 'slot', KNOWN.slot), 'area', KNOWN.area),
+  instances: (row) => {
+    const nearestStatus = row.doneAt === null ? 'pending' : 'done';
+    const status = isIn(KNOWN.instanceStatus, row.status) ? row.status : nearestStatus;
+    return { ...row, status, area: isIn(KNOWN.area, row.area) ? row.area : UNKNOWN };
+  },
+  redemptions: (row) => (isIn(KNOWN.redemptionStatus, row.status) ? row : null),
+  badges: (row) => (isIn(KNOWN.badge, row.badgeKey) ? row : null),
+  notes: (row) => orUnknown(row, 'type', KNOWN.noteType),
+  goals: (row) => orUnknown(row, 'period', KNOWN.goalPeriod),
+};
+
+export function decodeRows<Kind extends RowKind>(
+  kind: Kind,
+  rows: RowTypes[Kind][] = [],
+): RowTypes[Kind][] {
+  const decodeRow = ROW_DECODERS[kind];
+  return decodeRow ? rows.map(decodeRow).filter((row) => row !== null) : rows;
+}
+
+/** Leaves out the kinds of row that the app does not know. */
+export function decodeChangeSet(changes: ChangeSet): ChangeSet {
+  const lists = ALL_KINDS.map((kind) => [kind, decodeRows(kind, changes.rows[kind])] as const);
+  const removed = changes.removed.filter(({ kind }) => isIn(ALL_KINDS, kind));
+  return { ...changes, rows: Object.fromEntries(lists), removed };
+}
+
+/** Null for a type of message that the app does not know. */
+export function decodeLiveMessage(text: string): LiveMessage | null {
+  const message = JSON.parse(text) as LiveMessage;
+  if (message.type === 'changes') return { ...message, data: decodeChangeSet(message.data) };
+  return message.type === 'ready' ? message : null;
+}
