@@ -42,9 +42,9 @@ test('a new password sends the other phones back to sign-in, by socket or by 401
   world,
 }) => {
   const parent = await world.founder();
-  const phone = await world.phoneOf(parent);
-  const listening = await world.phoneOf(parent);
-  const away = await world.phoneOf(parent);
+  const phone = await world.signedInPhoneOf(parent);
+  const listening = await world.signedInPhoneOf(parent);
+  const away = await world.signedInPhoneOf(parent);
   await away.goOffline();
 
   await tab(phone, 'Ayarlar').click();

@@ -46,7 +46,7 @@ test('two new parents set up, tick, spend, and find it all after a server restar
   for (const phone of [first, second]) await expectBalance(phone, 'Elif', 5);
 
   await world.server.restart();
-  const newPhone = await world.phoneOf({ credentials: accountOf('mehmet') });
+  const newPhone = await world.signedInPhoneOf({ credentials: accountOf('mehmet') });
   await expect(taskRow(newPhone, 'Odanı topla')).toBeChecked();
   await expectBalance(newPhone, 'Elif', 5);
 });

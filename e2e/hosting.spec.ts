@@ -75,9 +75,9 @@ for (const signedIn of ['before', 'after']) {
   }) => {
     const { server } = world;
     const { parent, child } = await startWithOneTask(world);
-    const earlyPhone = signedIn === 'before' && (await world.phoneOf(parent));
+    const earlyPhone = signedIn === 'before' && (await world.signedInPhoneOf(parent));
     expect(await server.run('backup', 'backup.sqlite')).toMatchObject({ code: 0 });
-    const phone = earlyPhone || (await world.phoneOf(parent));
+    const phone = earlyPhone || (await world.signedInPhoneOf(parent));
 
     const later = await addRow(parent, 'tasks', { childId: child.id, title: 'Oku', points: 3 });
     await world.mark(parent, later, FIRST_DAY);

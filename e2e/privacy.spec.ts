@@ -134,7 +134,7 @@ test("withdrawing consent erases one's own notes, and a purge the whole child", 
 
 test('check 12: a sole founder erases all, and signs in to Family Setup', async ({ world }) => {
   const { founder } = await addFamily(world);
-  const phones = [await world.phoneOf(founder), await world.phoneOf(founder)];
+  const phones = [await world.signedInPhoneOf(founder), await world.signedInPhoneOf(founder)];
   const [phone] = phones;
   await openSetting(phone, 'Verilerimi sil');
   await expect(text(phone, 'Ailedeki tek ebeveyn sizsiniz.')).toBeVisible();
@@ -160,7 +160,7 @@ test('a founder who leaves takes their name, notes and login, and the partner ke
 }) => {
   const { founder } = await addFamily(world);
   const staying = await world.phoneOf(await signUpPartner(founder));
-  const leaving = await world.phoneOf(founder);
+  const leaving = await world.signedInPhoneOf(founder);
   await expectEverywhere(NOTE, world, [staying, leaving]);
 
   await openSetting(leaving, 'Verilerimi sil');

@@ -102,7 +102,7 @@ test('sign-out warns about unsent marks, and the next sign-in opens the Board', 
 }) => {
   const parent = await world.founder();
   const task = await addRow(parent, 'tasks', { childId: (await addRow(parent, 'children')).id });
-  const phone = await world.phoneOf(parent);
+  const phone = await world.signedInPhoneOf(parent);
   const sheet = phone.getByRole('dialog');
   await expect(taskRow(phone, task.title)).toBeVisible();
   await phone.goOffline();

@@ -1,5 +1,5 @@
 import { buildSync } from 'esbuild';
-import { readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { brotliCompressSync, gzipSync } from 'node:zlib';
 import { runStep } from './run';
@@ -41,9 +41,10 @@ function precompress(folder: string): void {
 }
 
 console.log('Building the server.');
-buildSync({
+const { outputFiles } = buildSync({
   entryPoints: ['backend/src/main.ts'],
   outfile: 'dist/server.js',
+  write: false,
   bundle: true,
   platform: 'node',
   format: 'esm',
@@ -55,6 +56,11 @@ buildSync({
 const require = requireFrom(import.meta.url);`,
   },
 });
+mkdirSync('dist', { recursive: true });
+for (const { path, text } of outputFiles) {
+  // Tests may be starting it while `npm pack` builds it again.
+  if (!existsSync(path) || readFileSync(path, 'utf8') !== text) writeFileSync(path, text);
+}
 
 if (lastChangeIn(WEB_FINISHED) < Math.max(...WEB_SOURCES.map(lastChangeIn))) {
   runStep(

@@ -1,4 +1,6 @@
+import { concurrently } from 'concurrently';
 import { spawnSync } from 'node:child_process';
+import { availableParallelism } from 'node:os';
 
 /** Expo's commands then ask no outside host for anything and read no developer's `.env`. */
 const QUIET_EXPO = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_NO_DOTENV: '1' };
@@ -9,4 +11,14 @@ export function runStep(title: string, command: string, environment: NodeJS.Proc
   const env = { ...process.env, ...QUIET_EXPO, ...environment };
   const { status } = spawnSync(command, { shell: true, stdio: 'inherit', env });
   if (status !== 0) process.exit(status ?? 1);
+}
+
+/** Starts the commands in order, a few at a time. Each runs to its end, and any failure counts. */
+export async function runSideBySide(commands: Record<string, string>): Promise<void> {
+  const { result } = concurrently(
+    Object.entries(commands).map(([name, command]) => ({ name, command, env: QUIET_EXPO })),
+    // Most of them start workers of their own.
+    { maxProcesses: Math.max(2, availableParallelism() - 1), timings: true },
+  );
+  await result.catch(() => (process.exitCode = 1));
 }

@@ -17,14 +17,32 @@ const inIstanbul = (day: string, time: string) => `${day}T${time}+03:00`;
 /** A browser with its own storage and its own line to the server. */
 export type Phone = Page & Record<'goOffline' | 'goOnline' | 'restart', () => Promise<void>>;
 
+/** A stored sign-in of format 1, which every release opens. */
+function storageStateOf(origin: string, { token, parent: { childModePinHash, ...parent } }) {
+  const values = { 'aile.token': token, 'aile.pinHash': childModePinHash, 'aile.parent': parent };
+  const localStorage = Object.entries(values).map(([name, value]) => ({
+    name,
+    value: JSON.stringify({ version: 1, value }),
+  }));
+  return { cookies: [], origins: [{ origin, localStorage }] };
+}
+
+async function waitForBoard(phone: Phone) {
+  await expect(tab(phone, 'Pano')).toBeVisible();
+  await expect(phone.getByRole('progressbar')).toBeHidden();
+  return phone;
+}
+
 async function createWorld(browser: Browser, settings: object) {
   const server = await startBuiltServer(inIstanbul(FIRST_DAY, '18:00'), settings);
   const phones = [];
 
-  async function openPhone(path = '/', options = {}): Promise<Phone> {
+  async function openPhone(path = '/', { session, ...options } = {}): Promise<Phone> {
     const line = await openPhoneLine(server.url);
+    const baseURL = options.baseURL ?? line.url;
     const context = await browser.newContext({
-      baseURL: line.url,
+      baseURL,
+      storageState: session && storageStateOf(baseURL, session),
       reducedMotion: 'reduce',
       ...options,
     });
@@ -60,13 +78,17 @@ async function createWorld(browser: Browser, settings: object) {
     mark: (parent, task, day: string, status = 'done') =>
       sendMark(parent, task.id, day, status, server.now().toISOString()),
 
-    /** A phone that shows this parent's Board. */
+    /** A phone that shows this parent's Board. It shares the API client's token. */
     async phoneOf(parent, options = {}) {
-      const phone = await openPhone('/', options);
+      const session = { token: parent.token, ...(await parent.get('/me')) };
+      return waitForBoard(await openPhone('/', { ...options, session }));
+    },
+
+    /** The same with a sign-in of its own, made through the form. */
+    async signedInPhoneOf(parent) {
+      const phone = await openPhone();
       await signInAs(phone, parent.credentials);
-      await expect(tab(phone, 'Pano')).toBeVisible();
-      await expect(phone.getByRole('progressbar')).toBeHidden();
-      return phone;
+      return waitForBoard(phone);
     },
 
     /** Moves the clocks of the server and of every phone. A phone notices when it restarts. */
