@@ -10,7 +10,7 @@ export class RequestError extends Error {
 
   constructor(code: RequestErrorCode, fields?: Record<string, string>) {
     super(code);
-    this.name = 'CallFailure';
+    this.name = 'RequestError';
     this.code = code;
     this.fields = fields;
   }

@@ -8,7 +8,7 @@ import { useSetupStore } from '../store/setupStore';
 import { NoFamilyNavigator, SignedOutNavigator } from './OnboardingNavigators';
 import { ParentNavigator } from './ParentNavigator';
 
-/** Exactly one tree is mounted. Child mode has no navigator, so no link or address leads out of it. */
+/** Exactly one is mounted. Child mode has no navigator, so no link or address leads out of it. */
 export function AppNavigator(): ReactElement {
   const isSignedIn = useAccountStore(({ parent }) => parent !== null);
   const hasFamily = useAccountStore(({ parent }) => Boolean(parent?.familyId));

@@ -20,7 +20,7 @@ function tapTimeOn({ markedAt, claimedAt, returnedAt }: TaskInstance): Instant {
   return new Date(Math.max(serverNow(), ...justAfter)).toISOString();
 }
 
-/** Shows a mark at once and sends it when it can. False, with a notice, where the rules refuse it. */
+/** Shows a mark at once and sends it when it can. False, with a toast, where the rules refuse it. */
 export function markInstance(instance: TaskInstance, status: MarkStatus): boolean {
   const { parent } = useAccountStore.getState();
   const { preview } = useViewStore.getState();

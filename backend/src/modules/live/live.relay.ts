@@ -28,7 +28,7 @@ export interface Relay extends Publisher {
 
 /**
  * What other processes are told. A change travels without its rows, as the empty set that follows
- * it: a phone sees that it is behind and asks `/sync`. So a notice is small and holds no family text.
+ * it: a phone sees that it is behind and asks `/sync`. So a message is small and holds no family text.
  */
 function forOtherProcesses(event: LiveEvent): LiveEvent[] {
   if (event.type === 'changes') {

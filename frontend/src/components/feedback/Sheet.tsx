@@ -16,7 +16,7 @@ interface Props {
 }
 
 /**
- * A dialog, open for as long as it is rendered. It covers notices, so it shows its own failures,
+ * A dialog, open for as long as it is rendered. It covers toasts, so it shows its own failures,
  * and iOS presents only one at a time, so it asks for no further confirmation.
  */
 export function Sheet({ title, onClose, children }: Props): ReactElement {

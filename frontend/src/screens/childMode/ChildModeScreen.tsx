@@ -6,7 +6,7 @@ import { ChildHome } from './components/ChildHome';
 import { ParentGate } from './components/ParentGate';
 import { AskFamilyPage } from './messages/AskFamilyPage';
 
-/** Whatever becomes of the child's page, the only way on is the parent's door. */
+/** Whatever becomes of the child's page, the only way on is the parent gate. */
 export function ChildModeScreen(): ReactElement {
   const child = useChild(useChildModeStore(({ childId }) => childId));
   const hasSynced = useHasSynced();

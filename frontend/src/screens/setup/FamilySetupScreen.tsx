@@ -15,7 +15,7 @@ export function FamilySetupScreen(): ReactElement {
 
   if (created) {
     return (
-      <OnboardingPage key="founded" title={t('setup.founded.title')} lead={created.name}>
+      <OnboardingPage key="created" title={t('setup.founded.title')} lead={created.name}>
         <InviteCodeCard code={created.inviteCode} explanation={t('setup.founded.explanation')} />
         <PillButton
           variant="soft"

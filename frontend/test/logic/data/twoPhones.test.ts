@@ -34,7 +34,7 @@ const serverRows = async ({ founder }) =>
 
 /** A call that may be refused, find no network, or wait for a reply that is held back. */
 function attempt(call) {
-  call.catch((error) => expect(error.name).toBe('CallFailure'));
+  call.catch((error) => expect(error.name).toBe('RequestError'));
   return settle();
 }
 

@@ -19,7 +19,7 @@ interface Props {
   onOpenGate: () => void;
 }
 
-/** One child's visit on one day. A wish or a piece of news covers the three parts while it lasts. */
+/** One child's visit on one day. A reward request or news covers the three parts while it lasts. */
 export function ChildHome({ child, today, onOpenGate }: Props): ReactElement {
   const band = ageBandOn(child.birthDate, today);
   const [part, setPart] = useState<ChildPart>('today');

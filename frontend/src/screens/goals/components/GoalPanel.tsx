@@ -72,7 +72,7 @@ export function GoalPanel({ goal, color }: { goal: Goal; color: string }): React
   );
 }
 
-/** The tick shows at once, and goes back with a notice where the server cannot be reached. */
+/** The tick shows at once, and goes back with a toast where the server cannot be reached. */
 function StepTick({ step: { id, ...step } }: { step: GoalStep }): ReactElement {
   const [wanted, setWanted] = useState(step.done);
   const tick = useAction(
