@@ -20,5 +20,7 @@ export async function runSideBySide(commands: Record<string, string>): Promise<v
     // Most of them start workers of their own.
     { maxProcesses: Math.max(2, availableParallelism() - 1), timings: true },
   );
+  // The library counts an interrupted command as one that passed.
+  process.once('SIGINT', () => (process.exitCode = 130));
   await result.catch(() => (process.exitCode = 1));
 }

@@ -37,11 +37,11 @@ export type AnyRow = RowTypes[RowKind];
 export const OWNER_FIELDS = { families: 'familyId', children: 'childId', goals: 'goalId' } as const;
 export type OwnerKind = keyof typeof OWNER_FIELDS;
 
-type OwnerOf<Row> = Row extends { goalId: unknown }
+type OwnerOf<Row> = Row extends { goalId: string }
   ? 'goals'
-  : Row extends { childId: unknown }
+  : Row extends { childId: string }
     ? 'children'
-    : Row extends { familyId: unknown }
+    : Row extends { familyId: string | null }
       ? 'families'
       : never;
 

@@ -9,8 +9,10 @@ import {
   NOTE_TYPES,
   PARENT_ROLES,
   REDEMPTION_STATUSES,
+  rowIdOf,
   SLOTS,
   UNKNOWN,
+  type AnyRow,
   type ApiResponse,
   type ChangeSet,
   type ErrorCode,
@@ -21,7 +23,7 @@ import {
 } from '@aile-panosu/core';
 import { RequestError } from './requestError';
 
-// The server may be newer than the app. Past this file, every value is one that the types name.
+// The server may be newer than the app. This file turns what it sends into what screens can show.
 
 const KNOWN = {
   area: AREAS,
@@ -105,8 +107,15 @@ export function decodeRows<Kind extends RowKind>(
 
 /** Leaves out the kinds of row that the app does not know. */
 export function decodeChangeSet(changes: ChangeSet): ChangeSet {
-  const lists = ALL_KINDS.map((kind) => [kind, decodeRows(kind, changes.rows[kind])] as const);
   const removed = changes.removed.filter(({ kind }) => isIn(ALL_KINDS, kind));
+  const lists = ALL_KINDS.map((kind) => {
+    const sent: AnyRow[] = changes.rows[kind] ?? [];
+    const kept = decodeRows(kind, sent);
+    // The cache may hold an earlier form of a row that is now left out.
+    const keptIds = new Set(kept.map(rowIdOf));
+    for (const id of sent.map(rowIdOf)) if (!keptIds.has(id)) removed.push({ kind, id });
+    return [kind, kept] as const;
+  });
   return { ...changes, rows: Object.fromEntries(lists), removed };
 }
 

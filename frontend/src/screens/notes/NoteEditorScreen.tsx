@@ -49,7 +49,7 @@ function NoteForm({ child, note }: { child: Child; note?: Note }): ReactElement 
       type: typed.type,
       text: typed.text,
       date: instantOf(typed),
-      remind: typed.remind && typed.type === 'appointment',
+      remind: typed.remind && (typed.type === 'appointment' || typed.type === UNKNOWN),
     };
     await saveNote(note?.id ?? draftId(), restoreUnknownValues(draft, note));
   });

@@ -95,6 +95,17 @@ describe('a value that the app lacks', () => {
     expect([phone.instanceOf(teeth).area, await serverBalance(founder)]).toEqual(['unknown', 10]);
   });
 
+  test('a request that moves on to such a status no longer waits', async () => {
+    const { phone, founder, child, teeth } = await familyWithPhone(
+      appWithout({ REDEMPTION_STATUSES: 'declined' }),
+    );
+    const [id, reward] = [randomUUID(), await addRow(founder, 'rewards', { cost: 4 })];
+    phone.mark(teeth);
+    await phone.app.requestReward({ id, rewardId: reward.id, childId: child.id });
+    await phone.app.decideRequest(id, 'decline');
+    expect([phone.view().redemptions, phone.balance()]).toEqual([[], 10]);
+  });
+
   test('in any other field, it is replaced or its row is left out', async () => {
     const { phone, founder, child, teeth, bed } = await familyWithPhone(
       appWithout({

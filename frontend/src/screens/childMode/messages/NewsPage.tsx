@@ -48,7 +48,7 @@ export function NewsPage({ child, band, news, onClose }: Props): ReactElement {
       picture={pictureFor(news, rewards, isPlain)}
       color={isFestive ? undefined : child.color}
       isFestive={isFestive}
-      title={t(`childMode.news.${isPlain ? 'sober' : 'bright'}.${news.kind}`)}
+      title={t(`childMode.news.${isPlain ? 'teen' : 'child'}.${news.kind}`)}
       sentence={sentence}
       answers={<ContinueButton onPress={onClose} />}
     >
