@@ -1,3 +1,4 @@
 import { defineProject } from 'vitest/config';
 
-export default defineProject({ test: { name: 'core', testTimeout: 60_000 } });
+// The code is pure, so test files can share a process.
+export default defineProject({ test: { name: 'core', isolate: false, testTimeout: 60_000 } });

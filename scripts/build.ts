@@ -2,7 +2,7 @@ import { buildSync } from 'esbuild';
 import { existsSync, mkdirSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { brotliCompressSync, gzipSync } from 'node:zlib';
-import { runStep } from './run';
+import { EXPO_EXPORT, runStep } from './run';
 
 const WEB_SOURCES = [
   'package-lock.json',
@@ -65,7 +65,7 @@ for (const { path, text } of outputFiles) {
 if (lastChangeIn(WEB_FINISHED) < Math.max(...WEB_SOURCES.map(lastChangeIn))) {
   runStep(
     'Building the web app. The first time takes about a minute.',
-    'npm exec --workspace frontend -- expo export --platform web --output-dir ../dist/web',
+    `${EXPO_EXPORT} --platform web --output-dir ../dist/web`,
     // The served app always talks to the address that it came from.
     { EXPO_PUBLIC_API_URL: '', ...DROP_UNUSED_CODE },
   );

@@ -5,6 +5,9 @@ import { availableParallelism } from 'node:os';
 /** Expo's commands then ask no outside host for anything and read no developer's `.env`. */
 const QUIET_EXPO = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_NO_DOTENV: '1' };
 
+/** Further workers save a few seconds, but take a third more work in all. */
+export const EXPO_EXPORT = 'npm exec --workspace frontend -- expo export --max-workers 1';
+
 /** Says what comes next and runs it. A command that fails ends the script. */
 export function runStep(title: string, command: string, environment: NodeJS.ProcessEnv = {}): void {
   console.log(`\n${title}`);

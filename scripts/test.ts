@@ -1,5 +1,5 @@
 import { installChromium } from './chromium';
-import { runSideBySide, runStep } from './run';
+import { EXPO_EXPORT, runSideBySide, runStep } from './run';
 
 installChromium();
 runStep('Building.', 'npm run --silent build');
@@ -8,10 +8,9 @@ await runSideBySide({
   browser: 'playwright test',
   // Each further worker would compile React Native again.
   native: 'npm exec --workspace frontend -- jest --runInBand',
+  // Hermes's compiler has no build for Linux on Arm, and the bundles are only a check.
+  bundles: `${EXPO_EXPORT} --platform android --platform ios --no-bytecode`,
   lint: 'npm run --silent lint',
   vitest: 'vitest run',
-  // Hermes's compiler has no build for Linux on Arm, and the bundles are only a check.
-  bundles:
-    'npm exec --workspace frontend -- expo export --platform android --platform ios --no-bytecode',
   types: 'npm run --silent typecheck',
 });
