@@ -9,6 +9,7 @@ import type { ApiRoute, Backend, SignedInRequest } from './context';
 import { createExpressApp } from './http/httpMessages';
 import { checkApiVersion } from './middleware/apiVersion';
 import { callerOf, requireSession } from './middleware/auth';
+import { checkClock } from './middleware/clock';
 import { handleErrors, notFound } from './middleware/errors';
 import { rateLimiter } from './middleware/rateLimits';
 import { logRequests } from './middleware/requestLog';
@@ -58,7 +59,7 @@ export function buildApp(backend: Backend, settings: Settings, webFolder?: strin
     isApiPath(request.path) ? next() : web(request, response, next),
   );
 
-  app.use(checkApiVersion);
+  app.use(checkApiVersion, checkClock(backend.log));
   PUBLIC_ROUTES.forEach(mount);
   app.use(requireSession(backend), rateLimiter('everyday', 'account', rateLimitFactor));
   SIGNED_IN_ROUTES.forEach(mount);

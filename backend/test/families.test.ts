@@ -104,10 +104,11 @@ describe('the time zone', () => {
     expect(summer).toMatchObject({ today: '2027-06-01', utcOffsetMinutes: -420 });
   });
 
-  test('moving west never takes today back, and undo stays open for the longer day', async () => {
+  test('moving west takes today back, and a tick of the day that was left can still be undone', async () => {
     const home = await setUpHousehold(server);
-    expect((await moveTo(home, 'America/Los_Angeles')).today).toBe(MON);
     const task = await home.earn(10);
+    expect((await moveTo(home, 'America/Los_Angeles')).today).toBe('2027-01-03');
+    expect(await home.statuses('2027-01-03', MON)).toEqual(['pending', 'done']);
     setClock(MON, '23:00');
     await home.mark(task, MON, 'pending');
     expect(await home.statuses(MON)).toEqual(['pending']);

@@ -51,11 +51,11 @@ describe('a streak survives', () => {
   });
 });
 
-test('after a move west, an offline undo counts on the day that the move made longer', async () => {
+test('after a move west, an offline undo counts on the day that came twice', async () => {
   setClock(TUE, '00:30');
-  await moveTo('America/New_York');
-  setClock(TUE, '01:00');
   await home.mark(task, TUE);
+  setClock(TUE, '01:00');
+  await moveTo('America/New_York');
   setClock(THU);
   await tapOnTuesday('pending', '15:00');
   expect(await home.balance()).toBe(10);

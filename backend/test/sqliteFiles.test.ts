@@ -7,6 +7,7 @@ import Sqlite from 'better-sqlite3';
 import fc from 'fast-check';
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 import { issueRecoveryCode } from '../src/modules/accounts/recovery.service';
+import { HOUR_MS } from '../src/utils/clock';
 import { MON, setClock, setUpHousehold } from './support/household';
 import { listenAs } from './support/liveClient';
 import { DRAFTS, signUpParent, startTestServer, TEST_PASSWORD } from './support/testServer';
@@ -54,7 +55,7 @@ const ERASURES = {
     return async () => {
       const purged = new Promise((resolve) => server.backend.publisher.subscribe(resolve));
       setClock(shiftDay(MON, 30), '07:30');
-      vi.advanceTimersByTime(3_600_000);
+      vi.advanceTimersByTime(2 * HOUR_MS);
       await purged;
     };
   },

@@ -15,6 +15,7 @@ const server = serveThisFile();
 
 const STEPS = {
   wait: (world, { days }) => setClock((world.today = shiftDay(world.today, days || 1))),
+  setBack: (world, { days }) => setClock((world.today = shiftDay(world.today, -days))),
   async finishDay({ home, tasks, today }, { days }) {
     for (const task of tasks) await home.mark(task, shiftDay(today, -days)).catch(allowRefusal);
   },
@@ -48,7 +49,7 @@ const sum = (rows, field) => rows.reduce((total, row) => total + row[field], 0);
 
 async function expectRunningFiguresToMatchRecords({ home, today }) {
   const { instances, restDays, redemptions, children } = await home.founder.get('/me/export');
-  const days = daysIn({ from: MON, to: today }).map((day) => ({
+  const days = daysIn({ from: shiftDay(MON, -90), to: today }).map((day) => ({
     ...tallyOf(instances.filter(({ date }) => date === day)),
     isRest: isRestDay(day, restDays),
     isToday: day === today,

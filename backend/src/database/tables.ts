@@ -30,12 +30,14 @@ export interface FamilyRecord extends Family {
   /** The last day that has been settled, and when that was. */
   today: Day;
   settledAt: Instant;
-  /** The zone before the latest change of zone, and when that was. It dates earlier taps. */
-  formerZone: string;
-  movedAt: Instant;
+  /** The zones that it has left and when, as JSON. They date earlier taps. */
+  formerZones: string;
   /** The days of the latest long absence that were too old to fill in. */
   skippedFrom: Day | null;
   skippedTo: Day | null;
+  /** The day that the clock was last set back from, and the one that it was set to. */
+  rewoundFrom: Day | null;
+  rewoundTo: Day | null;
 }
 
 /** Every account has one, with the account's id, whether or not it is in a family. */

@@ -5,6 +5,17 @@ export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
+/** Two server processes, or one before and after a time sync, may differ by this much. */
+export const CLOCK_TOLERANCE_MS = MINUTE_MS;
+
+const PLAUSIBLE_FROM = Date.UTC(2025, 0);
+const PLAUSIBLE_UNTIL = Date.UTC(2075, 0);
+
+/** False on a computer that has lost the time, and so shows a year such as 1970. */
+export function isClockPlausible(): boolean {
+  return Date.now() >= PLAUSIBLE_FROM && Date.now() < PLAUSIBLE_UNTIL;
+}
+
 /** The present instant, or one that many milliseconds from it. */
 export function instantNow(shiftMs = 0): Instant {
   return new Date(Date.now() + shiftMs).toISOString();

@@ -23,6 +23,7 @@ const MESSAGES: Record<ErrorCode, string> = {
   app_outdated: 'This server no longer serves this version of the app.',
   rate_limited: 'Too many requests. Try again later.',
   server_fault: 'The server could not finish the call. Try again.',
+  clock_wrong: "The server's clock is wrong. No call is served until it is set.",
 };
 
 /** An answer of "no". Thrown inside a transaction, it undoes the transaction. */

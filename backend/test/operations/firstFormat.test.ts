@@ -1,5 +1,6 @@
 import { cp } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
+import Sqlite from 'better-sqlite3';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { clientOf, sendMark, startTestServer, syncAll } from '../support/testServer';
 import { createInstallation, expectSuccess } from './support/installation';
@@ -48,6 +49,20 @@ async function expectWholeFamily(database) {
 test('a database of the first format opens whole', async () => {
   const { location } = await createInstallation({ DATABASE_URL: '' });
   await cp(FIXTURE, location.file);
+  await expectWholeFamily(location);
+});
+
+test('a family that the first release left on a day to come thaws', async () => {
+  const { location } = await createInstallation({ DATABASE_URL: '' });
+  await cp(FIXTURE, location.file);
+  new Sqlite(location.file)
+    .exec(
+      `update families set today = '2027-02-15', "settledAt" = '2027-02-15T16:00:00.000Z',
+        "formerZone" = 'Europe/Berlin';
+      update instances set status = 'missed' where status = 'pending';
+      update tallies set "current" = 0 where date = '2027-01-06'`,
+    )
+    .close();
   await expectWholeFamily(location);
 });
 

@@ -1,7 +1,7 @@
-import type { TaskInstance } from '../model/entities';
+import type { Instant, TaskInstance } from '../model/entities';
 import type { Mark } from '../model/wire';
-import { firstCachedDay, wallClockAt } from '../rules/days';
-import { applyMark, type MarkRefusal } from '../rules/marks';
+import { firstCachedDay, instantAt, shiftDay, wallClockAt } from '../rules/days';
+import { applyMark, withoutTapsAfter, type MarkRefusal } from '../rules/marks';
 import { moveBalance } from '../rules/points';
 import type { FamilyCache } from './familyCache';
 
@@ -10,6 +10,10 @@ export interface QueuedMark extends Pick<Mark, 'status' | 'at'> {
   parentId: string;
   /** As it was before the tap. It stands in where the cache lacks the row, as on an old day. */
   instance: TaskInstance;
+}
+
+export function nextMidnight({ today, utcOffsetMinutes }: FamilyCache): Instant {
+  return instantAt({ day: shiftDay(today, 1), time: '00:00' }, utcOffsetMinutes);
 }
 
 /** What the server will make of a mark. One whose effect the cache already holds adds nothing. */
@@ -28,7 +32,7 @@ export function previewMark(
   if (isDropped && (mark.status === 'pending' || mark.status === 'returned')) return { cache };
 
   const before = known ?? mark.instance;
-  const outcome = applyMark(before, mark, {
+  const outcome = applyMark(withoutTapsAfter(nextMidnight(cache), before, mark.at), mark, {
     today: cache.today,
     balance: child.pointsBalance,
     parentId: mark.parentId,

@@ -15,7 +15,7 @@ import type {
 import type { RowKind, RowTypes } from './rowKinds';
 
 /** What this app tells the server that it is. Raise it whenever the wire grows. */
-export const API_VERSION = 1;
+export const API_VERSION = 2;
 export const API_VERSION_HEADER = 'Api-Version';
 /** The oldest app that this server serves. */
 export const MIN_API_VERSION = 1;
@@ -70,6 +70,7 @@ export const ERROR_STATUS = {
   app_outdated: 426,
   rate_limited: 429,
   server_fault: 500,
+  clock_wrong: 503,
 } as const;
 export type ErrorCode = keyof typeof ERROR_STATUS;
 

@@ -91,3 +91,18 @@ export function applyMark(
     return outcome;
   return { instance: { ...outcome.instance, excused: true } };
 }
+
+/** Taps that a wrong clock dated after `limit` would beat every true one, so they move to `at`. */
+export function withoutTapsAfter(
+  limit: Instant,
+  instance: TaskInstance,
+  at: Instant,
+): TaskInstance {
+  const redate = (tap: Instant | null): Instant | null => (precedes(limit, tap) ? at : tap);
+  return {
+    ...instance,
+    markedAt: redate(instance.markedAt),
+    claimedAt: redate(instance.claimedAt),
+    returnedAt: redate(instance.returnedAt),
+  };
+}

@@ -18,6 +18,11 @@ export function isScheduledOn(
   return task.active && task.deletedAt === null && task.weekdays.includes(weekdayOf(date));
 }
 
+/** Neither done nor claimed. */
+export function isOpen({ status }: Pick<TaskInstance, 'status'>): boolean {
+  return status === 'pending' || status === 'missed';
+}
+
 /** The status of an instance that nobody has marked. */
 export function openStatusOn(date: Day, today: Day): 'pending' | 'missed' {
   return date < today ? 'missed' : 'pending';

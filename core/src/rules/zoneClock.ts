@@ -1,4 +1,4 @@
-import type { Instant } from '../model/entities';
+import type { Day, Instant } from '../model/entities';
 import { instantAt, wallClockAt, type WallClock } from './days';
 
 export interface ZoneClock {
@@ -47,4 +47,13 @@ export function zoneClockOf(timeZone: string, presentOffset: number, now: number
       return instantAt(wallClock, offsetAt(nearly));
     },
   };
+}
+
+/** The date in another zone. Null on a phone that lacks the zone. */
+export function dayAbroad(timeZone: string, now: number): Day | null {
+  try {
+    return wallClockAt(now, offsetsIn(timeZone)(now)).day;
+  } catch {
+    return null;
+  }
 }

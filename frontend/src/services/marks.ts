@@ -1,4 +1,5 @@
 import {
+  nextMidnight,
   previewMark,
   type Day,
   type Instant,
@@ -14,9 +15,10 @@ import { serverNow } from './clock';
 import { enqueue, showMarkError } from './sync/queue';
 
 /** Later than every tap that the phone knows of, so that what a parent does last also wins. */
-function tapTimeOn({ markedAt, claimedAt, returnedAt }: TaskInstance): Instant {
+function tapTimeOn({ markedAt, claimedAt, returnedAt }: TaskInstance, midnight: Instant): Instant {
   const earlierTaps = [markedAt, claimedAt, returnedAt, useQueueStore.getState().marks.at(-1)?.at];
-  const justAfter = earlierTaps.map((at) => (at ? Date.parse(at) + 1 : 0));
+  // Only a wrong clock can have dated a tap after tonight.
+  const justAfter = earlierTaps.map((at) => (at && at < midnight ? Date.parse(at) + 1 : 0));
   return new Date(Math.max(serverNow(), ...justAfter)).toISOString();
 }
 
@@ -28,7 +30,8 @@ export function markInstance(instance: TaskInstance, status: MarkStatus): boolea
 
   // The caller's copy may be a render behind.
   const current = preview.days[instance.date]?.find(({ id }) => id === instance.id) ?? instance;
-  const mark = { parentId: parent.userId, instance: current, status, at: tapTimeOn(current) };
+  const at = tapTimeOn(current, nextMidnight(preview));
+  const mark = { parentId: parent.userId, instance: current, status, at };
   const outcome = previewMark(preview, mark);
   if ('refusal' in outcome) {
     showMarkError(outcome.refusal);

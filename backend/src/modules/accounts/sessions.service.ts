@@ -1,8 +1,8 @@
 import { randomBytes } from 'node:crypto';
-import type { Session } from '@aile-panosu/core';
+import type { Instant, Session } from '@aile-panosu/core';
 import type { Backend, Caller } from '../../context';
 import { inTransaction, type Transaction } from '../../database/transaction';
-import { DAY_MS, HOUR_MS, instantNow } from '../../utils/clock';
+import { HOUR_MS, instantNow } from '../../utils/clock';
 import { HttpError } from '../../utils/httpError';
 import { hashSecret } from '../../utils/secrets';
 import { readOwnParent } from './profile.service';
@@ -16,7 +16,6 @@ import {
 } from './sessions.repository';
 
 const TOKEN_BYTES = 32;
-const MAX_IDLE_MS = 180 * DAY_MS;
 /** Use is noted this seldom, so that reading does not write. */
 const TOUCH_EVERY_MS = 12 * HOUR_MS;
 
@@ -30,9 +29,7 @@ export async function authenticate({ database }: Backend, token: string): Promis
   const sessionId = hashSecret(token);
   const [session] = await findSession(database.db, { id: sessionId });
   if (!session) throw new HttpError('unauthorized');
-  const idleMs = Date.now() - Date.parse(session.lastUsedAt);
-  if (idleMs > MAX_IDLE_MS) throw new HttpError('unauthorized');
-  if (idleMs > TOUCH_EVERY_MS) {
+  if (Date.now() - Date.parse(session.lastUsedAt) > TOUCH_EVERY_MS) {
     await database.transact(({ db }) => touchSession(db, sessionId, instantNow()));
   }
   return { sessionId, userId: session.userId, familyId: session.familyId };
@@ -51,9 +48,9 @@ export async function endSessions(
   });
 }
 
-export function endIdleSessions(backend: Backend): Promise<void> {
+export function endSessionsUnusedSince(backend: Backend, cutoff: Instant): Promise<void> {
   return inTransaction(backend, async ({ db, publishOnCommit }) => {
-    for (const { id, userId } of await deleteSessionsUnusedSince(db, instantNow(-MAX_IDLE_MS))) {
+    for (const { id, userId } of await deleteSessionsUnusedSince(db, cutoff)) {
       publishOnCommit({ type: 'sessionsEnded', userId, sessionIds: [id] });
     }
   });

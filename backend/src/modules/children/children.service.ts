@@ -1,7 +1,7 @@
 import { birthDateRule, LIMITS, ZERO_TOTALS, type ChildDraft } from '@aile-panosu/core';
 import type { ChildRecord } from '../../database/tables';
 import { HttpError } from '../../utils/httpError';
-import { updateTodayInstance, excuseToday } from '../instances/instances.service';
+import { updateTodayInstance, excuseToday } from '../days/today.service';
 import { requireNotesConsent } from '../notes/notes.service';
 import { includeRow, type FamilyChange } from '../rows/familyChange';
 import { findRow, listRows, nextCreatedAt, updateRow } from '../rows/rows.repository';

@@ -17,6 +17,7 @@ import { randomCode } from '../../utils/secrets';
 import { lockProfile, readOwnParent } from '../accounts/profile.service';
 import { runChange } from '../changes/changes.service';
 import { settleDays } from '../days/settling.service';
+import { zonesAfterMove } from '../days/zones';
 import { deleteTombstone } from '../rows/erasure.repository';
 import type { FamilyChange } from '../rows/familyChange';
 import { listRows, updateRow } from '../rows/rows.repository';
@@ -87,10 +88,11 @@ export function createFamily(
       seq: 1,
       today: dayInZone(now, timeZone),
       settledAt: now,
-      formerZone: timeZone,
-      movedAt: now,
+      formerZones: '[]',
       skippedFrom: null,
       skippedTo: null,
+      rewoundFrom: null,
+      rewoundTo: null,
     };
     await insertFamily(db, family);
     return family;
@@ -123,10 +125,10 @@ export async function saveFamily(
   draft: FamilyDraft,
 ): Promise<void> {
   if (id !== change.family.id) throw new HttpError('not_found');
-  const formerZone = change.family.timeZone;
-  const move = draft.timeZone !== formerZone && { formerZone, movedAt: change.now };
-  await editFamily(change, { ...draft, ...move });
-  await settleDays(change, { cutShort: true });
+  const hasMoved = draft.timeZone !== change.family.timeZone;
+  const formerZones = hasMoved ? zonesAfterMove(change.family, change.now) : undefined;
+  await editFamily(change, { ...draft, formerZones });
+  await settleDays(change, { hasMoved });
 }
 
 /** Leaves the family to its other parent, with a code that no old link carries. */

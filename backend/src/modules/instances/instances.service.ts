@@ -1,22 +1,22 @@
 import {
   applyMark,
   instanceIdOf,
-  isScheduledOn,
-  openInstance,
+  withoutTapsAfter,
   type Day,
   type DayRange,
   type Instant,
   type Mark,
-  type Task,
   type TaskInstance,
 } from '@aile-panosu/core';
-import type { ChildRecord, InstanceRecord } from '../../database/tables';
+import type { InstanceRecord } from '../../database/tables';
+import { CLOCK_TOLERANCE_MS, instantNow } from '../../utils/clock';
 import { HttpError } from '../../utils/httpError';
 import { listInstances } from '../days/days.repository';
-import { familyDayOf, fillSkippedDay } from '../days/settling.service';
+import { fillSkippedDay } from '../days/skippedDays.service';
+import { calendarDayOf, familyDayOf } from '../days/zones';
 import { recordProgress } from '../progress/progress.service';
-import { isHidden, type FamilyChange } from '../rows/familyChange';
-import { findRow, insertRows, updateRow } from '../rows/rows.repository';
+import { isHidden, isPremature, type FamilyChange } from '../rows/familyChange';
+import { findRow, updateRow } from '../rows/rows.repository';
 import { requireChild, requireRow } from '../rows/rows.service';
 import { toWire } from '../rows/toWire';
 
@@ -50,10 +50,15 @@ export async function markInstance(
   const child = await requireRow(change, 'children', stored.childId);
   if (isAfter(at, child.deletedAt)) throw new HttpError('not_found');
   if (isHidden(stored) && isAfter(at, stored.droppedAt)) throw new HttpError('not_scheduled');
+  // A tap counts where it was made while the phone showed that day as today.
+  if (isPremature(stored, family.today) && calendarDayOf(mark.at, family) < stored.date) {
+    throw new HttpError('not_scheduled');
+  }
 
   const dayOf = (instant: Instant): Day => familyDayOf(instant, family);
   const context = { today: family.today, balance: child.pointsBalance, parentId, dayOf };
-  const outcome = applyMark(stored, { status: mark.status, at }, context);
+  const ordered = withoutTapsAfter(instantNow(CLOCK_TOLERANCE_MS), stored, at);
+  const outcome = applyMark(ordered, { status: mark.status, at }, context);
   if ('refusal' in outcome) throw new HttpError(outcome.refusal);
 
   // The rule copies the columns that it does not know.
@@ -64,37 +69,13 @@ export async function markInstance(
   await recordProgress(change, child, { from: stored.date, before: [stored], after: [saved] });
 }
 
-/** Makes today's instance of a task appear or drop, as the task now asks. */
-export async function updateTodayInstance(change: FamilyChange, task: Task): Promise<void> {
-  const { today } = change.family;
-  const stored = await findRow(change, 'instances', instanceIdOf(task.id, today));
-  const isDue = isScheduledOn(task, today);
-  if (isDue === (stored?.droppedAt === null)) return;
-
-  const added = { excused: true, droppedAt: null };
-  const after = stored
-    ? [await updateRow(change, 'instances', stored, isDue ? added : { droppedAt: change.now })]
-    : await insertRows(change, 'instances', [{ ...openInstance(task, today, today), ...added }]);
-  const child = await requireChild(change, task.childId);
-  await recordProgress(change, child, { from: today, before: stored && [stored], after });
-}
-
-/** For a child whose tasks were out of sight for a part of today. */
-export async function excuseToday(change: FamilyChange, child: ChildRecord): Promise<void> {
-  const { today } = change.family;
-  const before = await listInstances(change.db, child.id, { from: today, to: today });
-  const after = [];
-  for (const instance of before) {
-    after.push(await updateRow(change, 'instances', instance, { excused: true }));
-  }
-  await recordProgress(change, child, { from: today, before, after });
-}
-
 export async function listShownInstances(
-  { db }: FamilyChange,
+  { db, family }: FamilyChange,
   { childId, ...range }: DayRange & { childId: string },
 ): Promise<TaskInstance[]> {
-  const shown = (await listInstances(db, childId, range)).filter((record) => !isHidden(record));
+  const shown = (await listInstances(db, childId, range)).filter(
+    (record) => !isHidden(record) && !isPremature(record, family.today),
+  );
   return shown.map((record) => toWire('instances', record));
 }
 

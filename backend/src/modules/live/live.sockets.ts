@@ -6,6 +6,7 @@ import { WebSocketServer, type WebSocket } from 'ws';
 import { z } from 'zod';
 import type { Backend } from '../../context';
 import { requireSupportedVersion } from '../../middleware/apiVersion';
+import { isClockPlausible } from '../../utils/clock';
 import { HttpError } from '../../utils/httpError';
 import { logFault } from '../../utils/log';
 import { authenticate } from '../accounts/sessions.service';
@@ -48,6 +49,7 @@ export function serveLiveSockets(
   async function signInSocket(socket: WebSocket, handshake: string): Promise<void> {
     const { token, apiVersion } = parseHandshake(handshake);
     requireSupportedVersion(apiVersion);
+    if (!isClockPlausible()) return socket.close(CLOSE_CODES.fault);
     const caller = await authenticate(backend, token);
     const { totalHits } = await signIns.increment(caller.userId);
     if (totalHits > signInRate.limit) socket.close(CLOSE_CODES.tooOften);

@@ -1,37 +1,52 @@
+import { LIMITS, type Instant } from '@aile-panosu/core';
 import type { Backend } from '../../context';
 import { inTransaction } from '../../database/transaction';
-import { HOUR_MS } from '../../utils/clock';
+import { DAY_MS, HOUR_MS, isClockPlausible } from '../../utils/clock';
 import { logFault } from '../../utils/log';
-import { endIdleSessions } from '../accounts/sessions.service';
+import { endSessionsUnusedSince } from '../accounts/sessions.service';
 import { runChange } from '../changes/changes.service';
 import { listFamiliesWithChildDeletedBy } from '../children/children.repository';
-import { purgeCutoff, purgeOverdueChildren } from '../days/purge.service';
 import { findFamily } from '../families/families.repository';
+import { eraseRow } from '../rows/erasure.repository';
+import type { FamilyChange } from '../rows/familyChange';
+import { listRows } from '../rows/rows.repository';
 
-async function sweep(backend: Backend): Promise<void> {
-  await endIdleSessions(backend);
-  for (const id of await listFamiliesWithChildDeletedBy(backend.database.db, purgeCutoff())) {
+const SESSION_IDLE_DAYS = 180;
+
+async function eraseChildrenDeletedBy(change: FamilyChange, cutoff: Instant): Promise<void> {
+  for (const child of await listRows(change, 'children')) {
+    if (child.deletedAt && child.deletedAt <= cutoff) await eraseRow(change, 'children', child);
+  }
+}
+
+async function sweep(backend: Backend, nowMs: number): Promise<void> {
+  const daysAgo = (days: number): Instant => new Date(nowMs - days * DAY_MS).toISOString();
+  await endSessionsUnusedSince(backend, daysAgo(SESSION_IDLE_DAYS));
+  const cutoff = daysAgo(LIMITS.purgeAfterDays);
+  for (const id of await listFamiliesWithChildDeletedBy(backend.database.db, cutoff)) {
     await inTransaction(backend, async (tx) => {
       await tx.lock(id);
       const family = await findFamily(tx.db, 'id', id);
-      if (family) await runChange(tx, family, purgeOverdueChildren);
+      if (family) await runChange(tx, family, (change) => eraseChildrenDeletedBy(change, cutoff));
     });
   }
 }
 
 /**
- * Erases what has outlived its time, now and every hour, whether or not anyone opens the app.
+ * Erases what has outlived its time, every hour, whether or not anyone opens the app. It goes by
+ * the earlier of the clock's last two readings, so one wrong reading erases nothing.
  * Returns the function that stops it.
  */
 export function startRetentionSweeps(backend: Backend): () => Promise<void> {
   const onFault = (error: unknown): void => logFault(backend.log, error, 'the retention sweep');
   // The last run may have been killed between an erasure and its scrub.
   let latest = backend.database.transact(({ scrub }) => Promise.resolve(scrub())).catch(onFault);
-  function queueSweep(): void {
-    latest = latest.then(() => sweep(backend)).catch(onFault);
-  }
-  queueSweep();
-  const timer = setInterval(queueSweep, HOUR_MS);
+  let lastReading = Date.now();
+  const timer = setInterval(() => {
+    const agreed = Math.min(lastReading, Date.now());
+    lastReading = Date.now();
+    if (isClockPlausible()) latest = latest.then(() => sweep(backend, agreed)).catch(onFault);
+  }, HOUR_MS);
   return () => {
     clearInterval(timer);
     return latest;

@@ -47,13 +47,9 @@ export async function recomputeStreaks(
     const shift = shifts.get(date) ?? EMPTY_TALLY;
     const { scheduled, done, forgiven } = addTallies(stored ?? EMPTY_TALLY, shift);
     const isRest = isRestDay(date, restDays);
-    streaks = extendStreaks(streaks, {
-      scheduled,
-      done,
-      forgiven,
-      isRest,
-      isToday: date === today,
-    });
+    const day = { scheduled, done, forgiven, isRest, isToday: date === today };
+    // A day that was opened too early counts once it has come.
+    if (date <= today) streaks = extendStreaks(streaks, day);
     const { current, best } = streaks;
     const tally = { childId, date, scheduled, done, forgiven, current, best };
     if (FIGURES.some((figure) => tally[figure] !== stored?.[figure])) await saveTally(db, tally);

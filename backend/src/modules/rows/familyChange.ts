@@ -1,4 +1,13 @@
-import type { ChangeSet, Instant, RemovedRow, RowKind, RowTypes } from '@aile-panosu/core';
+import {
+  isOpen,
+  type ChangeSet,
+  type Day,
+  type Instant,
+  type RemovedRow,
+  type RowKind,
+  type RowTypes,
+  type TaskInstance,
+} from '@aile-panosu/core';
 import type { FamilyRecord, InstanceRecord, Records } from '../../database/tables';
 import type { Transaction } from '../../database/transaction';
 import { utcOffsetAt } from '../../utils/clock';
@@ -17,8 +26,13 @@ export interface FamilyChange extends Transaction {
 }
 
 /** A dropped instance shows only while a mark holds it up. */
-export function isHidden({ droppedAt, status }: InstanceRecord): boolean {
-  return droppedAt !== null && (status === 'pending' || status === 'missed');
+export function isHidden(instance: InstanceRecord): boolean {
+  return instance.droppedAt !== null && isOpen(instance);
+}
+
+/** So does one that a wrong clock or zone has opened before its day. */
+export function isPremature(instance: TaskInstance, today: Day): boolean {
+  return instance.date > today && isOpen(instance);
 }
 
 function include(
@@ -57,7 +71,9 @@ export function changeSetOf(
   const removed: RemovedRow[] = [];
   for (const [kind, byId] of changed) {
     for (const [id, row] of byId) {
-      if (row) (rows[kind] ??= []).push(row);
+      const isShown =
+        row && !(kind === 'instances' && isPremature(row as TaskInstance, family.today));
+      if (isShown) (rows[kind] ??= []).push(row);
       else removed.push({ kind, id });
     }
   }

@@ -1,6 +1,6 @@
 import { LIMITS, type Task, type TaskDraft } from '@aile-panosu/core';
 import { HttpError } from '../../utils/httpError';
-import { updateTodayInstance } from '../instances/instances.service';
+import { updateTodayInstance } from '../days/today.service';
 import type { FamilyChange } from '../rows/familyChange';
 import { nextCreatedAt, updateRow } from '../rows/rows.repository';
 import { createRow, findChildRow, requireChild, requireUnderLimit } from '../rows/rows.service';

@@ -17,6 +17,7 @@ const RETRYABLE: RequestErrorCode[] = [
   'timeout',
   'rate_limited',
   'server_fault',
+  'clock_wrong',
   'unauthorized',
   'app_outdated',
 ];

@@ -6,6 +6,7 @@ import {
   jumpTo,
   MONDAY,
   passSeconds,
+  phoneOf,
   serverBalance,
   settle,
   setUpWorld,
@@ -117,9 +118,44 @@ describe("a phone's wrong clock", () => {
   });
 });
 
-test('a move to a zone further west does not move today backwards', async () => {
-  jumpTo(TUESDAY, '01:00');
-  const { phone } = await familyWithPhone();
-  await phone.app.saveFamily({ name: 'Yılmaz', timeZone: 'America/New_York' });
-  expect(phone.app.useClockStore.getState()).toMatchObject({ today: TUESDAY, slot: 'evening' });
+describe('both phones follow back to Monday, with their earlier days', () => {
+  test.each([
+    ['the clock', () => jumpTo('2027-02-20', '12:00'), () => jumpTo(MONDAY, '18:30')],
+    ['the zone', (moveTo) => moveTo('Australia/Sydney'), (moveTo) => moveTo('Europe/Istanbul')],
+  ])('after a slip of %s', async (_, slip, mend) => {
+    jumpTo('2027-01-10', '18:00');
+    const { phone, partner, teeth } = await familyWithPhone();
+    phone.mark(teeth);
+    await settle();
+    jumpTo(MONDAY, '18:10');
+    const phones = [phone, await phoneOf(partner)];
+    const moveTo = (timeZone) => phone.app.saveFamily({ name: 'Yılmaz', timeZone });
+    await slip(moveTo);
+    await passSeconds(62);
+    expect(phones.map((it) => it.cache().today > MONDAY)).toEqual([true, true]);
+    await phone.start();
+    await mend(moveTo);
+    await passSeconds(62);
+    for (const { today, statusOf } of phones) {
+      expect([
+        today(),
+        statusOf(teeth, '2027-01-10'),
+        statusOf(teeth),
+        statusOf(teeth, TUESDAY),
+      ]).toEqual([MONDAY, 'done', 'pending', undefined]);
+    }
+  });
+});
+
+test("a mark waits while the server's clock is plainly wrong", async () => {
+  const { phone, founder, teeth } = await familyWithPhone();
+  phone.clockErrorMs = Date.now() - Date.parse(at('1970-01-02', '12:00'));
+  jumpTo('1970-01-02', '12:00');
+  phone.mark(teeth);
+  await passSeconds(3);
+  expect([phone.today(), phone.unsent().length]).toEqual([MONDAY, 1]);
+  phone.clockErrorMs = 0;
+  jumpTo(MONDAY, '12:01');
+  await passSeconds(10);
+  expect(await serverBalance(founder)).toBe(10);
 });
