@@ -1,5 +1,6 @@
 import { daysIn, shiftDay } from '@aile-panosu/core';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
+import { exportOwnData } from '../src/modules/privacy/export.service';
 import { setUpFullHousehold } from './support/everyRoute';
 import { expectRefusal, MON, serveThisFile, setClock } from './support/household';
 import { clientOf, signUpParent, signUpPartner, syncAll } from './support/testServer';
@@ -41,6 +42,14 @@ describe('the export', () => {
     expect(instances.map(({ date }) => date).sort()).toEqual(days);
     expect(transact.mock.calls.length).toBeGreaterThan(12);
     transact.mockRestore();
+  });
+
+  test('sends many notes in small pieces, each note once', async () => {
+    for (let count = 0; count < 60; count++) await home.add('notes', { text: 'ş'.repeat(5000) });
+    const caller = { userId: home.founder.userId, familyId: home.founder.family.id };
+    const pieces = await (await exportOwnData({ backend: server.backend, caller })).toArray();
+    expect(JSON.parse(pieces.join('')).data.notes).toEqual(await home.list('notes'));
+    expect(Math.max(...pieces.map(({ length }) => length))).toBeLessThan(100_000);
   });
 
   test("holds no hash, token or invitation code, nor the other parent's address", async () => {

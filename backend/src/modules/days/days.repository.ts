@@ -17,11 +17,15 @@ export function listInstances(
     .execute();
 }
 
-export async function findFirstDay(db: Db, childId: string): Promise<Day | null> {
-  const { first } = await db
+export async function findOutermostDay(
+  db: Db,
+  childId: string,
+  end: 'min' | 'max',
+): Promise<Day | null> {
+  const { day } = await db
     .selectFrom('instances')
-    .select(({ fn }) => fn.min<Day | null>('date').as('first'))
+    .select(({ fn }) => fn[end]<Day | null>('date').as('day'))
     .where('childId', '=', childId)
     .executeTakeFirstOrThrow();
-  return first;
+  return day;
 }

@@ -1,53 +1,66 @@
 import { Readable } from 'node:stream';
-import { kindsUnder, shiftDay, type DayRange } from '@aile-panosu/core';
+import { kindsUnder, ROW_KINDS, shiftDay, type DayRange, type KindUnder } from '@aile-panosu/core';
 import type { RequestContext } from '../../context';
 import { instantNow } from '../../utils/clock';
 import { requireProfile } from '../accounts/profile.service';
 import { withFamily } from '../changes/changes.service';
-import { findFirstDay } from '../days/days.repository';
+import { findOutermostDay } from '../days/days.repository';
 import { listShownInstances } from '../instances/instances.service';
 import type { FamilyChange } from '../rows/familyChange';
-import { listRows } from '../rows/rows.repository';
 import { toWire } from '../rows/toWire';
+import { listRowIds, listRowsById } from './export.repository';
 
 const DAYS_PER_PIECE = 28;
+const ROWS_PER_PIECE = { withText: 10, plain: 200 };
 
-type Piece = DayRange & { childId: string };
+type ChildDays = DayRange & { childId: string };
 
-async function readAllButInstances(change: FamilyChange): Promise<object> {
-  const { inviteCode, ...family } = toWire('families', change.family);
-  const data: Record<string, object> = { family };
-  for (const kind of kindsUnder('families').filter((name) => name !== 'instances')) {
-    data[kind] = (await listRows(change, kind)).map((record) => toWire(kind, record));
-  }
-  return data;
-}
-
-async function cutHistory(change: FamilyChange): Promise<Piece[]> {
-  const pieces: Piece[] = [];
-  for (const { id: childId } of await listRows(change, 'children')) {
-    let from = await findFirstDay(change.db, childId);
-    for (; from && from <= change.family.today; from = shiftDay(from, DAYS_PER_PIECE)) {
+async function cutHistory(change: FamilyChange): Promise<ChildDays[]> {
+  const pieces: ChildDays[] = [];
+  for (const childId of await listRowIds(change, 'children')) {
+    let from = await findOutermostDay(change.db, childId, 'min');
+    const last = (await findOutermostDay(change.db, childId, 'max')) ?? '';
+    for (; from && from <= last; from = shiftDay(from, DAYS_PER_PIECE)) {
       pieces.push({ childId, from, to: shiftDay(from, DAYS_PER_PIECE - 1) });
     }
   }
   return pieces;
 }
 
-/** Years of instances, read at once, would hold up every other call and could exhaust the memory. */
-async function* writeReply(
+async function* readHistory(context: RequestContext): AsyncIterable<object[]> {
+  for (const days of await withFamily(context, cutHistory)) {
+    yield withFamily(context, (change) => listShownInstances(change, days));
+  }
+}
+
+async function* readRows(
   context: RequestContext,
-  data: object,
-  history: Piece[],
-): AsyncIterable<string> {
-  const ending = ']}}';
-  yield JSON.stringify({ ok: true, data: { ...data, instances: [] } }).slice(0, -ending.length);
-  let separator = '';
-  for (const piece of history) {
-    const instances = await withFamily(context, (change) => listShownInstances(change, piece));
-    if (instances.length === 0) continue;
-    yield separator + JSON.stringify(instances).slice(1, -1);
-    separator = ',';
+  kind: KindUnder<'families'>,
+): AsyncIterable<object[]> {
+  const size = ROWS_PER_PIECE[ROW_KINDS[kind].hasText ? 'withText' : 'plain'];
+  const ids = await withFamily(context, (change) => listRowIds(change, kind));
+  for (let start = 0; start < ids.length; start += size) {
+    const piece = ids.slice(start, start + size);
+    const records = await withFamily(context, (change) => listRowsById(change, kind, piece));
+    yield records.map((record) => toWire(kind, record));
+  }
+}
+
+/** In pieces, each read when the last is sent, so that no export holds up others or fills the memory. */
+async function* writeReply(context: RequestContext, data: object): AsyncIterable<string> {
+  const ending = '}}';
+  yield JSON.stringify({ ok: true, data }).slice(0, -ending.length);
+  for (const kind of kindsUnder('families')) {
+    yield `,"${kind}":[`;
+    let separator = '';
+    for await (const rows of kind === 'instances'
+      ? readHistory(context)
+      : readRows(context, kind)) {
+      if (rows.length === 0) continue;
+      yield separator + JSON.stringify(rows).slice(1, -1);
+      separator = ',';
+    }
+    yield ']';
   }
   yield ending;
 }
@@ -68,9 +81,8 @@ export async function exportOwnData(context: RequestContext): Promise<object> {
     },
   };
   if (caller.familyId === null) return { ...own, family: null };
-  const { rows, history } = await withFamily(context, async (change) => ({
-    rows: await readAllButInstances(change),
-    history: await cutHistory(change),
-  }));
-  return Readable.from(writeReply(context, { ...own, ...rows }, history));
+  const { inviteCode, ...family } = await withFamily(context, (change) =>
+    toWire('families', change.family),
+  );
+  return Readable.from(writeReply(context, { ...own, family }));
 }
