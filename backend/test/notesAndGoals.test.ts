@@ -1,4 +1,5 @@
 import { beforeEach, describe, expect, test } from 'vitest';
+import { updateAccount } from '../src/modules/accounts/accounts.repository';
 import {
   expectRefusal,
   FRI,
@@ -10,7 +11,7 @@ import {
   TUE,
   WED,
 } from './support/household';
-import { addRow } from './support/testServer';
+import { addRow, syncAll } from './support/testServer';
 
 const server = serveThisFile();
 let home;
@@ -69,6 +70,49 @@ describe('notes', () => {
     const everything = JSON.stringify(await home.partner.get('/me/export'));
     expect(everything.match(/Kalacak|Silinecek/g)).toEqual(['Kalacak', 'Kalacak']);
     await expectRefusal(home.add('notes'), 'consent_required');
+  });
+
+  describe.each([
+    ['withdraws', (parent) => consent(parent, false)],
+    ['leaves', (parent) => parent.delete('/me', parent.credentials)],
+  ])('that both parents wrote in, when one %s,', (_, withdraw) => {
+    test.each([
+      ['founder', 'partner'],
+      ['partner', 'founder'],
+    ])('outlast the %s, and go with the consent of the %s', async (first, second) => {
+      const { child, note } = await writeAs(home.founder, 'fıstık alerjisi');
+      await writeAs(home.partner, 'Solak');
+      await writeAs(home.founder, 'Resmi sever');
+      const text = 'fıstık alerjisi, süt de';
+      await home.partner.put(`/children/${child.id}`, { ...child, note: text });
+      const { rows } = await home.partner.put(`/notes/${note.id}`, { ...note, text });
+      expect(rows.notes[0].authorIds).toEqual([home.founder.userId, home.partner.userId]);
+      expect(await home[first].get('/me/note-counts')).toEqual({ erased: 2, kept: 4 });
+
+      await withdraw(home[first]);
+      const authorIds = [home[second].userId];
+      const { notes, children } = await syncAll(home[second]);
+      expect(notes).toContainEqual({ ...note, text, authorIds });
+      expect(children).toContainEqual({ ...child, note: text, noteAuthorIds: authorIds });
+      expect(await home[second].get('/me/note-counts')).toEqual({ erased: 4, kept: 0 });
+      await consent(home[second], false);
+      expect(JSON.stringify(await home[second].get('/me/export'))).not.toContain('fıstık');
+    });
+  });
+
+  test('a new version of the consent text asks again, and erases nothing', async () => {
+    await writeAs(home.founder, 'Diş randevusu');
+    await updateAccount(server.backend.database.db, home.founder.userId, {
+      notesConsentVersion: 0,
+    });
+    expect((await home.founder.get('/me')).parent).toMatchObject({
+      notesConsent: false,
+      hasOlderConsent: true,
+    });
+    await expectRefusal(home.add('notes'), 'consent_required');
+    await consent(home.founder);
+    await home.add('notes');
+    expect(await home.list('notes')).toHaveLength(2);
   });
 
   test('hold up to 5,000 characters, as they were typed', async () => {

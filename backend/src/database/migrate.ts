@@ -2,6 +2,7 @@ import { Migrator, type Migration } from 'kysely';
 import { createFirstSchema } from './migrations/001-first-schema';
 import { listFormerZones } from './migrations/002-former-zones';
 import { addRewoundDays } from './migrations/003-rewound-days';
+import { addNoteCoAuthors } from './migrations/004-note-co-authors';
 import type { Db } from './tables';
 
 /** Listed in code, since the server ships as one bundle. */
@@ -9,6 +10,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '001-first-schema': { up: createFirstSchema },
   '002-former-zones': { up: listFormerZones },
   '003-rewound-days': { up: addRewoundDays },
+  '004-note-co-authors': { up: addNoteCoAuthors },
 };
 
 const UNKNOWN_MIGRATION = /previously executed migration .* is missing/;

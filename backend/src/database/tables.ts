@@ -46,8 +46,15 @@ export interface ParentRecord extends Omit<Parent, 'userId'> {
   seq: number;
 }
 
-export interface ChildRecord extends Child, SyncColumns, Record<`${Area}Done`, number> {
+export interface ChildRecord
+  extends Omit<Child, 'noteAuthorIds'>, SyncColumns, Record<`${Area}Done`, number> {
   noteAuthorId: string | null;
+  noteCoAuthorId: string | null;
+}
+
+export interface NoteRecord extends Omit<Note, 'authorIds'>, SyncColumns {
+  authorId: string;
+  coAuthorId: string | null;
 }
 
 export interface InstanceRecord extends TaskInstance, SyncColumns {
@@ -61,7 +68,7 @@ export interface ExtendedRecords {
   parents: ParentRecord;
   children: ChildRecord;
   instances: InstanceRecord;
-  notes: Note & SyncColumns & { authorId: string };
+  notes: NoteRecord;
   goalSteps: GoalStep & SyncColumns & { childId: string };
 }
 

@@ -62,6 +62,7 @@ export const CALLS_ON_SELF = {
   'POST /families/code/regenerate': () => ['/families/code/regenerate'],
   'GET /me': () => ['/me'],
   'PUT /me': () => ['/me', { displayName: 'Can', childModePinHash: 'a:b', notesConsent: false }],
+  'GET /me/note-counts': () => ['/me/note-counts'],
   'GET /me/export': () => ['/me/export'],
   'POST /me/password/check': () => ['/me/password/check', { password: TEST_PASSWORD }],
   'POST /me/password': () => [

@@ -76,7 +76,10 @@ export interface Parent {
 export interface OwnParent extends Parent {
   email: string;
   childModePinHash: string | null;
+  /** They have agreed to the present consent text. */
   notesConsent: boolean;
+  /** Their notes rest on an earlier consent text, so they can still withdraw. */
+  hasOlderConsent?: true;
 }
 
 export interface Child {
@@ -87,6 +90,7 @@ export interface Child {
   color: string;
   icon: string;
   note: string;
+  noteAuthorIds: string[];
   pointsBalance: number;
   /** The costs of all approved requests, so that a phone needs no history to explain a balance. */
   pointsSpent: number;
@@ -167,6 +171,8 @@ export interface Note extends WithUnknownValues {
   type: OrUnknown<NoteType>;
   date: Instant;
   text: string;
+  /** The parents who wrote in it, and have neither withdrawn their consent nor left. */
+  authorIds: string[];
   remind: boolean;
 }
 

@@ -88,6 +88,12 @@ export interface Streaks {
   best: number;
 }
 
+/** What becomes of the family's notes, those in profiles too, when a parent withdraws or leaves. */
+export interface NoteCounts {
+  erased: number;
+  kept: number;
+}
+
 /** Who runs this server, from its settings. Null where the operator has not said. */
 export interface OperatorDetails {
   name: string | null;
@@ -128,6 +134,6 @@ export type RedemptionDraft = Draft<Redemption, 'id' | 'rewardId' | 'childId'> &
   approve?: boolean;
 };
 export type RestDayDraft = Omit<RestDay, 'id'>;
-export type NoteDraft = Omit<Note, 'id'>;
+export type NoteDraft = Omit<Note, 'id' | 'authorIds'>;
 export type GoalDraft = Omit<Goal, 'id' | 'status'>;
 export type GoalStepDraft = Omit<GoalStep, 'id'>;

@@ -1,4 +1,4 @@
-import type { ServerInfo, OwnParent, Session } from '@aile-panosu/core';
+import type { NoteCounts, ServerInfo, OwnParent, Session } from '@aile-panosu/core';
 import { request, publicRequest, requestWithToken } from './client';
 
 export type OwnParentPatch = Partial<
@@ -28,6 +28,8 @@ export const postPassword = (currentPassword: string, newPassword: string): Prom
 
 export const postPasswordCheck = (password: string): Promise<unknown> =>
   request('POST', '/me/password/check', { password });
+
+export const getNoteCounts = (): Promise<NoteCounts> => request('GET', '/me/note-counts');
 
 export const getExport = (): Promise<unknown> => request('GET', '/me/export');
 

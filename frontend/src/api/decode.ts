@@ -85,6 +85,7 @@ export function restoreUnknownValues<Draft extends object>(
 /** Null leaves the row out. Fields that the app does not know pass through. */
 const ROW_DECODERS: { [Kind in RowKind]?: (row: RowTypes[Kind]) => RowTypes[Kind] | null } = {
   parents: (row) => (isIn(KNOWN.parentRole, row.role) ? row : { ...row, role: 'partner' }),
+  children: (row) => ({ ...row, noteAuthorIds: row.noteAuthorIds ?? [] }),
   tasks: (row) => orUnknown(orUnknown(row, 'slot', KNOWN.slot), 'area', KNOWN.area),
   instances: (row) => {
     const nearestStatus = row.doneAt === null ? 'pending' : 'done';
@@ -93,7 +94,7 @@ const ROW_DECODERS: { [Kind in RowKind]?: (row: RowTypes[Kind]) => RowTypes[Kind
   },
   redemptions: (row) => (isIn(KNOWN.redemptionStatus, row.status) ? row : null),
   badges: (row) => (isIn(KNOWN.badge, row.badgeKey) ? row : null),
-  notes: (row) => orUnknown(row, 'type', KNOWN.noteType),
+  notes: (row) => orUnknown({ ...row, authorIds: row.authorIds ?? [] }, 'type', KNOWN.noteType),
   goals: (row) => orUnknown(row, 'period', KNOWN.goalPeriod),
 };
 

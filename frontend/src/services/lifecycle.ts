@@ -11,8 +11,8 @@ import { watchReminders, reconcileReminders } from './reminders/reconcile';
 import { loadReminderSettings } from './reminders/settings';
 import { endSession, refreshOwnParent, restoreSession } from './session';
 import { flushCacheSave, persistCache } from './sync/cachePersistence';
-import { applyEdit } from './sync/changes';
 import { followMidnight, reconnect } from './sync/connection';
+import { applyEdit } from './sync/edits';
 import { loadStoredMarks, trySendQueue } from './sync/queue';
 
 let opening: Promise<void> | undefined;

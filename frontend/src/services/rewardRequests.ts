@@ -4,7 +4,6 @@ import { postDecision, postRedemption, type Decision } from '../api/rewards';
 import { translate } from '../locales/i18n';
 import { showToast } from '../store/toastStore';
 import { readFamilyView } from '../store/viewStore';
-import { trySync } from './sync/changes';
 import { sendQueue } from './sync/queue';
 
 /** The queue goes first, since the points that pay for the reward may still be in it. */
@@ -16,12 +15,7 @@ export async function requestReward(draft: RedemptionDraft): Promise<void> {
 /** When it rejects with `already_decided`, the cache holds what the other parent decided. */
 export async function decideRequest(id: string, decision: Decision): Promise<void> {
   await sendQueue();
-  try {
-    await postDecision(id, decision);
-  } catch (error) {
-    if (hasErrorCode(error, 'already_decided')) await trySync();
-    throw error;
-  }
+  await postDecision(id, decision);
 }
 
 /** Decides a request and says how it ended, also where the other parent decided first. */

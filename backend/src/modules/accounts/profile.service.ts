@@ -5,7 +5,7 @@ import { inTransaction, type Transaction } from '../../database/transaction';
 import { instantNow } from '../../utils/clock';
 import { HttpError } from '../../utils/httpError';
 import { lockOwnFamily, runChange } from '../changes/changes.service';
-import { eraseNotesOf } from '../notes/notes.service';
+import { withdrawFromNotes } from '../notes/notes.service';
 import { updateRow } from '../rows/rows.repository';
 import { toWire } from '../rows/toWire';
 import { findAccount, findParent, updateAccount, updateLoneParent } from './accounts.repository';
@@ -33,9 +33,10 @@ export async function lockProfile({ db, lock }: Transaction, userId: string): Pr
 
 export async function readOwnParent(db: Db, userId: string): Promise<OwnParent> {
   const { account, parent } = await requireProfile(db, userId);
-  const { email, childModePinHash, notesConsentAt } = account;
-  const notesConsent = notesConsentAt !== null;
-  return { ...toWire('parents', parent), email, childModePinHash, notesConsent };
+  const { email, childModePinHash, notesConsentVersion } = account;
+  const notesConsent = notesConsentVersion === NOTES_CONSENT_VERSION;
+  const hasOlderConsent = (notesConsentVersion !== null && !notesConsent) || undefined;
+  return { ...toWire('parents', parent), email, childModePinHash, notesConsent, hasOlderConsent };
 }
 
 async function savePrivateEdits(
@@ -64,7 +65,7 @@ export function saveProfile(
         // Read again under the family's lock: the role changes when the other parent leaves.
         const seated = (await requireProfile(tx.db, parent.id)).parent;
         await updateRow(change, 'parents', seated, { displayName });
-        if (notesConsent === false) await eraseNotesOf(change, parent.id);
+        if (notesConsent === false) await withdrawFromNotes(change, parent.id);
       });
     } else if (displayName !== undefined) {
       await updateLoneParent(tx.db, parent.id, { displayName });

@@ -2,7 +2,7 @@ import { birthDateRule, LIMITS, ZERO_TOTALS, type ChildDraft } from '@aile-panos
 import type { ChildRecord } from '../../database/tables';
 import { HttpError } from '../../utils/httpError';
 import { updateTodayInstance, excuseToday } from '../days/today.service';
-import { requireNotesConsent } from '../notes/notes.service';
+import { NO_PROFILE_NOTE, signProfileNote } from '../notes/notes.service';
 import { includeRow, type FamilyChange } from '../rows/familyChange';
 import { findRow, listRows, nextCreatedAt, updateRow } from '../rows/rows.repository';
 import { createRow, eraseOnce, requireUnderLimit, requireRow } from '../rows/rows.service';
@@ -21,22 +21,6 @@ function requireUnderChildLimit(change: FamilyChange): Promise<void> {
   return requireUnderLimit(change, 'children', LIMITS.childrenPerFamily, { deletedAt: null });
 }
 
-type SignedNote = Pick<ChildRecord, 'note' | 'noteAuthorId'>;
-const NO_NOTE: SignedNote = { note: '', noteAuthorId: null };
-
-async function signNote(
-  change: FamilyChange,
-  stored: SignedNote,
-  note: string,
-  parentId: string,
-): Promise<SignedNote> {
-  if (note === stored.note) return { note, noteAuthorId: stored.noteAuthorId };
-  if (stored.note !== '') change.scrub();
-  if (note === '') return NO_NOTE;
-  await requireNotesConsent(change, parentId);
-  return { note, noteAuthorId: parentId };
-}
-
 export async function saveChild(
   change: FamilyChange,
   id: string,
@@ -48,13 +32,20 @@ export async function saveChild(
   const stored = await findRow(change, 'children', id);
   if (stored?.deletedAt) throw new HttpError('not_found');
 
-  const oldNote = stored ?? NO_NOTE;
-  const note = await signNote(change, oldNote, draft.note ?? oldNote.note, parentId);
+  const note = await signProfileNote(change, stored, draft.note, parentId);
   if (stored) return updateRow(change, 'children', stored, { ...draft, ...note });
 
   await requireUnderChildLimit(change);
   const createdAt = await nextCreatedAt(change, 'children');
-  const child = { ...draft, ...note, ...STARTING_TOTALS, id, createdAt, deletedAt: null };
+  const child = {
+    ...draft,
+    ...NO_PROFILE_NOTE,
+    ...note,
+    ...STARTING_TOTALS,
+    id,
+    createdAt,
+    deletedAt: null,
+  };
   return createRow(change, 'children', child);
 }
 

@@ -13,7 +13,7 @@ import { NO_CONSENT, readOwnParent } from '../accounts/profile.service';
 import { endSessions } from '../accounts/sessions.service';
 import { lockOwnFamily, runChange } from '../changes/changes.service';
 import { handOverFamily } from '../families/families.service';
-import { eraseNotesOf } from '../notes/notes.service';
+import { withdrawFromNotes } from '../notes/notes.service';
 import { deleteWithOwnedRows, insertTombstone } from '../rows/erasure.repository';
 import type { FamilyChange } from '../rows/familyChange';
 import { listRows } from '../rows/rows.repository';
@@ -27,7 +27,7 @@ async function leaveFamily(change: FamilyChange, userId: string): Promise<void> 
 
   await insertTombstone(change, { kind: 'parents', id: userId });
   // The consent on which their notes rest leaves with them.
-  await eraseNotesOf(change, userId);
+  await withdrawFromNotes(change, userId);
   await handOverFamily(change, remainingParent);
 }
 

@@ -5,6 +5,8 @@ type WireForms<Kinds extends RowKind> = {
   [Kind in Kinds]: (record: Records[Kind]) => RowTypes[Kind];
 };
 
+const idsOf = (...ids: (string | null)[]): string[] => ids.filter((id) => id !== null);
+
 const WIRE_FORMS: WireForms<keyof ExtendedRecords> = {
   families: ({ id, name, inviteCode, timeZone, createdBy, createdAt }) => ({
     id,
@@ -23,6 +25,7 @@ const WIRE_FORMS: WireForms<keyof ExtendedRecords> = {
     color: child.color,
     icon: child.icon,
     note: child.note,
+    noteAuthorIds: idsOf(child.noteAuthorId, child.noteCoAuthorId),
     pointsBalance: child.pointsBalance,
     pointsSpent: child.pointsSpent,
     pointsReturned: child.pointsReturned,
@@ -31,7 +34,10 @@ const WIRE_FORMS: WireForms<keyof ExtendedRecords> = {
     deletedAt: child.deletedAt,
   }),
   instances: ({ familyId, seq, droppedAt, ...instance }) => instance,
-  notes: ({ familyId, seq, authorId, ...note }) => note,
+  notes: ({ familyId, seq, authorId, coAuthorId, ...note }) => ({
+    ...note,
+    authorIds: idsOf(authorId, coAuthorId),
+  }),
   goalSteps: ({ familyId, seq, childId, ...step }) => step,
 };
 

@@ -9,6 +9,7 @@ import { ActionButton } from '../buttons/ActionButton';
 import { PasswordField } from '../fields/AccountFields';
 import { CheckboxRow } from '../fields/CheckboxRow';
 import { AppText } from '../text/AppText';
+import { NoteCountsNotice } from './NoteCountsNotice';
 import { Sheet } from './Sheet';
 
 interface Props {
@@ -35,6 +36,7 @@ export function ErasureSheet({ standing, onClose }: Props): ReactElement {
       onClose={onClose}
     >
       <AppText>{t(`settings.erasure.consequence.${standing}`)}</AppText>
+      {hasFamily && standing !== 'soleParent' && <NoteCountsNotice />}
       <PasswordField control={control} name="password" label={t('settings.erasure.password')} />
       {hasFamily && (
         <>

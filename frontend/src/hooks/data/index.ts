@@ -4,5 +4,5 @@ export { readFamilyView } from '../../store/viewStore';
 export * from './entries';
 export * from './reminders';
 export * from './rows';
-export { useServerInfo, useStreaks } from './serverQueries';
+export { useNoteCounts, useServerInfo, useStreaks } from './serverQueries';
 export * from './status';

@@ -1,7 +1,7 @@
-import type { ServerInfo, Streaks } from '@aile-panosu/core';
+import type { NoteCounts, ServerInfo, Streaks } from '@aile-panosu/core';
 import { useCallback, useEffect } from 'react';
 import useSWR from 'swr';
-import { getAbout } from '../../api/account';
+import { getAbout, getNoteCounts } from '../../api/account';
 import { getStreaks } from '../../api/children';
 import type { RequestError } from '../../api/requestError';
 import { useConnectionStore } from '../../store/connectionStore';
@@ -54,6 +54,12 @@ export function useStreaks(childId: string): ServerQuery<Streaks> {
     };
   }, [retry]);
   return streaks;
+}
+
+/** From the server, since a phone may lack a deleted child's notes. Never an earlier count. */
+export function useNoteCounts(): ServerQuery<NoteCounts> {
+  const cursor = useFamilyStore(({ cache }) => cache?.cursor);
+  return useServerQuery(['noteCounts', String(cursor)], getNoteCounts);
 }
 
 export function useServerInfo(): ServerQuery<ServerInfo> {

@@ -12,6 +12,7 @@ import { DateTimeField } from '../../components/fields/DateTimeField';
 import { TextField } from '../../components/fields/TextField';
 import { TILE_PICTURE_SIZE, TileField } from '../../components/fields/TileField';
 import { EditorPage } from '../../components/layout/EditorPage';
+import { NoteAuthors } from '../../components/text/NoteAuthors';
 import type { RouteProps } from '../../config/routes';
 import { useChildren, useToday } from '../../hooks/data';
 import { useDraftIds } from '../../hooks/useDraftIds';
@@ -112,6 +113,7 @@ function ChildForm({
         rule={fieldRules.optionalNote}
         multiline
       />
+      {child && <NoteAuthors authorIds={child.noteAuthorIds} />}
       {consent.isNeededFor(typedNote) && <ConsentField control={control} name="consents" />}
       {child && (
         <DeleteButton

@@ -67,8 +67,3 @@ export async function applyChanges(changes: ChangeSet): Promise<void> {
   if (cache && canMerge(cache, changes)) publish(mergeChanges(cache, changes), [changes]);
   else await syncFamily();
 }
-
-/** Rejects only where the edit itself failed, and not for the sync that may follow it. */
-export async function applyEdit(send: () => Promise<ChangeSet>): Promise<void> {
-  await applyChanges(await withClockSync(send)).catch(ignoreRequestError);
-}

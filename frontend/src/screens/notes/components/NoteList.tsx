@@ -12,6 +12,7 @@ import { PagedList } from '../../../components/layout/PagedList';
 import { Row } from '../../../components/layout/Stack';
 import { AppText } from '../../../components/text/AppText';
 import { Icon } from '../../../components/text/Icon';
+import { NoteAuthors } from '../../../components/text/NoteAuthors';
 import { useNotes } from '../../../hooks/data';
 import { useZoneClock } from '../../../hooks/useZoneClock';
 import { sizes, PASTELS } from '../../../theme';
@@ -29,7 +30,7 @@ export function NoteList({ childId }: { childId: string }): ReactElement {
   const notes = useNotes(childId);
   const { wallClockOf } = useZoneClock();
 
-  function panelOf({ id, type, date, text, remind }: Note): ReactElement {
+  function panelOf({ id, type, date, text, remind, authorIds }: Note): ReactElement {
     const { day, time } = wallClockOf(date);
     const title = t(`notes.types.${type}`);
     const when = `${formatDay(day, 'numeric')} · ${time}`;
@@ -48,6 +49,7 @@ export function NoteList({ childId }: { childId: string }): ReactElement {
           }
         />
         <AppText selectable>{text}</AppText>
+        <NoteAuthors authorIds={authorIds} />
         {remind && (
           <Row gap="xs">
             <Icon name="notifications" size={16} tone="accent" />

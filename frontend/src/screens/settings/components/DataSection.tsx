@@ -7,11 +7,9 @@ import { ErasureSheet } from '../../../components/feedback/ErasureSheet';
 import { Section } from '../../../components/layout/Section';
 import { useParents } from '../../../hooks/data';
 import { useAction } from '../../../hooks/useAction';
-import { updateOwnParent } from '../../../services/account';
 import { downloadFamilyData } from '../../../services/dataExport';
 import { useAccountStore } from '../../../store/accountStore';
-import { askToConfirm } from '../../../store/confirmationStore';
-import { showToast } from '../../../store/toastStore';
+import { ConsentRow } from './ConsentRow';
 import { SettingRow } from './SettingRow';
 
 export function DataSection(): ReactElement {
@@ -43,39 +41,6 @@ export function DataSection(): ReactElement {
         <ErasureRow />
       </Panel>
     </Section>
-  );
-}
-
-function ConsentRow(): ReactElement | null {
-  const { t } = useTranslation();
-  const hasConsented = useAccountStore(({ parent }) => parent?.notesConsent);
-  const withdrawal = useAction(
-    async () => {
-      await updateOwnParent({ notesConsent: false });
-      showToast(t('settings.consent.withdrawn'));
-    },
-    { asToast: true },
-  );
-
-  async function confirmAndWithdraw(): Promise<void> {
-    const question = {
-      title: t('settings.consent.question'),
-      body: t('settings.consent.consequence'),
-      confirmLabel: t('settings.consent.confirm'),
-      isDestructive: true,
-    };
-    if (await askToConfirm(question)) await withdrawal.run();
-  }
-
-  if (!hasConsented) return null;
-  return (
-    <SettingRow
-      icon={withdrawal.isBusy ? 'hourglass-outline' : 'document-text-outline'}
-      isDestructive
-      title={t('settings.consent.label')}
-      detail={t('settings.consent.detail')}
-      onPress={confirmAndWithdraw}
-    />
   );
 }
 

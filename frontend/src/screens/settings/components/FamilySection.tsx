@@ -1,4 +1,4 @@
-import type { Family, Parent } from '@aile-panosu/core';
+import type { Family } from '@aile-panosu/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,8 +9,8 @@ import { Panel } from '../../../components/cards/Panel';
 import { Section } from '../../../components/layout/Section';
 import { useParents } from '../../../hooks/data';
 import { useAction } from '../../../hooks/useAction';
+import { useParentNames } from '../../../hooks/useParentNames';
 import { renewInviteCode } from '../../../services/family';
-import { useAccountStore } from '../../../store/accountStore';
 import { askToConfirm } from '../../../store/confirmationStore';
 import { showToast } from '../../../store/toastStore';
 import { ParentDisc } from './ParentDisc';
@@ -20,7 +20,7 @@ export function FamilySection({ family }: { family: Family }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const parents = useParents();
-  const ownId = useAccountStore(({ parent }) => parent?.userId);
+  const nameOf = useParentNames();
   const renewal = useAction(
     () => renewInviteCode().then(() => showToast(t('settings.code.renewed'))),
     { asToast: true },
@@ -35,11 +35,6 @@ export function FamilySection({ family }: { family: Family }): ReactElement {
     if (await askToConfirm(question)) await renewal.run();
   }
 
-  function nameOf({ userId, displayName: name }: Parent): string {
-    if (userId !== ownId) return name || t('settings.family.other');
-    return name ? t('settings.family.youNamed', { name }) : t('settings.family.you');
-  }
-
   return (
     <Section title={family.name}>
       <Panel>
@@ -47,7 +42,7 @@ export function FamilySection({ family }: { family: Family }): ReactElement {
           <ListRow
             key={parent.userId}
             leading={<ParentDisc name={parent.displayName} />}
-            title={nameOf(parent)}
+            title={nameOf(parent.userId)}
             detail={t(`settings.family.role.${parent.role ?? 'partner'}`)}
           />
         ))}
