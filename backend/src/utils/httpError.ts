@@ -18,6 +18,7 @@ const MESSAGES: Record<ErrorCode, string> = {
   points_spent: 'These points are already in a reward.',
   not_enough_points: 'The reward costs more than the balance.',
   already_decided: 'This request has already been decided.',
+  not_deleted: 'This child is not deleted, or has been brought back.',
   limit_reached: 'There is no room for another of these.',
   too_large: 'The request is too large.',
   app_outdated: 'This server no longer serves this version of the app.',

@@ -20,6 +20,16 @@ export const countField = (rule: FieldRule<number>): z.ZodType<number> => ruled(
 
 export const idField = z.uuid().toLowerCase();
 
+export const editedField = z.array(z.string()).optional();
+
+/** The length is checked first, so that a long list of junk is refused quickly. */
+export function listField<Item>(item: z.ZodType<Item>, maxLength: number): z.ZodType<Item[]> {
+  return z
+    .array(z.unknown())
+    .refine((items) => items.length <= maxLength, 'too_long')
+    .pipe(z.array(item));
+}
+
 /** ISO 8601 also allows `10:00Z`, `+0300` and `+03`, which Java, `date` and PostgreSQL write. */
 const inFullForm = (instant: string): string =>
   instant

@@ -47,6 +47,10 @@ export const CALLS_ON_ROWS = {
   'DELETE /rest-days/:id': ({ rest }) => remove('rest-days', rest),
   'PUT /notes/:id': ({ note }) => put('notes', note),
   'DELETE /notes/:id': ({ note }) => remove('notes', note),
+  'PUT /goals': ({ goal, step }) => [
+    '/goals',
+    { ...goal, steps: [step], removedStepIds: [], edited: [] },
+  ],
   'PUT /goals/:id': ({ goal }) => put('goals', goal),
   'DELETE /goals/:id': ({ goal }) => remove('goals', goal),
   'PUT /goal-steps/:id': ({ step }) => put('goal-steps', step),

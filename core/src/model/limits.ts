@@ -13,6 +13,7 @@ export const LIMITS = {
   childrenPerFamily: 20,
   rewardsPerFamily: 500,
   tasksPerChild: 200,
+  stepsPerSave: 200,
   /** Deleted rows too. No family gets near these; they keep one from filling the server. */
   storedPerFamily: {
     children: 100,

@@ -65,6 +65,7 @@ export const ERROR_STATUS = {
   points_spent: 409,
   not_enough_points: 409,
   already_decided: 409,
+  not_deleted: 409,
   limit_reached: 409,
   too_large: 413,
   app_outdated: 426,
@@ -122,6 +123,9 @@ export interface Mark {
 type Draft<Row, Needed extends keyof Row, Optional extends keyof Row = never> = Pick<Row, Needed> &
   Partial<Pick<Row, Optional>>;
 
+/** With `edited`, a stored row takes only the fields named, so a stale form undoes nothing. */
+export type Edit<Fields> = Fields & { edited?: string[] };
+
 export type FamilyDraft = Draft<Family, 'name' | 'timeZone'>;
 export type ChildDraft = Draft<Child, 'name' | 'birthDate' | 'color' | 'icon', 'note'>;
 export type TaskDraft = Draft<
@@ -137,3 +141,9 @@ export type RestDayDraft = Omit<RestDay, 'id'>;
 export type NoteDraft = Omit<Note, 'id' | 'authorIds'>;
 export type GoalDraft = Omit<Goal, 'id' | 'status'>;
 export type GoalStepDraft = Omit<GoalStep, 'id'>;
+
+/** What a form has done to a goal's steps. New ones go to the end, in this order. */
+export interface StepEdits {
+  steps: Pick<GoalStep, 'id' | 'title'>[];
+  removedStepIds: string[];
+}

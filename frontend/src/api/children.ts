@@ -1,11 +1,14 @@
-import type { ChildDraft, RestDayDraft, Streaks } from '@aile-panosu/core';
+import type { ChildDraft, Edit, RestDayDraft, Streaks } from '@aile-panosu/core';
 import { request, sendEdit } from './client';
 
-export const saveChild = (id: string, draft: ChildDraft): Promise<void> =>
+export const saveChild = (id: string, draft: Edit<ChildDraft>): Promise<void> =>
   sendEdit('PUT', `/children/${id}`, draft);
 
-export const removeChild = (id: string, purge: boolean): Promise<void> =>
-  sendEdit('DELETE', `/children/${id}?purge=${purge}`);
+export const removeChild = (
+  id: string,
+  purge: boolean,
+  { ifDeleted = false } = {},
+): Promise<void> => sendEdit('DELETE', `/children/${id}?purge=${purge}&ifDeleted=${ifDeleted}`);
 
 export const restoreChild = (id: string): Promise<void> =>
   sendEdit('POST', `/children/${id}/restore`);
@@ -13,7 +16,7 @@ export const restoreChild = (id: string): Promise<void> =>
 export const getStreaks = (id: string): Promise<Streaks> =>
   request('GET', `/children/${id}/streaks`);
 
-export const saveRestDay = (id: string, draft: RestDayDraft): Promise<void> =>
+export const saveRestDay = (id: string, draft: Edit<RestDayDraft>): Promise<void> =>
   sendEdit('PUT', `/rest-days/${id}`, draft);
 
 export const removeRestDay = (id: string): Promise<void> => sendEdit('DELETE', `/rest-days/${id}`);

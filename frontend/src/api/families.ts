@@ -1,4 +1,4 @@
-import type { ChangeSet, Family, FamilyDraft, OwnParent } from '@aile-panosu/core';
+import type { ChangeSet, Edit, Family, FamilyDraft, OwnParent } from '@aile-panosu/core';
 import { request, requestChanges, sendEdit } from './client';
 
 export interface Membership {
@@ -17,7 +17,7 @@ export const postJoin = (code: string, displayName: string): Promise<Membership>
 
 export const postCodeRenewal = (): Promise<unknown> => request('POST', '/families/code/regenerate');
 
-export const putFamily = (id: string, draft: FamilyDraft): Promise<void> =>
+export const putFamily = (id: string, draft: Edit<FamilyDraft>): Promise<void> =>
   sendEdit('PUT', `/families/${id}`, draft);
 
 export const getChanges = (since: number, isFirstSync: boolean): Promise<ChangeSet> =>

@@ -1,9 +1,9 @@
-import type { RedemptionDraft, RewardDraft } from '@aile-panosu/core';
+import type { Edit, RedemptionDraft, RewardDraft } from '@aile-panosu/core';
 import { sendEdit } from './client';
 
 export type Decision = 'approve' | 'decline';
 
-export const saveReward = (id: string, draft: RewardDraft): Promise<void> =>
+export const saveReward = (id: string, draft: Edit<RewardDraft>): Promise<void> =>
   sendEdit('PUT', `/rewards/${id}`, draft);
 
 export const postRedemption = (draft: RedemptionDraft): Promise<void> =>

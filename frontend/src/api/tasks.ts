@@ -1,8 +1,8 @@
-import type { TaskDraft } from '@aile-panosu/core';
+import type { Edit, TaskDraft } from '@aile-panosu/core';
 import { sendEdit } from './client';
 
 /** Saves all of them or none. */
-export const saveTasks = (tasks: (TaskDraft & { id: string })[]): Promise<void> =>
+export const saveTasks = (tasks: Edit<TaskDraft & { id: string }>[]): Promise<void> =>
   sendEdit('PUT', '/tasks', { tasks });
 
 export const removeTask = (id: string): Promise<void> => sendEdit('DELETE', `/tasks/${id}`);

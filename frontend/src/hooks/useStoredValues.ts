@@ -1,10 +1,8 @@
 import { useEffect, useRef } from 'react';
 import type { FieldValues, Path, PathValue, UseFormReturn } from 'react-hook-form';
+import { isSameValue } from '../api/edit';
 
-const isSame = (one: unknown, other: unknown): boolean =>
-  JSON.stringify(one) === JSON.stringify(other);
-
-/** Untouched fields follow what the other parent saves meanwhile, so that saving undoes none of it. */
+/** Untouched fields follow what the other parent saves meanwhile. */
 export function useStoredValues<Values extends FieldValues>(
   form: UseFormReturn<Values>,
   stored: Partial<Values> = {},
@@ -14,7 +12,7 @@ export function useStoredValues<Values extends FieldValues>(
     const fields = Object.entries(stored) as [Path<Values>, PathValue<Values, Path<Values>>][];
     for (const [name, value] of fields) {
       const before = seen.current[name];
-      if (isSame(value, before) || !isSame(form.getValues(name), before)) continue;
+      if (isSameValue(value, before) || !isSameValue(form.getValues(name), before)) continue;
       // A reset keeps the form clean, but skips a field that is folded away.
       form.setValue(name, value);
       form.resetField(name, { defaultValue: value });

@@ -1,14 +1,23 @@
-import type { ZodType } from 'zod';
+import { z, type ZodType } from 'zod';
 import type { ApiRoute } from '../../context';
-import { parseId, parseInput } from '../../utils/validation';
+import { editedField, parseId, parseInput } from '../../utils/validation';
 import type { FamilyChange } from '../rows/familyChange';
+import type { OwnedKind } from '../rows/rows.repository';
+import { keepUnedited } from '../rows/rows.service';
 import { changeFamily, withFamily } from './changes.service';
+
+type Save<Draft> = (
+  change: FamilyChange,
+  id: string,
+  draft: Draft,
+  parentId: string,
+) => Promise<unknown>;
 
 /** `PUT /collection/:id`, answered with a change set. */
 export function putRoute<Draft>(
   collection: string,
   schema: ZodType<Draft>,
-  save: (change: FamilyChange, id: string, draft: Draft, parentId: string) => Promise<unknown>,
+  save: Save<Draft>,
 ): ApiRoute {
   return {
     method: 'put',
@@ -19,6 +28,21 @@ export function putRoute<Draft>(
       return changeFamily(request, (change) => save(change, id, draft, request.caller.userId));
     },
   };
+}
+
+/** A `putRoute` for a row that both parents edit, whose body may say which fields were edited. */
+export function editRoute<Draft extends object>(
+  collection: string,
+  kind: OwnedKind | 'families',
+  schema: ZodType<Draft>,
+  save: Save<Draft>,
+): ApiRoute {
+  const editSchema = schema.and(z.object({ edited: editedField }));
+  return putRoute(collection, editSchema, async (change, id, body, parentId) => {
+    const merged = await keepUnedited(change, kind, id, body, body.edited);
+    // Checked again, since a rule can span an edited field and a stored one.
+    return save(change, id, parseInput(schema, merged), parentId);
+  });
 }
 
 /** A call without a body on the row that `:id` names, answered with a change set. */

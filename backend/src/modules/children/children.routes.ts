@@ -1,24 +1,20 @@
 import type { ApiRoute } from '../../context';
 import { parseId, parseInput } from '../../utils/validation';
 import { changeFamily, withFamily } from '../changes/changes.service';
-import { putRoute, rowRoute } from '../changes/routeBuilders';
+import { editRoute, rowRoute } from '../changes/routeBuilders';
 import { readStreaks } from '../progress/progress.service';
 import { removeChild, restoreChild, saveChild } from './children.service';
 import { childRemovalSchema, childSchema } from './children.validator';
 
 export const childRoutes: ApiRoute[] = [
-  putRoute('/children', childSchema, saveChild),
+  editRoute('/children', 'children', childSchema, saveChild),
   rowRoute('post', '/children/:id/restore', restoreChild),
   {
     method: 'delete',
     path: '/children/:id',
     handler: (request) =>
       changeFamily(request, (change) =>
-        removeChild(
-          change,
-          parseId(request.params),
-          parseInput(childRemovalSchema, request.query).purge,
-        ),
+        removeChild(change, parseId(request.params), parseInput(childRemovalSchema, request.query)),
       ),
   },
   {

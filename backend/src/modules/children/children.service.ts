@@ -7,6 +7,7 @@ import { includeRow, type FamilyChange } from '../rows/familyChange';
 import { findRow, listRows, nextCreatedAt, updateRow } from '../rows/rows.repository';
 import { createRow, eraseOnce, requireUnderLimit, requireRow } from '../rows/rows.service';
 import { resendChildRows } from './children.repository';
+import type { ChildRemoval } from './children.validator';
 
 const STARTING_TOTALS = {
   ...ZERO_TOTALS,
@@ -49,8 +50,13 @@ export async function saveChild(
   return createRow(change, 'children', child);
 }
 
-export async function removeChild(change: FamilyChange, id: string, purge: boolean): Promise<void> {
+export async function removeChild(
+  change: FamilyChange,
+  id: string,
+  { purge, ifDeleted }: ChildRemoval,
+): Promise<void> {
   const child = await findRow(change, 'children', id);
+  if (ifDeleted && child?.deletedAt === null) throw new HttpError('not_deleted');
   if (purge || !child) await eraseOnce(change, 'children', id);
   else await updateRow(change, 'children', child, { deletedAt: child.deletedAt ?? change.now });
 }

@@ -11,4 +11,8 @@ export const childSchema = z.object({
   note: textField(fieldRules.optionalNote).optional(),
 });
 
-export const childRemovalSchema = z.object({ purge: z.stringbool().default(false) });
+export const childRemovalSchema = z.object({
+  purge: z.stringbool().default(false),
+  ifDeleted: z.stringbool().default(false),
+});
+export type ChildRemoval = z.infer<typeof childRemovalSchema>;

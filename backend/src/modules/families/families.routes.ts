@@ -1,7 +1,7 @@
 import type { ApiRoute } from '../../context';
 import { parseInput } from '../../utils/validation';
 import { withFamily } from '../changes/changes.service';
-import { putRoute } from '../changes/routeBuilders';
+import { editRoute } from '../changes/routeBuilders';
 import { createFamily, joinFamily, renewInviteCode, saveFamily } from './families.service';
 import { familySchema, createFamilySchema, joinFamilySchema } from './families.validator';
 
@@ -22,5 +22,5 @@ export const familyRoutes: ApiRoute[] = [
     path: '/families/code/regenerate',
     handler: (request) => withFamily(request, renewInviteCode),
   },
-  putRoute('/families', familySchema, saveFamily),
+  editRoute('/families', 'families', familySchema, saveFamily),
 ];

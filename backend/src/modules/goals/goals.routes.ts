@@ -1,12 +1,13 @@
 import type { ApiRoute } from '../../context';
-import { putRoute, rowRoute } from '../changes/routeBuilders';
+import { bodyRoute, editRoute, rowRoute } from '../changes/routeBuilders';
 import { eraseOnce } from '../rows/rows.service';
-import { removeGoalStep, saveGoal, saveGoalStep } from './goals.service';
-import { goalSchema, goalStepSchema } from './goals.validator';
+import { removeGoalStep, saveGoal, saveGoalStep, saveGoalWithSteps } from './goals.service';
+import { goalSchema, goalStepSchema, goalWithStepsSchema } from './goals.validator';
 
 export const goalRoutes: ApiRoute[] = [
-  putRoute('/goals', goalSchema, saveGoal),
+  editRoute('/goals', 'goals', goalSchema, saveGoal),
+  bodyRoute('put', '/goals', goalWithStepsSchema, saveGoalWithSteps),
   rowRoute('delete', '/goals/:id', (change, id) => eraseOnce(change, 'goals', id)),
-  putRoute('/goal-steps', goalStepSchema, saveGoalStep),
+  editRoute('/goal-steps', 'goalSteps', goalStepSchema, saveGoalStep),
   rowRoute('delete', '/goal-steps/:id', removeGoalStep),
 ];

@@ -1,7 +1,19 @@
 import { goalStatusOf, type GoalDraft, type GoalStepDraft } from '@aile-panosu/core';
+import { hasTombstone } from '../rows/erasure.repository';
 import type { FamilyChange } from '../rows/familyChange';
 import { listRows, updateRow } from '../rows/rows.repository';
-import { createRow, eraseOnce, findChildRow, requireChild, requireRow } from '../rows/rows.service';
+import {
+  createRow,
+  eraseOnce,
+  findChildRow,
+  keepUnedited,
+  requireChild,
+  requireRow,
+} from '../rows/rows.service';
+import type { GoalWithSteps } from './goals.validator';
+
+/** The most that the column holds. */
+const MAX_ORDER = 2 ** 31 - 1;
 
 async function refreshStatus(change: FamilyChange, goalId: string): Promise<void> {
   const goal = await requireRow(change, 'goals', goalId);
@@ -39,4 +51,22 @@ export async function saveGoalStep(
 export async function removeGoalStep(change: FamilyChange, id: string): Promise<void> {
   const erased = await eraseOnce(change, 'goalSteps', id);
   if (erased) await refreshStatus(change, erased.goalId);
+}
+
+/** Steps that the call does not name stay as they are, and so do all ticks. */
+export async function saveGoalWithSteps(
+  change: FamilyChange,
+  { id: goalId, edited, steps, removedStepIds, ...draft }: GoalWithSteps,
+): Promise<void> {
+  await saveGoal(change, goalId, await keepUnedited(change, 'goals', goalId, draft, edited));
+  const stored = await listRows(change, 'goalSteps', { goalId });
+  let order = Math.max(-1, ...stored.map((step) => step.order));
+  for (const { id } of stored) if (removedStepIds.includes(id)) await removeGoalStep(change, id);
+  for (const { id, title } of steps) {
+    // A step that the other parent has removed stays removed, and holds up no other.
+    if (await hasTombstone(change, { kind: 'goalSteps', id })) continue;
+    order = Math.min(order + 1, MAX_ORDER);
+    const added = { goalId, title, done: false, order };
+    await saveGoalStep(change, id, await keepUnedited(change, 'goalSteps', id, added, ['title']));
+  }
 }

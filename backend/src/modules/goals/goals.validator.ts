@@ -1,6 +1,6 @@
-import { fieldRules, GOAL_PERIODS } from '@aile-panosu/core';
+import { fieldRules, GOAL_PERIODS, LIMITS } from '@aile-panosu/core';
 import { z } from 'zod';
-import { idField, textField } from '../../utils/validation';
+import { editedField, idField, listField, textField } from '../../utils/validation';
 
 export const goalSchema = z.object({
   childId: idField,
@@ -15,3 +15,14 @@ export const goalStepSchema = z.object({
   done: z.boolean(),
   order: z.int32().min(0, 'out_of_range'),
 });
+
+export const goalWithStepsSchema = goalSchema.extend({
+  id: idField,
+  edited: editedField,
+  steps: listField(
+    z.object({ id: idField, title: goalStepSchema.shape.title }),
+    LIMITS.stepsPerSave,
+  ).default([]),
+  removedStepIds: listField(idField, LIMITS.stepsPerSave).default([]),
+});
+export type GoalWithSteps = z.infer<typeof goalWithStepsSchema>;

@@ -1,12 +1,12 @@
 import type { ApiRoute } from '../../context';
 import { withFamily } from '../changes/changes.service';
-import { putRoute, rowRoute } from '../changes/routeBuilders';
+import { editRoute, rowRoute } from '../changes/routeBuilders';
 import { eraseOnce } from '../rows/rows.service';
 import { countNotes, saveNote } from './notes.service';
 import { noteSchema } from './notes.validator';
 
 export const noteRoutes: ApiRoute[] = [
-  putRoute('/notes', noteSchema, saveNote),
+  editRoute('/notes', 'notes', noteSchema, saveNote),
   rowRoute('delete', '/notes/:id', (change, id) => eraseOnce(change, 'notes', id)),
   {
     method: 'get',

@@ -1,10 +1,10 @@
 import type { ApiRoute } from '../../context';
-import { bodyRoute, putRoute, rowRoute } from '../changes/routeBuilders';
+import { bodyRoute, editRoute, rowRoute } from '../changes/routeBuilders';
 import { decideRequest, requestReward, saveReward } from './rewards.service';
 import { redemptionSchema, rewardSchema } from './rewards.validator';
 
 export const rewardRoutes: ApiRoute[] = [
-  putRoute('/rewards', rewardSchema, saveReward),
+  editRoute('/rewards', 'rewards', rewardSchema, saveReward),
   bodyRoute('post', '/redemptions', redemptionSchema, requestReward),
   rowRoute('post', '/redemptions/:id/approve', (change, id, parentId) =>
     decideRequest(change, id, 'approved', parentId),

@@ -42,6 +42,22 @@ export async function findChildRow<Kind extends ChildKind>(
   return record;
 }
 
+/** A draft in which the fields that were not edited have their stored values. */
+export async function keepUnedited<Draft extends object>(
+  change: FamilyChange,
+  kind: OwnedKind | 'families',
+  id: string,
+  draft: Draft,
+  edited?: string[],
+): Promise<Draft> {
+  if (!edited) return draft;
+  const stored = kind === 'families' ? change.family : await findRow(change, kind, id);
+  const kept = Object.entries(stored ?? {}).filter(
+    ([field]) => field in draft && !edited.includes(field),
+  );
+  return { ...draft, ...Object.fromEntries(kept) };
+}
+
 export async function requireUnderLimit<Kind extends OwnedKind>(
   change: FamilyChange,
   kind: Kind,

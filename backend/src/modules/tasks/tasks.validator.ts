@@ -1,6 +1,6 @@
 import { AREAS, fieldRules, LIMITS, SLOTS } from '@aile-panosu/core';
 import { z } from 'zod';
-import { countField, idField, textField } from '../../utils/validation';
+import { countField, editedField, idField, listField, textField } from '../../utils/validation';
 
 export const taskSchema = z.object({
   childId: idField,
@@ -18,10 +18,8 @@ export const taskSchema = z.object({
 });
 
 export const taskListSchema = z.object({
-  // The length is checked first, so that a long list of junk is refused quickly.
-  tasks: z
-    .array(z.unknown())
-    .refine((tasks) => tasks.length > 0, 'required')
-    .refine((tasks) => tasks.length <= LIMITS.tasksPerChild, 'too_long')
-    .pipe(z.array(taskSchema.extend({ id: idField }))),
+  tasks: listField(
+    taskSchema.extend({ id: idField, edited: editedField }),
+    LIMITS.tasksPerChild,
+  ).refine((tasks) => tasks.length > 0, 'required'),
 });

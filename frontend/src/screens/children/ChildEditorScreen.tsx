@@ -1,9 +1,10 @@
 import { birthDateRule, fieldRules, LIMITS, normalizeText, type Child } from '@aile-panosu/core';
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { StackActions } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { removeChild, saveChild } from '../../api/children';
+import { asEdit } from '../../api/edit';
 import { DeleteButton } from '../../components/buttons/DeleteButton';
 import { ChildIcon } from '../../components/cards/ChildIcon';
 import { NotFoundPage } from '../../components/feedback/NotFoundPage';
@@ -11,12 +12,13 @@ import { ConsentField } from '../../components/fields/ConsentField';
 import { DateTimeField } from '../../components/fields/DateTimeField';
 import { TextField } from '../../components/fields/TextField';
 import { TILE_PICTURE_SIZE, TileField } from '../../components/fields/TileField';
-import { EditorPage } from '../../components/layout/EditorPage';
+import { EditorPage, whatIsGone, type Gone } from '../../components/layout/EditorPage';
 import { NoteAuthors } from '../../components/text/NoteAuthors';
 import type { RouteProps } from '../../config/routes';
 import { useChildren, useToday } from '../../hooks/data';
 import { useDraftIds } from '../../hooks/useDraftIds';
 import { useEditor } from '../../hooks/useEditor';
+import { useLastKnown } from '../../hooks/useLastKnown';
 import { useNotesConsent } from '../../hooks/useNotesConsent';
 import { useStoredValues } from '../../hooks/useStoredValues';
 import { CHILD_COLORS, CHILD_ICONS, radii } from '../../theme';
@@ -28,7 +30,9 @@ export function ChildEditorScreen({ route }: RouteProps<'ChildEditor'>): ReactEl
   const children = useChildren();
   const childId = route.params?.childId;
   const child = children.find(({ id }) => id === childId);
-  return childId && !child ? <NotFoundPage /> : <ChildForm child={child} siblings={children} />;
+  const known = useLastKnown(child);
+  if (childId && !known) return <NotFoundPage />;
+  return <ChildForm child={known} siblings={children} gone={known && whatIsGone(child)} />;
 }
 
 /** A colour and an icon that no sibling has, while there is one. */
@@ -44,12 +48,13 @@ function freshLook(siblings: readonly Child[]): Pick<Child, 'color' | 'icon'> {
 function ChildForm({
   child,
   siblings,
+  gone,
 }: {
   child?: Child;
+  gone: Gone;
   siblings: readonly Child[];
 }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const today = useToday();
   const draftId = useDraftIds();
   const consent = useNotesConsent(child?.note);
@@ -64,13 +69,14 @@ function ChildForm({
     { name, birthDate, color, icon, note, consents: false },
     async ({ consents, ...draft }) => {
       if (consents) await consent.give();
-      // An untouched note is left out, so that it stays its writer's.
-      const ownNote = normalizeText(draft.note) === note ? undefined : draft.note;
-      await saveChild(child?.id ?? draftId(), { ...draft, note: ownNote });
+      await saveChild(
+        child?.id ?? draftId(),
+        asEdit({ ...draft, note: normalizeText(draft.note) }, child),
+      );
     },
   );
   useStoredValues(form, child && { name, birthDate, color, icon, note });
-  const { control, submit } = form;
+  const { control } = form;
   const [chosenColor, typedNote] = useWatch({ control, name: ['color', 'note'] });
 
   const colors = COLOR_NAMES.map((colorName) => ({
@@ -85,7 +91,11 @@ function ChildForm({
   }));
 
   return (
-    <EditorPage title={t(child ? 'childEditor.editTitle' : 'childEditor.newTitle')} submit={submit}>
+    <EditorPage
+      title={t(child ? 'childEditor.editTitle' : 'childEditor.newTitle')}
+      editor={form}
+      gone={gone}
+    >
       <TextField
         control={control}
         name="name"
@@ -115,13 +125,13 @@ function ChildForm({
       />
       {child && <NoteAuthors authorIds={child.noteAuthorIds} />}
       {consent.isNeededFor(typedNote) && <ConsentField control={control} name="consents" />}
-      {child && (
+      {child && !gone && (
         <DeleteButton
           label={t('childEditor.delete')}
           question={t('childEditor.deleteQuestion', { name })}
           consequence={t('childEditor.deleteConsequence', { days: LIMITS.purgeAfterDays })}
           onDelete={() =>
-            removeChild(child.id, false).then(() => navigation.dispatch(StackActions.popToTop()))
+            removeChild(child.id, false).then(() => form.leave(StackActions.popToTop()))
           }
         />
       )}

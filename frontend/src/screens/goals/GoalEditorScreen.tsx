@@ -2,17 +2,19 @@ import { fieldRules, type Child, type Goal } from '@aile-panosu/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { restoreUnknownValues } from '../../api/decode';
+import { asEdit } from '../../api/edit';
 import { removeGoal } from '../../api/goals';
 import { DeleteButton } from '../../components/buttons/DeleteButton';
 import { NotFoundPage } from '../../components/feedback/NotFoundPage';
 import { TextField } from '../../components/fields/TextField';
-import { EditorPage } from '../../components/layout/EditorPage';
+import { EditorPage, whatIsGone, type Gone } from '../../components/layout/EditorPage';
 import type { RouteProps } from '../../config/routes';
 import { useChild, useGoals, useGoalSteps, useToday } from '../../hooks/data';
 import { useDraftIds } from '../../hooks/useDraftIds';
 import { useEditor } from '../../hooks/useEditor';
+import { useLastKnown } from '../../hooks/useLastKnown';
 import { useStoredValues } from '../../hooks/useStoredValues';
-import { goalSaverFor } from '../../services/goalSaving';
+import { createGoalSaver, type TypedStep } from '../../services/goalSaving';
 import { GoalDateFields } from './components/GoalDateFields';
 import { StepFields } from './components/StepFields';
 import { valuesOfGoal, valuesOfNewGoal } from './goalForm';
@@ -21,10 +23,12 @@ export function GoalEditorScreen({ route }: RouteProps<'GoalEditor'>): ReactElem
   const { childId, goalId } = route.params;
   const child = useChild(childId);
   const goal = useGoals(childId).find(({ id }) => id === goalId);
-  return !child || (goalId && !goal) ? <NotFoundPage /> : <GoalForm child={child} goal={goal} />;
+  const [knownChild, knownGoal] = [useLastKnown(child), useLastKnown(goal)];
+  if (!knownChild || (goalId && !knownGoal)) return <NotFoundPage />;
+  return <GoalForm child={knownChild} goal={goal} gone={whatIsGone(child, goalId, goal)} />;
 }
 
-function GoalForm({ child, goal }: { child: Child; goal?: Goal }): ReactElement {
+function GoalForm({ child, goal, gone }: { child: Child; goal?: Goal; gone: Gone }): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const draftId = useDraftIds();
@@ -33,17 +37,21 @@ function GoalForm({ child, goal }: { child: Child; goal?: Goal }): ReactElement 
   const [initial] = useState(() =>
     goal ? valuesOfGoal(goal, storedSteps) : valuesOfNewGoal(today),
   );
-  const [save] = useState(() => goalSaverFor(goalId, initial.steps));
-  const form = useEditor(initial, ({ steps, ...draft }) =>
-    save({ ...restoreUnknownValues(draft, goal), childId: child.id }, steps),
-  );
+  const [save] = useState(() => createGoalSaver(initial.steps));
+  const form = useEditor(initial, ({ steps, ...typed }) => {
+    const edit = restoreUnknownValues(asEdit({ ...typed, childId: child.id }, goal), goal);
+    // The ids of a deleted goal's steps went with it.
+    const renew = (step: TypedStep): TypedStep => ({ ...step, stepId: draftId(step.stepId) });
+    return save(goalId, edit, gone === 'row' ? steps.map(renew) : steps);
+  });
   useStoredValues(form, goal && { title: goal.title, period: goal.period, endDate: goal.endDate });
 
   return (
     <EditorPage
       title={t(goal ? 'goals.editTitle' : 'goals.newTitle')}
       subtitle={child.name}
-      submit={form.submit}
+      editor={form}
+      gone={gone}
     >
       <TextField
         control={form.control}
@@ -59,7 +67,7 @@ function GoalForm({ child, goal }: { child: Child; goal?: Goal }): ReactElement 
           label={t('goals.delete')}
           question={t('goals.deleteQuestion')}
           consequence={t('goals.deleteConsequence')}
-          onDelete={() => removeGoal(goal.id).then(form.leave)}
+          onDelete={() => removeGoal(goal.id).then(() => form.leave())}
         />
       )}
     </EditorPage>

@@ -1,8 +1,16 @@
-import { fieldRules, NOTE_TYPES, UNKNOWN, type Child, type Note } from '@aile-panosu/core';
+import {
+  fieldRules,
+  NOTE_TYPES,
+  UNKNOWN,
+  type Child,
+  type Note,
+  type NoteDraft,
+} from '@aile-panosu/core';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { restoreUnknownValues } from '../../api/decode';
+import { asEdit } from '../../api/edit';
 import { removeNote, saveNote } from '../../api/notes';
 import { DeleteButton } from '../../components/buttons/DeleteButton';
 import { Panel } from '../../components/cards/Panel';
@@ -12,11 +20,12 @@ import { DateTimeField } from '../../components/fields/DateTimeField';
 import { ReminderToggle } from '../../components/fields/ReminderToggle';
 import { SelectField } from '../../components/fields/SelectField';
 import { TextField } from '../../components/fields/TextField';
-import { EditorPage } from '../../components/layout/EditorPage';
+import { EditorPage, whatIsGone, type Gone } from '../../components/layout/EditorPage';
 import type { RouteProps } from '../../config/routes';
 import { useChild, useNotes } from '../../hooks/data';
 import { useDraftIds } from '../../hooks/useDraftIds';
 import { useEditor } from '../../hooks/useEditor';
+import { useLastKnown } from '../../hooks/useLastKnown';
 import { useNotesConsent } from '../../hooks/useNotesConsent';
 import { useStoredValues } from '../../hooks/useStoredValues';
 import { useZoneClock } from '../../hooks/useZoneClock';
@@ -26,10 +35,12 @@ export function NoteEditorScreen({ route }: RouteProps<'NoteEditor'>): ReactElem
   const { childId, noteId } = route.params;
   const child = useChild(childId);
   const note = useNotes(childId).find(({ id }) => id === noteId);
-  return !child || (noteId && !note) ? <NotFoundPage /> : <NoteForm child={child} note={note} />;
+  const [knownChild, knownNote] = [useLastKnown(child), useLastKnown(note)];
+  if (!knownChild || (noteId && !knownNote)) return <NotFoundPage />;
+  return <NoteForm child={knownChild} note={note} gone={whatIsGone(child, noteId, note)} />;
 }
 
-function NoteForm({ child, note }: { child: Child; note?: Note }): ReactElement {
+function NoteForm({ child, note, gone }: { child: Child; note?: Note; gone: Gone }): ReactElement {
   const { t } = useTranslation();
   const draftId = useDraftIds();
   const consent = useNotesConsent(note?.text);
@@ -42,26 +53,29 @@ function NoteForm({ child, note }: { child: Child; note?: Note }): ReactElement 
     ...wallClockOf(note?.date ?? serverNow()),
   };
 
+  const draftOf = (typed: typeof values): NoteDraft => ({
+    childId: child.id,
+    type: typed.type,
+    text: typed.text,
+    date: instantOf(typed),
+    remind: typed.remind && (typed.type === 'appointment' || typed.type === UNKNOWN),
+  });
+
   const form = useEditor(values, async (typed) => {
     if (typed.consents) await consent.give();
-    const draft = {
-      childId: child.id,
-      type: typed.type,
-      text: typed.text,
-      date: instantOf(typed),
-      remind: typed.remind && (typed.type === 'appointment' || typed.type === UNKNOWN),
-    };
-    await saveNote(note?.id ?? draftId(), restoreUnknownValues(draft, note));
+    const edit = asEdit(draftOf(typed), note && draftOf(values));
+    await saveNote(note?.id ?? draftId(), restoreUnknownValues(edit, note));
   });
   useStoredValues(form, note && values);
-  const { control, submit, leave } = form;
+  const { control, leave } = form;
   const [type, text] = useWatch({ control, name: ['type', 'text'] });
 
   return (
     <EditorPage
       title={t(note ? 'notes.editTitle' : 'notes.newTitle')}
       subtitle={child.name}
-      submit={submit}
+      editor={form}
+      gone={gone}
     >
       <SelectField
         control={control}
@@ -103,7 +117,7 @@ function NoteForm({ child, note }: { child: Child; note?: Note }): ReactElement 
           label={t('notes.delete')}
           question={t('notes.deleteQuestion')}
           consequence={t('notes.deleteConsequence')}
-          onDelete={() => removeNote(note.id).then(leave)}
+          onDelete={() => removeNote(note.id).then(() => leave())}
         />
       )}
     </EditorPage>

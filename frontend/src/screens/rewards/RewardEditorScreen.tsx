@@ -1,6 +1,7 @@
 import { fieldRules, parseWholeNumber, type RewardDraft } from '@aile-panosu/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { asEdit } from '../../api/edit';
 import { saveReward } from '../../api/rewards';
 import { Panel } from '../../components/cards/Panel';
 import { PLAIN_REWARD_PICTURE } from '../../components/cards/RewardPicture';
@@ -34,16 +35,17 @@ function RewardForm({ rewardId, draft }: { rewardId?: string; draft: RewardDraft
   const draftId = useDraftIds();
   const { title, cost, icon, archived } = draft;
   const values = { title, cost: String(cost), icon, archived };
-  const form = useEditor(values, (typed) =>
-    saveReward(rewardId ?? draftId(), { ...typed, cost: parseWholeNumber(typed.cost) }),
-  );
+  const form = useEditor(values, (typed) => {
+    const reward = { ...typed, cost: parseWholeNumber(typed.cost) };
+    return saveReward(rewardId ?? draftId(), rewardId ? asEdit(reward, draft) : reward);
+  });
   useStoredValues(form, values);
-  const { control, submit } = form;
+  const { control } = form;
 
   return (
     <EditorPage
       title={t(rewardId ? 'rewardEditor.editTitle' : 'rewardEditor.newTitle')}
-      submit={submit}
+      editor={form}
     >
       <TextField
         control={control}

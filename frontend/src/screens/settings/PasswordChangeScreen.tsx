@@ -9,12 +9,13 @@ import { showToast } from '../../store/toastStore';
 
 export function PasswordChangeScreen(): ReactElement {
   const { t } = useTranslation();
-  const { control, submit } = useEditor({ current: '', next: '' }, async ({ current, next }) => {
+  const form = useEditor({ current: '', next: '' }, async ({ current, next }) => {
     await changePassword(current, next);
     showToast(t('settings.password.changed'));
   });
+  const { control, submit } = form;
   return (
-    <EditorPage title={t('settings.password.title')} submit={submit}>
+    <EditorPage title={t('settings.password.title')} editor={form}>
       <AppText tone="muted">{t('settings.password.explanation')}</AppText>
       <PasswordField control={control} name="current" label={t('settings.password.current')} />
       <PasswordField

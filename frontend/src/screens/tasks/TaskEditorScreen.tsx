@@ -2,6 +2,7 @@ import { AREAS, fieldRules, SLOTS, type Task } from '@aile-panosu/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { restoreUnknownValues } from '../../api/decode';
+import { asEdit } from '../../api/edit';
 import { removeTask, saveTasks } from '../../api/tasks';
 import { childChoiceOf } from '../../components/buttons/ChildChips';
 import { DeleteButton } from '../../components/buttons/DeleteButton';
@@ -13,7 +14,7 @@ import { PictureField } from '../../components/fields/PictureField';
 import { SelectField } from '../../components/fields/SelectField';
 import { TextField } from '../../components/fields/TextField';
 import { ToggleField } from '../../components/fields/ToggleRow';
-import { EditorPage } from '../../components/layout/EditorPage';
+import { EditorPage, whatIsGone, type Gone } from '../../components/layout/EditorPage';
 import { Page } from '../../components/layout/Page';
 import type { RouteProps } from '../../config/routes';
 import { TASK_TEMPLATES } from '../../content/library';
@@ -21,6 +22,7 @@ import { TASK_PICTURES } from '../../content/pictures';
 import { useRoster, useCurrentSlot, useTask } from '../../hooks/data';
 import { useDraftIds } from '../../hooks/useDraftIds';
 import { useEditor } from '../../hooks/useEditor';
+import { useLastKnown } from '../../hooks/useLastKnown';
 import { useStoredValues } from '../../hooks/useStoredValues';
 import { showToast } from '../../store/toastStore';
 import { PointsField } from './components/PointsField';
@@ -34,9 +36,17 @@ export function TaskEditorScreen({ route }: RouteProps<'TaskEditor'>): ReactElem
   const children = useRoster();
   const presentSlot = useCurrentSlot();
   const task = useTask(taskId);
+  const known = useLastKnown(task);
+  const firstChild = useLastKnown(children[0]);
 
-  if (taskId) return task ? <TaskForm task={task} values={valuesOfTask(task)} /> : <NotFoundPage />;
-  if (children.length === 0) {
+  if (known) {
+    const child = children.find(({ id }) => id === known.childId);
+    return (
+      <TaskForm task={task} values={valuesOfTask(known)} gone={whatIsGone(child, taskId, task)} />
+    );
+  }
+  if (taskId) return <NotFoundPage />;
+  if (!firstChild) {
     return (
       <Page title={t('taskEditor.newTitle')}>
         <NoChildrenYet />
@@ -50,7 +60,15 @@ export function TaskEditorScreen({ route }: RouteProps<'TaskEditor'>): ReactElem
   return <TaskForm values={valuesOfNewTask(childIds, presentSlot, template)} />;
 }
 
-function TaskForm({ task, values }: { task?: Task; values: TaskValues }): ReactElement {
+function TaskForm({
+  task,
+  values,
+  gone,
+}: {
+  task?: Task;
+  values: TaskValues;
+  gone?: Gone;
+}): ReactElement {
   const { t } = useTranslation();
   const children = useRoster();
   const idFor = useDraftIds();
@@ -58,20 +76,21 @@ function TaskForm({ task, values }: { task?: Task; values: TaskValues }): ReactE
   const form = useEditor(initial, async (typed) => {
     await saveTasks(
       draftsOf(typed).map((draft) => ({
-        ...restoreUnknownValues(draft, task),
+        ...restoreUnknownValues(asEdit(draft, task), task),
         id: task?.id ?? idFor(draft.childId),
       })),
     );
     showToast(t('taskEditor.saved'));
   });
   useStoredValues(form, task && values);
-  const { control, submit, leave } = form;
+  const { control, leave } = form;
 
   return (
     <EditorPage
       title={t(task ? 'taskEditor.editTitle' : 'taskEditor.newTitle')}
       subtitle={children.find(({ id }) => id === task?.childId)?.name}
-      submit={submit}
+      editor={form}
+      gone={gone}
     >
       {!task && (
         <MultiSelectField
@@ -117,7 +136,7 @@ function TaskForm({ task, values }: { task?: Task; values: TaskValues }): ReactE
           label={t('taskEditor.delete')}
           question={t('taskEditor.deleteQuestion')}
           consequence={t('taskEditor.deleteConsequence')}
-          onDelete={() => removeTask(task.id).then(leave)}
+          onDelete={() => removeTask(task.id).then(() => leave())}
         />
       )}
     </EditorPage>

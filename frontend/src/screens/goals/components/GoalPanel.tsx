@@ -78,7 +78,7 @@ function StepTick({ step: { id, ...step } }: { step: GoalStep }): ReactElement {
   const tick = useAction(
     (done: boolean) => {
       setWanted(done);
-      return saveGoalStep(id, { ...step, done });
+      return saveGoalStep(id, { ...step, done, edited: ['done'] });
     },
     { asToast: true },
   );

@@ -41,7 +41,7 @@ export function DeletedChildCard({ child }: { child: Child }): ReactElement {
           label={t('settings.deleted.purge')}
           question={t('settings.deleted.question')}
           consequence={t('settings.deleted.consequence', { name })}
-          onDelete={() => removeChild(id, true)}
+          onDelete={() => removeChild(id, true, { ifDeleted: true })}
         />
       </Row>
     </Panel>
