@@ -1,3 +1,4 @@
+import { familyOfElif } from './support/oneChild';
 import { addSampleFamily, startWithOneTask } from './support/sampleFamily';
 import {
   addRow,
@@ -126,4 +127,40 @@ test('a screen that crashes says so in Turkish and leads back', async ({ world }
   await phone.evaluate(() => window.mendNumbers());
   await button(phone, 'Geri dön').click();
   await expect(taskRow(phone, BRUSHING)).toBeVisible();
+});
+
+test('ticks that the server fails to take are shown as unsent until it has them', async ({
+  world,
+}) => {
+  const { parent } = await familyOfElif(world, {});
+  const phone = await world.phoneOf(parent);
+  const json = { ok: false, error: { code: 'server_fault', message: '' } };
+  await phone.route('**/instances/*', (route) => route.fulfill({ status: 500, json }));
+  await taskRow(phone, 'Dişlerini fırçala').click();
+  const notice = text(phone, '1 işaret henüz gönderilemedi.');
+  await expect(notice).toBeVisible();
+  await phone.unrouteAll();
+  await expect(notice).toBeHidden();
+  expect((await syncAll(parent)).children).toMatchObject([{ pointsBalance: 10 }]);
+});
+
+test('with storage full, offline ticks take the room of the cache', async ({ world }) => {
+  const titles = ['Bir', 'İki', 'Üç', 'Dört'];
+  const { parent } = await familyOfElif(world, ...titles.map((title) => ({ title })));
+  const phone = await world.phoneOf(parent);
+  await phone.waitForFunction(() => localStorage.getItem('aile.cache.000'));
+  await phone.goOffline();
+  await phone.evaluate(() => {
+    for (let size = 2 ** 23; size >= 1; size /= 2) {
+      try {
+        localStorage.setItem(`filler${size}`, 'x'.repeat(size));
+      } catch {
+        // A smaller piece may still fit.
+      }
+    }
+  });
+  for (const title of titles) await taskRow(phone, title).click();
+  await phone.restart();
+  await phone.goOnline();
+  await expect.poll(async () => (await syncAll(parent)).children[0].pointsBalance).toBe(40);
 });

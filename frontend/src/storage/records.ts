@@ -1,12 +1,24 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { decode, encode } from './format';
 
+export const CACHE_PREFIX = 'aile.cache.';
+
 export async function readRecord<Value>(key: string): Promise<Value | null> {
   return decode<Value>(await AsyncStorage.getItem(key));
 }
 
+/** Where storage is full the cache gives way, since only that can be had from the server again. */
+export async function writeText(key: string, text: string): Promise<void> {
+  try {
+    await AsyncStorage.setItem(key, text);
+  } catch {
+    await eraseRecords(await keysUnder(CACHE_PREFIX));
+    await AsyncStorage.setItem(key, text);
+  }
+}
+
 export function writeRecord(key: string, value: unknown): Promise<void> {
-  return AsyncStorage.setItem(key, encode(value));
+  return writeText(key, encode(value));
 }
 
 export async function eraseRecords(keys: readonly string[]): Promise<void> {

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { writeText } from './records';
 
 // A browser has no keychain. Its storage is guarded by the page's origin and content policy.
 
@@ -7,7 +8,7 @@ export function readSecret(key: string): Promise<string | null> {
 }
 
 export function writeSecret(key: string, text: string): Promise<void> {
-  return AsyncStorage.setItem(key, text);
+  return writeText(key, text);
 }
 
 export function eraseSecret(key: string): Promise<void> {

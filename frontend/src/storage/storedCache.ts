@@ -2,9 +2,8 @@ import { buildLists, groupByDay, type Day, type FamilyCache } from '@aile-panosu
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { DECODER_FINGERPRINT, decodeRows } from '../api/decode';
 import { decode, encode } from './format';
-import { eraseRecords, keysUnder, textsUnder } from './records';
+import { CACHE_PREFIX, eraseRecords, keysUnder, textsUnder } from './records';
 
-const PREFIX = 'aile.cache.';
 /** Android reads at most 2 MB a key, and a UTF-16 unit takes up to three bytes there. */
 const PART_LENGTH = 600_000;
 
@@ -33,7 +32,7 @@ function upgradeCache(cache: FamilyCache): FamilyCache {
 
 /** Each part starts with a line that names its write, so that parts of two writes are never joined. */
 export async function readCache(): Promise<StoredCache | null> {
-  const parts = await textsUnder(PREFIX);
+  const parts = await textsUnder(CACHE_PREFIX);
   const stamp = `${parts[0]?.split('\n', 1)[0]}\n`;
   const ofOneWrite = parts.filter((part) => part.startsWith(stamp));
   const text = ofOneWrite.map((part) => part.slice(stamp.length)).join('');
@@ -46,13 +45,13 @@ export async function writeCache(stored: StoredCache): Promise<void> {
   const stamp = `${stored.cache.cursor}@${Date.now()}\n`;
   const text = encode({ ...stored, decoder: DECODER_FINGERPRINT });
   const parts = split(text).map((part, index): [string, string] => [
-    PREFIX + String(index).padStart(3, '0'),
+    CACHE_PREFIX + String(index).padStart(3, '0'),
     stamp + part,
   ]);
   await AsyncStorage.multiSet(parts);
-  await eraseRecords((await keysUnder(PREFIX)).slice(parts.length));
+  await eraseRecords((await keysUnder(CACHE_PREFIX)).slice(parts.length));
 }
 
 export async function eraseCache(): Promise<void> {
-  await eraseRecords(await keysUnder(PREFIX));
+  await eraseRecords(await keysUnder(CACHE_PREFIX));
 }

@@ -46,6 +46,7 @@ useClockStore.subscribe(({ today }, before) => {
   if (today !== before.today) rebuild();
 });
 useQueueStore.subscribe(({ marks }, before) => {
+  if (marks === before.marks) return;
   // A tap adds one mark to the preview, however long the queue has grown.
   const hasOnlyGrown = before.marks.every((mark, index) => mark === marks[index]);
   const base = hasOnlyGrown ? useViewStore.getState().preview : projected;

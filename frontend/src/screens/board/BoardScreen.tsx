@@ -6,11 +6,10 @@ import { IconButton } from '../../components/buttons/IconButton';
 import { PillButton } from '../../components/buttons/PillButton';
 import { Callout } from '../../components/feedback/Callout';
 import { NoChildrenYet } from '../../components/feedback/NoChildrenYet';
-import { UpdatePrompt } from '../../components/feedback/UpdatePrompt';
+import { useSyncNotice } from '../../components/feedback/useSyncNotice';
 import { Page } from '../../components/layout/Page';
 import { Row } from '../../components/layout/Stack';
 import { useRoster, useToday } from '../../hooks/data';
-import { useConnectionStore } from '../../store/connectionStore';
 import { BoardFilters, type BoardFilter } from './components/BoardFilters';
 import { BoardLinks } from './components/BoardLinks';
 import { ChildDayCard } from './components/ChildDayCard';
@@ -40,8 +39,7 @@ function FamilyBoard(): ReactElement {
   const navigation = useNavigation();
   const today = useToday();
   const children = useRoster();
-  const isOnline = useConnectionStore((state) => state.isOnline);
-  const isOutdated = useConnectionStore((state) => state.isOutdated);
+  const syncNotice = useSyncNotice();
   const [{ childId, slot }, setFilter] = useState(NO_FILTER);
   const chosen = children.find(({ id }) => id === childId);
   const filter = { childId: chosen?.id ?? null, slot };
@@ -68,14 +66,7 @@ function FamilyBoard(): ReactElement {
       subtitle={formatDay(today, 'recent')}
       actions={actions}
       controls={<BoardFilters filter={filter} onChange={setFilter} />}
-      // Below the list, so that a signal that comes and goes never moves a row under a thumb.
-      footer={
-        isOnline ? (
-          isOutdated && <UpdatePrompt />
-        ) : (
-          <Callout icon="cloud-offline" text={t('board.offline')} />
-        )
-      }
+      footer={syncNotice}
     >
       <WelcomeBack otherwise={<YesterdayStrip />} />
       <WaitingClaims {...filter} />

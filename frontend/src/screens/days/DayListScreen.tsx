@@ -8,6 +8,7 @@ import { PillButton } from '../../components/buttons/PillButton';
 import { ChildIcon } from '../../components/cards/ChildIcon';
 import { ListRow } from '../../components/cards/ListRow';
 import { Panel } from '../../components/cards/Panel';
+import { useSyncNotice } from '../../components/feedback/useSyncNotice';
 import { Page } from '../../components/layout/Page';
 import { AnyDayEntries } from '../../components/tasks/AnyDayEntries';
 import type { RouteProps } from '../../config/routes';
@@ -20,6 +21,7 @@ export function DayListScreen({ route }: RouteProps<'DayList'>): ReactElement {
   const navigation = useNavigation();
   const today = useToday();
   const children = useRoster();
+  const syncNotice = useSyncNotice();
   const asked = fieldRules.day(route.params?.day ?? '');
   const [day, setDay] = useState(
     'value' in asked && asked.value <= today ? asked.value : shiftDay(today, -1),
@@ -35,7 +37,12 @@ export function DayListScreen({ route }: RouteProps<'DayList'>): ReactElement {
     />
   );
   return (
-    <Page title={t('days.title')} subtitle={t('days.subtitle')} controls={stepper}>
+    <Page
+      title={t('days.title')}
+      subtitle={t('days.subtitle')}
+      controls={stepper}
+      footer={syncNotice}
+    >
       {children.map((child) => (
         <Panel key={child.id} role="group" aria-label={child.name}>
           <ListRow

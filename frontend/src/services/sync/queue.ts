@@ -37,7 +37,10 @@ function addToQueue(added: QueuedMark[]): void {
 }
 
 function takeFromQueue(mark: QueuedMark): void {
-  useQueueStore.setState(({ marks }) => ({ marks: marks.filter((other) => other !== mark) }));
+  useQueueStore.setState(({ marks }) => ({
+    marks: marks.filter((other) => other !== mark),
+    isStalled: false,
+  }));
 }
 
 export function showMarkError(code: RequestErrorCode): void {
@@ -72,6 +75,7 @@ async function deliver(mark: QueuedMark): Promise<void> {
     }
     backoff.reset();
   } catch (error) {
+    useQueueStore.setState(({ marks }) => ({ isStalled: marks.length > 0 }));
     backoff.retryLater();
     throw error;
   } finally {
@@ -111,5 +115,5 @@ export async function loadStoredMarks(): Promise<void> {
 export function unloadQueue(): void {
   backoff.reset();
   seenKeys.clear();
-  useQueueStore.setState({ marks: [] });
+  useQueueStore.setState({ marks: [], isStalled: false });
 }
