@@ -2,6 +2,7 @@ import type { ChangeSet } from '@aile-panosu/core';
 
 export type LiveEvent =
   | { type: 'changes'; familyId: string; changeSet: ChangeSet }
+  | { type: 'familyLeft'; userId: string }
   | { type: 'sessionsEnded'; userId: string; sessionIds: string[] };
 
 /** Carries what has been committed from the services to the live sockets. */

@@ -53,7 +53,7 @@ describe('saving a child', () => {
 });
 
 describe('a deleted child', () => {
-  const STILL_OPEN = /families|rewards|restore|DELETE \/children/;
+  const STILL_OPEN = /families|parents|rewards|restore|DELETE \/children/;
 
   test('is out of reach of every call but restoring and erasing', async () => {
     await remove();

@@ -58,9 +58,10 @@ describe.each(Object.entries(CALLS_ON_ROWS))('%s', (route, callOf) => {
     expect(reply).toMatchObject({ status: 403, error: { code: 'no_family' } });
   });
 
-  test("works for the family's joining parent", async () => {
+  const role = route.includes('/parents/') ? 'founder' : 'partner';
+  test(`works for the family's ${role}`, async () => {
     const own = await setUpFullHousehold(server);
-    expect((await own.partner.send(method, ...callOf(own))).status).toBe(200);
+    expect((await own[role].send(method, ...callOf(own))).status).toBe(200);
   });
 });
 

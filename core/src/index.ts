@@ -12,6 +12,7 @@ export * from './rules/absence';
 export * from './rules/badges';
 export * from './rules/childDay';
 export * from './rules/days';
+export * from './rules/families';
 export * from './rules/goalDates';
 export * from './rules/goals';
 export * from './rules/marks';

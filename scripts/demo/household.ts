@@ -6,6 +6,7 @@ import {
   type AgeBand,
   type DayRange,
   type Family,
+  type Parent,
   type Slot,
 } from '@aile-panosu/core';
 import type { DbConnection } from '../../backend/src/database/connection';
@@ -81,7 +82,8 @@ export async function setUpHousehold(
   await founder.call('put /me', { notesConsent: true });
   const partner = await signUpDirectly(database, email.replace('@', '2@'));
   const joining = { code: family.inviteCode, displayName: sample.partner };
-  await partner.call('post /families/join', joining);
+  const { parent } = await partner.call<{ parent: Parent }>('post /families/join', joining);
+  await founder.call('post /parents/:id/confirm', { id: parent.userId });
 
   const children: SampleChild[] = [];
   for (let index = 0; index < size.children; index += 1) {

@@ -3,6 +3,7 @@ import { createFirstSchema } from './migrations/001-first-schema';
 import { listFormerZones } from './migrations/002-former-zones';
 import { addRewoundDays } from './migrations/003-rewound-days';
 import { addNoteCoAuthors } from './migrations/004-note-co-authors';
+import { addNewcomers } from './migrations/005-newcomers';
 import type { Db } from './tables';
 
 /** Listed in code, since the server ships as one bundle. */
@@ -11,6 +12,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '002-former-zones': { up: listFormerZones },
   '003-rewound-days': { up: addRewoundDays },
   '004-note-co-authors': { up: addNoteCoAuthors },
+  '005-newcomers': { up: addNewcomers },
 };
 
 const UNKNOWN_MIGRATION = /previously executed migration .* is missing/;

@@ -22,7 +22,8 @@ export interface SyncColumns {
   seq: number;
 }
 
-export interface FamilyRecord extends Family {
+export interface FamilyRecord extends Omit<Family, 'newcomerId'> {
+  newcomerId: string | null;
   seq: number;
   epoch: string;
   /** The number of the family's latest change. */

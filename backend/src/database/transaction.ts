@@ -16,3 +16,8 @@ export async function inTransaction<Result>(
   for (const event of events) publisher.publish(event);
   return result;
 }
+
+/** Always in one order, so that two transactions never wait for each other. */
+export async function lockAll({ lock }: Transaction, ids: string[]): Promise<void> {
+  for (const id of new Set(ids.toSorted())) await lock(id);
+}

@@ -9,6 +9,7 @@ const MESSAGES: Record<ErrorCode, string> = {
   no_family: 'Create or join a family first.',
   consent_required: 'New note text needs the consent to notes.',
   wrong_password: 'These details do not match this account.',
+  not_removable: 'Only the founder answers about a parent who has joined, and only once.',
   not_found: 'Nothing was found at this address.',
   email_taken: 'An account already has this e-mail address.',
   full: 'This family already has two parents.',

@@ -27,6 +27,11 @@ const remove = (collection, row) => [`/${collection}/${row.id}`];
 /** For each route that names a family's rows: a valid path and body, given the household. */
 export const CALLS_ON_ROWS = {
   'PUT /families/:id': ({ founder }) => put('families', founder.family),
+  'POST /parents/:id/confirm': ({ partner }) => [`/parents/${partner.userId}/confirm`],
+  'DELETE /parents/:id': ({ partner }) => [
+    `/parents/${partner.userId}`,
+    { password: TEST_PASSWORD },
+  ],
   'PUT /children/:id': ({ child }) => put('children', child),
   'DELETE /children/:id': ({ child }) => remove('children', child),
   'POST /children/:id/restore': ({ child }) => [`/children/${child.id}/restore`],

@@ -62,6 +62,8 @@ export interface Family {
   timeZone: string;
   createdBy: string;
   createdAt: Instant;
+  /** A parent who has joined, until the founder has said whether they know them. */
+  newcomerId?: string;
 }
 
 export interface Parent {

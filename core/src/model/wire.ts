@@ -56,6 +56,7 @@ export const ERROR_STATUS = {
   no_family: 403,
   consent_required: 403,
   wrong_password: 403,
+  not_removable: 403,
   not_found: 404,
   email_taken: 409,
   full: 409,

@@ -12,8 +12,18 @@ export const postFamily = (
   timeZone?: string,
 ): Promise<Membership> => request('POST', '/families', { name, displayName, timeZone });
 
-export const postJoin = (code: string, displayName: string): Promise<Membership> =>
-  request('POST', '/families/join', { code, displayName });
+export const postJoin = (
+  code: string,
+  displayName: string,
+  leaveEmptyFamily: boolean,
+): Promise<Membership> =>
+  request('POST', '/families/join', { code, displayName, leaveEmptyFamily });
+
+export const confirmNewcomer = (id: string): Promise<void> =>
+  sendEdit('POST', `/parents/${id}/confirm`);
+
+export const removeNewcomer = (id: string, password: string): Promise<void> =>
+  sendEdit('DELETE', `/parents/${id}`, { password });
 
 export const postCodeRenewal = (): Promise<unknown> => request('POST', '/families/code/regenerate');
 

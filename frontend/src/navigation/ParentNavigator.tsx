@@ -1,7 +1,6 @@
 import type { PathConfigMap } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { StackRoutes } from '../config/routes';
-import { useInvitationToast } from '../hooks/useInvitationToast';
 import { useReminderPermissionPrompt } from '../hooks/useReminderPermissionPrompt';
 import { ChildModeEntryScreen } from '../screens/childMode/ChildModeEntryScreen';
 import { ChildEditorScreen } from '../screens/children/ChildEditorScreen';
@@ -18,6 +17,7 @@ import { RewardEditorScreen } from '../screens/rewards/RewardEditorScreen';
 import { DeletedChildrenScreen } from '../screens/settings/DeletedChildrenScreen';
 import { FamilyEditorScreen } from '../screens/settings/FamilyEditorScreen';
 import { PasswordChangeScreen } from '../screens/settings/PasswordChangeScreen';
+import { InvitationAnswer } from '../screens/setup/components/InvitationAnswer';
 import { TaskEditorScreen } from '../screens/tasks/TaskEditorScreen';
 import { TaskListScreen } from '../screens/tasks/TaskListScreen';
 import { ParentTabs } from './ParentTabs';
@@ -53,28 +53,30 @@ const PATHS: PathConfigMap<StackRoutes> = {
 };
 
 export function ParentNavigator(): ReactElement {
-  useInvitationToast();
   useReminderPermissionPrompt();
   return (
-    <StackNavigator first="Tabs" paths={PATHS}>
-      <Stack.Screen name="Tabs" component={ParentTabs} />
-      <Stack.Screen name="ChildEditor" component={ChildEditorScreen} />
-      <Stack.Screen name="ChildProfile" component={ChildProfileScreen} />
-      <Stack.Screen name="Points" component={PointsScreen} />
-      <Stack.Screen name="TaskList" component={TaskListScreen} />
-      <Stack.Screen name="TaskEditor" component={TaskEditorScreen} />
-      <Stack.Screen name="RewardEditor" component={RewardEditorScreen} />
-      <Stack.Screen name="DayList" component={DayListScreen} />
-      <Stack.Screen name="RestDays" component={RestDaysScreen} />
-      <Stack.Screen name="Notes" component={NotesScreen} />
-      <Stack.Screen name="NoteEditor" component={NoteEditorScreen} />
-      <Stack.Screen name="GoalEditor" component={GoalEditorScreen} />
-      <Stack.Screen name="ChildModeEntry" component={ChildModeEntryScreen} />
-      <Stack.Screen name="PinChange" component={PinChangeScreen} />
-      <Stack.Screen name="FamilyEditor" component={FamilyEditorScreen} />
-      <Stack.Screen name="PasswordChange" component={PasswordChangeScreen} />
-      <Stack.Screen name="DeletedChildren" component={DeletedChildrenScreen} />
-      <Stack.Screen name="Privacy" component={PrivacyScreen} />
-    </StackNavigator>
+    <>
+      <StackNavigator first="Tabs" paths={PATHS}>
+        <Stack.Screen name="Tabs" component={ParentTabs} />
+        <Stack.Screen name="ChildEditor" component={ChildEditorScreen} />
+        <Stack.Screen name="ChildProfile" component={ChildProfileScreen} />
+        <Stack.Screen name="Points" component={PointsScreen} />
+        <Stack.Screen name="TaskList" component={TaskListScreen} />
+        <Stack.Screen name="TaskEditor" component={TaskEditorScreen} />
+        <Stack.Screen name="RewardEditor" component={RewardEditorScreen} />
+        <Stack.Screen name="DayList" component={DayListScreen} />
+        <Stack.Screen name="RestDays" component={RestDaysScreen} />
+        <Stack.Screen name="Notes" component={NotesScreen} />
+        <Stack.Screen name="NoteEditor" component={NoteEditorScreen} />
+        <Stack.Screen name="GoalEditor" component={GoalEditorScreen} />
+        <Stack.Screen name="ChildModeEntry" component={ChildModeEntryScreen} />
+        <Stack.Screen name="PinChange" component={PinChangeScreen} />
+        <Stack.Screen name="FamilyEditor" component={FamilyEditorScreen} />
+        <Stack.Screen name="PasswordChange" component={PasswordChangeScreen} />
+        <Stack.Screen name="DeletedChildren" component={DeletedChildrenScreen} />
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
+      </StackNavigator>
+      <InvitationAnswer />
+    </>
   );
 }

@@ -65,8 +65,10 @@ export function createFamily(name: string, displayName: string): Promise<Family>
   return enterFamily(request);
 }
 
+/** A parent who has an empty family of their own gives it up. */
 export function joinFamily(code: string, displayName: string): Promise<Family> {
-  return enterFamily(postJoin(code, displayName));
+  const hasFamily = Boolean(useAccountStore.getState().parent?.familyId);
+  return enterFamily(postJoin(code, displayName, hasFamily));
 }
 
 export async function updateOwnParent(patch: OwnParentPatch): Promise<void> {

@@ -12,8 +12,8 @@ function takeLink(link: string): void {
 /** Resolves once the link that opened the app, or one from before a restart, is in the store. */
 export async function followInviteLinks(): Promise<void> {
   useAccountStore.subscribe(({ parent }, before) => {
-    const hasEnteredFamily = before.parent?.familyId === null && parent?.familyId;
-    if (hasEnteredFamily) dropInvitation();
+    // It has been used, or its account has left the phone and the next one is not invited.
+    if (before.parent && before.parent.familyId !== parent?.familyId) dropInvitation();
   });
   await persistStore('aile.invitation', useInvitationStore);
   await watchLinks(takeLink);

@@ -1,10 +1,12 @@
 import type { OwnParent, Session } from '@aile-panosu/core';
 import { getMe } from '../api/account';
 import { ignoreRequestError } from '../api/requestError';
+import { translate } from '../locales/i18n';
 import { eraseSession, readSession, writeSession } from '../storage/storedSession';
 import { useAccountStore } from '../store/accountStore';
 import { dismissConfirmation } from '../store/confirmationStore';
 import { useFamilyStore } from '../store/familyStore';
+import { showToast } from '../store/toastStore';
 import { eraseSharedFiles } from './device/jsonFile';
 import { oneAtATime } from './oneAtATime';
 import { reconcileReminders } from './reminders/reconcile';
@@ -48,6 +50,7 @@ export async function setOwnParent(parent: OwnParent): Promise<void> {
   const familyBefore = useAccountStore.getState().parent?.familyId;
   useAccountStore.setState({ parent });
   if (familyBefore && familyBefore !== parent.familyId) await forgetFamily();
+  if (familyBefore && !parent.familyId) showToast(translate('newcomer.youWereRemoved'));
   await saveSession();
 }
 

@@ -43,10 +43,13 @@ test('a link also counts where the system opens a new window for code that still
   await screen.findByDisplayValue(other.family.inviteCode);
 });
 
-test('a parent who has a family is told that a link was not used', async () => {
+test('a parent whose family is empty is offered the one that invites them', async () => {
   await launchAs(await newFounder());
-  await happen(() => device.openLink(linkTo(founder)));
+  const inviter = await newFounder();
+  await happen(() => device.openLink(linkTo(inviter)));
   await seeText(/^Zaten bir ailedesiniz/);
+  await tap('Davet eden aileye katıl');
+  await seeText(/^Aileye katıldınız/);
 });
 
 test('a founder is shown the code, and Welcome after signing out', async () => {

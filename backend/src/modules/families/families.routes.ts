@@ -1,9 +1,12 @@
 import type { ApiRoute } from '../../context';
-import { parseInput } from '../../utils/validation';
+import { parseId, parseInput } from '../../utils/validation';
+import { passwordCheckSchema } from '../accounts/accounts.validator';
 import { withFamily } from '../changes/changes.service';
-import { editRoute } from '../changes/routeBuilders';
-import { createFamily, joinFamily, renewInviteCode, saveFamily } from './families.service';
+import { editRoute, rowRoute } from '../changes/routeBuilders';
+import { renewInviteCode, saveFamily } from './families.service';
 import { familySchema, createFamilySchema, joinFamilySchema } from './families.validator';
+import { createFamily, joinFamily } from './membership.service';
+import { confirmNewcomer, removeNewcomer } from './newcomers.service';
 
 export const familyRoutes: ApiRoute[] = [
   {
@@ -23,4 +26,16 @@ export const familyRoutes: ApiRoute[] = [
     handler: (request) => withFamily(request, renewInviteCode),
   },
   editRoute('/families', 'families', familySchema, saveFamily),
+  rowRoute('post', '/parents/:id/confirm', confirmNewcomer),
+  {
+    method: 'delete',
+    path: '/parents/:id',
+    tightLimit: 'account',
+    handler: (request) =>
+      removeNewcomer(
+        request,
+        parseId(request.params),
+        parseInput(passwordCheckSchema, request.body).password,
+      ),
+  },
 ];

@@ -32,5 +32,9 @@ export const createFamilySchema = z.object({
 export type CreateFamilyInput = z.infer<typeof createFamilySchema>;
 
 /** The service reads the code, since `already_member` comes before `invalid`. */
-export const joinFamilySchema = z.object({ code: z.string(), displayName });
+export const joinFamilySchema = z.object({
+  code: z.string(),
+  displayName,
+  leaveEmptyFamily: z.boolean().optional(),
+});
 export type JoinFamilyInput = z.infer<typeof joinFamilySchema>;

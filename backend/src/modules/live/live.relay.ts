@@ -36,6 +36,7 @@ function forOtherProcesses(event: LiveEvent): LiveEvent[] {
     const empty = { ...changeSet, since: changeSet.cursor, rows: {}, removed: [] };
     return [{ ...event, changeSet: empty }];
   }
+  if (event.type === 'familyLeft') return [event];
   const parts: LiveEvent[] = [];
   for (let start = 0; start < event.sessionIds.length; start += SESSIONS_PER_MESSAGE) {
     parts.push({

@@ -42,7 +42,7 @@ export function serveLiveSockets(
   });
   const subscribers = createSubscribers();
   const awaitingPong = new WeakSet<WebSocket>();
-  const tokens = new WeakMap<WebSocket, string>();
+  const rechecks = new WeakMap<WebSocket, () => Promise<void>>();
   const signIns = new MemoryStore();
   signIns.init(signInRate as Options);
 
@@ -56,8 +56,12 @@ export function serveLiveSockets(
     if (socket.readyState !== socket.OPEN) return;
     // Listen first and read afterwards, so that no change and no sign-out falls between the two.
     const startDelivery = subscribers.add(socket, caller);
-    tokens.set(socket, token);
-    await authenticate(backend, token);
+    async function recheck(): Promise<void> {
+      const { familyId } = await authenticate(backend, token);
+      if (familyId !== caller.familyId) throw new HttpError('no_family');
+    }
+    rechecks.set(socket, recheck);
+    await recheck();
     const cursor = await withFamily({ backend, caller }, (change) => change.cursor);
     socket.send(JSON.stringify({ type: 'ready', cursor } satisfies LiveMessage));
     startDelivery();
@@ -89,9 +93,9 @@ export function serveLiveSockets(
   /** Another process may end a sign-in and die before it says so. One by one, so calls get a turn. */
   async function recheckSessions(): Promise<void> {
     for (const socket of sockets.clients) {
-      const token = tokens.get(socket);
-      if (!token || socket.readyState !== socket.OPEN) continue;
-      await authenticate(backend, token).catch((error: unknown) => rejectSocket(socket, error));
+      const recheck = rechecks.get(socket);
+      if (!recheck || socket.readyState !== socket.OPEN) continue;
+      await recheck().catch((error: unknown) => rejectSocket(socket, error));
       await nextTurn();
     }
   }

@@ -78,7 +78,9 @@ export function createSubscribers(): Subscribers {
       return;
     }
     for (const listener of byAccount.get(event.userId) ?? []) {
-      if (event.sessionIds.includes(listener.caller.sessionId)) {
+      if (event.type === 'familyLeft') {
+        dismiss(listener, LIVE_CLOSE_CODES.no_family);
+      } else if (event.sessionIds.includes(listener.caller.sessionId)) {
         dismiss(listener, LIVE_CLOSE_CODES.unauthorized);
       }
     }

@@ -8,13 +8,14 @@ type WireForms<Kinds extends RowKind> = {
 const idsOf = (...ids: (string | null)[]): string[] => ids.filter((id) => id !== null);
 
 const WIRE_FORMS: WireForms<keyof ExtendedRecords> = {
-  families: ({ id, name, inviteCode, timeZone, createdBy, createdAt }) => ({
+  families: ({ id, name, inviteCode, timeZone, createdBy, createdAt, newcomerId }) => ({
     id,
     name,
     inviteCode,
     timeZone,
     createdBy,
     createdAt,
+    newcomerId: newcomerId ?? undefined,
   }),
   parents: ({ id, seq, ...parent }) => ({ userId: id, ...parent }),
   children: (child) => ({

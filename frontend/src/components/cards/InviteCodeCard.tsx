@@ -14,11 +14,17 @@ import { Panel } from './Panel';
 interface Props {
   code: string;
   explanation: string;
+  canShare?: boolean;
   /** Buttons beside the one that shares. */
   children?: ReactNode;
 }
 
-export function InviteCodeCard({ code, explanation, children }: Props): ReactElement {
+export function InviteCodeCard({
+  code,
+  explanation,
+  canShare = true,
+  children,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   // Offline, the address by which this phone knows the server is the best that there is.
@@ -43,7 +49,9 @@ export function InviteCodeCard({ code, explanation, children }: Props): ReactEle
         {explanation}
       </AppText>
       <Row gap="sm" wrap>
-        <PillButton grow icon="share-social" label={t('setup.code.share')} onPress={share} />
+        {canShare && (
+          <PillButton grow icon="share-social" label={t('setup.code.share')} onPress={share} />
+        )}
         {children}
       </Row>
     </Panel>

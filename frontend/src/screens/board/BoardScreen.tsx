@@ -13,6 +13,7 @@ import { useRoster, useToday } from '../../hooks/data';
 import { BoardFilters, type BoardFilter } from './components/BoardFilters';
 import { BoardLinks } from './components/BoardLinks';
 import { ChildDayCard } from './components/ChildDayCard';
+import { NewcomerCard } from './components/NewcomerCard';
 import { WaitingClaims } from './components/WaitingClaims';
 import { WelcomeBack } from './components/WelcomeBack';
 import { YesterdayStrip } from './components/YesterdayStrip';
@@ -29,6 +30,7 @@ export function BoardScreen(): ReactElement {
 
   return (
     <Page title={t('tabs.Board')} subtitle={formatDay(today, 'recent')}>
+      <NewcomerCard />
       <NoChildrenYet />
     </Page>
   );
@@ -68,6 +70,7 @@ function FamilyBoard(): ReactElement {
       controls={<BoardFilters filter={filter} onChange={setFilter} />}
       footer={syncNotice}
     >
+      <NewcomerCard />
       <WelcomeBack otherwise={<YesterdayStrip />} />
       <WaitingClaims {...filter} />
       <Row gap="lg" wrap style={{ alignItems: 'flex-start' }}>

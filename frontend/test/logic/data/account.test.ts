@@ -43,7 +43,7 @@ describe('getting into a family', () => {
     await expect(join()).rejects.toMatchObject({ code: 'offline' });
     await expect(join()).rejects.toMatchObject({ code: 'already_member' });
     await settle();
-    expect(phone.view().families).toEqual([family]);
+    expect(phone.view().families).toEqual([{ ...family, newcomerId: phone.parent().userId }]);
   });
 });
 

@@ -20,6 +20,7 @@ export function FamilySection({ family }: { family: Family }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const parents = useParents();
+  const isFull = parents.length > 1;
   const nameOf = useParentNames();
   const renewal = useAction(
     () => renewInviteCode().then(() => showToast(t('settings.code.renewed'))),
@@ -55,7 +56,8 @@ export function FamilySection({ family }: { family: Family }): ReactElement {
       </Panel>
       <InviteCodeCard
         code={family.inviteCode}
-        explanation={t(parents.length > 1 ? 'settings.code.seatsTaken' : 'settings.code.seatFree')}
+        canShare={!isFull}
+        explanation={t(isFull ? 'settings.code.seatsTaken' : 'settings.code.seatFree')}
       >
         <PillButton
           grow
