@@ -21,6 +21,12 @@ describe('merging a change set', () => {
     expect(merged.lists.tasks).toBe(cache.lists.tasks);
   });
 
+  test('takes a row that has only lost an optional field', () => {
+    const asking = cacheOf({ families: [{ id: 'family', newcomerId: 'parent-2' }] });
+    const families = [{ id: 'family' }];
+    expect(mergeChanges(asking, changes(2, { families })).lists.families).toEqual(families);
+  });
+
   test('orders rewards by cost, and then by the Turkish alphabet', () => {
     const rewards = [
       ['Dans', 5],

@@ -8,7 +8,10 @@ export function useStoredValues<Values extends FieldValues>(
   stored: Partial<Values> = {},
 ): void {
   const seen = useRef(stored);
+  const { isSubmitting } = form.formState;
   useEffect(() => {
+    // During a save, a changed field counts as typed.
+    if (isSubmitting) return;
     const fields = Object.entries(stored) as [Path<Values>, PathValue<Values, Path<Values>>][];
     for (const [name, value] of fields) {
       const before = seen.current[name];
