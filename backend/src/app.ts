@@ -4,6 +4,7 @@ import { LIMITS, type ApiResponse } from '@aile-panosu/core';
 import compression from 'compression';
 import cors from 'cors';
 import express, { type Express, type RequestHandler } from 'express';
+import { ipKeyGenerator } from 'express-rate-limit';
 import type { Settings } from './config/settings';
 import type { ApiRoute, Backend, SignedInRequest } from './context';
 import { createExpressApp } from './http/httpMessages';
@@ -29,6 +30,7 @@ function toExpressHandler({ handler }: ApiRoute, backend: Backend): RequestHandl
       query: request.query,
       body: request.body,
       readOrigin: () => `${request.protocol}://${request.host}`,
+      readAddress: () => ipKeyGenerator(request.ip ?? ''),
     };
     const data = (await handler(input)) ?? {};
     response.setHeader('Cache-Control', 'no-store');

@@ -2,6 +2,7 @@ import type { OperatorDetails } from '@aile-panosu/core';
 import type { Logger } from 'pino';
 import type { DbConnection } from './database/connection';
 import type { Publisher } from './publisher';
+import type { GuessThrottle } from './utils/guessThrottle';
 
 /** What the services work with. */
 export interface Backend {
@@ -12,6 +13,7 @@ export interface Backend {
   about: { publicUrl: string | null; operator: OperatorDetails };
   /** bcrypt's cost. */
   passwordCost: number;
+  guesses: GuessThrottle;
 }
 
 export interface Caller {
@@ -27,6 +29,8 @@ export interface PublicRequest {
   body: unknown;
   /** The server's address as the caller sees it. */
   readOrigin: () => string;
+  /** The caller's network address, as rate limits count it. */
+  readAddress: () => string;
 }
 
 export interface SignedInRequest extends PublicRequest {

@@ -9,6 +9,7 @@ import { connectRelay, type Relay } from './modules/live/live.relay';
 import { serveLiveSockets } from './modules/live/live.sockets';
 import { startRetentionSweeps } from './modules/privacy/retention.service';
 import { createLocalPublisher } from './publisher';
+import { createGuessThrottle } from './utils/guessThrottle';
 import { createLog } from './utils/log';
 
 const PASSWORD_COST = 12;
@@ -59,6 +60,7 @@ export async function startServer(
     log,
     about: { publicUrl: settings.publicUrl, operator: settings.operator },
     passwordCost,
+    guesses: createGuessThrottle(),
   };
   server.on('request', buildApp(backend, settings, webFolder));
   const closeSockets = serveLiveSockets(

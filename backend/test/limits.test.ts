@@ -16,7 +16,10 @@ describe('a family has room for', () => {
   test('20 children, not counting deleted ones', async () => {
     const home = await setUpHousehold(server);
     await repeat(LIMITS.childrenPerFamily - 1, () => home.add('children'));
-    await expectRefusal(home.add('children'), 'limit_reached');
+    await expectRefusal(home.add('children'), 'limit_reached', {
+      limit: 'childrenPerFamily',
+      max: '20',
+    });
     await home.edit('children', home.child, { name: 'Ela' });
     await home.founder.delete(`/children/${home.child.id}`);
     await home.add('children');
@@ -30,7 +33,7 @@ describe('a family has room for', () => {
     const tooMany = home.founder.put('/tasks', { tasks: [...tasks, tasks[0]] });
     await expectRefusal(tooMany, 'validation', { tasks: 'too_long' });
     await home.founder.put('/tasks', { tasks });
-    await expectRefusal(home.add('tasks'), 'limit_reached');
+    await expectRefusal(home.add('tasks'), 'limit_reached', { limit: 'tasksPerChild', max: '200' });
     await home.add('tasks', { childId: (await home.add('children')).id });
     await home.founder.delete(`/tasks/${tasks[0].id}`);
     await home.add('tasks');
@@ -39,7 +42,10 @@ describe('a family has room for', () => {
   test('500 rewards', async () => {
     const home = await setUpHousehold(server);
     await repeat(LIMITS.rewardsPerFamily, () => home.add('rewards'));
-    await expectRefusal(home.add('rewards'), 'limit_reached');
+    await expectRefusal(home.add('rewards'), 'limit_reached', {
+      limit: 'stored.rewards',
+      max: '500',
+    });
   });
 
   /** Stores copies of a row, which is far quicker than that many calls. */

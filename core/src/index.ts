@@ -27,6 +27,7 @@ export * from './rules/restDays';
 export * from './rules/schedule';
 export * from './rules/streaks';
 export * from './rules/tallies';
+export * from './rules/wrongTries';
 export * from './rules/zoneClock';
 export * from './text/format';
 export * from './text/fields';

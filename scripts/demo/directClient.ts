@@ -5,10 +5,12 @@ import { signUp } from '../../backend/src/modules/accounts/passwords.service';
 import { authenticate } from '../../backend/src/modules/accounts/sessions.service';
 import { createLocalPublisher } from '../../backend/src/publisher';
 import { SIGNED_IN_ROUTES } from '../../backend/src/routes';
+import { createGuessThrottle } from '../../backend/src/utils/guessThrottle';
 import { createLog } from '../../backend/src/utils/log';
 
 const PASSWORD = 'ailepanosu';
 const CHEAPEST_PASSWORD_COST = 4;
+const guesses = createGuessThrottle();
 
 export interface DirectClient extends Pick<Session, 'token'> {
   credentials: { email: string; password: string };
@@ -27,6 +29,7 @@ export async function signUpDirectly(database: DbConnection, email: string): Pro
     log: createLog('error'),
     about: { publicUrl: null, operator: { name: null, contact: null, hostingCountry: null } },
     passwordCost: CHEAPEST_PASSWORD_COST,
+    guesses,
   };
   const credentials = { email, password: PASSWORD };
   const { token } = await signUp(backend, credentials);
@@ -35,7 +38,13 @@ export async function signUpDirectly(database: DbConnection, email: string): Pro
     const route = SIGNED_IN_ROUTES.find(({ method, path }) => `${method} ${path}` === name);
     if (!route) throw new Error(`The API has no route ${name}.`);
     const caller = await authenticate(backend, token);
-    const request = { params: { id: body.id }, query: {}, body, readOrigin: () => '' };
+    const request = {
+      params: { id: body.id },
+      query: {},
+      body,
+      readOrigin: () => '',
+      readAddress: () => '',
+    };
     return route.handler({ ...request, backend, caller }) as never;
   };
   return { credentials, token, call };

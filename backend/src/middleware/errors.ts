@@ -24,6 +24,7 @@ export function handleErrors(log: Logger): ErrorRequestHandler {
     const hasCallerLeft = (error as NodeJS.ErrnoException).code === 'ERR_STREAM_PREMATURE_CLOSE';
     if (code === 'server_fault' && !hasCallerLeft) logFault(log, error, 'a request');
     if (response.headersSent) return void response.destroy();
+    if (code === 'rate_limited') response.set('Retry-After', fields?.waitSeconds);
     const reply: ApiResponse<never> = { ok: false, error: { code, message, fields } };
     response.status(ERROR_STATUS[code]).json(reply);
   };

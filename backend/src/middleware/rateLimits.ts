@@ -1,7 +1,8 @@
+import { ERROR_STATUS } from '@aile-panosu/core';
 import type { RequestHandler } from 'express';
-import { rateLimit } from 'express-rate-limit';
+import { rateLimit, type AugmentedRequest } from 'express-rate-limit';
 import { MINUTE_MS } from '../utils/clock';
-import { HttpError } from '../utils/httpError';
+import { rateLimited } from '../utils/httpError';
 import { callerOf } from './auth';
 
 export const RATE_LIMITS = {
@@ -31,6 +32,12 @@ export function rateLimiter(
     legacyHeaders: false,
     // Its checks print a warning whenever a client sends a forwarding header of its own.
     validate: false,
-    handler: (_request, _response, next) => next(new HttpError('rate_limited')),
+    // A call that was told to wait is not counted, or tapping on through a short wait would earn a long one.
+    skipSuccessfulRequests: kind === 'tight',
+    requestWasSuccessful: (_, { statusCode }) => statusCode === ERROR_STATUS.rate_limited,
+    handler: (request, _response, next) => {
+      const resetTime = (request as AugmentedRequest).rateLimit?.resetTime;
+      next(rateLimited(Number(resetTime) - Date.now()));
+    },
   });
 }

@@ -33,7 +33,12 @@ export class HttpError extends Error {
   constructor(
     readonly code: ErrorCode,
     readonly fields?: Record<string, string>,
+    message = MESSAGES[code],
   ) {
-    super(MESSAGES[code]);
+    super(message);
   }
+}
+
+export function rateLimited(waitMs: number): HttpError {
+  return new HttpError('rate_limited', { waitSeconds: String(Math.ceil(waitMs / 1000)) });
 }

@@ -13,7 +13,8 @@ export type FieldProblem =
   | 'not_time'
   | 'in_future'
   | 'out_of_range'
-  | 'password_too_long';
+  | 'password_too_long'
+  | 'too_common';
 
 /** The value to store, or what is wrong and the limit that it broke. */
 export type ValidationResult<Value> = { value: Value } | { problem: FieldProblem; limit?: number };

@@ -1,11 +1,6 @@
 import { useRef, useState } from 'react';
-import { RequestError } from '../api/requestError';
-import { translate } from '../locales/i18n';
+import { errorMessageOf } from '../services/errorMessages';
 import { showToast } from '../store/toastStore';
-
-export function errorMessageOf(error: unknown): string {
-  return translate(`failure.${error instanceof RequestError ? error.code : 'server_fault'}`);
-}
 
 export interface Action<Inputs extends unknown[]> {
   /** Never rejects. A second tap while it runs does nothing. */

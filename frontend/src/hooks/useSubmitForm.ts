@@ -35,9 +35,11 @@ export function useSubmitForm<Values extends FieldValues>(
     try {
       await send(values);
     } catch (error) {
-      const refused = error instanceof RequestError ? Object.keys(error.fields ?? {}) : [];
-      for (const name of refused.filter((field) => field in values)) {
-        form.setError(name as Path<Values>, { message: translate('fieldProblem.refused') });
+      const refused = error instanceof RequestError ? Object.entries(error.fields ?? {}) : [];
+      for (const [name, problem] of refused.filter(([field]) => field in values)) {
+        // The form itself checks for all the other problems, in better words.
+        const message = translate(`fieldProblem.${problem === 'too_common' ? problem : 'refused'}`);
+        form.setError(name as Path<Values>, { message });
       }
       throw error;
     }

@@ -14,6 +14,7 @@ import { postFamily, postJoin, type Membership } from '../api/families';
 import { RequestError, hasErrorCode, ignoreRequestError } from '../api/requestError';
 import { eraseMarksOf } from '../storage/storedMarks';
 import { useAccountStore } from '../store/accountStore';
+import { setErasureUnanswered, useErasureStore } from '../store/erasureStore';
 import { phoneTimeZone } from './device/phoneClock';
 import { startSession, endSession, refreshOwnParent, setOwnParent } from './session';
 import { trySync } from './sync/changes';
@@ -27,11 +28,24 @@ export async function signIn(email: string, password: string): Promise<void> {
   await startSession(await postSignIn(email, password));
 }
 
+/** An earlier try may have worked although its reply was lost. The new password then proves it. */
+function unlessAlreadyDone<Reply>(
+  call: Promise<Reply>,
+  prove: () => Promise<Reply>,
+): Promise<Reply> {
+  return call.catch((error: unknown) => {
+    if (hasErrorCode(error, 'wrong_credentials', 'wrong_password')) return prove();
+    throw error;
+  });
+}
+
 export async function recoverAccount(email: string, code: string, password: string): Promise<void> {
-  await startSession(await postRecovery(email, code, password));
+  const recovery = postRecovery(email, code, password);
+  await startSession(await unlessAlreadyDone(recovery, () => postSignIn(email, password)));
 }
 
 async function leavePhone(parentId: string): Promise<void> {
+  setErasureUnanswered(false);
   await Promise.all([endSession(), eraseMarksOf(parentId)]);
 }
 
@@ -79,7 +93,7 @@ export async function updateOwnParent(patch: OwnParentPatch): Promise<void> {
 }
 
 export async function changePassword(current: string, next: string): Promise<void> {
-  await postPassword(current, next);
+  await unlessAlreadyDone(postPassword(current, next), () => postPassword(next, next));
 }
 
 /** Rejects with `wrong_password` unless it is the account's. */
@@ -92,6 +106,12 @@ export async function eraseMyData(password: string, eraseAccount: boolean): Prom
   if (!parent) throw new RequestError('unauthorized');
   // The children may stay with the other parent, and then so do their points.
   await sendQueue();
-  await deleteMe(parent.email, password, eraseAccount);
+  const wasUnanswered = useErasureStore.getState().isUnanswered;
+  setErasureUnanswered(true);
+  await deleteMe(parent.email, password, eraseAccount).catch((error: unknown) => {
+    if (!hasErrorCode(error, 'offline', 'timeout', 'server_fault'))
+      setErasureUnanswered(wasUnanswered);
+    throw error;
+  });
   await leavePhone(parent.userId);
 }

@@ -5,6 +5,7 @@ import { translate } from '../locales/i18n';
 import { eraseSession, readSession, writeSession } from '../storage/storedSession';
 import { useAccountStore } from '../store/accountStore';
 import { dismissConfirmation } from '../store/confirmationStore';
+import { restoreErasureState, setErasureUnanswered } from '../store/erasureStore';
 import { useFamilyStore } from '../store/familyStore';
 import { showToast } from '../store/toastStore';
 import { eraseSharedFiles } from './device/jsonFile';
@@ -28,13 +29,14 @@ async function forgetFamily(): Promise<void> {
 }
 
 export async function restoreSession(): Promise<void> {
-  const stored = await readSession();
+  const [stored] = await Promise.all([readSession(), restoreErasureState()]);
   if (stored) useAccountStore.setState(stored);
   else await eraseSession();
 }
 
 export async function startSession({ token, parent }: Session): Promise<void> {
   useAccountStore.setState({ token, parent });
+  setErasureUnanswered(false);
   await Promise.all([saveSession(), loadStoredMarks()]);
   trySendQueue();
 }

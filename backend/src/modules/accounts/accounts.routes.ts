@@ -25,7 +25,8 @@ export const publicAuthRoutes: ApiRoute<PublicRequest>[] = [
     method: 'post',
     path: '/auth/login',
     tightLimit: 'address',
-    handler: ({ backend, body }) => signIn(backend, parseInput(credentialsSchema, body)),
+    handler: ({ backend, body, readAddress }) =>
+      signIn(backend, parseInput(credentialsSchema, body), readAddress()),
   },
   {
     method: 'post',

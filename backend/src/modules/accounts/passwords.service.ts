@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { fieldRules, type Session } from '@aile-panosu/core';
-import bcrypt from 'bcrypt';
+import type { Session } from '@aile-panosu/core';
 import type { Backend, RequestContext } from '../../context';
 import type { AccountRecord } from '../../database/tables';
 import { inTransaction, type Transaction } from '../../database/transaction';
@@ -8,20 +7,11 @@ import { instantNow } from '../../utils/clock';
 import { HttpError } from '../../utils/httpError';
 import { findAccount, insertAccount, updateAccount } from './accounts.repository';
 import type { Credentials, PasswordChange } from './accounts.validator';
+import { hashPassword, matchesHash, requireUnguessable } from './passwordHashes';
 import { lockProfile } from './profile.service';
 import { createSession, endSessions } from './sessions.service';
 
 export const NO_RECOVERY = { recoveryCodeHash: null, recoveryExpiresAt: null };
-
-export function hashPassword({ passwordCost }: Backend, password: string): Promise<string> {
-  return bcrypt.hash(password, passwordCost);
-}
-
-async function isPasswordOf({ passwordHash }: AccountRecord, password: string): Promise<boolean> {
-  // bcrypt would accept the right 72 bytes followed by anything.
-  const checked = fieldRules.password(password);
-  return 'value' in checked && bcrypt.compare(checked.value, passwordHash);
-}
 
 /** Passwords are checked before the transaction, since bcrypt is slow. This sees that it still holds. */
 export async function lockCheckedAccount(tx: Transaction, checked: AccountRecord): Promise<void> {
@@ -30,6 +20,7 @@ export async function lockCheckedAccount(tx: Transaction, checked: AccountRecord
 }
 
 export async function signUp(backend: Backend, { email, password }: Credentials): Promise<Session> {
+  requireUnguessable(password, email, 'password');
   const passwordHash = await hashPassword(backend, password);
   return inTransaction(backend, async (tx) => {
     const account = { id: randomUUID(), email, passwordHash, createdAt: instantNow() };
@@ -38,10 +29,16 @@ export async function signUp(backend: Backend, { email, password }: Credentials)
   });
 }
 
-export async function signIn(backend: Backend, { email, password }: Credentials): Promise<Session> {
+export async function signIn(
+  backend: Backend,
+  { email, password }: Credentials,
+  address: string,
+): Promise<Session> {
   const account = await findAccount(backend.database.db, 'email', email);
-  if (!account || !(await isPasswordOf(account, password)))
-    throw new HttpError('wrong_credentials');
+  const isRight = await backend.guesses.onSignIn(email, address, () =>
+    matchesHash(backend, password, account?.passwordHash),
+  );
+  if (!account || !isRight) throw new HttpError('wrong_credentials');
   return inTransaction(backend, async (tx) => {
     await lockCheckedAccount(tx, account);
     return createSession(tx, account.id);
@@ -54,7 +51,10 @@ export async function confirmPassword(
   password: string,
 ): Promise<AccountRecord> {
   const account = await findAccount(backend.database.db, 'id', caller.userId);
-  if (!account || !(await isPasswordOf(account, password))) throw new HttpError('wrong_password');
+  const isRight = await backend.guesses.onSession(caller.sessionId, () =>
+    matchesHash(backend, password, account?.passwordHash),
+  );
+  if (!account || !isRight) throw new HttpError('wrong_password');
   return account;
 }
 
@@ -63,6 +63,7 @@ export async function changePassword(
   passwords: PasswordChange,
 ): Promise<void> {
   const account = await confirmPassword(context, passwords.currentPassword);
+  requireUnguessable(passwords.newPassword, account.email, 'newPassword');
   const passwordHash = await hashPassword(context.backend, passwords.newPassword);
   await inTransaction(context.backend, async (tx) => {
     await lockCheckedAccount(tx, account);

@@ -8,7 +8,8 @@ import { HttpError } from '../../utils/httpError';
 import { hashSecret, randomCode } from '../../utils/secrets';
 import { findAccount, updateAccount } from './accounts.repository';
 import type { Recovery } from './accounts.validator';
-import { hashPassword, NO_RECOVERY } from './passwords.service';
+import { hashPassword, requireUnguessable } from './passwordHashes';
+import { NO_RECOVERY } from './passwords.service';
 import { lockProfile } from './profile.service';
 import { createSession, endSessions } from './sessions.service';
 
@@ -53,6 +54,7 @@ export async function recoverAccount(
 ): Promise<Session> {
   const account = await findAccount(backend.database.db, 'email', email);
   requireCode(account, code);
+  requireUnguessable(password, email, 'password');
   const passwordHash = await hashPassword(backend, password);
   return inTransaction(backend, async (tx) => {
     // Again under the lock, so that two calls cannot both use it.

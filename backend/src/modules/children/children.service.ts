@@ -19,7 +19,9 @@ const STARTING_TOTALS = {
 };
 
 function requireUnderChildLimit(change: FamilyChange): Promise<void> {
-  return requireUnderLimit(change, 'children', LIMITS.childrenPerFamily, { deletedAt: null });
+  return requireUnderLimit(change, 'children', 'childrenPerFamily', LIMITS.childrenPerFamily, {
+    deletedAt: null,
+  });
 }
 
 export async function saveChild(

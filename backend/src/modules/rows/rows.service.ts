@@ -61,10 +61,16 @@ export async function keepUnedited<Draft extends object>(
 export async function requireUnderLimit<Kind extends OwnedKind>(
   change: FamilyChange,
   kind: Kind,
-  limit: number,
+  limit: string,
+  max: number,
   among?: Partial<Records[Kind]>,
 ): Promise<void> {
-  if ((await countRows(change, kind, among)) >= limit) throw new HttpError('limit_reached');
+  if ((await countRows(change, kind, among)) < max) return;
+  throw new HttpError(
+    'limit_reached',
+    { limit, max: String(max) },
+    `The limit ${limit} allows ${max}.`,
+  );
 }
 
 /** Creates a row under an id that a phone chose. A deleted id never comes back. */
@@ -74,7 +80,7 @@ export async function createRow<Kind extends keyof typeof MAX_STORED>(
   row: NewRecord<Kind> & { id: string },
 ): Promise<Records[Kind]> {
   if (await hasTombstone(change, { kind, id: row.id })) throw new HttpError('not_found');
-  await requireUnderLimit(change, kind, MAX_STORED[kind]);
+  await requireUnderLimit(change, kind, `stored.${kind}`, MAX_STORED[kind]);
   const [record] = await insertRows(change, kind, [row]);
   return record as Records[Kind];
 }

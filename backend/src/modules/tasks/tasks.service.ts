@@ -7,7 +7,10 @@ import { createRow, findChildRow, requireChild, requireUnderLimit } from '../row
 
 async function addTask(change: FamilyChange, id: string, draft: TaskDraft): Promise<Task> {
   const { childId, icon = '', reminderTime = null } = draft;
-  await requireUnderLimit(change, 'tasks', LIMITS.tasksPerChild, { childId, deletedAt: null });
+  await requireUnderLimit(change, 'tasks', 'tasksPerChild', LIMITS.tasksPerChild, {
+    childId,
+    deletedAt: null,
+  });
   const createdAt = await nextCreatedAt(change, 'tasks');
   const task = { ...draft, id, icon, reminderTime, createdAt, deletedAt: null };
   return createRow(change, 'tasks', task);

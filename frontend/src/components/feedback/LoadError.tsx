@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { errorMessageOf } from '../../hooks/useAction';
+import { errorMessageOf } from '../../services/errorMessages';
 import { PillButton } from '../buttons/PillButton';
 import { Callout } from './Callout';
 

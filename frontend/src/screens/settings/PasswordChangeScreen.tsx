@@ -9,8 +9,8 @@ import { showToast } from '../../store/toastStore';
 
 export function PasswordChangeScreen(): ReactElement {
   const { t } = useTranslation();
-  const form = useEditor({ current: '', next: '' }, async ({ current, next }) => {
-    await changePassword(current, next);
+  const form = useEditor({ current: '', newPassword: '' }, async ({ current, newPassword }) => {
+    await changePassword(current, newPassword);
     showToast(t('settings.password.changed'));
   });
   const { control, submit } = form;
@@ -20,7 +20,7 @@ export function PasswordChangeScreen(): ReactElement {
       <PasswordField control={control} name="current" label={t('settings.password.current')} />
       <PasswordField
         control={control}
-        name="next"
+        name="newPassword"
         label={t('settings.password.next')}
         isNew
         onSubmitEditing={() => void submit.run()}

@@ -6,6 +6,7 @@ import { PillButton } from '../../components/buttons/PillButton';
 import { PrivacyLink } from '../../components/buttons/PrivacyLink';
 import { SegmentedControl } from '../../components/buttons/SegmentedControl';
 import { Panel } from '../../components/cards/Panel';
+import { Callout } from '../../components/feedback/Callout';
 import { WaitingInvitation } from '../../components/feedback/WaitingInvitation';
 import { EmailField, PasswordField } from '../../components/fields/AccountFields';
 import { OnboardingPage } from '../../components/layout/OnboardingPage';
@@ -13,12 +14,14 @@ import { Row } from '../../components/layout/Stack';
 import { useActionOfTab } from '../../hooks/useActionOfTab';
 import { useSubmitForm } from '../../hooks/useSubmitForm';
 import { signIn, signUp } from '../../services/account';
+import { useErasureStore } from '../../store/erasureStore';
 import { useSetupStore } from '../../store/setupStore';
 
 export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const wasSignedOut = useSetupStore((state) => state.wasSignedOut);
+  const mayBeErased = useErasureStore((state) => state.isUnanswered);
   const [isNew, setNew] = useState(!wasSignedOut);
   const { control, ...form } = useSubmitForm({ email: '', password: '' }, ({ email, password }) =>
     (isNew ? signUp : signIn)(email, password),
@@ -34,6 +37,7 @@ export function WelcomeScreen(): ReactElement {
       title={t('appName')}
       lead={t(wasSignedOut ? 'welcome.signedOut' : 'welcome.tagline')}
     >
+      {mayBeErased && <Callout text={t('welcome.erasureUnanswered')} />}
       <WaitingInvitation text={t('welcome.invited')} />
       <Panel gap="lg">
         <SegmentedControl

@@ -1,0 +1,65 @@
+import {
+  FREE_TRIES,
+  NO_WRONG_TRIES,
+  waitLeftMs,
+  type Waits,
+  type WrongTries,
+} from '@aile-panosu/core';
+import { LRUCache } from 'lru-cache';
+import pLimit, { type LimitFunction } from 'p-limit';
+import { MINUTE_MS } from './clock';
+import { rateLimited } from './httpError';
+
+const MEMORY = { max: 50_000, ttl: 15 * MINUTE_MS, ttlAutopurge: true };
+const LONG_WAITS: Waits = { firstMs: 5000, maxMs: 90_000 };
+const SHORT_WAITS: Waits = { firstMs: 5000, maxMs: 10_000 };
+/** Room for the owner's typing mistakes. */
+const FIRST_TRIES = 3;
+
+type Check = () => Promise<boolean>;
+
+interface Lane {
+  tries: WrongTries;
+  admit: LimitFunction;
+}
+
+/** Each makes the check, or throws `rate_limited` while earlier wrong passwords call for a wait. */
+export interface GuessThrottle {
+  /** Counted for that phone alone, so a child's guesses hold up no sign-in, nor a stranger's this. */
+  onSession: (sessionId: string, check: Check) => Promise<boolean>;
+  onSignIn: (email: string, address: string, check: Check) => Promise<boolean>;
+}
+
+export function createGuessThrottle(): GuessThrottle {
+  const lanes = new LRUCache<string, Lane>(MEMORY);
+  const triesByAddress = new LRUCache<string, number>(MEMORY);
+
+  function attempt(key: string, waits: Waits, check: Check): Promise<boolean> {
+    const lane = lanes.get(key) ?? { tries: NO_WRONG_TRIES, admit: pLimit(FREE_TRIES) };
+    lanes.set(key, lane);
+    return lane.admit(async () => {
+      const waitMs = waitLeftMs(lane.tries, waits, Date.now());
+      if (waitMs > 0) throw rateLimited(waitMs);
+      // Wrong until it proves right, or guesses that are sent together would all be free.
+      lane.tries = { inARow: lane.tries.inARow + 1, lastAtMs: Date.now() };
+      const isRight = await check();
+      if (isRight) lane.tries = NO_WRONG_TRIES;
+      return isRight;
+    });
+  }
+
+  return {
+    onSession: (sessionId, check) => attempt(`session ${sessionId}`, LONG_WAITS, check),
+    // Addresses that keep guessing share the long waits, so the owner does not stand in their line.
+    async onSignIn(email, address, check) {
+      const caller = `${email} ${address}`;
+      const tries = (triesByAddress.get(caller) ?? 0) + 1;
+      triesByAddress.set(caller, tries);
+      const isRight = await (tries <= FIRST_TRIES
+        ? attempt(`first ${email}`, SHORT_WAITS, check)
+        : attempt(`later ${email}`, LONG_WAITS, check));
+      if (isRight) triesByAddress.delete(caller);
+      return isRight;
+    },
+  };
+}

@@ -1,0 +1,91 @@
+import bcrypt from 'bcrypt';
+import { beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
+import { issueRecoveryCode } from '../src/modules/accounts/recovery.service';
+import { expectRefusal, MON, setClock } from './support/household';
+import { clientOf, signUpParent, startTestServer, TEST_PASSWORD } from './support/testServer';
+
+const email = 'ayse.yilmaz@example.com';
+let server, parent;
+beforeEach(async () => {
+  setClock(MON);
+  server = await startTestServer({ rateLimitFactor: 1, trustedProxyHops: 1 });
+  parent = await signUpParent(server.url, email);
+  return server.close;
+});
+
+async function signInFrom(host, password = 'başka şifre', as = email) {
+  const reply = await fetch(`${server.url}/auth/login`, {
+    method: 'POST',
+    headers: { 'x-forwarded-for': `192.0.2.${host}` },
+    body: JSON.stringify({ email: as, password }),
+  });
+  return { status: reply.status, wait: Number(reply.headers.get('retry-after')) };
+}
+
+const pass = (seconds) => vi.setSystemTime(Date.now() + seconds * 1000);
+
+test.each([
+  '12345678',
+  'password',
+  'PASSWORD ',
+  'İLOVEYOU',
+  'galatasaray',
+  ' '.repeat(8),
+  email,
+  'Ayse.Yilmaz',
+])('%j is refused wherever a password is chosen', async (password) => {
+  const { code } = await issueRecoveryCode(server.backend.database, email);
+  for (const path of ['/auth/signup', '/auth/recover']) {
+    const call = clientOf(server.url).post(path, { email, code, password });
+    await expectRefusal(call, 'validation', { password: 'too_common' });
+  }
+  const change = parent.post('/me/password', {
+    currentPassword: TEST_PASSWORD,
+    newPassword: password,
+  });
+  await expectRefusal(change, 'validation', { newPassword: 'too_common' });
+});
+
+test('an unknown address costs the same work as a known one', async () => {
+  const compare = vi.spyOn(bcrypt, 'compare');
+  onTestFinished(() => compare.mockRestore());
+  for (const as of [email, 'nobody@example.com']) await signInFrom(1, 'başka şifre', as);
+  expect(compare.mock.calls.map(([, hash]) => bcrypt.getRounds(hash))).toEqual([4, 4]);
+});
+
+describe('guesses at one account', () => {
+  test.each([email, 'nobody@example.com'])(
+    'are slowed across addresses, even sent together: %s',
+    async (as) => {
+      const replies = await Promise.all(
+        Array.from({ length: 30 }, (_, host) => signInFrom(host, 'başka şifre', as)),
+      );
+      expect(replies.filter(({ status }) => status === 401)).toHaveLength(5);
+      expect(replies.filter(({ status, wait }) => status === 429 && wait === 5)).toHaveLength(25);
+    },
+  );
+
+  test('by strangers who take every turn get few tries, and the owner walks in', async () => {
+    let guesses = 0;
+    for (let second = 0; second < 600; second += 10) {
+      pass(10);
+      for (const host of [1, 2, 3]) guesses += Number((await signInFrom(host)).status === 401);
+    }
+    expect(guesses).toBeLessThan(25);
+    expect((await signInFrom(9, TEST_PASSWORD)).status).toBe(200);
+    await parent.post('/me/password/check', { password: TEST_PASSWORD });
+  });
+
+  test('by a child at "PIN\'i unuttum" cost the parent 90 seconds at most', async () => {
+    const check = (password) => parent.send('POST', '/me/password/check', { password });
+    const waits = [];
+    for (let second = 0; second < 780; second += 5) {
+      pass(5);
+      waits.push(Number((await check('bilmiyorum')).error.fields?.waitSeconds ?? 0));
+    }
+    expect(Math.max(...waits)).toBe(85);
+    expect((await signInFrom(1, TEST_PASSWORD)).status).toBe(200);
+    pass(90);
+    expect((await check(TEST_PASSWORD)).status).toBe(200);
+  });
+});

@@ -1,0 +1,17 @@
+import { RequestError } from '../api/requestError';
+import { translate } from '../locales/i18n';
+
+function describeWait(seconds: number): string {
+  return seconds <= 90
+    ? translate('failure.waitSeconds', { seconds })
+    : translate('failure.waitMinutes', { minutes: Math.ceil(seconds / 60) });
+}
+
+export function errorMessageOf(error: unknown): string {
+  if (!(error instanceof RequestError)) return translate('failure.server_fault');
+  const { waitSeconds, limit, max } = error.fields ?? {};
+  const general = translate(`failure.${error.code}`);
+  if (error.code === 'rate_limited' && waitSeconds) return describeWait(Number(waitSeconds));
+  if (error.code !== 'limit_reached') return general;
+  return translate(`limits.${limit}`, { max: Number(max), defaultValue: general });
+}
