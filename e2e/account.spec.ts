@@ -97,3 +97,13 @@ test.describe('on a server that names its operator', () => {
     expect(await signIn(NEW_PASSWORD)).toMatchObject({ ok: true });
   });
 });
+
+test('after five wrong passwords the form says how long to wait', async ({ world }) => {
+  const { credentials } = await world.founder();
+  const phone = await world.openPhone();
+  await signInAs(phone, { ...credentials, password: 'başka şifre' });
+  await expect(async () => {
+    await button(phone, 'Giriş yap').click();
+    await expect(text(phone, /\d+ saniye sonra yeniden deneyin/)).toBeVisible({ timeout: 500 });
+  }).toPass({ intervals: [0] });
+});

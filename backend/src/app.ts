@@ -53,7 +53,7 @@ export function buildApp(backend: Backend, settings: Settings, webFolder?: strin
   }
 
   // Any origin may call: a sign-in is a bearer token, which no browser sends by itself.
-  const anyOrigin = cors({ maxAge: PREFLIGHT_CACHE_SECONDS });
+  const anyOrigin = cors({ maxAge: PREFLIGHT_CACHE_SECONDS, exposedHeaders: 'Retry-After' });
   app.use(logRequests(backend.log), securityHeaders, anyOrigin, compression());
 
   const web = webFolder ? serveWebApp(webFolder) : notFound;

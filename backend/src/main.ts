@@ -39,7 +39,7 @@ program
 program
   .command('restore <file>')
   .description('replace all data with a backup; stop the server first')
-  .action((file: string) => restoreBackup(readOperatorSettings().database, file));
+  .action((file: string) => restoreBackup(readOperatorSettings(), file));
 
 program
   .command('recovery-code <email>')

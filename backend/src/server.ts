@@ -10,7 +10,7 @@ import { serveLiveSockets } from './modules/live/live.sockets';
 import { startRetentionSweeps } from './modules/privacy/retention.service';
 import { createLocalPublisher } from './publisher';
 import { createGuessThrottle } from './utils/guessThrottle';
-import { createLog } from './utils/log';
+import { createLog, logFault } from './utils/log';
 
 const PASSWORD_COST = 12;
 
@@ -33,7 +33,9 @@ export async function startServer(
 ): Promise<RunningServer> {
   const log = createLog(settings.logLevel, logDestination);
   const server = createListener(settings);
-  const database = await openDatabase(settings.database);
+  const database = await openDatabase(settings.database, (fault) =>
+    logFault(log, fault, 'a scrub'),
+  );
   let relay: Relay | undefined;
   let url: string;
 

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { describe, expect, onTestFinished, test } from 'vitest';
+import { compileOnce } from '../src/database/compileOnce';
 import { migrate } from '../src/database/migrate';
 import { openDatabase } from '../src/database/open';
 import { IN_MEMORY } from '../src/database/sqlite/connect';
@@ -30,6 +31,18 @@ test('of transactions that arrive together, one that fails is undone alone', asy
   );
   expect(await outcomesOf(calls)).toEqual(['fulfilled', 'rejected', 'fulfilled']);
   expect(await accountIds(database)).toEqual(['a', 'c']);
+});
+
+test('a compiled write that fails undoes its transaction, though nothing reads its result', async () => {
+  const database = await open();
+  const addAgain = compileOnce((db, { id }) =>
+    db.insertInto('accounts').values({ id, email: id, passwordHash: '', createdAt: '' }),
+  );
+  const call = database.transact(async ({ db }) => {
+    for (const id of ['a', 'a']) await addAgain(db, { id });
+  });
+  await expect(call).rejects.toThrow(/unique/i);
+  expect(await accountIds(database)).toEqual([]);
 });
 
 test('no read sees a row that has not been committed', async () => {

@@ -2,10 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { mkdtempSync, readdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { shiftDay } from '@aile-panosu/core';
 import Sqlite from 'better-sqlite3';
 import fc from 'fast-check';
-import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
+import { afterEach, beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { issueRecoveryCode } from '../src/modules/accounts/recovery.service';
 import { HOUR_MS } from '../src/utils/clock';
 import { MON, setClock, setUpHousehold } from './support/household';
@@ -57,6 +58,7 @@ const ERASURES = {
       setClock(shiftDay(MON, 30), '07:30');
       vi.advanceTimersByTime(2 * HOUR_MS);
       await purged;
+      await nextTurn();
     };
   },
   async 'deleting a note'() {
@@ -140,6 +142,46 @@ describe('no trace is left in the files', () => {
     reader.exec('begin; select count(*) from children');
     await erase();
     reader.close();
+    await home.balance();
+    expect(isOnDisk(SECRET)).toBe(false);
+  });
+});
+
+describe('a scrub', () => {
+  function watchRewrites() {
+    const exec = vi.spyOn(Sqlite.prototype, 'exec');
+    onTestFinished(() => exec.mockRestore());
+    const tables = () => exec.mock.calls.join().match(/(?<=delete from ")\w+/g);
+    return { exec, tables };
+  }
+
+  test('rewrites only the tables that have lost text', async () => {
+    const { tables } = watchRewrites();
+    for (const collection of ['rest-days', 'notes']) {
+      await home.founder.delete(`/${collection}/${(await home.add(collection)).id}`);
+    }
+    expect(tables()).toEqual(['notes']);
+  });
+
+  test('of a large table holds up no call, and is done within the hour', async () => {
+    for (let count = 0; count < 60; count++) await home.add('notes', { text: 'ş'.repeat(5000) });
+    const { tables } = watchRewrites();
+    await (
+      await ERASURES['deleting a note']()
+    )();
+    expect(tables()).toBeNull();
+    vi.advanceTimersByTime(HOUR_MS);
+    expect([tables(), isOnDisk(SECRET)]).toEqual([['notes'], false]);
+  });
+
+  test('that fails does not fail its call, and stays due', async () => {
+    const erase = await ERASURES['deleting a note']();
+    const logError = vi.spyOn(server.backend.log, 'error').mockImplementation(() => {});
+    watchRewrites().exec.mockImplementationOnce(() => {
+      throw new Error('disk full');
+    });
+    await erase();
+    expect([isOnDisk(SECRET), logError.mock.lastCall[1]]).toEqual([true, 'Fault during a scrub']);
     await home.balance();
     expect(isOnDisk(SECRET)).toBe(false);
   });

@@ -50,7 +50,7 @@ test.each(WRITES)(
     setClock(TUE);
     const call = [methodOf(route), ...callOf(home)];
     const { data: reply } = await home.founder.send(...call);
-    const synced = await home.partner.get(`/sync?since=${reply.since}`);
+    const synced = await home.founder.get(`/sync?since=${reply.since}`);
 
     expect(synced).toMatchObject({ cursor: reply.since + 1, removed: reply.removed });
     for (const [kind, rows] of Object.entries(synced.rows)) {

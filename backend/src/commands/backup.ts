@@ -1,33 +1,37 @@
 import { existsSync } from 'node:fs';
-import { mkdir, rename } from 'node:fs/promises';
 import { dirname, resolve } from 'node:path';
 import { openDatabase, type DatabaseLocation } from '../database/open';
-import { makeSelfContained } from '../database/sqlite/backupFile';
+import { makeSelfContained, vacuumInto } from '../database/sqlite/backupFile';
 import type { Db } from '../database/tables';
 import { describeContents, replaceAllRows, withSnapshot } from '../database/wholeTables';
-import { closeAfter, describeDatabase, withExistingDatabase, withTempFile } from './databaseAccess';
+import { closeAfter, describeDatabase, withExistingDatabase } from './databaseAccess';
+import { moveIntoPlace, withTempFile } from './tempFile';
 
-async function writeSnapshot(source: Db, file: string): Promise<string> {
-  return closeAfter(await openDatabase({ engine: 'sqlite', file }), async (copy) => {
-    await withSnapshot(source, (snapshot) =>
-      copy.transact(({ db }) => replaceAllRows(snapshot, db)),
-    );
-    await makeSelfContained(copy.db);
-    return describeContents(copy.db);
+/** A backup is a SQLite file, whichever database it comes from. It gets its name once it is whole. */
+export function writeBackup(
+  source: Db,
+  engine: DatabaseLocation['engine'],
+  file: string,
+): Promise<string> {
+  return withTempFile(dirname(file), async (tempFile) => {
+    if (engine === 'sqlite') await vacuumInto(source, tempFile);
+    const copy = await openDatabase({ engine: 'sqlite', file: tempFile });
+    const contents = await closeAfter(copy, async () => {
+      if (engine === 'postgres') await copy.transact(({ db }) => replaceAllRows(source, db));
+      await makeSelfContained(copy.db);
+      return describeContents(copy.db);
+    });
+    await moveIntoPlace(tempFile, file);
+    return contents;
   });
 }
 
-/** A backup is a SQLite file, whichever database it comes from. It gets its name once it is whole. */
 export async function backUp(location: DatabaseLocation, path: string): Promise<void> {
   const file = resolve(path);
   if (existsSync(file)) throw new Error(`${file} already exists. Give the backup a new name.`);
-  const contents = await withExistingDatabase(location, async ({ db }) => {
-    await mkdir(dirname(file), { recursive: true, mode: 0o700 });
-    return withTempFile(dirname(file), async (tempFile) => {
-      const written = await writeSnapshot(db, tempFile);
-      await rename(tempFile, file);
-      return written;
-    });
-  });
+  const write = (source: Db): Promise<string> => writeBackup(source, location.engine, file);
+  const contents = await withExistingDatabase(location, ({ db }) =>
+    location.engine === 'sqlite' ? write(db) : withSnapshot(db, write),
+  );
   console.log(`Backed up ${describeDatabase(location)} to ${file} (${contents}).`);
 }

@@ -1,6 +1,4 @@
 import { existsSync } from 'node:fs';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { join } from 'node:path';
 import type { DbConnection } from '../database/connection';
 import { openDatabase, type DatabaseLocation } from '../database/open';
 import { connectPostgres } from '../database/postgres/connect';
@@ -49,13 +47,4 @@ export async function withExistingDatabase<Result>(
     const age = applied > known ? 'a newer' : 'an older';
     throw new Error(`${place} belongs to ${age} release of Aile Panosu. Use that one's command.`);
   });
-}
-
-/** Lends a file name in a private folder, which is removed afterwards. */
-export async function withTempFile<Result>(
-  parent: string,
-  work: (file: string) => Promise<Result>,
-): Promise<Result> {
-  const folder = await mkdtemp(join(parent, 'aile-panosu-unfinished-'));
-  return work(join(folder, 'copy.sqlite')).finally(() => rm(folder, { recursive: true }));
 }

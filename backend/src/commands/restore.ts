@@ -1,39 +1,52 @@
 import { statSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { resolve } from 'node:path';
-import type { DbConnection } from '../database/connection';
-import { openDatabase, type DatabaseLocation } from '../database/open';
-import { restorePostgres, StillServingError } from '../database/postgres/restore';
+import { join, resolve } from 'node:path';
+import type { Settings } from '../config/settings';
+import { StillServingError } from '../database/connection';
+import { openDatabase } from '../database/open';
+import { connectPostgres } from '../database/postgres/connect';
+import { restorePostgres } from '../database/postgres/restore';
 import { copyCheckedBackup } from '../database/sqlite/backupFile';
+import { connectSqlite } from '../database/sqlite/connect';
 import { restoreSqlite } from '../database/sqlite/restore';
-import type { Db } from '../database/tables';
-import { describeContents, renewEpochs, replaceAllRows } from '../database/wholeTables';
 import {
-  closeAfter,
-  connectWithoutMigrating,
-  describeDatabase,
-  withTempFile,
-} from './databaseAccess';
+  countRows,
+  describeContents,
+  renewEpochs,
+  replaceAllRows,
+  requireAllTables,
+} from '../database/wholeTables';
+import { instantNow } from '../utils/clock';
+import { writeBackup } from './backup';
+import { closeAfter, describeDatabase } from './databaseAccess';
+import { moveIntoPlace, withTempFile } from './tempFile';
 
 const STILL_SERVING = 'A server is still running on this database. Stop it, then restore again.';
 
 /** The copy is what gets upgraded, so that the operator's file stays as it is. */
-async function openCheckedCopy(file: string, copy: string): Promise<DbConnection> {
+async function prepareCopy(file: string, copy: string): Promise<string> {
   if (!statSync(file, { throwIfNoEntry: false })?.isFile())
     throw new Error('there is no such file');
   await copyCheckedBackup(file, copy);
-  return openDatabase({ engine: 'sqlite', file: copy });
-}
-
-/** One transaction, so a failure at any point leaves the present data as it was. */
-async function replaceDatabase(location: DatabaseLocation, source: Db): Promise<void> {
-  const restore = location.engine === 'sqlite' ? restoreSqlite : restorePostgres;
-  await closeAfter(connectWithoutMigrating(location), (target) =>
-    restore(target, async (db) => {
-      await replaceAllRows(source, db);
+  return closeAfter(await openDatabase({ engine: 'sqlite', file: copy }), ({ transact }) =>
+    transact(async ({ db }) => {
+      await requireAllTables(db);
       await renewEpochs(db);
+      return describeContents(db);
     }),
   );
+}
+
+/** True where there was data to save. */
+async function replacePostgres(url: string, copy: string, savedFile: string): Promise<boolean> {
+  let hasData = false;
+  await closeAfter(connectPostgres(url), (target) =>
+    restorePostgres(target, async (db) => {
+      hasData = (await countRows(db, 'accounts')) > 0;
+      if (hasData) await writeBackup(db, 'postgres', savedFile);
+      await closeAfter(connectSqlite(copy), (source) => replaceAllRows(source.db, db));
+    }),
+  );
+  return hasData;
 }
 
 function withAdvice(cause: NodeJS.ErrnoException, place: string): Error {
@@ -43,21 +56,27 @@ function withAdvice(cause: NodeJS.ErrnoException, place: string): Error {
   return new Error(`${place} is damaged. Rename its folder, then restore again.`, { cause });
 }
 
-export async function restoreBackup(location: DatabaseLocation, path: string): Promise<void> {
+/** The data is replaced in one step, so a failure at any point leaves it as it was. */
+export async function restoreBackup({ database, dataDir }: Settings, path: string): Promise<void> {
   const file = resolve(path);
-  const place = describeDatabase(location);
-  // The open copy stays readable once its name is gone, so an interrupted restore leaves none behind.
-  const source = await withTempFile(tmpdir(), (copy) => openCheckedCopy(file, copy)).catch(
-    (cause: Error) => {
+  const place = describeDatabase(database);
+  const savedFile = join(dataDir, `before-restore-${instantNow().replace(/[:.]/g, '-')}.sqlite`);
+  await withTempFile(dataDir, async (copy) => {
+    const contents = await prepareCopy(file, copy).catch((cause: Error) => {
       throw new Error(`Nothing was changed. Cannot restore ${file}: ${cause.message}`, { cause });
-    },
-  );
-  const contents = await closeAfter(source, async ({ db }) => {
-    await replaceDatabase(location, db).catch((cause: Error) => {
+    });
+    const replacing =
+      database.engine === 'sqlite'
+        ? restoreSqlite(database.file, savedFile, () => moveIntoPlace(copy, database.file))
+        : replacePostgres(database.url, copy, savedFile);
+    const hasSaved = await replacing.catch((cause: Error) => {
       throw withAdvice(cause, place);
     });
-    return describeContents(db);
+    console.log(`Restored ${file} to ${place} (${contents}).`);
+    if (hasSaved) {
+      console.log(`The data that it replaced is saved in ${savedFile}`);
+      console.log('Restore that file to go back, and delete it once you are sure.');
+    }
   });
-  console.log(`Restored ${file} to ${place} (${contents}).`);
   console.log('Start the server. Phones catch up by themselves.');
 }

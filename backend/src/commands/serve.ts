@@ -1,10 +1,13 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { Settings } from '../config/settings';
 import { IN_MEMORY } from '../database/sqlite/connect';
 import { lockForServing } from '../database/sqlite/serverLock';
 import { startServer, type RunningServer } from '../server';
 import { runCommand } from './runCommand';
+
+const STOP_WITHIN_MS = 4500;
 
 /** Serves the API and the web build until the process is asked to stop. */
 export async function serveUntilStopped(
@@ -20,8 +23,11 @@ export async function serveUntilStopped(
     process.on('exit', () => lock.close());
   }
   const server = await startServer(settings, { webFolder });
-  // A connection that never finished its TLS handshake would keep the process alive.
-  const stop = (): Promise<never> => server.close().then(() => process.exit());
+  async function stop(): Promise<never> {
+    // A silent database never lets go. All that was answered is committed, so leaving loses nothing.
+    await Promise.race([server.close(), sleep(STOP_WITHIN_MS)]);
+    process.exit();
+  }
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void runCommand(stop));
   return server;
 }

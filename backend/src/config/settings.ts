@@ -10,6 +10,7 @@ export interface Settings {
   port: number;
   tls: { certFile: string; keyFile: string } | null;
   database: DatabaseLocation;
+  dataDir: string;
   /** Null means the address at which the caller reached the server. */
   publicUrl: string | null;
   trustedProxyHops: number;
@@ -123,6 +124,7 @@ export function readSettings(environment: Record<string, string | undefined>): S
     database: data.DATABASE_URL
       ? { engine: 'postgres', url: data.DATABASE_URL }
       : { engine: 'sqlite', file: join(data.DATA_DIR, 'aile-panosu.sqlite') },
+    dataDir: data.DATA_DIR,
     publicUrl: data.PUBLIC_URL ? new URL(data.PUBLIC_URL).origin : null,
     trustedProxyHops: data.TRUST_PROXY,
     rateLimitFactor: data.RATE_LIMIT_FACTOR,

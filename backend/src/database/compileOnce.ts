@@ -1,4 +1,10 @@
-import type { Compilable, CompiledQuery } from 'kysely';
+import {
+  InsertQueryNode,
+  UpdateQueryNode,
+  type Compilable,
+  type CompiledQuery,
+  type RootOperationNode,
+} from 'kysely';
 import type { Db } from './tables';
 
 class Placeholder {
@@ -8,6 +14,9 @@ class Placeholder {
 const placeholders = new Proxy({}, { get: (_, name) => new Placeholder(name) });
 
 export type PreparedQuery<Values, Row> = (db: Db, values: Values) => Promise<Row[]>;
+
+/** The texts of statements whose result nobody reads. PostgreSQL sends them without waiting. */
+export const RESULTLESS_SQL = new Set<string>();
 
 /**
  * For queries on the path of a mark, where building the SQL costs more than running it.
@@ -23,10 +32,15 @@ export function compileOnce<Values extends object, Row>(
     if (!query) {
       query = build(db, placeholders as Values).compile();
       byDialect.set(adapter, query);
+      if (isResultless(query.query)) RESULTLESS_SQL.add(query.sql);
     }
     const parameters = query.parameters.map((parameter) =>
       parameter instanceof Placeholder ? values[parameter.name as keyof Values] : parameter,
     );
     return (await db.executeQuery<Row>({ ...query, parameters })).rows;
   };
+}
+
+function isResultless(node: RootOperationNode): boolean {
+  return (InsertQueryNode.is(node) || UpdateQueryNode.is(node)) && !node.returning;
 }

@@ -6,13 +6,21 @@ import { connectSqlite } from './sqlite/connect';
 export type DatabaseLocation =
   { engine: 'sqlite'; file: string } | { engine: 'postgres'; url: string };
 
-/** Connects, and brings the schema up to date. */
-export async function openDatabase(location: DatabaseLocation): Promise<DbConnection> {
-  const isSqlite = location.engine === 'sqlite';
-  const connection = isSqlite ? connectSqlite(location.file) : connectPostgres(location.url);
+/** Brings the schema up to date, and connects. */
+export async function openDatabase(
+  location: DatabaseLocation,
+  onScrubFault?: (fault: unknown) => void,
+): Promise<DbConnection> {
+  if (location.engine === 'postgres') {
+    // A migration may take longer than a call.
+    const patient = connectPostgres(location.url);
+    await migrate(patient.db).finally(patient.close);
+    return connectPostgres(location.url, { hasTimeouts: true });
+  }
+  const connection = connectSqlite(location.file, onScrubFault);
   try {
     // Kysely opens a transaction for migrations on PostgreSQL only.
-    await (isSqlite ? connection.transact(({ db }) => migrate(db)) : migrate(connection.db));
+    await connection.transact(({ db }) => migrate(db));
     return connection;
   } catch (error) {
     await connection.close();

@@ -8,10 +8,13 @@ export interface Transaction extends DbTransaction {
 export async function inTransaction<Result>(
   { database, publisher }: { database: DbConnection; publisher: Publisher },
   work: (tx: Transaction) => Promise<Result>,
+  queue?: string,
 ): Promise<Result> {
   const events: LiveEvent[] = [];
-  const result = await database.transact(({ db, lock, scrub }) =>
-    work({ db, lock, scrub, publishOnCommit: (event) => events.push(event) }),
+  const result = await database.transact(
+    ({ db, lock, scrub }) =>
+      work({ db, lock, scrub, publishOnCommit: (event) => events.push(event) }),
+    queue,
   );
   for (const event of events) publisher.publish(event);
   return result;

@@ -21,7 +21,7 @@ const ROWS_PER_BATCH = 500;
 
 type Row = Record<string, unknown>;
 
-async function countRows(db: Db, table: string): Promise<number> {
+export async function countRows(db: Db, table: string): Promise<number> {
   const { count } = await anyTable(db)
     .selectFrom(table)
     .select(({ fn }) => fn.countAll().as('count'))
@@ -47,8 +47,15 @@ function readBatch(db: Db, table: string, key: string[], after?: Row): Promise<R
   return batch.where(sql<boolean>`(${columns}) > (${last})`).execute();
 }
 
+export async function requireAllTables(db: Db): Promise<void> {
+  for (const [table, key] of Object.entries(KEYS)) await readBatch(db, table, key);
+}
+
 /** Reads one moment of the database, without holding up its writers. */
-export function withSnapshot(db: Db, read: (snapshot: Db) => Promise<void>): Promise<void> {
+export function withSnapshot<Result>(
+  db: Db,
+  read: (snapshot: Db) => Promise<Result>,
+): Promise<Result> {
   return db.transaction().setIsolationLevel('repeatable read').execute(read);
 }
 

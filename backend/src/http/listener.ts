@@ -8,7 +8,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { Settings } from '../config/settings';
 import { EXPRESS_MESSAGES } from './httpMessages';
 
-const SHUTDOWN_GRACE_MS = 5000;
+const SHUTDOWN_GRACE_MS = 3500;
 const IDLE_CHECK_MS = 50;
 /** With Node's own 5 s, a tap after a short pause would pay for a new connection. */
 const KEEP_ALIVE_MS = 65_000;

@@ -1,7 +1,7 @@
 import { ERROR_STATUS, type ApiResponse } from '@aile-panosu/core';
 import type { ErrorRequestHandler, RequestHandler } from 'express';
 import type { Logger } from 'pino';
-import { HttpError } from '../utils/httpError';
+import { HttpError, RateLimitError } from '../utils/httpError';
 import { logFault } from '../utils/log';
 
 export const notFound: RequestHandler = () => {
@@ -24,7 +24,8 @@ export function handleErrors(log: Logger): ErrorRequestHandler {
     const hasCallerLeft = (error as NodeJS.ErrnoException).code === 'ERR_STREAM_PREMATURE_CLOSE';
     if (code === 'server_fault' && !hasCallerLeft) logFault(log, error, 'a request');
     if (response.headersSent) return void response.destroy();
-    if (code === 'rate_limited') response.set('Retry-After', fields?.waitSeconds);
+    if (error instanceof RateLimitError)
+      response.set('Retry-After', `${Math.ceil(error.waitMs / 1000)}`);
     const reply: ApiResponse<never> = { ok: false, error: { code, message, fields } };
     response.status(ERROR_STATUS[code]).json(reply);
   };

@@ -2,7 +2,7 @@ import { ERROR_STATUS } from '@aile-panosu/core';
 import type { RequestHandler } from 'express';
 import { rateLimit, type AugmentedRequest } from 'express-rate-limit';
 import { MINUTE_MS } from '../utils/clock';
-import { rateLimited } from '../utils/httpError';
+import { RateLimitError } from '../utils/httpError';
 import { callerOf } from './auth';
 
 export const RATE_LIMITS = {
@@ -37,7 +37,7 @@ export function rateLimiter(
     requestWasSuccessful: (_, { statusCode }) => statusCode === ERROR_STATUS.rate_limited,
     handler: (request, _response, next) => {
       const resetTime = (request as AugmentedRequest).rateLimit?.resetTime;
-      next(rateLimited(Number(resetTime) - Date.now()));
+      next(new RateLimitError(Number(resetTime) - Date.now()));
     },
   });
 }

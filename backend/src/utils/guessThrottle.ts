@@ -8,7 +8,7 @@ import {
 import { LRUCache } from 'lru-cache';
 import pLimit, { type LimitFunction } from 'p-limit';
 import { MINUTE_MS } from './clock';
-import { rateLimited } from './httpError';
+import { RateLimitError } from './httpError';
 
 const MEMORY = { max: 50_000, ttl: 15 * MINUTE_MS, ttlAutopurge: true };
 const LONG_WAITS: Waits = { firstMs: 5000, maxMs: 90_000 };
@@ -39,7 +39,7 @@ export function createGuessThrottle(): GuessThrottle {
     lanes.set(key, lane);
     return lane.admit(async () => {
       const waitMs = waitLeftMs(lane.tries, waits, Date.now());
-      if (waitMs > 0) throw rateLimited(waitMs);
+      if (waitMs > 0) throw new RateLimitError(waitMs);
       // Wrong until it proves right, or guesses that are sent together would all be free.
       lane.tries = { inARow: lane.tries.inARow + 1, lastAtMs: Date.now() };
       const isRight = await check();

@@ -39,6 +39,8 @@ export class HttpError extends Error {
   }
 }
 
-export function rateLimited(waitMs: number): HttpError {
-  return new HttpError('rate_limited', { waitSeconds: String(Math.ceil(waitMs / 1000)) });
+export class RateLimitError extends HttpError {
+  constructor(readonly waitMs: number) {
+    super('rate_limited');
+  }
 }

@@ -1,6 +1,13 @@
-import { pino, type DestinationStream, type LevelWithSilent, type Logger } from 'pino';
+import pino, { type DestinationStream, type LevelWithSilent, type Logger } from 'pino';
 
-export function createLog(level: LevelWithSilent, destination?: DestinationStream): Logger {
+const MAX_UNWRITTEN_BYTES = 1024 * 1024;
+
+/** A log on a full disk must not end the server. */
+function standardOutput(): DestinationStream {
+  return pino.destination({ dest: 1, maxLength: MAX_UNWRITTEN_BYTES }).on('error', () => {});
+}
+
+export function createLog(level: LevelWithSilent, destination = standardOutput()): Logger {
   return pino({ level, base: null, timestamp: pino.stdTimeFunctions.isoTime }, destination);
 }
 

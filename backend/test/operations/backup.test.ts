@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import { copyFile, readdir, readFile, rename, stat, truncate, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
@@ -13,6 +14,8 @@ import {
   inDatabase,
 } from './support/installation';
 import { createSmallFamily } from './support/smallFamily';
+
+const STALL_RENAME = new URL('./support/stallRename.js', import.meta.url).href;
 
 const modeOf = async (path) => ((await stat(path)).mode & 0o777).toString(8);
 const inFile = (file, work) => inDatabase({ engine: 'sqlite', file }, work);
@@ -63,6 +66,42 @@ test('a restore waits for the server to be stopped, and then renews the epoch', 
   await expect(latecomer.balance(url)).rejects.toMatchObject({ code: 'unauthorized' });
 });
 
+test('a restore first saves the data that it replaces, so the wrong file costs nothing', async () => {
+  const { run, serve, server, family, backup } = await tickAfterBackup();
+  await server.stop('SIGKILL');
+  const [, saved] = (await expectSuccess(run(['restore', backup]))).match(/saved in (.+)/);
+  expect(await modeOf(saved)).toBe('600');
+  await expectSuccess(run(['restore', saved]));
+  expect(await family.balance((await serve()).url)).toBe(10);
+});
+
+test.each([
+  ['SIGINT', 0],
+  ['SIGTERM', 0],
+  ['SIGKILL', 1],
+])('a backup ended by %s leaves %i folder, and none after the next', async (signal, left) => {
+  const { start, run, backup } = await tickAfterBackup();
+  const folder = dirname(backup);
+  const stalled = start(
+    ['backup', join(folder, 'şubat.sqlite')],
+    {},
+    { execArgv: ['--import', STALL_RENAME] },
+  );
+  await once(stalled.child, 'message');
+  await stalled.stop(signal);
+  expect(await readdir(folder)).toHaveLength(1 + left);
+  await expectSuccess(run(['backup', join(folder, 'şubat.sqlite')]));
+  expect((await readdir(folder)).sort()).toEqual(['ocak.sqlite', 'şubat.sqlite']);
+});
+
+test('a backup leaves the folder of one that is still running', async () => {
+  const { start, run, backup } = await tickAfterBackup();
+  const stalled = start(['backup', `${backup}.1`], {}, { execArgv: ['--import', STALL_RENAME] });
+  await once(stalled.child, 'message');
+  await expectSuccess(run(['backup', `${backup}.2`]));
+  expect((await readdir(dirname(backup))).join()).toContain('unfinished');
+});
+
 test('a backup of SQLite restores on either database, row for row', async () => {
   const { home, run, family } = await tickAfterBackup({ DATABASE_URL: '' });
   await expectSuccess(run(['backup', 'move.sqlite']));
@@ -83,7 +122,6 @@ test('a file that cannot be restored is refused, and the present data stays', as
     [() => truncate(file, 50_000), /malformed|damaged/],
     [() => writeFile(file, 'Sevgili günlük,\n'.repeat(100)), 'not a database'],
     [() => inFile(file, FROM_A_NEWER_RELEASE), 'newer release'],
-    // This one fails only at the last table, after all the others have been replaced.
     [() => inFile(file, (db) => sql`drop table tombstones`.execute(db)), 'tombstones'],
   ]) {
     await copyFile(backup, file);

@@ -46,7 +46,11 @@ export async function publicRequest<Data>(
   headers?: Record<string, string>,
 ): Promise<Data> {
   if (serverAddressProblem || hooks?.hasNetwork() === false) throw new RequestError('offline');
-  const { status, data: body } = await http
+  const {
+    status,
+    data: body,
+    headers: replyHeaders,
+  } = await http
     .request<ApiResponse<Data> | null>({ method, url, data, headers })
     .catch((error: unknown) => {
       hooks?.onContact(false);
@@ -56,7 +60,7 @@ export async function publicRequest<Data>(
   const isFromServer = isApiResponse(body);
   hooks?.onContact(isFromServer);
   if (isFromServer) hooks?.onVersionCheck(status === ERROR_STATUS.app_outdated);
-  return decodeResponse(status, body);
+  return decodeResponse(status, body, Number(replyHeaders['retry-after']));
 }
 
 /** Used alone only by a call that ends the sign-in, since its reply still counts after that. */

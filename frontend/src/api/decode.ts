@@ -40,17 +40,21 @@ const KNOWN = {
 export const DECODER_FINGERPRINT = [API_VERSION, ALL_KINDS, ...Object.values(KNOWN)].join(';');
 
 /** Their statuses say nothing about the call itself, whatever code comes with them. */
-const GENERAL_ERRORS: ErrorCode[] = ['unauthorized', 'app_outdated', 'rate_limited'];
+const GENERAL_ERRORS: ErrorCode[] = ['unauthorized', 'app_outdated'];
 
 /** False for a proxy's error page or a hotel's sign-in page, which must not roll a mark back. */
 export function isApiResponse<Data>(body: ApiResponse<Data> | null): body is ApiResponse<Data> {
   return body?.ok === true || (body?.ok === false && typeof body.error?.code === 'string');
 }
 
-export function decodeResponse<Data>(status: number, body: ApiResponse<Data> | null): Data {
-  if (!isApiResponse(body)) {
-    throw new RequestError(status === ERROR_STATUS.rate_limited ? 'rate_limited' : 'server_fault');
-  }
+export function decodeResponse<Data>(
+  status: number,
+  body: ApiResponse<Data> | null,
+  waitSeconds?: number,
+): Data {
+  if (status === ERROR_STATUS.rate_limited)
+    throw new RequestError('rate_limited', undefined, waitSeconds);
+  if (!isApiResponse(body)) throw new RequestError('server_fault');
   if (body.ok) return body.data;
   const { code, fields } = body.error;
   if (Object.keys(ERROR_STATUS).includes(code)) throw new RequestError(code, fields);

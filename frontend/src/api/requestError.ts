@@ -7,12 +7,15 @@ export class RequestError extends Error {
   readonly code: RequestErrorCode;
   /** For `validation`: the problem of each field. */
   readonly fields?: Record<string, string>;
+  /** For `rate_limited`, where the server has said. */
+  readonly waitSeconds?: number;
 
-  constructor(code: RequestErrorCode, fields?: Record<string, string>) {
+  constructor(code: RequestErrorCode, fields?: Record<string, string>, waitSeconds?: number) {
     super(code);
     this.name = 'RequestError';
     this.code = code;
     this.fields = fields;
+    this.waitSeconds = waitSeconds;
   }
 }
 

@@ -9,9 +9,9 @@ function describeWait(seconds: number): string {
 
 export function errorMessageOf(error: unknown): string {
   if (!(error instanceof RequestError)) return translate('failure.server_fault');
-  const { waitSeconds, limit, max } = error.fields ?? {};
+  const { limit, max } = error.fields ?? {};
   const general = translate(`failure.${error.code}`);
-  if (error.code === 'rate_limited' && waitSeconds) return describeWait(Number(waitSeconds));
+  if (error.waitSeconds) return describeWait(error.waitSeconds);
   if (error.code !== 'limit_reached') return general;
   return translate(`limits.${limit}`, { max: Number(max), defaultValue: general });
 }

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { RequestError } from '../../src/api/requestError';
 import { errorMessageOf } from '../../src/services/errorMessages';
 
-const messageOf = (code, fields) => errorMessageOf(new RequestError(code, fields));
+const messageOf = (...parts) => errorMessageOf(new RequestError(...parts));
 const STORED = [...Object.keys(LIMITS.storedPerFamily), 'rewards'].map((kind) => `stored.${kind}`);
 
 test.each(['childrenPerFamily', 'tasksPerChild', ...STORED])('the limit %s is named', (limit) => {
@@ -15,9 +15,9 @@ test("another release's limit gets the general words", () => {
 });
 
 test.each([
-  ['5', '5 saniye sonra'],
-  ['841', '15 dakika sonra'],
-  [undefined, 'Biraz bekleyip'],
+  [5, '5 saniye sonra'],
+  [841, '15 dakika sonra'],
+  [NaN, 'Biraz bekleyip'],
 ])('a wait of %s seconds reads "%s"', (waitSeconds, words) => {
-  expect(messageOf('rate_limited', { waitSeconds })).toContain(words);
+  expect(messageOf('rate_limited', undefined, waitSeconds)).toContain(words);
 });

@@ -1,12 +1,8 @@
 import { sql } from 'kysely';
-import type { DbConnection } from '../connection';
+import { StillServingError, type DbConnection } from '../connection';
 import { migrate } from '../migrate';
 import type { Db } from '../tables';
 import { SERVING_LOCK } from './notifications';
-
-export class StillServingError extends Error {
-  override readonly name = 'StillServingError';
-}
 
 /** Migrates the database, and fills it in one transaction. */
 export async function restorePostgres(

@@ -1,10 +1,12 @@
-import { closeSync, existsSync, mkdirSync, openSync } from 'node:fs';
-import { dirname } from 'node:path';
+import { statfs } from 'node:fs/promises';
 import Sqlite from 'better-sqlite3';
 import { Kysely, SqliteDialect } from 'kysely';
+import { MINUTE_MS } from '../../utils/clock';
 import type { DbConnection } from '../connection';
 import type { Tables } from '../tables';
+import { watchWrites } from '../writeWatch';
 import { groupCommits } from './groupCommit';
+import { ensurePrivateFile } from './privateFile';
 import { createScrubber } from './scrub';
 import { withStatementCache } from './statements';
 
@@ -20,29 +22,39 @@ const PRAGMAS = [
   'temp_store = MEMORY',
 ];
 
-/** SQLite gives its side files the mode of the main one, so other users can read none of them. */
-export function ensurePrivateFile(file: string): void {
-  if (existsSync(file)) return;
-  mkdirSync(dirname(file), { recursive: true, mode: 0o700 });
-  closeSync(openSync(file, 'a', 0o600));
+/** Large tables gather their scrubs. Twice an hour leaves room for a second try within the hour. */
+const GATHERED_SCRUB_MS = 25 * MINUTE_MS;
+const MIN_FREE_BYTES = 1024 * 1024;
+
+async function hasFreeSpace(file: string): Promise<boolean> {
+  const { bavail, bsize } = await statfs(file);
+  return bavail * bsize >= MIN_FREE_BYTES;
 }
 
-export function connectSqlite(file: string): DbConnection {
+export function connectSqlite(
+  file: string,
+  onScrubFault: (fault: unknown) => void = console.error,
+): DbConnection {
   if (file !== IN_MEMORY) ensurePrivateFile(file);
   const sqlite = new Sqlite(file);
   for (const pragma of PRAGMAS) sqlite.pragma(pragma);
   const db = new Kysely<Tables>({
     dialect: new SqliteDialect({ database: withStatementCache(sqlite) }),
   });
-  const scrubber = createScrubber(sqlite);
-  const transact = groupCommits(sqlite, db, scrubber);
+  const scrubber = createScrubber(sqlite, onScrubFault);
+  const gatheredScrubs = setInterval(scrubber.runAll, GATHERED_SCRUB_MS).unref();
+  const { transact, isWritable } = watchWrites(groupCommits(sqlite, db, scrubber));
 
-  async function close(): Promise<void> {
-    // Lets the transactions that are already waiting go first.
-    await transact(() => Promise.resolve())
-      .then(() => scrubber.runIfDue({ isLastChance: true }))
-      .finally(() => db.destroy());
-  }
-
-  return { db, transact, close };
+  return {
+    db,
+    transact,
+    isWritable: async () => (file === IN_MEMORY || (await hasFreeSpace(file))) && isWritable(),
+    async close() {
+      clearInterval(gatheredScrubs);
+      // Lets the transactions that are already waiting go first.
+      await transact(() => Promise.resolve())
+        .then(scrubber.runAll)
+        .finally(() => db.destroy());
+    },
+  };
 }

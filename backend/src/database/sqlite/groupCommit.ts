@@ -3,6 +3,9 @@ import type { DbConnection, DbTransaction } from '../connection';
 import type { Db } from '../tables';
 import type { Scrubber } from './scrub';
 
+/** In a rush, the first callers are answered without waiting for the last. */
+const MAX_GROUP_SIZE = 100;
+
 interface Job {
   /** Does the work, and returns the step that tells its caller. */
   run: (transaction: DbTransaction) => Promise<() => void>;
@@ -52,21 +55,27 @@ export function groupCommits(
     } finally {
       if (sqlite.inTransaction) sqlite.exec('rollback');
     }
-    scrubber.runIfDue();
     for (const answer of answers) answer();
   }
 
   function runWaiting(): void {
-    const jobs = waiting.splice(0);
+    const jobs = waiting.splice(0, MAX_GROUP_SIZE);
+    if (waiting.length > 0) scheduleGroup();
     root
       .connection()
       .execute((db) => runGroup(jobs, db))
       .catch((error: unknown) => jobs.forEach(({ fail }) => fail(error)));
   }
 
+  function scheduleGroup(): void {
+    setImmediate(runWaiting);
+    // By then the group's callers have their replies.
+    setImmediate(scrubber.runQuick);
+  }
+
   return (work) =>
     new Promise((resolve, fail) => {
-      if (waiting.length === 0) setImmediate(runWaiting);
+      if (waiting.length === 0) scheduleGroup();
       waiting.push({
         run: async (transaction) => {
           const result = await work(transaction);

@@ -1,21 +1,21 @@
 import { ALL_KINDS, ROW_KINDS } from '@aile-panosu/core';
 import type Sqlite from 'better-sqlite3';
+import type { DbTransaction } from '../connection';
 import type { Tables } from '../tables';
 
-/** The tables that hold what people type. History, which is nearly all of the file, is not here. */
-const TEXT_TABLES: (keyof Tables)[] = [
-  'accounts',
-  ...ALL_KINDS.filter((kind) => ROW_KINDS[kind].hasText),
-];
+type Table = keyof Tables;
 
-/** After a slower rewrite, the next waits many times as long, so that it cannot hog the server. */
-const QUICK_REWRITE_MS = 100;
-const REST_FACTOR = 20;
+/** The tables that hold what people type. History, which is nearly all of the file, is not here. */
+const TEXT_TABLES: Table[] = ['accounts', ...ALL_KINDS.filter((kind) => ROW_KINDS[kind].hasText)];
+
+/** This many pages are rewritten before another family notices the wait. */
+const QUICK_PAGES = 128;
 
 /** `secure_delete` misses the stale copies that rows leave behind when they move between pages. */
-function rewriteTextTables(sqlite: Sqlite.Database): void {
-  const script = TEXT_TABLES.map(
-    (table) => `create temp table kept as select * from "${table}"; delete from "${table}";
+function rewriteTables(sqlite: Sqlite.Database, tables: Table[]): void {
+  // Not a temporary table, which would have to fit into memory.
+  const script = tables.map(
+    (table) => `create table kept as select * from "${table}"; delete from "${table}";
       insert into "${table}" select * from kept; drop table kept;`,
   );
   sqlite.pragma('foreign_keys = OFF');
@@ -37,32 +37,60 @@ function truncateWal(sqlite: Sqlite.Database): boolean {
   }
 }
 
+function pickQuickTables(sqlite: Sqlite.Database, tables: Table[]): Table[] {
+  const countPages = sqlite
+    .prepare('select count(*) from (select 1 from dbstat where name = ? limit ?)')
+    .pluck();
+  let room = QUICK_PAGES;
+  return tables.filter((table) => {
+    const pages = countPages.get(table, room + 1) as number;
+    if (pages > room) return false;
+    room -= pages;
+    return true;
+  });
+}
+
+/** Its runs belong between transactions. They never throw, and what fails stays due. */
 export interface Scrubber {
-  request: () => void;
-  /** Call between transactions. What cannot be done yet stays due for the next call. */
-  runIfDue: (options?: { isLastChance: boolean }) => void;
+  request: DbTransaction['scrub'];
+  /** Scrubs the small tables, and leaves the others for `runAll`. */
+  runQuick: () => void;
+  runAll: () => void;
 }
 
 /** Takes deleted text out of the database's files. */
-export function createScrubber(sqlite: Sqlite.Database): Scrubber {
-  let isRewriteDue = false;
+export function createScrubber(
+  sqlite: Sqlite.Database,
+  onFault: (fault: unknown) => void,
+): Scrubber {
+  const due = new Set<Table>();
+  let hasQuickWork = false;
   let isWalDue = false;
-  let restUntil = 0;
+
+  function run(pick: (tables: Table[]) => Table[]): void {
+    if (!sqlite.open || sqlite.inTransaction) return;
+    try {
+      const tables = pick([...due]);
+      if (tables.length > 0) {
+        rewriteTables(sqlite, tables);
+        for (const table of tables) due.delete(table);
+        isWalDue = true;
+      }
+      hasQuickWork = false;
+      if (isWalDue) isWalDue = !truncateWal(sqlite);
+    } catch (fault) {
+      onFault(fault);
+    }
+  }
 
   return {
-    request() {
-      isRewriteDue = isWalDue = true;
-    },
-    runIfDue(options) {
-      const start = performance.now();
-      if (isRewriteDue && (start >= restUntil || options?.isLastChance)) {
-        isRewriteDue = false;
-        isWalDue = true;
-        rewriteTextTables(sqlite);
-        const tookMs = performance.now() - start;
-        if (tookMs > QUICK_REWRITE_MS) restUntil = start + tookMs * REST_FACTOR;
+    request(...tables) {
+      for (const table of tables.filter((name) => TEXT_TABLES.includes(name))) {
+        due.add(table);
+        hasQuickWork = true;
       }
-      if (isWalDue) isWalDue = !truncateWal(sqlite);
     },
+    runQuick: () => run((tables) => (hasQuickWork ? pickQuickTables(sqlite, tables) : [])),
+    runAll: () => run((tables) => tables),
   };
 }

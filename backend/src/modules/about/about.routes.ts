@@ -1,9 +1,9 @@
 import type { ServerInfo } from '@aile-panosu/core';
 import type { ApiRoute, PublicRequest } from '../../context';
-import { probeDatabase } from './about.repository';
+import { checkHealth } from './about.service';
 
 export const aboutRoutes: ApiRoute<PublicRequest>[] = [
-  { method: 'get', path: '/health', handler: ({ backend }) => probeDatabase(backend.database.db) },
+  { method: 'get', path: '/health', handler: ({ backend }) => checkHealth(backend) },
   {
     method: 'get',
     path: '/about',

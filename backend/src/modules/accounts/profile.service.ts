@@ -1,10 +1,10 @@
 import { NOTES_CONSENT_VERSION, type OwnParent } from '@aile-panosu/core';
 import type { RequestContext } from '../../context';
 import type { AccountRecord, Db, ParentRecord } from '../../database/tables';
-import { inTransaction, type Transaction } from '../../database/transaction';
+import type { Transaction } from '../../database/transaction';
 import { instantNow } from '../../utils/clock';
 import { HttpError } from '../../utils/httpError';
-import { lockOwnFamily, runChange } from '../changes/changes.service';
+import { inCallerTransaction, lockOwnFamily, runChange } from '../changes/changes.service';
 import { withdrawFromNotes } from '../notes/notes.service';
 import { updateRow } from '../rows/rows.repository';
 import { toWire } from '../rows/toWire';
@@ -52,13 +52,10 @@ async function savePrivateEdits(
   }
 }
 
-export function saveProfile(
-  { backend, caller }: RequestContext,
-  edits: ProfileEdits,
-): Promise<OwnParent> {
+export function saveProfile(context: RequestContext, edits: ProfileEdits): Promise<OwnParent> {
   const { displayName, notesConsent } = edits;
-  return inTransaction(backend, async (tx) => {
-    const { account, parent } = await lockProfile(tx, caller.userId);
+  return inCallerTransaction(context, async (tx) => {
+    const { account, parent } = await lockProfile(tx, context.caller.userId);
     if (parent.familyId !== null) {
       const family = await lockOwnFamily(tx, toWire('parents', parent));
       await runChange(tx, family, async (change) => {

@@ -58,24 +58,35 @@ export async function lockOwnFamily(
   return family;
 }
 
-/** Changes the caller's family, and answers with the change set. */
-export function changeFamily(
+/** A transaction that waits its turn behind the others of the caller's family. */
+export function inCallerTransaction<Result>(
   { backend, caller }: RequestContext,
+  work: (tx: Transaction) => Promise<Result>,
+): Promise<Result> {
+  return inTransaction(backend, work, caller.familyId ?? caller.userId);
+}
+
+function runOwnChange<Result>(
+  context: RequestContext,
+  work: Work<Result>,
+): Promise<Outcome<Result>> {
+  return inCallerTransaction(context, async (tx) =>
+    runChange(tx, await lockOwnFamily(tx, context.caller), work),
+  );
+}
+
+/** Changes the caller's family, and answers with the change set. */
+export async function changeFamily(
+  context: RequestContext,
   work: Work<unknown>,
 ): Promise<ChangeSet> {
-  return inTransaction(backend, async (tx) => {
-    const { changeSet } = await runChange(tx, await lockOwnFamily(tx, caller), work);
-    return changeSet;
-  });
+  return (await runOwnChange(context, work)).changeSet;
 }
 
 /** Like `changeFamily`, but answers with what the work returns. */
-export function withFamily<Result>(
-  { backend, caller }: RequestContext,
+export async function withFamily<Result>(
+  context: RequestContext,
   work: Work<Result>,
 ): Promise<Result> {
-  return inTransaction(backend, async (tx) => {
-    const { result } = await runChange(tx, await lockOwnFamily(tx, caller), work);
-    return result;
-  });
+  return (await runOwnChange(context, work)).result;
 }

@@ -8,12 +8,12 @@ import {
 } from '@aile-panosu/core';
 import type { RequestContext } from '../../context';
 import type { FamilyRecord, ParentRecord } from '../../database/tables';
-import { inTransaction, lockAll, type Transaction } from '../../database/transaction';
+import { lockAll, type Transaction } from '../../database/transaction';
 import { dayInZone, instantNow } from '../../utils/clock';
 import { HttpError } from '../../utils/httpError';
 import { EMPTY_PARENT, updateLoneParent } from '../accounts/accounts.repository';
 import { lockProfile, readOwnParent } from '../accounts/profile.service';
-import { lockOwnFamily, runChange } from '../changes/changes.service';
+import { inCallerTransaction, lockOwnFamily, runChange } from '../changes/changes.service';
 import { withdrawFromNotes } from '../notes/notes.service';
 import { deleteTombstone, deleteWithOwnedRows, insertTombstone } from '../rows/erasure.repository';
 import type { FamilyChange } from '../rows/familyChange';
@@ -74,11 +74,11 @@ async function leaveIfEmpty(change: FamilyChange, userId: string): Promise<void>
 }
 
 export function createFamily(
-  { backend, caller }: RequestContext,
+  context: RequestContext,
   { name, timeZone, displayName }: CreateFamilyInput,
 ): Promise<Membership> {
-  return inTransaction(backend, async (tx) => {
-    const { parent } = await lockProfile(tx, caller.userId);
+  return inCallerTransaction(context, async (tx) => {
+    const { parent } = await lockProfile(tx, context.caller.userId);
     if (parent.familyId !== null) throw new HttpError('already_member');
     const now = instantNow();
     const family: FamilyRecord = {
@@ -107,12 +107,12 @@ export function createFamily(
 }
 
 export function joinFamily(
-  { backend, caller }: RequestContext,
+  context: RequestContext,
   { code, displayName, leaveEmptyFamily }: JoinFamilyInput,
 ): Promise<Membership> {
   const inviteCode = parseInviteCode(code);
-  return inTransaction(backend, async (tx) => {
-    const { parent } = await lockProfile(tx, caller.userId);
+  return inCallerTransaction(context, async (tx) => {
+    const { parent } = await lockProfile(tx, context.caller.userId);
     if (parent.familyId !== null && !leaveEmptyFamily) throw new HttpError('already_member');
     const seen = inviteCode && (await findFamily(tx.db, 'inviteCode', inviteCode));
     if (!seen) throw new HttpError('invalid');

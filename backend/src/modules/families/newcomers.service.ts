@@ -1,9 +1,9 @@
 import type { ChangeSet } from '@aile-panosu/core';
 import type { RequestContext } from '../../context';
-import { inTransaction, lockAll } from '../../database/transaction';
+import { lockAll } from '../../database/transaction';
 import { HttpError } from '../../utils/httpError';
 import { confirmPassword, lockCheckedAccount } from '../accounts/passwords.service';
-import { lockOwnFamily, runChange } from '../changes/changes.service';
+import { inCallerTransaction, lockOwnFamily, runChange } from '../changes/changes.service';
 import { hasTombstone } from '../rows/erasure.repository';
 import { includeRemoval, type FamilyChange } from '../rows/familyChange';
 import { listRows } from '../rows/rows.repository';
@@ -44,7 +44,7 @@ export async function removeNewcomer(
   password: string,
 ): Promise<ChangeSet> {
   const account = await confirmPassword(context, password);
-  return inTransaction(context.backend, async (tx) => {
+  return inCallerTransaction(context, async (tx) => {
     await lockAll(tx, [account.id, id]);
     await lockCheckedAccount(tx, account);
     const family = await lockOwnFamily(tx, context.caller);

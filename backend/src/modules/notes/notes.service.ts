@@ -37,7 +37,7 @@ export async function saveNote(
   const [authorId, coAuthorId] = await addAuthor(change, authorIds, parentId);
   const written = { ...edits, authorId, coAuthorId };
   if (!stored) return createRow(change, 'notes', { ...written, id, childId });
-  change.scrub();
+  change.scrub('notes');
   return updateRow(change, 'notes', stored, written);
 }
 
@@ -49,7 +49,7 @@ export async function signProfileNote(
   parentId: string,
 ): Promise<Partial<ProfileNote>> {
   if (note === undefined || note === stored?.note) return {};
-  if (stored?.note) change.scrub();
+  if (stored?.note) change.scrub('children');
   if (note === '') return NO_PROFILE_NOTE;
   const authorIds = stored ? toWire('children', stored).noteAuthorIds : [];
   const [noteAuthorId, noteCoAuthorId] = await addAuthor(change, authorIds, parentId);
@@ -70,7 +70,7 @@ export async function withdrawFromNotes(change: FamilyChange, parentId: string):
     const { noteAuthorIds } = toWire('children', child);
     if (!noteAuthorIds.includes(parentId)) continue;
     const noteAuthorId = otherOf(noteAuthorIds);
-    if (!noteAuthorId) change.scrub();
+    if (!noteAuthorId) change.scrub('children');
     await updateRow(
       change,
       'children',

@@ -1,5 +1,4 @@
 import type { RequestContext } from '../../context';
-import { inTransaction } from '../../database/transaction';
 import { HttpError } from '../../utils/httpError';
 import {
   EMPTY_PARENT,
@@ -11,7 +10,7 @@ import type { Erasure } from '../accounts/accounts.validator';
 import { confirmPassword, lockCheckedAccount, NO_RECOVERY } from '../accounts/passwords.service';
 import { NO_CONSENT, readOwnParent } from '../accounts/profile.service';
 import { endSessions } from '../accounts/sessions.service';
-import { lockOwnFamily, runChange } from '../changes/changes.service';
+import { inCallerTransaction, lockOwnFamily, runChange } from '../changes/changes.service';
 import { leaveFamily } from '../families/membership.service';
 
 const BARE_LOGIN = { ...NO_CONSENT, ...NO_RECOVERY, childModePinHash: null };
@@ -23,7 +22,7 @@ export async function eraseOwnData(
   const account = await confirmPassword(context, password);
   if (account.email !== email) throw new HttpError('wrong_password');
 
-  await inTransaction(context.backend, async (tx) => {
+  await inCallerTransaction(context, async (tx) => {
     const { db } = tx;
     await lockCheckedAccount(tx, account);
     await endSessions(tx, account.id);
@@ -37,6 +36,6 @@ export async function eraseOwnData(
     await updateLoneParent(db, account.id, EMPTY_PARENT);
     if (eraseAccount) await deleteAccount(db, account.id);
     else await updateAccount(db, account.id, BARE_LOGIN);
-    tx.scrub();
+    tx.scrub('accounts', 'parents');
   });
 }

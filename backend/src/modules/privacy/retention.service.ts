@@ -1,4 +1,4 @@
-import { LIMITS, type Instant } from '@aile-panosu/core';
+import { ALL_KINDS, LIMITS, type Instant } from '@aile-panosu/core';
 import type { Backend } from '../../context';
 import { inTransaction } from '../../database/transaction';
 import { DAY_MS, HOUR_MS, isClockPlausible } from '../../utils/clock';
@@ -40,7 +40,9 @@ async function sweep(backend: Backend, nowMs: number): Promise<void> {
 export function startRetentionSweeps(backend: Backend): () => Promise<void> {
   const onFault = (error: unknown): void => logFault(backend.log, error, 'the retention sweep');
   // The last run may have been killed between an erasure and its scrub.
-  let latest = backend.database.transact(({ scrub }) => Promise.resolve(scrub())).catch(onFault);
+  let latest = backend.database
+    .transact(({ scrub }) => Promise.resolve(scrub('accounts', ...ALL_KINDS)))
+    .catch(onFault);
   let lastReading = Date.now();
   const timer = setInterval(() => {
     const agreed = Math.min(lastReading, Date.now());

@@ -4,6 +4,7 @@ import {
   kindsUnder,
   OWNER_FIELDS,
   type RemovedRow,
+  type RowKind,
 } from '@aile-panosu/core';
 import { anyTable } from '../../database/tables';
 import { includeRemoval, takeSeq, type FamilyChange } from './familyChange';
@@ -40,9 +41,22 @@ export async function deleteTombstone(
     .execute();
 }
 
+async function deleteRows(
+  { db, scrub }: FamilyChange,
+  kind: RowKind,
+  column: string,
+  id: string,
+): Promise<void> {
+  const { numDeletedRows } = await anyTable(db)
+    .deleteFrom<string>(kind)
+    .where(column, '=', id)
+    .executeTakeFirstOrThrow();
+  if (numDeletedRows > 0) scrub(kind);
+}
+
 /** Deletes a family or a child with all that is theirs, and tells no phone. */
 export async function deleteWithOwnedRows(
-  { db }: FamilyChange,
+  change: FamilyChange,
   owner: 'families' | 'children',
   id: string,
 ): Promise<void> {
@@ -50,9 +64,9 @@ export async function deleteWithOwnedRows(
   for (const kind of kindsUnder(owner)
     .filter((name) => name !== 'parents')
     .reverse()) {
-    await anyTable(db).deleteFrom<string>(kind).where(OWNER_FIELDS[owner], '=', id).execute();
+    await deleteRows(change, kind, OWNER_FIELDS[owner], id);
   }
-  await db.deleteFrom(owner).where('id', '=', id).execute();
+  await deleteRows(change, owner, 'id', id);
 }
 
 async function eraseOwnedRows(change: FamilyChange, owner: OwnedKind, id: string): Promise<void> {
@@ -70,9 +84,8 @@ export async function eraseRow(
   { id }: { id: string },
 ): Promise<void> {
   await insertTombstone(change, { kind, id });
-  change.scrub();
   // One tombstone stands for a child's years of rows.
   if (kind === 'children') return deleteWithOwnedRows(change, kind, id);
   await eraseOwnedRows(change, kind, id);
-  await anyTable(change.db).deleteFrom<string>(kind).where('id', '=', id).execute();
+  await deleteRows(change, kind, 'id', id);
 }

@@ -12,11 +12,14 @@ const MEMBER_KINDS = kindsUnder('families');
 
 /** A page ends with the change that brings one kind to this many rows. It never splits a change. */
 const ROWS_PER_PAGE = 1000;
+/** A note can be as large as thirty other rows. */
+const NOTES_PER_PAGE = 100;
 
 async function findPageEnd(change: FamilyChange, scope: SyncScope): Promise<number> {
   let end = change.cursor;
   for (const table of [...MEMBER_KINDS, 'tombstones'] as const) {
-    end = Math.min(end, (await findNthSeq(change, table, scope, ROWS_PER_PAGE)) ?? end);
+    const size = table === 'notes' ? NOTES_PER_PAGE : ROWS_PER_PAGE;
+    end = Math.min(end, (await findNthSeq(change, table, scope, size)) ?? end);
   }
   return end;
 }

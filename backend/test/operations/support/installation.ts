@@ -54,6 +54,7 @@ export async function createInstallation(overrides = {}) {
     home,
     settings,
     location: readSettings(settings).database,
+    start,
     run: (args = [], more = {}) => start(args, more).ended,
     async serve(more = {}, options = {}) {
       const server = start([], more, options);

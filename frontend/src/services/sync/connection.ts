@@ -15,6 +15,7 @@ import { trySendQueue } from './queue';
 const POLL_MS = 10_000;
 /** A socket can die without a word, so even a live one is backed by a poll now and then. */
 const TICKS_PER_LIVE_POLL = 6;
+const MIDNIGHT_SPREAD_MS = 55_000;
 
 const backoff = createBackoff(connect);
 let disconnect: (() => void) | undefined;
@@ -60,10 +61,15 @@ function ensureToday(): void {
   ensureInstances().catch(ignoreRequestError);
 }
 
-/** Has the server open the day that the phone's clock has reached. */
-export function followMidnight(): void {
+function isDayUnopened(): boolean {
   const { cache } = useFamilyStore.getState();
-  if (cache && cache.today < useClockStore.getState().today) ensureToday();
+  return cache !== null && cache.today < useClockStore.getState().today;
+}
+
+/** Has the server open the day that the phone already shows, but not in the same second as all others. */
+export function followMidnight(): void {
+  if (!isDayUnopened()) return;
+  setTimeout(() => isDayUnopened() && ensureToday(), Math.random() * MIDNIGHT_SPREAD_MS);
 }
 
 /** Drops the socket and the poll, and starts afresh if there is a family and a network. */

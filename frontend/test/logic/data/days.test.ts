@@ -1,4 +1,4 @@
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import {
   at,
   familyWithPhone,
@@ -19,12 +19,17 @@ import {
 setUpWorld();
 
 describe('midnight', () => {
-  test("the server is asked for the day on opening and at the family's midnight", async () => {
+  test("the server is asked for the day on opening, and at a random moment after the family's midnight", async () => {
     jumpTo(MONDAY, '23:59:55');
     const { phone, teeth } = await familyWithPhone({ timeZone: 'America/New_York' });
     const ensures = () => phone.wire.callsTo('POST /instances/ensure').length;
     await passSeconds(3);
     expect([phone.today(), ensures()]).toEqual([MONDAY, 1]);
+    const random = vi.spyOn(Math, 'random').mockReturnValue(0.5);
+    await passSeconds(1);
+    random.mockRestore();
+    await passSeconds(27);
+    expect([phone.today(), phone.statusOf(teeth), ensures()]).toEqual([TUESDAY, 'pending', 1]);
     await passSeconds(1);
     expect([phone.today(), phone.cache().today, ensures()]).toEqual([TUESDAY, TUESDAY, 2]);
     expect([phone.statusOf(teeth, MONDAY), phone.statusOf(teeth)]).toEqual(['missed', 'pending']);
