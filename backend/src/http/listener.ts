@@ -12,6 +12,8 @@ const SHUTDOWN_GRACE_MS = 3500;
 const IDLE_CHECK_MS = 50;
 /** With Node's own 5 s, a tap after a short pause would pay for a new connection. */
 const KEEP_ALIVE_MS = 65_000;
+/** With Node's own 511, a rush of phones would have connections dropped and sent again. */
+const BACKLOG = 4096;
 const OPTIONS = { ...EXPRESS_MESSAGES, keepAliveTimeout: KEEP_ALIVE_MS };
 
 export function createListener({ tls }: Settings): Server {
@@ -32,13 +34,15 @@ export function createListener({ tls }: Settings): Server {
 
 /** Returns the served address. */
 export async function listen(server: Server, { host, port, tls }: Settings): Promise<string> {
-  await once(server.listen(port, host), 'listening').catch((cause: NodeJS.ErrnoException) => {
-    const message =
-      cause.code === 'EADDRINUSE'
-        ? `Port ${port} is already in use. Stop the program that has it, or set another PORT.`
-        : `Cannot listen at this HOST and PORT: ${cause.message}`;
-    throw new Error(message, { cause });
-  });
+  await once(server.listen(port, host, BACKLOG), 'listening').catch(
+    (cause: NodeJS.ErrnoException) => {
+      const message =
+        cause.code === 'EADDRINUSE'
+          ? `Port ${port} is already in use. Stop the program that has it, or set another PORT.`
+          : `Cannot listen at this HOST and PORT: ${cause.message}`;
+      throw new Error(message, { cause });
+    },
+  );
   const address = isIPv6(host) ? `[${host}]` : host;
   return `${tls ? 'https' : 'http'}://${address}:${(server.address() as AddressInfo).port}`;
 }

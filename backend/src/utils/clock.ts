@@ -1,5 +1,6 @@
 import { wallClockAt, type Day, type Instant } from '@aile-panosu/core';
 import { tzOffset } from '@date-fns/tz';
+import { LRUCache } from 'lru-cache';
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
@@ -21,9 +22,15 @@ export function instantNow(shiftMs = 0): Instant {
   return new Date(Date.now() + shiftMs).toISOString();
 }
 
+const offsets = new LRUCache<string, number>({ max: 1000 });
+
+/** Asking `Intl` costs a tenth of a mark, so each minute's answer is kept. */
 export function utcOffsetAt(instant: Instant, timeZone: string): number {
+  const key = instant.slice(0, 'yyyy-mm-ddThh:mm'.length) + timeZone;
   // The library keeps a formatter for every spelling of a zone that it is given.
-  return tzOffset(timeZone.toLowerCase(), new Date(instant));
+  const offset = offsets.get(key) ?? tzOffset(timeZone.toLowerCase(), new Date(instant));
+  offsets.set(key, offset);
+  return offset;
 }
 
 export function dayInZone(instant: Instant, timeZone: string): Day {

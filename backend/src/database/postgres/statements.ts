@@ -6,7 +6,7 @@ import { RESULTLESS_SQL } from '../compileOnce';
 export const LOCK_SQL = 'select pg_advisory_xact_lock(hashtextextended($1, 0))';
 
 /** Longer texts are bulk inserts, which come in too many lengths to be worth keeping. */
-const MAX_PREPARED_SQL_LENGTH = 1000;
+const MAX_PREPARED_SQL_LENGTH = 2000;
 
 const statementNames = new Map<string, string>();
 
@@ -23,9 +23,12 @@ function nameOf(text: string): string | undefined {
  */
 function adapt(client: pg.PoolClient): PostgresPoolClient {
   const unanswered: Promise<unknown>[] = [];
+  const { stream } = client.connection;
   let isInTransaction = false;
 
   async function query(text: string, values: unknown[]): Promise<unknown> {
+    // Gathered into one packet with the statement that is waited for.
+    if (unanswered.length === 0) stream.cork();
     const name = values.length > 0 ? nameOf(text) : undefined;
     const answer = client.query({ name, text, values });
     unanswered.push(answer);
@@ -35,6 +38,7 @@ function adapt(client: pg.PoolClient): PostgresPoolClient {
       answer.catch(() => {});
       return {};
     }
+    stream.uncork();
     await Promise.all(unanswered.splice(0));
     return answer;
   }

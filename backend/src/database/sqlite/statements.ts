@@ -2,7 +2,7 @@ import type Sqlite from 'better-sqlite3';
 import type { SqliteDatabase, SqliteStatement } from 'kysely';
 
 /** Longer texts are bulk inserts, which come in too many lengths to be worth keeping. */
-const MAX_CACHED_SQL_LENGTH = 1000;
+const MAX_CACHED_SQL_LENGTH = 2000;
 
 /** SQLite has no booleans or arrays. These restore them by the type that the column declares. */
 const DECODERS: Record<string, (stored: unknown) => unknown> = {

@@ -14,9 +14,9 @@ export async function insertSession(db: Db, session: SessionRecord): Promise<voi
   await db.insertInto('signIns').values(session).execute();
 }
 
-export async function touchSession(db: Db, id: string, lastUsedAt: Instant): Promise<void> {
-  await db.updateTable('signIns').set({ lastUsedAt }).where('id', '=', id).execute();
-}
+export const touchSession = compileOnce((db, { id, lastUsedAt }: Omit<SessionRecord, 'userId'>) =>
+  db.updateTable('signIns').set({ lastUsedAt }).where('id', '=', id),
+);
 
 /** Narrows "all of an account's sign-ins" by id. */
 export interface SessionFilter {

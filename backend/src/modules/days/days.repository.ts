@@ -1,20 +1,20 @@
 import type { Day, DayRange } from '@aile-panosu/core';
+import { compileOnce } from '../../database/compileOnce';
 import type { Db, InstanceRecord } from '../../database/tables';
 
-/** Hidden ones too. */
-export function listInstances(
-  db: Db,
-  childId: string,
-  { from, to }: DayRange,
-): Promise<InstanceRecord[]> {
-  return db
+const selectInstances = compileOnce((db, { childId, from, to }: DayRange & { childId: string }) =>
+  db
     .selectFrom('instances')
     .selectAll()
     .where('childId', '=', childId)
     .where('date', '>=', from)
     .where('date', '<=', to)
-    .orderBy('date')
-    .execute();
+    .orderBy('date'),
+);
+
+/** Hidden ones too. */
+export function listInstances(db: Db, childId: string, days: DayRange): Promise<InstanceRecord[]> {
+  return selectInstances(db, { ...days, childId });
 }
 
 export async function findOutermostDay(

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { Logger } from 'pino';
 import { listenOnChannel, notifyChannel } from '../../database/postgres/notifications';
 import type { Db } from '../../database/tables';
@@ -8,6 +9,8 @@ import { logFault } from '../../utils/log';
 const CHANNEL = 'aile_panosu_live';
 /** A notification holds less than 8000 bytes. */
 const SESSIONS_PER_MESSAGE = 100;
+/** Under load, the events of this long go out in one statement. */
+const GATHER_MS = 20;
 
 interface RelayMessage {
   sender: string;
@@ -61,7 +64,8 @@ export async function connectRelay({ url, db, log, onGap }: RelayOptions): Promi
   }
 
   async function emptyOutbox(): Promise<void> {
-    if (outbox.length > 0) await notifyChannel(db, CHANNEL, outbox.splice(0));
+    if (outbox.length === 0) return;
+    await Promise.all([notifyChannel(db, CHANNEL, outbox.splice(0)), sleep(GATHER_MS)]);
   }
 
   const stopListening = await listenOnChannel(url, CHANNEL, { onPayload, onGap, onFault });

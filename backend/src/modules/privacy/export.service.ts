@@ -1,5 +1,6 @@
 import { Readable } from 'node:stream';
 import { kindsUnder, ROW_KINDS, shiftDay, type DayRange, type KindUnder } from '@aile-panosu/core';
+import pLimit from 'p-limit';
 import type { RequestContext } from '../../context';
 import { instantNow } from '../../utils/clock';
 import { requireProfile } from '../accounts/profile.service';
@@ -15,6 +16,11 @@ const ROWS_PER_PIECE = { withText: 10, plain: 200 };
 
 type ChildDays = DayRange & { childId: string };
 
+/** However many exports run, other calls wait behind at most two of their pieces. */
+const inTurn = pLimit(2);
+
+const readPiece: typeof withFamily = (context, read) => inTurn(() => withFamily(context, read));
+
 async function cutHistory(change: FamilyChange): Promise<ChildDays[]> {
   const pieces: ChildDays[] = [];
   for (const childId of await listRowIds(change, 'children')) {
@@ -28,8 +34,8 @@ async function cutHistory(change: FamilyChange): Promise<ChildDays[]> {
 }
 
 async function* readHistory(context: RequestContext): AsyncIterable<object[]> {
-  for (const days of await withFamily(context, cutHistory)) {
-    yield withFamily(context, (change) => listShownInstances(change, days));
+  for (const days of await readPiece(context, cutHistory)) {
+    yield readPiece(context, (change) => listShownInstances(change, days));
   }
 }
 
@@ -38,10 +44,10 @@ async function* readRows(
   kind: KindUnder<'families'>,
 ): AsyncIterable<object[]> {
   const size = ROWS_PER_PIECE[ROW_KINDS[kind].hasText ? 'withText' : 'plain'];
-  const ids = await withFamily(context, (change) => listRowIds(change, kind));
+  const ids = await readPiece(context, (change) => listRowIds(change, kind));
   for (let start = 0; start < ids.length; start += size) {
     const piece = ids.slice(start, start + size);
-    const records = await withFamily(context, (change) => listRowsById(change, kind, piece));
+    const records = await readPiece(context, (change) => listRowsById(change, kind, piece));
     yield records.map((record) => toWire(kind, record));
   }
 }
@@ -81,7 +87,7 @@ export async function exportOwnData(context: RequestContext): Promise<object> {
     },
   };
   if (caller.familyId === null) return { ...own, family: null };
-  const { inviteCode, ...family } = await withFamily(context, (change) =>
+  const { inviteCode, ...family } = await readPiece(context, (change) =>
     toWire('families', change.family),
   );
   return Readable.from(writeReply(context, { ...own, family }));

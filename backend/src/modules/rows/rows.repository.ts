@@ -1,8 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Instant, KindUnder, RowKind } from '@aile-panosu/core';
-import type { SelectQueryBuilder } from 'kysely';
 import { compileOnce, type PreparedQuery } from '../../database/compileOnce';
-import { anyTable, type AnyTables, type Records, type SyncColumns } from '../../database/tables';
+import { anyTable, type Db, type Records, type SyncColumns } from '../../database/tables';
 import { HttpError } from '../../utils/httpError';
 import { includeRow, takeSeq, type FamilyChange } from './familyChange';
 
@@ -15,8 +14,8 @@ export type NewRecord<Kind extends RowKind> = Omit<Records[Kind], keyof SyncColu
 
 type Columns = Record<string, unknown>;
 
-/** Keeps a bulk insert within both databases' limits on parameters. */
-const ROWS_PER_INSERT = 500;
+/** Few, so that each length of insert can be built and planned once. */
+const ROWS_PER_INSERT = 10;
 
 const queriesByShape = new Map<string, PreparedQuery<Columns, unknown>>();
 
@@ -42,24 +41,38 @@ export async function findRow<Kind extends OwnedKind>(
   return record?.familyId === family.id ? record : undefined;
 }
 
-/** The family's rows whose columns equal those given. */
-function matchingRows(
+/** Reads, or counts, the family's rows whose columns equal those given. */
+function selectMatching(
   { db, family }: FamilyChange,
   kind: RowKind,
-  equal: object,
-): SelectQueryBuilder<AnyTables, string, object> {
-  return anyTable(db)
-    .selectFrom<string>(kind)
-    .where((where) => where.and({ ...equal, familyId: family.id }));
+  equal: Columns,
+  output: 'rows' | 'count',
+): Promise<unknown[]> {
+  const wanted: Columns = { ...equal, familyId: family.id };
+  const tests = Object.keys(wanted).map((column) => [column, wanted[column] === null] as const);
+  const select = queryOfShape(`${output} of ${kind} ${tests.join()}`, (handle, values) => {
+    const matching = anyTable(handle)
+      .selectFrom<string>(kind)
+      .where((where) =>
+        where.and(
+          tests.map(([column, isNull]) =>
+            isNull ? where(column, 'is', null) : where(column, '=', values[column]),
+          ),
+        ),
+      );
+    return output === 'rows'
+      ? matching.selectAll()
+      : matching.select(({ fn }) => fn.countAll().as('count'));
+  });
+  return select(db, wanted);
 }
 
-export async function listRows<Kind extends OwnedKind | 'parents'>(
+export function listRows<Kind extends OwnedKind | 'parents'>(
   change: FamilyChange,
   kind: Kind,
   equal: Partial<Records[Kind]> = {},
 ): Promise<Records[Kind][]> {
-  const records: unknown[] = await matchingRows(change, kind, equal).selectAll().execute();
-  return records as Records[Kind][];
+  return selectMatching(change, kind, equal, 'rows') as Promise<Records[Kind][]>;
 }
 
 export async function countRows<Kind extends OwnedKind>(
@@ -67,10 +80,30 @@ export async function countRows<Kind extends OwnedKind>(
   kind: Kind,
   equal: Partial<Records[Kind]> = {},
 ): Promise<number> {
-  const { count } = await matchingRows(change, kind, equal)
-    .select(({ fn }) => fn.countAll().as('count'))
-    .executeTakeFirstOrThrow();
+  const [{ count }] = (await selectMatching(change, kind, equal, 'count')) as [{ count: unknown }];
   return Number(count);
+}
+
+/** Returns how many of the records were new. They all have the same columns. */
+async function insertNew(db: Db, kind: RowKind, records: object[]): Promise<number> {
+  const columns = Object.keys(records[0] ?? {});
+  const insert = queryOfShape(`${records.length} new ${kind} ${columns.join()}`, (handle, values) =>
+    anyTable(handle)
+      .insertInto<string>(kind)
+      .values(
+        records.map((_, row) =>
+          Object.fromEntries(
+            columns.map((column, at) => [column, values[row * columns.length + at]]),
+          ),
+        ),
+      )
+      .onConflict((conflict) => conflict.column('id').doNothing())
+      .returning('id'),
+  );
+  const values: object = (records as Columns[]).flatMap((record) =>
+    columns.map((column) => record[column]),
+  );
+  return (await insert(db, values as Columns)).length;
 }
 
 /** Refuses an id that is taken, which can only be another family's. */
@@ -83,13 +116,8 @@ export async function insertRows<Kind extends OwnedKind>(
     (row) => ({ ...row, familyId: change.family.id, seq: takeSeq(change) }) as Records[Kind],
   );
   for (let start = 0; start < records.length; start += ROWS_PER_INSERT) {
-    const chunk: object[] = records.slice(start, start + ROWS_PER_INSERT);
-    const { numInsertedOrUpdatedRows } = await anyTable(change.db)
-      .insertInto<string>(kind)
-      .values(chunk)
-      .onConflict((conflict) => conflict.column('id').doNothing())
-      .executeTakeFirstOrThrow();
-    if (Number(numInsertedOrUpdatedRows) < chunk.length) throw new HttpError('not_found');
+    const chunk = records.slice(start, start + ROWS_PER_INSERT);
+    if ((await insertNew(change.db, kind, chunk)) < chunk.length) throw new HttpError('not_found');
   }
   for (const record of records) includeRow(change.changed, kind, record);
   return records;
