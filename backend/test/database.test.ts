@@ -21,16 +21,33 @@ const accountIds = async ({ db }) =>
 
 const outcomesOf = async (calls) => (await Promise.allSettled(calls)).map(({ status }) => status);
 
-test('of transactions that arrive together, one that fails is undone alone', async () => {
+test.each([false, true])(
+  'of transactions that arrive together, one that fails is undone alone (queued: %s)',
+  async (isQueued) => {
+    const database = await open();
+    const calls = ['a', 'b', 'c'].map((id) =>
+      database.transact(
+        async ({ db }) => {
+          await addAccount(db, id);
+          if (id === 'b') throw new Error('refused');
+        },
+        isQueued ? id : undefined,
+      ),
+    );
+    expect(await outcomesOf(calls)).toEqual(['fulfilled', 'rejected', 'fulfilled']);
+    expect(await accountIds(database)).toEqual(['a', 'c']);
+  },
+);
+
+test('transactions of different queues that lock one id take turns', async () => {
   const database = await open();
-  const calls = ['a', 'b', 'c'].map((id) =>
-    database.transact(async ({ db }) => {
-      await addAccount(db, id);
-      if (id === 'b') throw new Error('refused');
-    }),
-  );
-  expect(await outcomesOf(calls)).toEqual(['fulfilled', 'rejected', 'fulfilled']);
-  expect(await accountIds(database)).toEqual(['a', 'c']);
+  const addNext = (queue) =>
+    database.transact(async ({ db, lock }) => {
+      await lock('a');
+      await addAccount(db, (await accountIds({ db })).length + queue);
+    }, queue);
+  await Promise.all(['a', 'b', 'c'].map(addNext));
+  expect((await accountIds(database)).map(([count]) => count)).toEqual(['0', '1', '2']);
 });
 
 test('a compiled write that fails undoes its transaction, though nothing reads its result', async () => {

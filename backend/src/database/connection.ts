@@ -13,8 +13,9 @@ export interface DbConnection {
   /** For single reads. Inside `transact`, use the transaction's own handle: this one would hang. */
   db: Db;
   /**
-   * Settles only after the commit. The work may wait for nothing but the database. Transactions of
-   * one `queue` take turns, so that those which wait for one lock hold only one connection.
+   * Settles only after the commit. The work may wait for nothing but the database, and may be undone
+   * and run again. `queue` is the id that it will lock: transactions of one queue take turns, so
+   * that together they hold only one connection.
    */
   transact: <Result>(
     work: (transaction: DbTransaction) => Promise<Result>,

@@ -12,10 +12,9 @@ export async function openDatabase(
   onScrubFault?: (fault: unknown) => void,
 ): Promise<DbConnection> {
   if (location.engine === 'postgres') {
-    // A migration may take longer than a call.
     const patient = connectPostgres(location.url);
     await migrate(patient.db).finally(patient.close);
-    return connectPostgres(location.url, { hasTimeouts: true });
+    return connectPostgres(location.url, { isServing: true });
   }
   const connection = connectSqlite(location.file, onScrubFault);
   try {

@@ -10,12 +10,11 @@ export async function inTransaction<Result>(
   work: (tx: Transaction) => Promise<Result>,
   queue?: string,
 ): Promise<Result> {
-  const events: LiveEvent[] = [];
-  const result = await database.transact(
-    ({ db, lock, scrub }) =>
-      work({ db, lock, scrub, publishOnCommit: (event) => events.push(event) }),
-    queue,
-  );
+  const { result, events } = await database.transact(async ({ db, lock, scrub }) => {
+    const pending: LiveEvent[] = [];
+    const publishOnCommit = (event: LiveEvent): number => pending.push(event);
+    return { result: await work({ db, lock, scrub, publishOnCommit }), events: pending };
+  }, queue);
   for (const event of events) publisher.publish(event);
   return result;
 }

@@ -1,10 +1,10 @@
-import { CompiledQuery, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { DbConnection } from '../connection';
-import type { Tables } from '../tables';
 import { watchWrites } from '../writeWatch';
+import { groupCommits, runAlone } from './groupCommit';
 import { createQueues } from './queues';
-import { LOCK_SQL, withPipelinedStatements } from './statements';
+import { handleOn, shareEachTurn } from './sharedClients';
+import { pipelined } from './statements';
 
 // Each is well under the 15 seconds after which the app gives up.
 const CONNECT_TIMEOUT_MS = 10_000;
@@ -15,34 +15,29 @@ const DATABASE_TIMEOUTS = `set lock_timeout = '3s'; set idle_in_transaction_sess
 
 const doNothing = (): void => {};
 
-export function connectPostgres(url: string, { hasTimeouts = false } = {}): DbConnection {
+/** Only a server's waits have limits: a backup or a migration takes as long as it takes. */
+export function connectPostgres(url: string, { isServing = false } = {}): DbConnection {
   const pool = new pg.Pool({
     connectionString: url,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     // In pipeline mode, a query that times out also ends its connection.
     pipeline: true,
-    ...(hasTimeouts && {
+    ...(isServing && {
       query_timeout: QUERY_TIMEOUT_MS,
       onConnect: (client) => void client.query(DATABASE_TIMEOUTS).catch(doNothing),
     }),
   });
   // A lost connection fails its own query and is replaced. Unheard, its event would end the process.
   pool.on('error', doNothing).on('connect', (client) => client.on('error', doNothing));
-  const dialect = new PostgresDialect({ pool: withPipelinedStatements(pool) });
-  const root = new Kysely<Tables>({ dialect });
+  const clients = { connect: () => pool.connect().then(pipelined), end: () => pool.end() };
   const enqueue = createQueues(QUEUE_TIMEOUT_MS);
+  const runInGroup = groupCommits(clients);
 
-  const transact: DbConnection['transact'] = (work, queue) => {
-    if (queue !== undefined) return enqueue(queue, () => transact(work));
-    return root.transaction().execute((db) =>
-      work({
-        db,
-        lock: async (id) => void (await db.executeQuery(CompiledQuery.raw(LOCK_SQL, [id]))),
-        // Autovacuum reclaims deleted rows.
-        scrub: doNothing,
-      }),
-    );
+  return {
+    db: handleOn(isServing ? shareEachTurn(clients) : clients),
+    ...watchWrites((work, queue) =>
+      queue === undefined ? runAlone(clients, work) : enqueue(queue, () => runInGroup(queue, work)),
+    ),
+    close: clients.end,
   };
-
-  return { db: root, ...watchWrites(transact), close: () => root.destroy() };
 }

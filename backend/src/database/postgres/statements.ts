@@ -1,9 +1,11 @@
-import type { PostgresPool, PostgresPoolClient } from 'kysely';
-import type pg from 'pg';
+import type { PostgresPoolClient } from 'kysely';
+import pg from 'pg';
 import { RESULTLESS_SQL } from '../compileOnce';
 
 /** Unlike a row lock, an advisory lock writes nothing to disk. */
 export const LOCK_SQL = 'select pg_advisory_xact_lock(hashtextextended($1, 0))';
+export const SHORT_LOCK_WAIT_SQL = `set local lock_timeout = '20ms'`;
+const OPENING_SQL = ['begin', SHORT_LOCK_WAIT_SQL, LOCK_SQL];
 
 /** Longer texts are bulk inserts, which come in too many lengths to be worth keeping. */
 const MAX_PREPARED_SQL_LENGTH = 2000;
@@ -18,35 +20,32 @@ function nameOf(text: string): string | undefined {
 }
 
 /**
- * In a transaction, a statement without a result saves its round trip. PostgreSQL still runs all in
- * order, and the next statement that has a result, at the latest the commit, fails in its place.
+ * Statements that are ready together go out in one packet. In a transaction, one without a result
+ * is not waited for: the next that has a result, at the latest the commit, fails in its place.
  */
-function adapt(client: pg.PoolClient): PostgresPoolClient {
-  const unanswered: Promise<unknown>[] = [];
+export function pipelined(client: pg.PoolClient): PostgresPoolClient {
   const { stream } = client.connection;
+  const unanswered: Promise<unknown>[] = [];
   let isInTransaction = false;
+  let isBroken = false;
 
   async function query(text: string, values: unknown[]): Promise<unknown> {
-    // Gathered into one packet with the statement that is waited for.
-    if (unanswered.length === 0) stream.cork();
+    if (!stream.writableCorked) {
+      stream.cork();
+      setImmediate(() => stream.uncork());
+    }
     const name = values.length > 0 ? nameOf(text) : undefined;
-    const answer = client.query({ name, text, values });
+    const answer = client.query({ name, text }, values);
+    answer.catch((error: unknown) => (isBroken ||= !(error instanceof pg.DatabaseError)));
     unanswered.push(answer);
     if (text === 'begin' || text === 'commit' || text === 'rollback')
       isInTransaction = text === 'begin';
-    if (isInTransaction && (text === 'begin' || text === LOCK_SQL || RESULTLESS_SQL.has(text))) {
-      answer.catch(() => {});
+    if (isInTransaction && (OPENING_SQL.includes(text) || RESULTLESS_SQL.has(text))) {
       return {};
     }
-    stream.uncork();
     await Promise.all(unanswered.splice(0));
     return answer;
   }
 
-  return { query, release: (isBroken?: boolean) => client.release(isBroken) } as PostgresPoolClient;
-}
-
-/** For a pool whose clients are in pipeline mode. */
-export function withPipelinedStatements(pool: pg.Pool): PostgresPool {
-  return { connect: async () => adapt(await pool.connect()), end: () => pool.end() };
+  return { query, release: () => client.release(isBroken) } as PostgresPoolClient;
 }

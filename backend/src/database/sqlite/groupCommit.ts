@@ -58,7 +58,9 @@ export function groupCommits(
     for (const answer of answers) answer();
   }
 
-  function runWaiting(): void {
+  function runWaiting(countBefore: number): void {
+    // Node accepts one new connection a turn, so a rush would otherwise pay for a commit each.
+    if (waiting.length > countBefore && waiting.length < MAX_GROUP_SIZE) return scheduleGroup();
     const jobs = waiting.splice(0, MAX_GROUP_SIZE);
     if (waiting.length > 0) scheduleGroup();
     root
@@ -68,7 +70,7 @@ export function groupCommits(
   }
 
   function scheduleGroup(): void {
-    setImmediate(runWaiting);
+    setImmediate(runWaiting, waiting.length);
     // By then the group's callers have their replies.
     setImmediate(scrubber.runQuick);
   }

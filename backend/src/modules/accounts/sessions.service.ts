@@ -30,8 +30,9 @@ export async function authenticate({ database }: Backend, token: string): Promis
   const [session] = await findSession(database.db, { id: sessionId });
   if (!session) throw new HttpError('unauthorized');
   if (Date.now() - Date.parse(session.lastUsedAt) > TOUCH_EVERY_MS) {
-    await database.transact(({ db }) =>
-      touchSession(db, { id: sessionId, lastUsedAt: instantNow() }),
+    await database.transact(
+      ({ db }) => touchSession(db, { id: sessionId, lastUsedAt: instantNow() }),
+      sessionId,
     );
   }
   return { sessionId, userId: session.userId, familyId: session.familyId };

@@ -1,0 +1,68 @@
+import { CompiledQuery, type PostgresPool } from 'kysely';
+import type { DbTransaction } from '../connection';
+import { withOneClient } from './sharedClients';
+import { LOCK_SQL, SHORT_LOCK_WAIT_SQL } from './statements';
+
+const MAX_GROUP_SIZE = 32;
+
+type Work<Result> = (transaction: DbTransaction) => Promise<Result>;
+
+interface Job {
+  /** The one id that it may lock in a group. No other job under way has the same. */
+  lockId: string;
+  work: Work<unknown>;
+  answer: (result: unknown) => void;
+}
+
+export function runAlone<Result>(pool: PostgresPool, work: Work<Result>): Promise<Result> {
+  return withOneClient(pool, (db) =>
+    db.transaction().execute(() =>
+      work({
+        db,
+        lock: async (id) => void (await db.executeQuery(CompiledQuery.raw(LOCK_SQL, [id]))),
+        // Autovacuum reclaims deleted rows.
+        scrub() {},
+      }),
+    ),
+  );
+}
+
+async function runSideBySide(jobs: Job[], shared: DbTransaction): Promise<unknown[]> {
+  await shared.db.executeQuery(CompiledQuery.raw(SHORT_LOCK_WAIT_SQL));
+  const results = jobs.map(async ({ lockId, work }) =>
+    work({
+      ...shared,
+      // A lock keeps out other transactions, but not the other jobs of this one.
+      lock: (id) => (id === lockId ? shared.lock(id) : Promise.reject(new Error('Must run alone'))),
+    }),
+  );
+  await Promise.allSettled(results);
+  return Promise.all(results);
+}
+
+/**
+ * Transactions that arrive together run as one, and so share their round trips and their commit.
+ * If any of them fails, or meets a lock, all is undone and each runs again alone.
+ */
+export function groupCommits(
+  pool: PostgresPool,
+): <Result>(lockId: string, work: Work<Result>) => Promise<Result> {
+  const waiting: Job[] = [];
+
+  async function runGroup(jobs: Job[]): Promise<void> {
+    const results =
+      jobs.length > 1 &&
+      (await runAlone(pool, (shared) => runSideBySide(jobs, shared)).catch(() => null));
+    jobs.forEach(({ work, answer }, at) => answer(results ? results[at] : runAlone(pool, work)));
+  }
+
+  function runWaiting(): void {
+    while (waiting.length > 0) void runGroup(waiting.splice(0, MAX_GROUP_SIZE));
+  }
+
+  return (lockId, work) =>
+    new Promise((answer) => {
+      if (waiting.length === 0) setImmediate(runWaiting);
+      waiting.push({ lockId, work, answer: answer as Job['answer'] });
+    });
+}
