@@ -2,7 +2,6 @@ import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInYears } from 'date-fns/differenceInYears';
 import { formatISO } from 'date-fns/formatISO';
-import { getISODay } from 'date-fns/getISODay';
 import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
 import type { AgeBand, Day, DayRange, Instant, Slot, TimeOfDay } from '../model/entities';
 import { LIMITS } from '../model/limits';
@@ -38,7 +37,7 @@ export function isWithin(day: Day, { from, to }: DayRange): boolean {
 
 /** 1 is Monday, 7 is Sunday. */
 export function weekdayOf(day: Day): number {
-  return getISODay(dayToDate(day));
+  return new Date(day).getUTCDay() || 7;
 }
 
 export function weekOf(day: Day): DayRange {

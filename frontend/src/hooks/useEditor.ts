@@ -35,13 +35,13 @@ export function useEditor<Values extends FieldValues>(
     if (navigation.isFocused()) navigation.dispatch(way);
   }
 
-  const form: SubmitForm<Values> = useSubmitForm(initial, async (values) => {
+  const form = useSubmitForm(initial, async (values, { getValues, reset }) => {
     if (confirmSave && !(await confirmSave(values))) return;
-    const sent = JSON.parse(JSON.stringify(form.getValues())) as Values;
+    const sent = JSON.parse(JSON.stringify(getValues())) as Values;
     await save(values);
-    if (isSameValue(form.getValues(), sent)) return leave();
+    if (isSameValue(getValues(), sent)) return leave();
     // What was typed during the save is not in it, so the form stays.
-    form.reset(sent, { keepValues: true });
+    reset(sent, { keepValues: true });
     showToast(t('unsaved.typedMeanwhile'));
   });
 

@@ -27,13 +27,13 @@ export function sendOnEnter<Values extends FieldValues>(control: Control<Values>
 /** A form that is sent to the server. It keeps what was typed, whatever goes wrong. */
 export function useSubmitForm<Values extends FieldValues>(
   initial: Values,
-  send: (values: Values) => Promise<unknown>,
+  send: (values: Values, form: UseFormReturn<Values>) => Promise<unknown>,
 ): SubmitForm<Values> {
   const form = useForm<Values>({ defaultValues: initial as DefaultValues<Values> });
 
   async function sendAndPointAtFields(values: Values): Promise<void> {
     try {
-      await send(values);
+      await send(values, form);
     } catch (error) {
       const refused = error instanceof RequestError ? Object.entries(error.fields ?? {}) : [];
       for (const [name, problem] of refused.filter(([field]) => field in values)) {

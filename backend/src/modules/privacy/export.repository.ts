@@ -27,5 +27,5 @@ export async function listRowsById<Kind extends KindUnder<'families'>>(
     .execute();
   const own = (rows as Records[Kind][]).filter(({ familyId }) => familyId === family.id);
   const byId = new Map(own.map((row) => [row.id, row]));
-  return ids.flatMap((id) => byId.get(id) ?? []) as Records[Kind][];
+  return ids.map((id) => byId.get(id)).filter((row) => row !== undefined);
 }

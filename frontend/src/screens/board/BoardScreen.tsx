@@ -4,7 +4,6 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/buttons/IconButton';
 import { PillButton } from '../../components/buttons/PillButton';
-import { Callout } from '../../components/feedback/Callout';
 import { NoChildrenYet } from '../../components/feedback/NoChildrenYet';
 import { useSyncNotice } from '../../components/feedback/useSyncNotice';
 import { Page } from '../../components/layout/Page';
