@@ -53,6 +53,32 @@ describe('a clock that is wrong for a minute', () => {
     expect(before).toMatchObject({ streaks: { current: 10 }, goals: [{ status: 'open' }] });
   });
 
+  test.each([[[-3, -2]], [[40, -3]], [[-365, -1]], [[-2, -5, 3, -1]]])(
+    'by %j days in turn leaves everything as it was',
+    async (slips) => {
+      await home.add('tasks');
+      const before = await readState();
+      for (const days of [...slips, 0]) await openAppOn(inDays(days));
+      expect(await readState()).toEqual(before);
+    },
+  );
+
+  test.each([1, 3])('by %i days makes no task count that is paused afterwards', async (days) => {
+    await home.tickOn(task, [MON]);
+    for (const day of [inDays(days), MON]) await openAppOn(day, '20:00');
+    await home.edit('tasks', task, { active: false });
+    await openAppOn(inDays(days + 1));
+    expect((await home.streaks()).current).toBe(11);
+  });
+
+  test('by a day leaves the next midnight an ordinary one', async () => {
+    await home.tickOn(task, [MON]);
+    const added = await home.add('tasks');
+    for (const day of [TUE, MON, TUE]) await openAppOn(day, '20:00');
+    await home.mark(added, MON);
+    expect(await home.balance()).toBe(120);
+  });
+
   test('starts a new epoch, from which a phone of any release takes the earlier day', async () => {
     const ahead = await openAppOn(inDays(40));
     expect((await openAppOn(MON)).epoch).not.toBe(ahead.epoch);
@@ -69,9 +95,11 @@ describe('a clock that is wrong for a minute', () => {
   test('pays for such a tick that arrives afterwards, and for no other on a day to come', async () => {
     await openAppOn(inDays(40));
     await openAppOn(MON);
-    await expectRefusal(home.mark(task, inDays(40)), 'not_scheduled');
-    await home.mark(task, inDays(40), 'done', istanbul(inDays(40), '18:06'));
-    expect(await home.balance()).toBe(110);
+    await expectRefusal(home.mark(task, inDays(39)), 'not_scheduled');
+    await home.mark(task, inDays(39), 'done', istanbul(inDays(40), '18:06'));
+    // A push moves a phone's day, and not its clock.
+    await home.mark(task, inDays(40));
+    expect(await home.balance()).toBe(120);
   });
 
   test.each([[inDays(40)], [MON]])('lets a tick that it dated %s 23:00 be undone', async (day) => {
@@ -103,6 +131,29 @@ describe('a clock that is wrong for a minute', () => {
     await openAppOn(MON);
     expect((await home.readChild()).deletedAt).toBe(istanbul(MON, '18:05'));
   });
+});
+
+test("a server that wakes up on last night's time takes this morning's offline tick", async () => {
+  await home.add('tasks');
+  await home.mark(task, TUE, 'done', istanbul(TUE, '07:30'));
+  await openAppOn(TUE, '08:00');
+  expect([await home.balance(), (await home.statuses(TUE)).sort()]).toEqual([
+    110,
+    ['done', 'pending'],
+  ]);
+});
+
+test("a move west and back keeps yesterday free of today's new task", async () => {
+  await home.tickOn(task, [MON]);
+  setClock(TUE, '08:10');
+  await home.add('tasks');
+  for (const timeZone of ['America/Los_Angeles', 'Europe/Istanbul']) {
+    await home.edit('families', home.founder.family, { timeZone });
+  }
+  expect([await home.statuses(MON), await home.streaks()]).toEqual([
+    ['done'],
+    { current: 11, best: 11 },
+  ]);
 });
 
 test('a clock that steps back over midnight by seconds keeps the new day', async () => {

@@ -21,6 +21,13 @@ describe('a parent who has just joined', () => {
     await expectRefusal(remove(founder, partner), 'not_removable');
   });
 
+  test('is still shown after leaving, until the founder has seen it', async () => {
+    await partner.delete('/me', partner.credentials);
+    expect(await newcomerId()).toBe(partner.userId);
+    await confirm(founder, partner);
+    expect(await newcomerId()).toBeUndefined();
+  });
+
   test('can neither confirm themselves nor remove the founder', async () => {
     await expectRefusal(confirm(partner, partner), 'not_removable');
     await expectRefusal(confirm(partner, founder), 'not_removable');

@@ -12,6 +12,7 @@ beforeEach(async () => {
   setClock(MON);
   home = await setUpHousehold(server);
   await removeChild();
+  await sweepAt(0);
 });
 afterEach(() => vi.useRealTimers());
 
@@ -34,6 +35,11 @@ test('a deleted child is erased after 30 days, which a second delete does not pr
   expect(await home.list('children')).toHaveLength(1);
   await sweepAt(30, 30);
   await expectRefusal(home.founder.post(`/children/${home.child.id}/restore`), 'not_found');
+  expect(await home.list('children')).toEqual([]);
+});
+
+test('a server that never runs for an hour erases too', async () => {
+  for (const days of [30, 31]) await sweepAt(days);
   expect(await home.list('children')).toEqual([]);
 });
 

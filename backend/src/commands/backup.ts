@@ -2,10 +2,11 @@ import { existsSync } from 'node:fs';
 import { dirname, resolve } from 'node:path';
 import { openDatabase, type DatabaseLocation } from '../database/open';
 import { makeSelfContained, vacuumInto } from '../database/sqlite/backupFile';
+import { moveIntoPlace } from '../database/sqlite/privateFile';
 import type { Db } from '../database/tables';
 import { describeContents, replaceAllRows, withSnapshot } from '../database/wholeTables';
 import { closeAfter, describeDatabase, withExistingDatabase } from './databaseAccess';
-import { moveIntoPlace, withTempFile } from './tempFile';
+import { withTempFile } from './tempFile';
 
 /** A backup is a SQLite file, whichever database it comes from. It gets its name once it is whole. */
 export function writeBackup(
@@ -21,7 +22,7 @@ export function writeBackup(
       await makeSelfContained(copy.db);
       return describeContents(copy.db);
     });
-    await moveIntoPlace(tempFile, file);
+    moveIntoPlace(tempFile, file);
     return contents;
   });
 }

@@ -2,7 +2,7 @@ import { statSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import type { Settings } from '../config/settings';
 import { StillServingError } from '../database/connection';
-import { openDatabase } from '../database/open';
+import { openDatabase, type DatabaseLocation } from '../database/open';
 import { connectPostgres } from '../database/postgres/connect';
 import { restorePostgres } from '../database/postgres/restore';
 import { copyCheckedBackup } from '../database/sqlite/backupFile';
@@ -18,7 +18,7 @@ import {
 import { instantNow } from '../utils/clock';
 import { writeBackup } from './backup';
 import { closeAfter, describeDatabase } from './databaseAccess';
-import { moveIntoPlace, withTempFile } from './tempFile';
+import { withTempFile } from './tempFile';
 
 const STILL_SERVING = 'A server is still running on this database. Stop it, then restore again.';
 
@@ -37,9 +37,14 @@ async function prepareCopy(file: string, copy: string): Promise<string> {
 }
 
 /** True where there was data to save. */
-async function replacePostgres(url: string, copy: string, savedFile: string): Promise<boolean> {
+async function replaceDatabase(
+  location: DatabaseLocation,
+  copy: string,
+  savedFile: string,
+): Promise<boolean> {
+  if (location.engine === 'sqlite') return restoreSqlite(location.file, copy, savedFile);
   let hasData = false;
-  await closeAfter(connectPostgres(url), (target) =>
+  await closeAfter(connectPostgres(location.url), (target) =>
     restorePostgres(target, async (db) => {
       hasData = (await countRows(db, 'accounts')) > 0;
       if (hasData) await writeBackup(db, 'postgres', savedFile);
@@ -65,11 +70,7 @@ export async function restoreBackup({ database, dataDir }: Settings, path: strin
     const contents = await prepareCopy(file, copy).catch((cause: Error) => {
       throw new Error(`Nothing was changed. Cannot restore ${file}: ${cause.message}`, { cause });
     });
-    const replacing =
-      database.engine === 'sqlite'
-        ? restoreSqlite(database.file, savedFile, () => moveIntoPlace(copy, database.file))
-        : replacePostgres(database.url, copy, savedFile);
-    const hasSaved = await replacing.catch((cause: Error) => {
+    const hasSaved = await replaceDatabase(database, copy, savedFile).catch((cause: Error) => {
       throw withAdvice(cause, place);
     });
     console.log(`Restored ${file} to ${place} (${contents}).`);

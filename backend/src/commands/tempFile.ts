@@ -1,7 +1,6 @@
 import { mkdirSync, mkdtempSync, readdirSync, rmSync, statSync } from 'node:fs';
-import { open, rename } from 'node:fs/promises';
 import { constants } from 'node:os';
-import { dirname, join } from 'node:path';
+import { join } from 'node:path';
 import { tryFileLock } from '../database/sqlite/fileLock';
 
 const PREFIX = 'aile-panosu-unfinished-';
@@ -38,11 +37,4 @@ export async function withTempFile<Result>(
   }
   process.once('exit', tidyUp);
   return work(join(folder, 'copy.sqlite')).finally(tidyUp);
-}
-
-/** Gives a finished file its name, in a way that outlasts a power cut. */
-export async function moveIntoPlace(tempFile: string, file: string): Promise<void> {
-  await rename(tempFile, file);
-  const folder = await open(dirname(file));
-  await folder.sync().finally(() => folder.close());
 }

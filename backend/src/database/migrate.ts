@@ -1,18 +1,20 @@
 import { Migrator, type Migration } from 'kysely';
 import { createFirstSchema } from './migrations/001-first-schema';
 import { listFormerZones } from './migrations/002-former-zones';
-import { addRewoundDays } from './migrations/003-rewound-days';
+import { addProvisionalInstances } from './migrations/003-provisional-instances';
 import { addNoteCoAuthors } from './migrations/004-note-co-authors';
 import { addNewcomers } from './migrations/005-newcomers';
+import { createClockReadings } from './migrations/006-clock-readings';
 import type { Db } from './tables';
 
 /** Listed in code, since the server ships as one bundle. */
 const MIGRATIONS: Record<string, Migration> = {
   '001-first-schema': { up: createFirstSchema },
   '002-former-zones': { up: listFormerZones },
-  '003-rewound-days': { up: addRewoundDays },
+  '003-provisional-instances': { up: addProvisionalInstances },
   '004-note-co-authors': { up: addNoteCoAuthors },
   '005-newcomers': { up: addNewcomers },
+  '006-clock-readings': { up: createClockReadings },
 };
 
 const UNKNOWN_MIGRATION = /previously executed migration .* is missing/;

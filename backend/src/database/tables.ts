@@ -36,9 +36,6 @@ export interface FamilyRecord extends Omit<Family, 'newcomerId'> {
   /** The days of the latest long absence that were too old to fill in. */
   skippedFrom: Day | null;
   skippedTo: Day | null;
-  /** The day that the clock was last set back from, and the one that it was set to. */
-  rewoundFrom: Day | null;
-  rewoundTo: Day | null;
 }
 
 /** Every account has one, with the account's id, whether or not it is in a family. */
@@ -61,6 +58,8 @@ export interface NoteRecord extends Omit<Note, 'authorIds'>, SyncColumns {
 export interface InstanceRecord extends TaskInstance, SyncColumns {
   /** When its task stopped being due on its day. */
   droppedAt: Instant | null;
+  /** Added while its day was today for a second time. Left open, it goes when that day ends. */
+  provisional?: boolean;
 }
 
 /** The kinds of row that have columns of the server's own. */
@@ -106,6 +105,7 @@ export interface TallyRecord extends Tally, Streaks {
 export interface Tables extends Records {
   accounts: AccountRecord;
   signIns: SessionRecord;
+  clockReadings: { id: 'retention'; readAt: Instant };
   tallies: TallyRecord;
   tombstones: RemovedRow & SyncColumns;
 }

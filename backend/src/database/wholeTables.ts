@@ -13,6 +13,7 @@ const KEYS: { [Table in keyof Tables]: (keyof Tables[Table] & string)[] } = {
   accounts: ['id'],
   signIns: ['id'],
   ...ROW_KEYS,
+  clockReadings: ['id'],
   tallies: ['childId', 'date'],
   tombstones: ['familyId', 'kind', 'id'],
 };

@@ -32,17 +32,24 @@ export interface GuessThrottle {
 
 export function createGuessThrottle(): GuessThrottle {
   const lanes = new LRUCache<string, Lane>(MEMORY);
-  const triesByAddress = new LRUCache<string, number>(MEMORY);
 
-  function attempt(key: string, waits: Waits, check: Check): Promise<boolean> {
+  function attempt(
+    key: string,
+    waits: Waits,
+    check: (wrongSoFar: number) => Promise<boolean>,
+  ): Promise<boolean> {
     const lane = lanes.get(key) ?? { tries: NO_WRONG_TRIES, admit: pLimit(FREE_TRIES) };
     lanes.set(key, lane);
     return lane.admit(async () => {
       const waitMs = waitLeftMs(lane.tries, waits, Date.now());
       if (waitMs > 0) throw new RateLimitError(waitMs);
       // Wrong until it proves right, or guesses that are sent together would all be free.
-      lane.tries = { inARow: lane.tries.inARow + 1, lastAtMs: Date.now() };
-      const isRight = await check();
+      const before = lane.tries;
+      lane.tries = { inARow: before.inARow + 1, lastAtMs: Date.now() };
+      const isRight = await check(before.inARow).catch((error: unknown) => {
+        lane.tries = { ...before, inARow: Math.max(0, lane.tries.inARow - 1) };
+        throw error;
+      });
       if (isRight) lane.tries = NO_WRONG_TRIES;
       return isRight;
     });
@@ -50,16 +57,10 @@ export function createGuessThrottle(): GuessThrottle {
 
   return {
     onSession: (sessionId, check) => attempt(`session ${sessionId}`, LONG_WAITS, check),
-    // Addresses that keep guessing share the long waits, so the owner does not stand in their line.
-    async onSignIn(email, address, check) {
-      const caller = `${email} ${address}`;
-      const tries = (triesByAddress.get(caller) ?? 0) + 1;
-      triesByAddress.set(caller, tries);
-      const isRight = await (tries <= FIRST_TRIES
-        ? attempt(`first ${email}`, SHORT_WAITS, check)
-        : attempt(`later ${email}`, LONG_WAITS, check));
-      if (isRight) triesByAddress.delete(caller);
-      return isRight;
-    },
+    // Only an address's own wait is long. Those that keep guessing do not stand in the owner's line.
+    onSignIn: (email, address, check) =>
+      attempt(`address ${address} ${email}`, LONG_WAITS, (wrongSoFar) =>
+        attempt(`${wrongSoFar < FIRST_TRIES ? 'first' : 'later'} ${email}`, SHORT_WAITS, check),
+      ),
   };
 }

@@ -15,7 +15,7 @@ import {
 } from './support/installation';
 import { createSmallFamily } from './support/smallFamily';
 
-const STALL_RENAME = new URL('./support/stallRename.js', import.meta.url).href;
+const STALL_BACKUP = new URL('./support/stallBackup.js', import.meta.url).href;
 
 const modeOf = async (path) => ((await stat(path)).mode & 0o777).toString(8);
 const inFile = (file, work) => inDatabase({ engine: 'sqlite', file }, work);
@@ -85,7 +85,7 @@ test.each([
   const stalled = start(
     ['backup', join(folder, 'şubat.sqlite')],
     {},
-    { execArgv: ['--import', STALL_RENAME] },
+    { execArgv: ['--import', STALL_BACKUP] },
   );
   await once(stalled.child, 'message');
   await stalled.stop(signal);
@@ -96,7 +96,7 @@ test.each([
 
 test('a backup leaves the folder of one that is still running', async () => {
   const { start, run, backup } = await tickAfterBackup();
-  const stalled = start(['backup', `${backup}.1`], {}, { execArgv: ['--import', STALL_RENAME] });
+  const stalled = start(['backup', `${backup}.1`], {}, { execArgv: ['--import', STALL_BACKUP] });
   await once(stalled.child, 'message');
   await expectSuccess(run(['backup', `${backup}.2`]));
   expect((await readdir(dirname(backup))).join()).toContain('unfinished');

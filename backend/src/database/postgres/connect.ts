@@ -1,8 +1,8 @@
 import pg from 'pg';
+import { createQueues } from '../../utils/queues';
 import type { DbConnection } from '../connection';
 import { watchWrites } from '../writeWatch';
 import { groupCommits, runAlone } from './groupCommit';
-import { createQueues } from './queues';
 import { handleOn, shareEachTurn } from './sharedClients';
 import { pipelined } from './statements';
 

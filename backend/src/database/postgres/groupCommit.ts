@@ -1,7 +1,7 @@
 import { CompiledQuery, type PostgresPool } from 'kysely';
 import type { DbTransaction } from '../connection';
 import { withOneClient } from './sharedClients';
-import { LOCK_SQL, SHORT_LOCK_WAIT_SQL } from './statements';
+import { ConnectionLostError, LOCK_SQL, SHORT_LOCK_WAIT_SQL } from './statements';
 
 const MAX_GROUP_SIZE = 32;
 
@@ -12,6 +12,7 @@ interface Job {
   lockId: string;
   work: Work<unknown>;
   answer: (result: unknown) => void;
+  fail: (error: unknown) => void;
 }
 
 export function runAlone<Result>(pool: PostgresPool, work: Work<Result>): Promise<Result> {
@@ -50,10 +51,20 @@ export function groupCommits(
   const waiting: Job[] = [];
 
   async function runGroup(jobs: Job[]): Promise<void> {
-    const results =
-      jobs.length > 1 &&
-      (await runAlone(pool, (shared) => runSideBySide(jobs, shared)).catch(() => null));
-    jobs.forEach(({ work, answer }, at) => answer(results ? results[at] : runAlone(pool, work)));
+    const runEachAlone = (): void =>
+      jobs.forEach(({ work, answer }) => answer(runAlone(pool, work)));
+    if (jobs.length === 1) return runEachAlone();
+    let hasConnected = false;
+    try {
+      const results = await runAlone(pool, (shared) => {
+        hasConnected = true;
+        return runSideBySide(jobs, shared);
+      });
+      jobs.forEach(({ answer }, at) => answer(results[at]));
+    } catch (error) {
+      if (hasConnected && !(error instanceof ConnectionLostError)) return runEachAlone();
+      for (const { fail } of jobs) fail(error);
+    }
   }
 
   function runWaiting(): void {
@@ -61,8 +72,8 @@ export function groupCommits(
   }
 
   return (lockId, work) =>
-    new Promise((answer) => {
+    new Promise((answer, fail) => {
       if (waiting.length === 0) setImmediate(runWaiting);
-      waiting.push({ lockId, work, answer: answer as Job['answer'] });
+      waiting.push({ lockId, work, answer: answer as Job['answer'], fail });
     });
 }

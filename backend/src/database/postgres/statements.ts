@@ -10,6 +10,13 @@ const OPENING_SQL = ['begin', SHORT_LOCK_WAIT_SQL, LOCK_SQL];
 /** Longer texts are bulk inserts, which come in too many lengths to be worth keeping. */
 const MAX_PREPARED_SQL_LENGTH = 2000;
 
+const ENDS_CONNECTION = /^(08|57P|25P03)/;
+
+/** Whether its transaction was committed is not known. */
+export class ConnectionLostError extends Error {
+  override readonly name = 'ConnectionLostError';
+}
+
 const statementNames = new Map<string, string>();
 
 /** A connection plans a named statement only once. */
@@ -35,8 +42,13 @@ export function pipelined(client: pg.PoolClient): PostgresPoolClient {
       setImmediate(() => stream.uncork());
     }
     const name = values.length > 0 ? nameOf(text) : undefined;
-    const answer = client.query({ name, text }, values);
-    answer.catch((error: unknown) => (isBroken ||= !(error instanceof pg.DatabaseError)));
+    const answer = client.query({ name, text }, values).catch((cause: Error) => {
+      if (cause instanceof pg.DatabaseError && !ENDS_CONNECTION.test(cause.code ?? '')) throw cause;
+      isBroken = true;
+      throw new ConnectionLostError(cause.message, { cause });
+    });
+    // It may fail before anyone waits for it.
+    answer.catch(() => {});
     unanswered.push(answer);
     if (text === 'begin' || text === 'commit' || text === 'rollback')
       isInTransaction = text === 'begin';

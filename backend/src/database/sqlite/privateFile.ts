@@ -1,4 +1,13 @@
-import { accessSync, closeSync, constants, existsSync, mkdirSync, openSync } from 'node:fs';
+import {
+  accessSync,
+  closeSync,
+  constants,
+  existsSync,
+  fsyncSync,
+  mkdirSync,
+  openSync,
+  renameSync,
+} from 'node:fs';
 import { dirname } from 'node:path';
 
 /** SQLite gives its side files the mode of the main one, so other users can read none of them. */
@@ -12,4 +21,12 @@ export function ensurePrivateFile(file: string): void {
   } catch (cause) {
     throw new Error(`Cannot write to the folder ${folder}: ${(cause as Error).message}`, { cause });
   }
+}
+
+/** Gives a finished file its name, in a way that outlasts a power cut. */
+export function moveIntoPlace(tempFile: string, file: string): void {
+  renameSync(tempFile, file);
+  const folder = openSync(dirname(file), 'r');
+  fsyncSync(folder);
+  closeSync(folder);
 }

@@ -1,5 +1,6 @@
 import { fieldRules, foldCase, normalizeText } from '@aile-panosu/core';
-import { dictionary } from '@zxcvbn-ts/language-common';
+import { ZxcvbnFactory } from '@zxcvbn-ts/core';
+import { adjacencyGraphs, dictionary } from '@zxcvbn-ts/language-common';
 import bcrypt from 'bcrypt';
 import pLimit from 'p-limit';
 import type { Backend } from '../../context';
@@ -8,11 +9,21 @@ import { HttpError } from '../../utils/httpError';
 /** bcrypt shares Node's four worker threads with files and compression, and leaves them two. */
 const withThread = pLimit(2);
 
+const patterns = new ZxcvbnFactory({ graphs: adjacencyGraphs });
+/** Nobody tries longer patterns first, and searching them is slow. */
+const MAX_PATTERN_LENGTH = 24;
+
+/** The list leaves out repeats and runs, such as 87654321. */
+function isCommon(password: string): boolean {
+  if (dictionary['passwords-common'].includes(password)) return true;
+  return password.length <= MAX_PATTERN_LENGTH && patterns.check(password).score === 0;
+}
+
 /** `field` names the password in the refusal. */
 export function requireUnguessable(password: string, email: string, field: string): void {
   const plain = foldCase(normalizeText(password));
   const firstGuesses = ['', email, email.split('@')[0]];
-  if (firstGuesses.includes(plain) || dictionary['passwords-common'].includes(plain)) {
+  if (firstGuesses.includes(plain) || isCommon(plain)) {
     throw new HttpError('validation', { [field]: 'too_common' });
   }
 }

@@ -2,7 +2,6 @@ import {
   isOpen,
   rollOverDays,
   type Day,
-  type Instant,
   type Rollover,
   type TaskInstance,
 } from '@aile-panosu/core';
@@ -11,43 +10,70 @@ import { recordProgress } from '../progress/progress.service';
 import { takeSeq, type FamilyChange } from '../rows/familyChange';
 import { insertRows, listRows, updateRow } from '../rows/rows.repository';
 import { listInstances } from './days.repository';
+import { admitInstances, replanInstance } from './replay';
+import { calendarDayOf } from './zones';
 
-/** A day that was opened too early is planned afresh when it comes, but for its marks. */
-function replan(
-  early: InstanceRecord,
-  due: TaskInstance | undefined,
-  now: Instant,
-): Partial<InstanceRecord> {
-  if (!due) return { droppedAt: early.droppedAt ?? now };
-  if (!isOpen(early)) return { droppedAt: null };
-  const { status, points, area } = due;
-  return { status, points, area, excused: early.excused || due.excused, droppedAt: null };
+interface Advance extends Rollover {
+  ended: Day;
+  cutShort: boolean;
+  isBeforeItsTask: (instance: TaskInstance) => boolean;
 }
 
-async function saveRollover(
+/** The days in which a child can be brought back must not count from a slow clock's date. */
+function wasDeletedOnSlowClock(
+  { family }: FamilyChange,
+  { deletedAt }: ChildRecord,
+  ended: Day,
+  known: InstanceRecord[],
+): boolean {
+  if (deletedAt === null) return false;
+  const passedAgain = known.filter(({ date }) => date < family.today);
+  const wasJustDeleted = calendarDayOf(deletedAt, family) === ended;
+  return passedAgain.some(
+    (instance) => wasJustDeleted || (!isOpen(instance) && deletedAt < instance.date),
+  );
+}
+
+async function advanceChild(
   change: FamilyChange,
   child: ChildRecord,
-  ended: Day,
-  { close, opened }: Rollover,
+  { ended, cutShort, close, opened, isBeforeItsTask }: Advance,
 ): Promise<void> {
-  const stored = await listInstances(change.db, child.id, { from: ended, to: change.family.today });
-  const due = new Map(
-    opened.filter(({ childId }) => childId === child.id).map((row) => [row.id, row]),
+  const {
+    now,
+    family: { today },
+  } = change;
+  const stored = await listInstances(change.db, child.id, { from: ended, to: today });
+  const known = stored.filter(({ date }) => date > ended);
+  const due = opened.filter(({ childId }) => childId === child.id);
+  const admitted = new Map(
+    admitInstances(due, known, today, isBeforeItsTask).map((row) => [row.id, row]),
   );
-  const before = stored.filter((instance) => instance.date > ended || close(instance) !== instance);
-  const after = [];
-  for (const instance of before) {
-    // Phones lack an early instance, so it is stamped even where nothing in it changes.
-    const patch =
-      instance.date === ended
-        ? close(instance)
-        : { ...replan(instance, due.get(instance.id), change.now), seq: takeSeq(change) };
-    after.push(await updateRow(change, 'instances', instance, patch));
-    due.delete(instance.id);
+
+  function advance(instance: InstanceRecord): InstanceRecord {
+    const planned = replanInstance(instance, admitted.get(instance.id), today, now);
+    if (!isOpen(planned)) return planned;
+    if (planned.date < today && planned.provisional)
+      return { ...close(planned), provisional: false, droppedAt: now };
+    if (planned.date === ended) return close(planned);
+    const excused = planned.excused || cutShort || child.deletedAt !== null;
+    // Phones lack it, so it is stamped even where nothing in it changes.
+    return { ...(planned.date < today ? close(planned) : planned), excused, seq: takeSeq(change) };
   }
-  const added = [...due.values()].map((instance) => ({ ...instance, droppedAt: null }));
-  after.push(...(await insertRows(change, 'instances', added)));
-  await recordProgress(change, child, { from: ended, before, after });
+
+  const [before, after]: [InstanceRecord[], InstanceRecord[]] = [[], []];
+  for (const instance of stored) {
+    const advanced = advance(instance);
+    admitted.delete(instance.id);
+    if (advanced === instance) continue;
+    before.push(instance);
+    after.push(await updateRow(change, 'instances', instance, advanced));
+  }
+  after.push(...(await insertRows(change, 'instances', [...admitted.values()])));
+  const dated = wasDeletedOnSlowClock(change, child, ended, known)
+    ? await updateRow(change, 'children', child, { deletedAt: now })
+    : child;
+  await recordProgress(change, dated, { from: ended, before, after });
 }
 
 /** Does what each midnight between the end of that day and today would have done. */
@@ -64,5 +90,10 @@ export async function advanceDays(
     const { from: skippedFrom, to: skippedTo } = rollover.skipped;
     change.family = await updateRow(change, 'families', change.family, { skippedFrom, skippedTo });
   }
-  for (const child of children) await saveRollover(change, child, ended, rollover);
+  const isBeforeItsTask = ({ taskId, date }: TaskInstance): boolean =>
+    tasks.some(
+      ({ id, createdAt }) => id === taskId && date < calendarDayOf(createdAt, change.family),
+    );
+  for (const child of children)
+    await advanceChild(change, child, { ...rollover, ended, cutShort, isBeforeItsTask });
 }

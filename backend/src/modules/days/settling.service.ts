@@ -2,7 +2,7 @@ import { goalStatusOf } from '@aile-panosu/core';
 import { CLOCK_TOLERANCE_MS, dayInZone, instantNow } from '../../utils/clock';
 import { takeSeq, type FamilyChange } from '../rows/familyChange';
 import { listRows, updateRow } from '../rows/rows.repository';
-import { resumeRewoundDays, rewindDays } from './rewind.service';
+import { rewindDays } from './rewind.service';
 import { advanceDays } from './rollover.service';
 
 async function redateGoals(change: FamilyChange, status: 'open' | 'expired'): Promise<void> {
@@ -25,6 +25,6 @@ export async function settleDays(change: FamilyChange, { hasMoved = false } = {}
   // A new day is news even to a family with no tasks.
   takeSeq(change);
   if (isEarlier) await rewindDays(change, former, hasMoved);
-  else await advanceDays(change, await resumeRewoundDays(change, former), hasMoved);
+  else await advanceDays(change, former, hasMoved);
   await redateGoals(change, isEarlier ? 'expired' : 'open');
 }

@@ -4,6 +4,7 @@ import {
   isWithin,
   LIMITS,
   openInstance,
+  shiftDay,
   type Mark,
   type Task,
 } from '@aile-panosu/core';
@@ -13,10 +14,11 @@ import type { FamilyChange } from '../rows/familyChange';
 import { insertRows, listRows } from '../rows/rows.repository';
 import { requireRow } from '../rows/rows.service';
 import { listInstances } from './days.repository';
-import { familyDayOf } from './zones';
+import { calendarDayOf, familyDayOf } from './zones';
 
 /**
- * Fills in a day that settling passed over, for a mark made while an offline phone showed it.
+ * Fills in a day that settling passed over, or that a slow server has yet to reach, for a mark made
+ * while an offline phone showed it.
  * Returns the marked task's instance, or nothing where no phone can have shown one.
  */
 export async function fillSkippedDay(
@@ -28,11 +30,11 @@ export async function fillSkippedDay(
   const { childId } = marked;
   const existed = ({ createdAt, deletedAt }: Task): boolean =>
     familyDayOf(createdAt, family) < date && (deletedAt === null || at <= deletedAt);
-  const daysLate = daysBetween(date, familyDayOf(at, family));
+  const daysLate = daysBetween(date, calendarDayOf(at, family));
   const wasShown = existed(marked) && daysLate >= 0 && daysLate < LIMITS.settledDays;
   const { skippedFrom: from, skippedTo: to } = family;
   const wasSkipped = from !== null && to !== null && isWithin(date, { from, to });
-  if (!wasShown || !wasSkipped) return undefined;
+  if (!wasShown || !(wasSkipped || date === shiftDay(family.today, 1))) return undefined;
 
   // Alone on its day, one tick would count as a whole day in the streak.
   const isBlank = (await listInstances(change.db, childId, { from: date, to: date })).length === 0;

@@ -60,7 +60,9 @@ export async function leaveFamily(change: FamilyChange, userId: string): Promise
   await withdrawFromNotes(change, userId);
   await updateRow(change, 'parents', remaining, { role: 'founder' });
   const inviteCode = await generateInviteCode(change.db);
-  await editFamily(change, { createdBy: remaining.id, inviteCode, newcomerId: null });
+  // A newcomer who leaves unasked is still shown, since they have seen everything.
+  const newcomerId = change.family.newcomerId === userId ? userId : null;
+  await editFamily(change, { createdBy: remaining.id, inviteCode, newcomerId });
 }
 
 async function leaveIfEmpty(change: FamilyChange, userId: string): Promise<void> {
@@ -98,8 +100,6 @@ export function createFamily(
       formerZones: '[]',
       skippedFrom: null,
       skippedTo: null,
-      rewoundFrom: null,
-      rewoundTo: null,
     };
     await insertFamily(tx.db, family);
     return enterFamily(tx, family, parent, { role: 'founder', displayName });

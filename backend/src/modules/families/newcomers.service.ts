@@ -16,8 +16,9 @@ async function requireFounderAndPartner(
   partnerId: string,
 ): Promise<void> {
   const [partner] = await listRows(change, 'parents', { id: partnerId });
-  if (!partner) throw new HttpError('not_found');
-  if (partner.role !== 'partner' || partnerId === founderId) throw new HttpError('not_removable');
+  if (!partner && partnerId !== change.family.newcomerId) throw new HttpError('not_found');
+  if (founderId !== change.family.createdBy || partnerId === founderId)
+    throw new HttpError('not_removable');
 }
 
 /** From now on the two parents have equal rights. */
@@ -35,6 +36,7 @@ async function dismissNewcomer(change: FamilyChange, id: string, callerId: strin
   if (await hasTombstone(change, removed)) return includeRemoval(change.changed, removed);
   await requireFounderAndPartner(change, callerId, id);
   if (change.family.newcomerId !== id) throw new HttpError('not_removable');
+  await editFamily(change, { newcomerId: null });
   await leaveFamily(change, id);
 }
 

@@ -1,5 +1,4 @@
 import { goalStatusOf, type GoalDraft, type GoalStepDraft } from '@aile-panosu/core';
-import { hasTombstone } from '../rows/erasure.repository';
 import type { FamilyChange } from '../rows/familyChange';
 import { listRows, updateRow } from '../rows/rows.repository';
 import {
@@ -63,8 +62,6 @@ export async function saveGoalWithSteps(
   let order = Math.max(-1, ...stored.map((step) => step.order));
   for (const { id } of stored) if (removedStepIds.includes(id)) await removeGoalStep(change, id);
   for (const { id, title } of steps) {
-    // A step that the other parent has removed stays removed, and holds up no other.
-    if (await hasTombstone(change, { kind: 'goalSteps', id })) continue;
     order = Math.min(order + 1, MAX_ORDER);
     const added = { goalId, title, done: false, order };
     await saveGoalStep(change, id, await keepUnedited(change, 'goalSteps', id, added, ['title']));

@@ -11,7 +11,7 @@ import {
 import type { InstanceRecord } from '../../database/tables';
 import { CLOCK_TOLERANCE_MS, instantNow } from '../../utils/clock';
 import { HttpError } from '../../utils/httpError';
-import { listInstances } from '../days/days.repository';
+import { findOutermostDay, listInstances } from '../days/days.repository';
 import { fillSkippedDay } from '../days/skippedDays.service';
 import { calendarDayOf, familyDayOf } from '../days/zones';
 import { recordProgress } from '../progress/progress.service';
@@ -38,6 +38,15 @@ async function requireInstance(
   throw new HttpError('not_scheduled');
 }
 
+/** A phone took that later day for today: by its own clock, or because the server once did. */
+async function wasShownEarly(
+  { db, family }: FamilyChange,
+  { childId, date }: InstanceRecord,
+  { at }: Mark,
+): Promise<boolean> {
+  return calendarDayOf(at, family) >= date || (await findOutermostDay(db, childId, 'max')) === date;
+}
+
 export async function markInstance(
   change: FamilyChange,
   id: string,
@@ -46,12 +55,11 @@ export async function markInstance(
 ): Promise<void> {
   const { family, now } = change;
   const at = mark.at < now ? mark.at : now;
-  const stored = await requireInstance(change, id, { ...mark, at });
+  const stored = await requireInstance(change, id, mark);
   const child = await requireRow(change, 'children', stored.childId);
   if (isAfter(at, child.deletedAt)) throw new HttpError('not_found');
   if (isHidden(stored) && isAfter(at, stored.droppedAt)) throw new HttpError('not_scheduled');
-  // A tap counts where it was made while the phone showed that day as today.
-  if (isPremature(stored, family.today) && calendarDayOf(mark.at, family) < stored.date) {
+  if (isPremature(stored, family.today) && !(await wasShownEarly(change, stored, mark))) {
     throw new HttpError('not_scheduled');
   }
 

@@ -3,6 +3,7 @@ import { kindsUnder, ROW_KINDS, shiftDay, type DayRange, type KindUnder } from '
 import pLimit from 'p-limit';
 import type { RequestContext } from '../../context';
 import { instantNow } from '../../utils/clock';
+import { createQueues } from '../../utils/queues';
 import { requireProfile } from '../accounts/profile.service';
 import { withFamily } from '../changes/changes.service';
 import { findOutermostDay } from '../days/days.repository';
@@ -18,8 +19,11 @@ type ChildDays = DayRange & { childId: string };
 
 /** However many exports run, other calls wait behind at most two of their pieces. */
 const inTurn = pLimit(2);
+/** One family takes only one of the two, even while its lock is held. */
+const enqueue = createQueues();
 
-const readPiece: typeof withFamily = (context, read) => inTurn(() => withFamily(context, read));
+const readPiece: typeof withFamily = (context, read) =>
+  enqueue(context.caller.familyId ?? '', () => inTurn(() => withFamily(context, read)));
 
 async function cutHistory(change: FamilyChange): Promise<ChildDays[]> {
   const pieces: ChildDays[] = [];

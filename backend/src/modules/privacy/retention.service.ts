@@ -1,7 +1,7 @@
 import { ALL_KINDS, LIMITS, type Instant } from '@aile-panosu/core';
 import type { Backend } from '../../context';
 import { inTransaction } from '../../database/transaction';
-import { DAY_MS, HOUR_MS, isClockPlausible } from '../../utils/clock';
+import { DAY_MS, HOUR_MS, instantNow, isClockPlausible } from '../../utils/clock';
 import { logFault } from '../../utils/log';
 import { endSessionsUnusedSince } from '../accounts/sessions.service';
 import { runChange } from '../changes/changes.service';
@@ -10,6 +10,7 @@ import { findFamily } from '../families/families.repository';
 import { eraseRow } from '../rows/erasure.repository';
 import type { FamilyChange } from '../rows/familyChange';
 import { listRows } from '../rows/rows.repository';
+import { findClockReading, saveClockReading } from './retention.repository';
 
 const SESSION_IDLE_DAYS = 180;
 
@@ -32,9 +33,18 @@ async function sweep(backend: Backend, nowMs: number): Promise<void> {
   }
 }
 
+/** Goes by a reading that is at least an hour old, so one wrong reading erases nothing. */
+async function readClockAndSweep(backend: Backend, now: Instant): Promise<void> {
+  const earlierMs = Date.parse((await findClockReading(backend.database.db)) ?? '');
+  const apartMs = Date.parse(now) - earlierMs;
+  // Kept, so that a server which is restarted every few minutes gets its two readings too.
+  if (apartMs >= 0 && apartMs < HOUR_MS) return;
+  await backend.database.transact(({ db }) => saveClockReading(db, now));
+  if (apartMs > 0) await sweep(backend, earlierMs);
+}
+
 /**
- * Erases what has outlived its time, every hour, whether or not anyone opens the app. It goes by
- * the earlier of the clock's last two readings, so one wrong reading erases nothing.
+ * Erases what has outlived its time, now and every hour, whether or not anyone opens the app.
  * Returns the function that stops it.
  */
 export function startRetentionSweeps(backend: Backend): () => Promise<void> {
@@ -43,12 +53,13 @@ export function startRetentionSweeps(backend: Backend): () => Promise<void> {
   let latest = backend.database
     .transact(({ scrub }) => Promise.resolve(scrub('accounts', ...ALL_KINDS)))
     .catch(onFault);
-  let lastReading = Date.now();
-  const timer = setInterval(() => {
-    const agreed = Math.min(lastReading, Date.now());
-    lastReading = Date.now();
-    if (isClockPlausible()) latest = latest.then(() => sweep(backend, agreed)).catch(onFault);
-  }, HOUR_MS);
+  function queueSweep(): void {
+    if (!isClockPlausible()) return;
+    const now = instantNow();
+    latest = latest.then(() => readClockAndSweep(backend, now)).catch(onFault);
+  }
+  queueSweep();
+  const timer = setInterval(queueSweep, HOUR_MS);
   return () => {
     clearInterval(timer);
     return latest;

@@ -34,7 +34,7 @@ const WIRE_FORMS: WireForms<keyof ExtendedRecords> = {
     createdAt: child.createdAt,
     deletedAt: child.deletedAt,
   }),
-  instances: ({ familyId, seq, droppedAt, ...instance }) => instance,
+  instances: ({ familyId, seq, droppedAt, provisional, ...instance }) => instance,
   notes: ({ familyId, seq, authorId, coAuthorId, ...note }) => ({
     ...note,
     authorIds: idsOf(authorId, coAuthorId),

@@ -1,6 +1,6 @@
 import { LIMITS, type Task, type TaskDraft } from '@aile-panosu/core';
 import { HttpError } from '../../utils/httpError';
-import { updateTodayInstance } from '../days/today.service';
+import { updateEarlyInstances, updateTodayInstance } from '../days/today.service';
 import type { FamilyChange } from '../rows/familyChange';
 import { nextCreatedAt, updateRow } from '../rows/rows.repository';
 import { createRow, findChildRow, requireChild, requireUnderLimit } from '../rows/rows.service';
@@ -16,6 +16,11 @@ async function addTask(change: FamilyChange, id: string, draft: TaskDraft): Prom
   return createRow(change, 'tasks', task);
 }
 
+async function followTask(change: FamilyChange, task: Task): Promise<void> {
+  await updateTodayInstance(change, task);
+  await updateEarlyInstances(change, task);
+}
+
 export async function saveTask(change: FamilyChange, id: string, draft: TaskDraft): Promise<void> {
   const { childId, ...edits } = draft;
   await requireChild(change, childId);
@@ -24,7 +29,7 @@ export async function saveTask(change: FamilyChange, id: string, draft: TaskDraf
   const task = await (stored
     ? updateRow(change, 'tasks', stored, edits)
     : addTask(change, id, draft));
-  await updateTodayInstance(change, task);
+  await followTask(change, task);
 }
 
 /** The row stays, since past days still show its title. */
@@ -32,5 +37,5 @@ export async function removeTask(change: FamilyChange, id: string): Promise<void
   const stored = await findChildRow(change, 'tasks', id);
   if (!stored) throw new HttpError('not_found');
   const deletedAt = stored.deletedAt ?? change.now;
-  await updateTodayInstance(change, await updateRow(change, 'tasks', stored, { deletedAt }));
+  await followTask(change, await updateRow(change, 'tasks', stored, { deletedAt }));
 }

@@ -5,7 +5,7 @@ class QueueTimeoutError extends Error {
 }
 
 /** Runs the jobs of each queue one by one. One whose turn comes after `maxWaitMs` fails unstarted. */
-export function createQueues(maxWaitMs: number): Enqueue {
+export function createQueues(maxWaitMs = Infinity): Enqueue {
   const lastJobs = new Map<string, Promise<unknown>>();
   return (queue, job) => {
     const deadline = performance.now() + maxWaitMs;
