@@ -73,3 +73,25 @@ test('a parent with an empty family moves to the one that invites them', async (
   await button(phone, 'Davet eden aileye katıl').click();
   await expect(button(phone, 'Elif: profil')).toBeVisible();
 });
+
+test('a parent who was removed by mistake comes back by a new link', async ({ world }) => {
+  const { parent } = await familyOfElif(world);
+  const partner = await signUpPartner(parent);
+  const phone = await world.phoneOf(partner);
+  await phone.waitForFunction(() => localStorage.getItem('aile.cache.000'));
+  await phone.goto('about:blank');
+  const { rows } = await parent.delete(`/parents/${partner.userId}`, { password: TEST_PASSWORD });
+  await phone.goto(`/katil/${rows.families[0].inviteCode}`);
+  await button(phone, 'Katıl').click();
+  await expect(button(phone, 'Elif: profil')).toBeVisible();
+});
+
+test('the founder is told of a joiner who has already left', async ({ world }) => {
+  const { parent } = await familyOfElif(world);
+  const stranger = await signUpPartner(parent);
+  await stranger.delete('/me', stranger.credentials);
+  const phone = await world.phoneOf(parent);
+  await expect(text(phone, 'katıldı ve ayrıldı')).toBeVisible();
+  await button(phone, 'Tamam').click();
+  await expect(text(phone, 'katıldı ve ayrıldı')).toBeHidden();
+});

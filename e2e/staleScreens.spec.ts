@@ -145,3 +145,52 @@ test('a time zone that would end today is asked about first', async ({ world }) 
   await tab(phone, 'Pano').waitFor();
   expect((await parent.get('/sync')).today).toBe('2027-01-14');
 });
+
+test('a note that both parents rewrite shows the other version first', async ({ world }) => {
+  const { parent, childId } = await familyOfElif(world);
+  await parent.put('/me', { notesConsent: true });
+  const note = await addRow(parent, 'notes', { childId });
+  const phone = await world.phoneOf(parent);
+  await phone.goto(`/not/${childId}?noteId=${note.id}`);
+  await field(phone, 'Notunuz').fill('Solak');
+  await parent.put(`/notes/${note.id}`, { ...note, text: 'fıstık alerjisi' });
+  await expect(phone.getByRole('alert')).toContainText('fıstık alerjisi');
+  await expect(field(phone, 'Notunuz')).toHaveValue('Solak');
+  await saveAndLeave(phone);
+
+  await tab(phone, 'Ayarlar').click();
+  await button(phone, /^Not iznini geri al/).click();
+  await expect(text(phone, '1 not silinecek, 0 not kalacak.')).toBeVisible();
+});
+
+test('a retyped step outlasts its removal by the other parent', async ({ world }) => {
+  const { parent, childId } = await familyOfElif(world);
+  const { id: goalId } = await addRow(parent, 'goals', { childId });
+  const step = await addRow(parent, 'goal-steps', { goalId });
+  const phone = await deafPhoneOf(world, parent, `/hedef/${childId}?goalId=${goalId}`);
+  await field(phone, '1. adım').fill('Fren yap');
+  await parent.delete(`/goal-steps/${step.id}`);
+  await button(phone, 'Kaydet').click();
+  await expect(text(phone, 'Bu kayıt artık yok.')).toBeVisible();
+  await saveAndLeave(phone);
+  expect((await syncAll(parent)).goalSteps).toMatchObject([{ title: 'Fren yap' }]);
+});
+
+test('a value that is changed back during a slow save stays changed back', async ({ world }) => {
+  const { parent, tasks } = await familyOfElif(world, {});
+  const phone = await world.phoneOf(parent);
+  await phone.goto(`/gorev?taskId=${tasks[0].id}`);
+  await field(phone, 'Puan').fill('7');
+  await phone.route(
+    '**/tasks',
+    (route) =>
+      field(phone, 'Puan')
+        .fill('10')
+        .then(() => route.continue()),
+    { times: 1 },
+  );
+  await button(phone, 'Kaydet').click();
+  await expect(text(phone, 'yeniden kaydedin')).toBeVisible();
+  await saveAndLeave(phone);
+  expect((await syncAll(parent)).tasks).toMatchObject([{ points: 10 }]);
+});

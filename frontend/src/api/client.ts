@@ -8,7 +8,7 @@ import {
 import axios from 'axios';
 import { serverAddress, serverAddressProblem } from '../config/server';
 import { decodeChangeSet, decodeResponse, isApiResponse } from './decode';
-import { RequestError, hasErrorCode } from './requestError';
+import { NoReplyError, RequestError, hasErrorCode } from './requestError';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 
@@ -21,6 +21,7 @@ interface ClientHooks {
   onContact: (hasReachedServer: boolean) => void;
   onVersionCheck: (isOutdated: boolean) => void;
   onUnauthorized: () => void;
+  onNoFamily: () => void;
   /** Sends an edit, and merges its reply into the cache. */
   applyEdit: (send: () => Promise<ChangeSet>) => Promise<void>;
 }
@@ -55,7 +56,7 @@ export async function publicRequest<Data>(
     .catch((error: unknown) => {
       hooks?.onContact(false);
       const isTimeout = axios.isAxiosError(error) && error.code === 'ETIMEDOUT';
-      throw new RequestError(isTimeout ? 'timeout' : 'offline');
+      throw new NoReplyError(isTimeout ? 'timeout' : 'offline');
     });
   const isFromServer = isApiResponse(body);
   hooks?.onContact(isFromServer);
@@ -75,6 +76,7 @@ export async function requestWithToken<Data>(
     return await publicRequest<Data>(method, url, body, { Authorization: `Bearer ${token}` });
   } catch (error) {
     if (hasErrorCode(error, 'unauthorized') && hooks?.token() === token) hooks.onUnauthorized();
+    if (hasErrorCode(error, 'no_family')) hooks?.onNoFamily();
     throw error;
   }
 }

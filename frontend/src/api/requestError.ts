@@ -19,6 +19,9 @@ export class RequestError extends Error {
   }
 }
 
+/** The call left the phone and no reply came, so the server may have carried it out. */
+export class NoReplyError extends RequestError {}
+
 export function hasErrorCode(error: unknown, ...codes: RequestErrorCode[]): boolean {
   return error instanceof RequestError && codes.includes(error.code);
 }

@@ -16,6 +16,8 @@ export function useStoredValues<Values extends FieldValues>(
     for (const [name, value] of fields) {
       const before = seen.current[name];
       if (isSameValue(value, before) || !isSameValue(form.getValues(name), before)) continue;
+      // The form's own save, after which the field was changed back.
+      if (isSameValue(value, Reflect.get(form.formState.defaultValues ?? {}, name))) continue;
       // A reset keeps the form clean, but skips a field that is folded away.
       form.setValue(name, value);
       form.resetField(name, { defaultValue: value });

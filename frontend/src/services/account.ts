@@ -11,7 +11,7 @@ import {
   type OwnParentPatch,
 } from '../api/account';
 import { postFamily, postJoin, type Membership } from '../api/families';
-import { RequestError, hasErrorCode, ignoreRequestError } from '../api/requestError';
+import { NoReplyError, RequestError, hasErrorCode, ignoreRequestError } from '../api/requestError';
 import { eraseMarksOf } from '../storage/storedMarks';
 import { useAccountStore } from '../store/accountStore';
 import { setErasureUnanswered, useErasureStore } from '../store/erasureStore';
@@ -28,20 +28,13 @@ export async function signIn(email: string, password: string): Promise<void> {
   await startSession(await postSignIn(email, password));
 }
 
-/** An earlier try may have worked although its reply was lost. The new password then proves it. */
-function unlessAlreadyDone<Reply>(
-  call: Promise<Reply>,
-  prove: () => Promise<Reply>,
-): Promise<Reply> {
-  return call.catch((error: unknown) => {
-    if (hasErrorCode(error, 'wrong_credentials', 'wrong_password')) return prove();
-    throw error;
-  });
-}
-
 export async function recoverAccount(email: string, code: string, password: string): Promise<void> {
-  const recovery = postRecovery(email, code, password);
-  await startSession(await unlessAlreadyDone(recovery, () => postSignIn(email, password)));
+  const session = await postRecovery(email, code, password).catch((error: unknown) => {
+    if (!hasErrorCode(error, 'wrong_credentials')) throw error;
+    // An earlier try may have used up the code although its reply was lost.
+    return postSignIn(email, password);
+  });
+  await startSession(session);
 }
 
 async function leavePhone(parentId: string): Promise<void> {
@@ -92,8 +85,16 @@ export async function updateOwnParent(patch: OwnParentPatch): Promise<void> {
   if (parent.familyId) await trySync();
 }
 
-export async function changePassword(current: string, next: string): Promise<void> {
-  await unlessAlreadyDone(postPassword(current, next), () => postPassword(next, next));
+/** `unanswered` is the new password of an earlier try that got no reply, and may have worked. */
+export async function changePassword(
+  current: string,
+  next: string,
+  unanswered?: string,
+): Promise<void> {
+  await postPassword(current, next).catch((error: unknown) => {
+    if (!unanswered || !hasErrorCode(error, 'wrong_password')) throw error;
+    return postPassword(unanswered, next);
+  });
 }
 
 /** Rejects with `wrong_password` unless it is the account's. */
@@ -109,8 +110,7 @@ export async function eraseMyData(password: string, eraseAccount: boolean): Prom
   const wasUnanswered = useErasureStore.getState().isUnanswered;
   setErasureUnanswered(true);
   await deleteMe(parent.email, password, eraseAccount).catch((error: unknown) => {
-    if (!hasErrorCode(error, 'offline', 'timeout', 'server_fault'))
-      setErasureUnanswered(wasUnanswered);
+    setErasureUnanswered(wasUnanswered || error instanceof NoReplyError);
     throw error;
   });
   await leavePhone(parent.userId);

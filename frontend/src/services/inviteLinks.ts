@@ -13,7 +13,8 @@ function takeLink(link: string): void {
 export async function followInviteLinks(): Promise<void> {
   useAccountStore.subscribe(({ parent }, before) => {
     // It has been used, or its account has left the phone and the next one is not invited.
-    if (before.parent && before.parent.familyId !== parent?.familyId) dropInvitation();
+    const hasEntered = parent?.familyId && parent.familyId !== before.parent?.familyId;
+    if (before.parent && (hasEntered || !parent)) dropInvitation();
   });
   await persistStore('aile.invitation', useInvitationStore);
   await watchLinks(takeLink);

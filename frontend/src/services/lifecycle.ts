@@ -68,6 +68,7 @@ async function open(): Promise<void> {
     onContact: setServerReachable,
     onVersionCheck: (isOutdated) => useConnectionStore.setState({ isOutdated }),
     onUnauthorized: () => void endSession(),
+    onNoFamily: () => void refreshOwnParent(),
     applyEdit,
   });
   // Even with its storage unreadable, the app can work from the server.

@@ -5,7 +5,7 @@ import { translate } from '../locales/i18n';
 import { eraseSession, readSession, writeSession } from '../storage/storedSession';
 import { useAccountStore } from '../store/accountStore';
 import { dismissConfirmation } from '../store/confirmationStore';
-import { restoreErasureState, setErasureUnanswered } from '../store/erasureStore';
+import { restoreErasureState, setErasureUnanswered, useErasureStore } from '../store/erasureStore';
 import { useFamilyStore } from '../store/familyStore';
 import { showToast } from '../store/toastStore';
 import { eraseSharedFiles } from './device/jsonFile';
@@ -60,6 +60,8 @@ export async function setOwnParent(parent: OwnParent): Promise<void> {
 export async function refreshOwnParent(): Promise<void> {
   const before = useAccountStore.getState().parent;
   const reply = await getMe().catch(ignoreRequestError);
+  // An erasure would have ended this sign-in.
+  if (reply && useErasureStore.getState().isUnanswered) setErasureUnanswered(false);
   if (!reply || JSON.stringify(reply.parent) === JSON.stringify(before)) return;
   const isOvertaken = useAccountStore.getState().parent !== before;
   await (isOvertaken ? refreshOwnParent() : setOwnParent(reply.parent));

@@ -10,6 +10,7 @@ import { ChildIcon } from '../../components/cards/ChildIcon';
 import { NotFoundPage } from '../../components/feedback/NotFoundPage';
 import { ConsentField } from '../../components/fields/ConsentField';
 import { DateTimeField } from '../../components/fields/DateTimeField';
+import { OtherVersion } from '../../components/fields/OtherVersion';
 import { TextField } from '../../components/fields/TextField';
 import { TILE_PICTURE_SIZE, TileField } from '../../components/fields/TileField';
 import { EditorPage, whatIsGone, type Gone } from '../../components/layout/EditorPage';
@@ -124,6 +125,7 @@ function ChildForm({
         multiline
       />
       {child && <NoteAuthors authorIds={child.noteAuthorIds} />}
+      <OtherVersion control={control} name="note" stored={child?.note} />
       {consent.isNeededFor(typedNote) && <ConsentField control={control} name="consents" />}
       {child && !gone && (
         <DeleteButton

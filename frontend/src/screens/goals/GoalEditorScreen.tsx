@@ -40,9 +40,14 @@ function GoalForm({ child, goal, gone }: { child: Child; goal?: Goal; gone: Gone
   const [save] = useState(() => createGoalSaver(initial.steps));
   const form = useEditor(initial, ({ steps, ...typed }) => {
     const edit = restoreUnknownValues(asEdit({ ...typed, childId: child.id }, goal), goal);
-    // The ids of a deleted goal's steps went with it.
-    const renew = (step: TypedStep): TypedStep => ({ ...step, stepId: draftId(step.stepId) });
-    return save(goalId, edit, gone === 'row' ? steps.map(renew) : steps);
+    // A deleted id never comes back, so a step that is to outlast its deletion gets a new one.
+    function renew({ stepId, title }: TypedStep): TypedStep {
+      const opened = initial.steps.find((step) => step.stepId === stepId);
+      const wasDeleted = opened && !storedSteps.some(({ id }) => id === stepId);
+      const isKept = gone === 'row' || title !== opened?.title;
+      return { stepId: wasDeleted && isKept ? draftId(stepId) : stepId, title };
+    }
+    return save(goalId, edit, steps.map(renew));
   });
   useStoredValues(form, goal && { title: goal.title, period: goal.period, endDate: goal.endDate });
 

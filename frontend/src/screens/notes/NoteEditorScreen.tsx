@@ -17,6 +17,7 @@ import { Panel } from '../../components/cards/Panel';
 import { NotFoundPage } from '../../components/feedback/NotFoundPage';
 import { ConsentField } from '../../components/fields/ConsentField';
 import { DateTimeField } from '../../components/fields/DateTimeField';
+import { OtherVersion } from '../../components/fields/OtherVersion';
 import { ReminderToggle } from '../../components/fields/ReminderToggle';
 import { SelectField } from '../../components/fields/SelectField';
 import { TextField } from '../../components/fields/TextField';
@@ -92,6 +93,7 @@ function NoteForm({ child, note, gone }: { child: Child; note?: Note; gone: Gone
         rule={fieldRules.note}
         multiline
       />
+      <OtherVersion control={control} name="text" stored={note?.text} />
       {consent.isNeededFor(text) && <ConsentField control={control} name="consents" />}
       <DateTimeField
         control={control}

@@ -5,6 +5,7 @@ import { BadgeShelf } from '../../components/badges/BadgeShelf';
 import { BalanceButton } from '../../components/buttons/BalanceButton';
 import { SegmentedControl } from '../../components/buttons/SegmentedControl';
 import { NotFoundPage } from '../../components/feedback/NotFoundPage';
+import { useSyncNotice } from '../../components/feedback/useSyncNotice';
 import { Page } from '../../components/layout/Page';
 import type { RouteProps } from '../../config/routes';
 import { useChild, useToday } from '../../hooks/data';
@@ -19,6 +20,7 @@ export function ChildProfileScreen({ route }: RouteProps<'ChildProfile'>): React
   const { t } = useTranslation();
   const today = useToday();
   const child = useChild(route.params.childId);
+  const syncNotice = useSyncNotice();
   const [tab, setTab] = useState<(typeof TABS)[number]>('calendar');
   if (!child) return <NotFoundPage />;
 
@@ -27,6 +29,7 @@ export function ChildProfileScreen({ route }: RouteProps<'ChildProfile'>): React
       title={child.name}
       subtitle={t('common.age', { age: ageOn(child.birthDate, today) })}
       actions={<BalanceButton child={child} />}
+      footer={tab === 'calendar' && syncNotice}
     >
       <ChildSummary child={child} />
       <SegmentedControl

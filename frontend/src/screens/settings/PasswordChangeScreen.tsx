@@ -1,5 +1,7 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { NoReplyError } from '../../api/requestError';
+import { Callout } from '../../components/feedback/Callout';
 import { PasswordField } from '../../components/fields/AccountFields';
 import { EditorPage } from '../../components/layout/EditorPage';
 import { AppText } from '../../components/text/AppText';
@@ -9,14 +11,19 @@ import { showToast } from '../../store/toastStore';
 
 export function PasswordChangeScreen(): ReactElement {
   const { t } = useTranslation();
+  const [unanswered, setUnanswered] = useState<string>();
   const form = useEditor({ current: '', newPassword: '' }, async ({ current, newPassword }) => {
-    await changePassword(current, newPassword);
+    await changePassword(current, newPassword, unanswered).catch((error: unknown) => {
+      if (error instanceof NoReplyError) setUnanswered(newPassword);
+      throw error;
+    });
     showToast(t('settings.password.changed'));
   });
   const { control, submit } = form;
   return (
     <EditorPage title={t('settings.password.title')} editor={form}>
       <AppText tone="muted">{t('settings.password.explanation')}</AppText>
+      {unanswered && <Callout text={t('settings.password.unanswered')} />}
       <PasswordField control={control} name="current" label={t('settings.password.current')} />
       <PasswordField
         control={control}

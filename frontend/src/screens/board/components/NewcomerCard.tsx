@@ -19,8 +19,24 @@ import { showToast } from '../../../store/toastStore';
 export function NewcomerCard(): ReactElement | null {
   const newcomerId = useFamily()?.newcomerId;
   const ownId = useAccountStore(({ parent }) => parent?.userId);
-  const newcomer = useParents().find(({ userId }) => userId === newcomerId && userId !== ownId);
-  return newcomer ? <Question key={newcomer.userId} newcomer={newcomer} /> : null;
+  const newcomer = useParents().find(({ userId }) => userId === newcomerId);
+  if (!newcomerId || newcomerId === ownId) return null;
+  return newcomer ? (
+    <Question key={newcomer.userId} newcomer={newcomer} />
+  ) : (
+    <Departure userId={newcomerId} />
+  );
+}
+
+function Departure({ userId }: { userId: string }): ReactElement {
+  const { t } = useTranslation();
+  const confirmation = useAction(() => confirmNewcomer(userId));
+  return (
+    <Panel gap="sm">
+      <AppText>{t('newcomer.left')}</AppText>
+      <ActionButton size="compact" variant="soft" label={t('common.ok')} action={confirmation} />
+    </Panel>
+  );
 }
 
 function Question({

@@ -8,6 +8,7 @@ import { PillButton } from '../../../components/buttons/PillButton';
 import { ChildIcon } from '../../../components/cards/ChildIcon';
 import { Column, Row } from '../../../components/layout/Stack';
 import { AppText } from '../../../components/text/AppText';
+import { NoteAuthors } from '../../../components/text/NoteAuthors';
 
 /** Kept low, so that a tapped day's tasks start on the same screen as the calendar. */
 export function ChildSummary({ child }: { child: Child }): ReactElement {
@@ -40,6 +41,7 @@ export function ChildSummary({ child }: { child: Child }): ReactElement {
           <AppText variant="small" tone="muted" numberOfLines={isNoteOpen ? undefined : 2}>
             {child.note}
           </AppText>
+          <NoteAuthors authorIds={child.noteAuthorIds} />
         </AppPressable>
       )}
     </Column>

@@ -10,10 +10,21 @@ import { useFamily } from '../../../hooks/data';
 import { useSubmitForm } from '../../../hooks/useSubmitForm';
 import { translate } from '../../../locales/i18n';
 import { joinFamily } from '../../../services/account';
+import { refreshOwnParent } from '../../../services/session';
 import { useAccountStore } from '../../../store/accountStore';
 import { useFamilyStore } from '../../../store/familyStore';
 import { dropInvitation, useInvitationStore } from '../../../store/invitationStore';
 import { showToast } from '../../../store/toastStore';
+
+async function declineInvitation(code: string, ownCode: string): Promise<void> {
+  // They may have been removed from that family while the app was closed.
+  await refreshOwnParent();
+  if (!useAccountStore.getState().parent?.familyId || useInvitationStore.getState().code !== code)
+    return;
+  if (code === ownCode) showToast(translate('setup.invitation.ownFamily'));
+  else showToast(translate('setup.invitation.alreadyMember'), 'problem');
+  dropInvitation();
+}
 
 /** For the screens of a parent with a family. A link opened in child mode waits for them. */
 export function InvitationAnswer(): ReactElement | null {
@@ -23,10 +34,7 @@ export function InvitationAnswer(): ReactElement | null {
   const isEmpty = useFamilyStore(({ cache }) => cache !== null && isEmptyFamily(cache.lists));
   const canMove = isEmpty && code !== ownCode;
   useEffect(() => {
-    if (!code || !ownCode || canMove) return;
-    if (code === ownCode) showToast(translate('setup.invitation.ownFamily'));
-    else showToast(translate('setup.invitation.alreadyMember'), 'problem');
-    dropInvitation();
+    if (code && ownCode && !canMove) void declineInvitation(code, ownCode);
   }, [code, ownCode, canMove]);
   return code && family && canMove ? <MoveSheet code={code} familyName={family.name} /> : null;
 }
