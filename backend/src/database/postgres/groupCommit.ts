@@ -1,9 +1,11 @@
 import { CompiledQuery, type PostgresPool } from 'kysely';
 import type { DbTransaction } from '../connection';
 import { withOneClient } from './sharedClients';
-import { ConnectionLostError, LOCK_SQL, SHORT_LOCK_WAIT_SQL } from './statements';
+import { ConnectionLostError, LOCK_EACH_SQL, LOCK_SQL, SHORT_LOCK_WAIT_SQL } from './statements';
 
 const MAX_GROUP_SIZE = 32;
+/** While a group is under way, the next gathers for this long. */
+const GATHER_MS = 4;
 
 type Work<Result> = (transaction: DbTransaction) => Promise<Result>;
 
@@ -30,11 +32,15 @@ export function runAlone<Result>(pool: PostgresPool, work: Work<Result>): Promis
 
 async function runSideBySide(jobs: Job[], shared: DbTransaction): Promise<unknown[]> {
   await shared.db.executeQuery(CompiledQuery.raw(SHORT_LOCK_WAIT_SQL));
+  await shared.db.executeQuery(
+    CompiledQuery.raw(LOCK_EACH_SQL, [jobs.map(({ lockId }) => lockId)]),
+  );
   const results = jobs.map(async ({ lockId, work }) =>
     work({
       ...shared,
       // A lock keeps out other transactions, but not the other jobs of this one.
-      lock: (id) => (id === lockId ? shared.lock(id) : Promise.reject(new Error('Must run alone'))),
+      lock: (id) =>
+        id === lockId ? Promise.resolve() : Promise.reject(new Error('Must run alone')),
     }),
   );
   await Promise.allSettled(results);
@@ -49,6 +55,7 @@ export function groupCommits(
   pool: PostgresPool,
 ): <Result>(lockId: string, work: Work<Result>) => Promise<Result> {
   const waiting: Job[] = [];
+  let groupsUnderWay = 0;
 
   async function runGroup(jobs: Job[]): Promise<void> {
     const runEachAlone = (): void =>
@@ -68,12 +75,18 @@ export function groupCommits(
   }
 
   function runWaiting(): void {
-    while (waiting.length > 0) void runGroup(waiting.splice(0, MAX_GROUP_SIZE));
+    while (waiting.length > 0) {
+      groupsUnderWay += 1;
+      void runGroup(waiting.splice(0, MAX_GROUP_SIZE)).then(() => (groupsUnderWay -= 1));
+    }
   }
 
   return (lockId, work) =>
     new Promise((answer, fail) => {
-      if (waiting.length === 0) setImmediate(runWaiting);
+      if (waiting.length === 0) {
+        if (groupsUnderWay === 0) setImmediate(runWaiting);
+        else setTimeout(runWaiting, GATHER_MS);
+      }
       waiting.push({ lockId, work, answer: answer as Job['answer'], fail });
     });
 }

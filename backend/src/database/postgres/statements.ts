@@ -4,8 +4,10 @@ import { RESULTLESS_SQL } from '../compileOnce';
 
 /** Unlike a row lock, an advisory lock writes nothing to disk. */
 export const LOCK_SQL = 'select pg_advisory_xact_lock(hashtextextended($1, 0))';
+export const LOCK_EACH_SQL =
+  'select pg_advisory_xact_lock(hashtextextended(unnest($1::text[]), 0))';
 export const SHORT_LOCK_WAIT_SQL = `set local lock_timeout = '20ms'`;
-const OPENING_SQL = ['begin', SHORT_LOCK_WAIT_SQL, LOCK_SQL];
+const OPENING_SQL = ['begin', SHORT_LOCK_WAIT_SQL, LOCK_SQL, LOCK_EACH_SQL];
 
 /** Longer texts are bulk inserts, which come in too many lengths to be worth keeping. */
 const MAX_PREPARED_SQL_LENGTH = 2000;
@@ -26,6 +28,16 @@ function nameOf(text: string): string | undefined {
   return statementNames.get(text);
 }
 
+function send(client: pg.PoolClient, text: string, values: unknown[]): Promise<unknown> {
+  return new Promise((resolve, reject) => {
+    // Not from a config object, which `pg` copies at a twentieth of a mark's cost.
+    const query = new pg.Query(text, values, (error, result) =>
+      error ? reject(error) : resolve(result),
+    );
+    client.query(Object.assign(query, { name: values.length > 0 ? nameOf(text) : undefined }));
+  });
+}
+
 /**
  * Statements that are ready together go out in one packet. In a transaction, one without a result
  * is not waited for: the next that has a result, at the latest the commit, fails in its place.
@@ -41,8 +53,7 @@ export function pipelined(client: pg.PoolClient): PostgresPoolClient {
       stream.cork();
       setImmediate(() => stream.uncork());
     }
-    const name = values.length > 0 ? nameOf(text) : undefined;
-    const answer = client.query({ name, text }, values).catch((cause: Error) => {
+    const answer = send(client, text, values).catch((cause: Error) => {
       if (cause instanceof pg.DatabaseError && !ENDS_CONNECTION.test(cause.code ?? '')) throw cause;
       isBroken = true;
       throw new ConnectionLostError(cause.message, { cause });
