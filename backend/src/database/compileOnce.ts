@@ -44,3 +44,17 @@ export function compileOnce<Values extends object, Row>(
 function isResultless(node: RootOperationNode): boolean {
   return (InsertQueryNode.is(node) || UpdateQueryNode.is(node)) && !node.returning;
 }
+
+export type Columns = Record<string, unknown>;
+
+const queriesByShape = new Map<string, PreparedQuery<Columns, unknown>>();
+
+/** `compileOnce` for a query that has several forms. `shape` names the form. */
+export function queryOfShape(
+  shape: string,
+  build: Parameters<typeof compileOnce<Columns, unknown>>[0],
+): PreparedQuery<Columns, unknown> {
+  const query = queriesByShape.get(shape) ?? compileOnce(build);
+  queriesByShape.set(shape, query);
+  return query;
+}

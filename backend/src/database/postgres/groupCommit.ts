@@ -5,7 +5,7 @@ import { ConnectionLostError, LOCK_EACH_SQL, LOCK_SQL, SHORT_LOCK_WAIT_SQL } fro
 
 const MAX_GROUP_SIZE = 32;
 /** While a group is under way, the next gathers for this long. */
-const GATHER_MS = 4;
+const GATHER_MS = 8;
 
 type Work<Result> = (transaction: DbTransaction) => Promise<Result>;
 

@@ -17,5 +17,7 @@ export async function restorePostgres(
     // A server that is just reconnecting holds no lock yet, so its calls are made to wait.
     await sql`lock table accounts, families`.execute(db);
     await fill(db);
+    // Or the first server would plan its statements for empty tables.
+    await sql`analyze`.execute(db);
   });
 }

@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Instant, KindUnder, RowKind } from '@aile-panosu/core';
-import { compileOnce, type PreparedQuery } from '../../database/compileOnce';
+import { queryOfShape, type Columns } from '../../database/compileOnce';
+import { loadById } from '../../database/loadById';
 import { anyTable, type Db, type Records, type SyncColumns } from '../../database/tables';
 import { HttpError } from '../../utils/httpError';
 import { includeRow, takeSeq, type FamilyChange } from './familyChange';
@@ -12,21 +13,8 @@ export type OwnedKind = Exclude<KindUnder<'families'>, 'parents'>;
 
 export type NewRecord<Kind extends RowKind> = Omit<Records[Kind], keyof SyncColumns>;
 
-type Columns = Record<string, unknown>;
-
 /** Few, so that each length of insert can be built and planned once. */
 const ROWS_PER_INSERT = 10;
-
-const queriesByShape = new Map<string, PreparedQuery<Columns, unknown>>();
-
-function queryOfShape(
-  shape: string,
-  build: Parameters<typeof compileOnce<Columns, unknown>>[0],
-): PreparedQuery<Columns, unknown> {
-  const query = queriesByShape.get(shape) ?? compileOnce(build);
-  queriesByShape.set(shape, query);
-  return query;
-}
 
 /** Finds nothing of another family. */
 export async function findRow<Kind extends OwnedKind>(
@@ -34,10 +22,7 @@ export async function findRow<Kind extends OwnedKind>(
   kind: Kind,
   id: string,
 ): Promise<Records[Kind] | undefined> {
-  const select = queryOfShape(kind, (handle, values) =>
-    anyTable(handle).selectFrom<string>(kind).selectAll().where('id', '=', values.id),
-  );
-  const [record] = (await select(db, { id })) as Records[Kind][];
+  const record = (await loadById(db, kind, id)) as Records[Kind] | undefined;
   return record?.familyId === family.id ? record : undefined;
 }
 
