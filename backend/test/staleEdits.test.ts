@@ -82,6 +82,15 @@ describe('a goal that is saved with its steps', () => {
     await expectRefusal(save({ steps: [home.step] }), 'not_found');
   });
 
+  test('gets the status that its steps then give it', async () => {
+    await home.edit('goal-steps', home.step, { done: true });
+    const [added] = newSteps('Fren yap');
+    expect((await save({ steps: [added] })).rows.goals).toMatchObject([{ status: 'open' }]);
+    expect((await save({ removedStepIds: [added.id] })).rows.goals).toMatchObject([
+      { status: 'achieved' },
+    ]);
+  });
+
   test('is stored whole or not at all', async () => {
     const { step: foreign } = await setUpFullHousehold(server);
     const before = await home.founder.get('/sync');

@@ -1,4 +1,4 @@
-import { goalStatusOf, type GoalDraft, type GoalStepDraft } from '@aile-panosu/core';
+import { goalStatusOf, type GoalDraft, type GoalStep, type GoalStepDraft } from '@aile-panosu/core';
 import type { FamilyChange } from '../rows/familyChange';
 import { listRows, updateRow } from '../rows/rows.repository';
 import {
@@ -33,18 +33,25 @@ export async function saveGoal(
   await refreshStatus(change, id);
 }
 
-export async function saveGoalStep(
+async function writeStep(
   change: FamilyChange,
   id: string,
   { goalId, ...edits }: GoalStepDraft,
-): Promise<void> {
+): Promise<GoalStep> {
   const { childId } = await requireRow(change, 'goals', goalId);
   await requireChild(change, childId);
   const stored = await findChildRow(change, 'goalSteps', id);
-  const step = stored
-    ? await updateRow(change, 'goalSteps', stored, edits)
-    : await createRow(change, 'goalSteps', { ...edits, id, goalId, childId });
-  await refreshStatus(change, step.goalId);
+  return stored
+    ? updateRow(change, 'goalSteps', stored, edits)
+    : createRow(change, 'goalSteps', { ...edits, id, goalId, childId });
+}
+
+export async function saveGoalStep(
+  change: FamilyChange,
+  id: string,
+  draft: GoalStepDraft,
+): Promise<void> {
+  await refreshStatus(change, (await writeStep(change, id, draft)).goalId);
 }
 
 export async function removeGoalStep(change: FamilyChange, id: string): Promise<void> {
@@ -60,10 +67,12 @@ export async function saveGoalWithSteps(
   await saveGoal(change, goalId, await keepUnedited(change, 'goals', goalId, draft, edited));
   const stored = await listRows(change, 'goalSteps', { goalId });
   let order = Math.max(-1, ...stored.map((step) => step.order));
-  for (const { id } of stored) if (removedStepIds.includes(id)) await removeGoalStep(change, id);
+  for (const { id } of stored)
+    if (removedStepIds.includes(id)) await eraseOnce(change, 'goalSteps', id);
   for (const { id, title } of steps) {
     order = Math.min(order + 1, MAX_ORDER);
     const added = { goalId, title, done: false, order };
-    await saveGoalStep(change, id, await keepUnedited(change, 'goalSteps', id, added, ['title']));
+    await writeStep(change, id, await keepUnedited(change, 'goalSteps', id, added, ['title']));
   }
+  await refreshStatus(change, goalId);
 }
