@@ -12,7 +12,7 @@ export async function writeText(key: string, text: string): Promise<void> {
   try {
     await AsyncStorage.setItem(key, text);
   } catch {
-    await eraseRecords(await keysUnder(CACHE_PREFIX));
+    await eraseCache();
     await AsyncStorage.setItem(key, text);
   }
 }
@@ -35,4 +35,8 @@ export async function textsUnder(prefix: string): Promise<string[]> {
   const keys = await keysUnder(prefix);
   const pairs = keys.length > 0 ? await AsyncStorage.multiGet(keys) : [];
   return pairs.flatMap(([, text]) => text ?? []);
+}
+
+export async function eraseCache(): Promise<void> {
+  await eraseRecords(await keysUnder(CACHE_PREFIX));
 }

@@ -51,7 +51,3 @@ export async function writeCache(stored: StoredCache): Promise<void> {
   await AsyncStorage.multiSet(parts);
   await eraseRecords((await keysUnder(CACHE_PREFIX)).slice(parts.length));
 }
-
-export async function eraseCache(): Promise<void> {
-  await eraseRecords(await keysUnder(CACHE_PREFIX));
-}

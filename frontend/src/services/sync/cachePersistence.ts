@@ -1,5 +1,6 @@
 import { pruneCache, type OwnParent, type QueuedMark } from '@aile-panosu/core';
-import { eraseCache, readCache, writeCache } from '../../storage/storedCache';
+import { eraseCache } from '../../storage/records';
+import { readCache, writeCache } from '../../storage/storedCache';
 import { eraseMarks } from '../../storage/storedMarks';
 import { useAccountStore } from '../../store/accountStore';
 import { useClockStore } from '../../store/clockStore';
