@@ -14,7 +14,10 @@ export async function listRowIds(
   return rows.map(({ id }) => id as string);
 }
 
-/** In the order of the ids, without the rows that are gone or no longer the family's. */
+/**
+ * In the order of the ids, without the rows that are gone or no longer the family's.
+ * Not through `findRow`, with which large exports peak half as high again in memory.
+ */
 export async function listRowsById<Kind extends KindUnder<'families'>>(
   { db, family }: FamilyChange,
   kind: Kind,

@@ -34,7 +34,7 @@ const WIRE_FORMS: WireForms<keyof ExtendedRecords> = {
     createdAt: child.createdAt,
     deletedAt: child.deletedAt,
   }),
-  // Field by field, which is many times quicker than a rest pattern.
+  // Field by field, since a rest pattern is slow over years of rows.
   instances: (row) => ({
     id: row.id,
     taskId: row.taskId,
