@@ -11,6 +11,7 @@ export interface Backend {
   log: Logger;
   /** Without a `publicUrl`, links lead to the address that the caller used. */
   about: { publicUrl: string | null; operator: OperatorDetails };
+  maxFamilies: number | null;
   /** bcrypt's cost. */
   passwordCost: number;
   guesses: GuessThrottle;

@@ -61,6 +61,7 @@ export async function startServer(
     publisher: relay ?? createLocalPublisher(),
     log,
     about: { publicUrl: settings.publicUrl, operator: settings.operator },
+    maxFamilies: settings.maxFamilies,
     passwordCost,
     guesses: createGuessThrottle(),
   };

@@ -14,6 +14,8 @@ export interface Settings {
   /** Null means the address at which the caller reached the server. */
   publicUrl: string | null;
   trustedProxyHops: number;
+  /** Null means no limit. */
+  maxFamilies: number | null;
   rateLimitFactor: number;
   logLevel: LevelWithSilent;
   operator: OperatorDetails;
@@ -62,6 +64,12 @@ const FIELDS = {
     )
     .optional()
     .describe('postgres://… to use PostgreSQL instead'),
+  MAX_FAMILIES: z.coerce
+    .number('Must be a number of families, such as 1')
+    .int()
+    .min(1)
+    .optional()
+    .describe('how many families the server takes (no limit; 1 with `home`)'),
   RATE_LIMIT_FACTOR: z.coerce
     .number()
     .positive()
@@ -127,6 +135,7 @@ export function readSettings(environment: Record<string, string | undefined>): S
     dataDir: data.DATA_DIR,
     publicUrl: data.PUBLIC_URL ? new URL(data.PUBLIC_URL).origin : null,
     trustedProxyHops: data.TRUST_PROXY,
+    maxFamilies: data.MAX_FAMILIES ?? null,
     rateLimitFactor: data.RATE_LIMIT_FACTOR,
     logLevel: data.LOG_LEVEL,
     operator: {

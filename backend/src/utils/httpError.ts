@@ -44,3 +44,9 @@ export class RateLimitError extends HttpError {
     super('rate_limited');
   }
 }
+
+export class LimitError extends HttpError {
+  constructor(limit: string, max: number) {
+    super('limit_reached', { limit, max: String(max) }, `The limit ${limit} allows ${max}.`);
+  }
+}

@@ -11,3 +11,11 @@ export function findFamily(
 export async function insertFamily(db: Db, family: FamilyRecord): Promise<void> {
   await db.insertInto('families').values(family).execute();
 }
+
+export async function countFamilies(db: Db): Promise<number> {
+  const { count } = await db
+    .selectFrom('families')
+    .select(({ fn }) => fn.countAll().as('count'))
+    .executeTakeFirstOrThrow();
+  return Number(count);
+}

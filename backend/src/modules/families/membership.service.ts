@@ -10,7 +10,7 @@ import type { RequestContext } from '../../context';
 import type { FamilyRecord, ParentRecord } from '../../database/tables';
 import { lockAll, type Transaction } from '../../database/transaction';
 import { dayInZone, instantNow } from '../../utils/clock';
-import { HttpError } from '../../utils/httpError';
+import { HttpError, LimitError } from '../../utils/httpError';
 import { EMPTY_PARENT, updateLoneParent } from '../accounts/accounts.repository';
 import { lockProfile, readOwnParent } from '../accounts/profile.service';
 import { inCallerTransaction, lockOwnFamily, runChange } from '../changes/changes.service';
@@ -19,7 +19,7 @@ import { deleteTombstone, deleteWithOwnedRows, insertTombstone } from '../rows/e
 import type { FamilyChange } from '../rows/familyChange';
 import { listRows, updateRow } from '../rows/rows.repository';
 import { toWire } from '../rows/toWire';
-import { findFamily, insertFamily } from './families.repository';
+import { countFamilies, findFamily, insertFamily } from './families.repository';
 import { editFamily, generateInviteCode } from './families.service';
 import type { CreateFamilyInput, JoinFamilyInput } from './families.validator';
 
@@ -75,6 +75,14 @@ async function leaveIfEmpty(change: FamilyChange, userId: string): Promise<void>
   await leaveFamily(change, userId);
 }
 
+async function requireRoomForFamily(tx: Transaction, maxFamilies: number | null): Promise<void> {
+  if (maxFamilies === null) return;
+  // Founders take turns, or two could each see the last free place.
+  await tx.lock('families');
+  if ((await countFamilies(tx.db)) >= maxFamilies)
+    throw new LimitError('familiesPerServer', maxFamilies);
+}
+
 export function createFamily(
   context: RequestContext,
   { name, timeZone, displayName }: CreateFamilyInput,
@@ -82,6 +90,7 @@ export function createFamily(
   return inCallerTransaction(context, async (tx) => {
     const { parent } = await lockProfile(tx, context.caller.userId);
     if (parent.familyId !== null) throw new HttpError('already_member');
+    await requireRoomForFamily(tx, context.backend.maxFamilies);
     const now = instantNow();
     const family: FamilyRecord = {
       id: randomUUID(),

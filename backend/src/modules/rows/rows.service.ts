@@ -1,6 +1,6 @@
 import { LIMITS } from '@aile-panosu/core';
 import type { ChildRecord, Records } from '../../database/tables';
-import { HttpError } from '../../utils/httpError';
+import { HttpError, LimitError } from '../../utils/httpError';
 import { eraseRow, hasTombstone } from './erasure.repository';
 import { includeRemoval, type FamilyChange } from './familyChange';
 import {
@@ -65,12 +65,7 @@ export async function requireUnderLimit<Kind extends OwnedKind>(
   max: number,
   among?: Partial<Records[Kind]>,
 ): Promise<void> {
-  if ((await countRows(change, kind, among)) < max) return;
-  throw new HttpError(
-    'limit_reached',
-    { limit, max: String(max) },
-    `The limit ${limit} allows ${max}.`,
-  );
+  if ((await countRows(change, kind, among)) >= max) throw new LimitError(limit, max);
 }
 
 /** Creates a row under an id that a phone chose. A deleted id never comes back. */
