@@ -32,6 +32,15 @@ const program = new Command('aile-panosu')
   });
 
 program
+  .command('home')
+  .description("serve the home network's phones over HTTPS, with no domain")
+  .action(async () => {
+    // Its libraries would cost every other command time and memory.
+    const { serveHome } = await import('./commands/home');
+    await serveHome(readOperatorSettings('home'), WEB_BUILD);
+  });
+
+program
   .command('backup <file>')
   .description('copy all data to a new file; the server may be running')
   .action((file: string) => backUp(readOperatorSettings().database, file));

@@ -1,3 +1,4 @@
+import type { Server } from 'node:http';
 import type { DestinationStream } from 'pino';
 import { buildApp } from './app';
 import type { Settings } from './config/settings';
@@ -17,6 +18,8 @@ const PASSWORD_COST = 12;
 /** What the starting code decides, and the environment cannot. */
 export interface ServerOptions {
   webFolder?: string;
+  /** In place of the one that the settings describe. */
+  listener?: Server;
   passwordCost?: number;
   logDestination?: DestinationStream;
 }
@@ -29,10 +32,10 @@ export interface RunningServer {
 
 export async function startServer(
   settings: Settings,
-  { webFolder, passwordCost = PASSWORD_COST, logDestination }: ServerOptions = {},
+  { webFolder, listener, passwordCost = PASSWORD_COST, logDestination }: ServerOptions = {},
 ): Promise<RunningServer> {
   const log = createLog(settings.logLevel, logDestination);
-  const server = createListener(settings);
+  const server = listener ?? createListener(settings);
   const database = await openDatabase(settings.database, (fault) =>
     logFault(log, fault, 'a scrub'),
   );

@@ -32,5 +32,6 @@ export * from './rules/zoneClock';
 export * from './text/format';
 export * from './text/fields';
 export * from './text/inviteCode';
+export * from './text/serverAddress';
 export * from './text/dateTime';
 export * from './text/turkish';

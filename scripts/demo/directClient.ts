@@ -28,6 +28,7 @@ export async function signUpDirectly(database: DbConnection, email: string): Pro
     publisher: createLocalPublisher(),
     log: createLog('error'),
     about: { publicUrl: null, operator: { name: null, contact: null, hostingCountry: null } },
+    maxFamilies: null,
     passwordCost: CHEAPEST_PASSWORD_COST,
     guesses,
   };

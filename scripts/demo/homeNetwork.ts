@@ -1,11 +1,8 @@
 import type { NetworkInterfaceInfo } from 'node:os';
-
-/** Home routers hand out the first range. The last is mostly Docker's. */
-const PRIVATE_RANGES = [/^192\.168\./, /^10\./, /^172\.(1[6-9]|2\d|3[01])\./];
+import { findHomeAddresses } from '../../backend/src/home/addresses';
 
 export function findHomeAddress(interfaces: NodeJS.Dict<NetworkInterfaceInfo[]>): string {
-  const addresses = Object.values(interfaces).flatMap((list = []) => list.map((it) => it.address));
-  const [best] = PRIVATE_RANGES.flatMap((range) => addresses.filter((it) => range.test(it)));
+  const [best] = findHomeAddresses(interfaces);
   if (!best) throw new Error('This computer is on no home network. Join your Wi-Fi first.');
   return best;
 }

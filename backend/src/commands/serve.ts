@@ -1,4 +1,5 @@
 import { existsSync } from 'node:fs';
+import type { Server } from 'node:http';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Settings } from '../config/settings';
@@ -13,6 +14,7 @@ const STOP_WITHIN_MS = 4500;
 export async function serveUntilStopped(
   settings: Settings,
   webFolder: string,
+  listener?: Server,
 ): Promise<RunningServer> {
   if (!existsSync(join(webFolder, 'index.html'))) {
     throw new Error('The web app is not built yet. Run `npm run build` first.');
@@ -22,7 +24,7 @@ export async function serveUntilStopped(
     const lock = lockForServing(database.file);
     process.on('exit', () => lock.close());
   }
-  const server = await startServer(settings, { webFolder });
+  const server = await startServer(settings, { webFolder, listener });
   async function stop(): Promise<never> {
     // A silent database never lets go. All that was answered is committed, so leaving loses nothing.
     await Promise.race([server.close(), sleep(STOP_WITHIN_MS)]);

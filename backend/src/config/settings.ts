@@ -1,5 +1,5 @@
 import { isAbsolute, join } from 'node:path';
-import type { OperatorDetails } from '@aile-panosu/core';
+import { HOME_PORT, type OperatorDetails } from '@aile-panosu/core';
 import envPaths from 'env-paths';
 import type { LevelWithSilent } from 'pino';
 import { z } from 'zod';
@@ -23,6 +23,8 @@ export interface Settings {
 
 export const USER_FOLDERS = envPaths('aile-panosu', { suffix: '' });
 
+export const EVERY_ADDRESS = '0.0.0.0';
+
 export function isLoopback(host: string): boolean {
   return /^(localhost|::1|\[::1\]|127(\.\d{1,3}){3})$/i.test(host);
 }
@@ -33,9 +35,11 @@ function isSafeOrigin(address: string): boolean {
   return url.protocol === 'https:' || (url.protocol === 'http:' && isLoopback(url.hostname));
 }
 
+const port = z.coerce.number().int().min(0);
+
 const FIELDS = {
   HOST: z.string().default('127.0.0.1').describe('address to listen on (127.0.0.1)'),
-  PORT: z.coerce.number().int().min(0).max(65_535).default(3000).describe('port (3000)'),
+  PORT: port.max(65_535).default(3000).describe(`port (3000; ${HOME_PORT} with \`home\`)`),
   TLS_CERT: z.string().optional().describe('PEM file with the certificate chain, for HTTPS'),
   TLS_KEY: z.string().optional().describe('PEM file with its private key'),
   TRUST_PROXY: z.coerce
@@ -93,8 +97,9 @@ const always = (name: keyof typeof FIELDS, message: string): z.core.$ZodCustomPa
   when: () => true,
 });
 
-const environmentSchema = z
-  .object(FIELDS)
+const fieldsSchema = z.object(FIELDS);
+
+const environmentSchema = fieldsSchema
   .refine(
     ({ TLS_CERT, TLS_KEY }) => !TLS_CERT === !TLS_KEY,
     always('TLS_CERT', 'Set both TLS_CERT and TLS_KEY, or neither'),
@@ -107,6 +112,25 @@ const environmentSchema = z
     ),
   );
 
+const notForHome = z
+  .never('`home` has its own certificate and address. Remove this setting, or leave out `home`')
+  .optional();
+
+const homeSchema = fieldsSchema.extend({
+  HOST: z.ipv4('With `home`, must be an IPv4 address of this computer').default(EVERY_ADDRESS),
+  // The guide takes the next port.
+  PORT: port.max(65_534).default(HOME_PORT),
+  MAX_FAMILIES: FIELDS.MAX_FAMILIES.default(1),
+  TLS_CERT: notForHome,
+  TLS_KEY: notForHome,
+  PUBLIC_URL: notForHome,
+  TRUST_PROXY: FIELDS.TRUST_PROXY.refine((hops) => hops === 0, '`home` stands behind no proxy'),
+});
+
+const SCHEMAS = { standard: environmentSchema, home: homeSchema };
+
+export type ServingMode = keyof typeof SCHEMAS;
+
 export function isSettingName(name: string): boolean {
   return Object.hasOwn(FIELDS, name);
 }
@@ -116,11 +140,14 @@ export function describeSettings(): string[] {
 }
 
 /** Throws one error that lists every bad setting. An empty value counts as not set. */
-export function readSettings(environment: Record<string, string | undefined>): Settings {
+export function readSettings(
+  environment: Record<string, string | undefined>,
+  mode: ServingMode = 'standard',
+): Settings {
   const given = Object.entries(environment).map(
     ([name, value]) => [name, value?.trim() || undefined] as const,
   );
-  const { data, error } = environmentSchema.safeParse(Object.fromEntries(given));
+  const { data, error } = SCHEMAS[mode].safeParse(Object.fromEntries(given));
   if (error) {
     const lines = error.issues.map(({ path, message }) => `  ${path.join('.')}: ${message}`);
     throw new Error(['These settings need a change:', ...lines].join('\n'));

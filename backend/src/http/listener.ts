@@ -1,10 +1,11 @@
 import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
 import { createServer, type Server } from 'node:http';
-import { createServer as createTlsServer } from 'node:https';
+import { Server as TlsServer } from 'node:https';
 import { isIPv6, type AddressInfo } from 'node:net';
 import type { Duplex } from 'node:stream';
 import { setTimeout as sleep } from 'node:timers/promises';
+import type { SecureContextOptions } from 'node:tls';
 import type { Settings } from '../config/settings';
 import { EXPRESS_MESSAGES } from './httpMessages';
 
@@ -16,14 +17,14 @@ const KEEP_ALIVE_MS = 65_000;
 const BACKLOG = 4096;
 const OPTIONS = { ...EXPRESS_MESSAGES, keepAliveTimeout: KEEP_ALIVE_MS };
 
+export function createTlsListener(certificate: SecureContextOptions): TlsServer {
+  return new TlsServer({ ...OPTIONS, ...certificate });
+}
+
 export function createListener({ tls }: Settings): Server {
   if (!tls) return createServer(OPTIONS);
   try {
-    return createTlsServer({
-      ...OPTIONS,
-      cert: readFileSync(tls.certFile),
-      key: readFileSync(tls.keyFile),
-    });
+    return createTlsListener({ cert: readFileSync(tls.certFile), key: readFileSync(tls.keyFile) });
   } catch (cause) {
     const { message } = cause as Error;
     throw new Error(`TLS_CERT and TLS_KEY must be a PEM certificate and its key: ${message}`, {
@@ -32,8 +33,13 @@ export function createListener({ tls }: Settings): Server {
   }
 }
 
+export const portOf = (server: Server): number => (server.address() as AddressInfo).port;
+
 /** Returns the served address. */
-export async function listen(server: Server, { host, port, tls }: Settings): Promise<string> {
+export async function listen(
+  server: Server,
+  { host, port }: Pick<Settings, 'host' | 'port'>,
+): Promise<string> {
   await once(server.listen(port, host, BACKLOG), 'listening').catch(
     (cause: NodeJS.ErrnoException) => {
       const message =
@@ -44,7 +50,7 @@ export async function listen(server: Server, { host, port, tls }: Settings): Pro
     },
   );
   const address = isIPv6(host) ? `[${host}]` : host;
-  return `${tls ? 'https' : 'http'}://${address}:${(server.address() as AddressInfo).port}`;
+  return `${server instanceof TlsServer ? 'https' : 'http'}://${address}:${portOf(server)}`;
 }
 
 /** Returns the function that cuts the WebSockets that are open at that moment. */

@@ -1,4 +1,5 @@
 import { relative } from 'node:path';
+import { isHomeNetworkHost } from '@aile-panosu/core';
 import express, { type Request, type RequestHandler } from 'express';
 import servePrecompressed from 'express-static-gzip';
 import helmet from 'helmet';
@@ -6,7 +7,7 @@ import { isLoopback } from '../config/settings';
 import { notFound } from './errors';
 
 /** Expo puts a hash of the content into the name of each script, font and picture. */
-const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/;
+export const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/;
 
 /** Packed files all have one date, so the pages of two releases would look alike to a cache. */
 const NO_VALIDATORS = { etag: false, lastModified: false };
@@ -32,9 +33,11 @@ const confinePage = helmet({
 /** The operator's other subdomains are not ours to decide for. */
 const insistOnHttps = helmet.strictTransportSecurity({ includeSubDomains: false });
 
+/** On localhost HSTS would bind every other program, and at home it would shut out the guide. */
+const isPublicHost = (host: string): boolean => !isLoopback(host) && !isHomeNetworkHost(host);
+
 export const securityHeaders: RequestHandler = (request, response, next) => {
-  // On localhost, HSTS would bind every other program on this computer too.
-  const isPublicHttps = request.secure && !isLoopback(request.hostname);
+  const isPublicHttps = request.secure && isPublicHost(request.hostname);
   confinePage(request, response, () =>
     isPublicHttps ? insistOnHttps(request, response, next) : next(),
   );
