@@ -55,7 +55,7 @@ test.describe('on a server with a public address', () => {
     await button(phone, 'Paylaş').click();
     await expect(text(phone, 'Davet kopyalandı.')).toBeVisible();
     const copied = await phone.evaluate(() => navigator.clipboard.readText());
-    expect(copied).toContain(`https://pano.example.com/katil/${code}`);
+    expect(copied).toContain(`https://pano.example.com/katil#${code}`);
 
     await phone.evaluate(() => void (navigator.share = async ({ text }) => (window.shared = text)));
     await button(phone, 'Paylaş').click();
@@ -138,7 +138,7 @@ test('each way in which joining fails says why, and keeps what was typed', async
 
 test('a link fills in the code, through sign-up and restarts', async ({ world }) => {
   const { inviteCode } = (await world.founder()).family;
-  const phone = await world.openPhone(`/katil/${inviteCode}`);
+  const phone = await world.openPhone(`/katil#${inviteCode}`);
   await expect(button(phone, 'Uygulamada aç')).toBeVisible();
   await expectAccessible(phone);
 
@@ -165,7 +165,9 @@ test('"Uygulamada aç" hands the code to the phone app', async ({ world }) => {
   await browser.send('Page.enable');
   const asked = new Promise((resolve) => browser.once('Page.frameRequestedNavigation', resolve));
   await button(phone, 'Uygulamada aç').click({ noWaitAfter: true });
-  expect(await asked).toMatchObject({ url: 'ailepanosu://katil/FAMILY-ABCD2345' });
+  expect(await asked).toMatchObject({
+    url: `ailepanosu://katil/FAMILY-ABCD2345?sunucu=${new URL(phone.url()).origin}`,
+  });
 });
 
 test('a link opened in child mode is answered only once the parent is back', async ({ world }) => {

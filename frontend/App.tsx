@@ -12,6 +12,7 @@ import { AppErrorBoundary } from './src/components/feedback/AppErrorBoundary';
 import { ConfirmationSheet } from './src/components/feedback/ConfirmationSheet';
 import { GestureRoot } from './src/components/layout/GestureRoot';
 import { AppNavigator } from './src/navigation/AppNavigator';
+import { ServerGate } from './src/navigation/ServerGate';
 import { restoreChildMode } from './src/services/childMode';
 import { followInviteLinks } from './src/services/inviteLinks';
 import { initApp } from './src/services/lifecycle';
@@ -54,7 +55,13 @@ export function App(): ReactElement {
       <SafeAreaProvider>
         <PaletteContext value={palette}>
           <StatusBar style="auto" />
-          <AppErrorBoundary>{isOpen && <AppNavigator />}</AppErrorBoundary>
+          <AppErrorBoundary>
+            {isOpen && (
+              <ServerGate>
+                <AppNavigator />
+              </ServerGate>
+            )}
+          </AppErrorBoundary>
           <ConfirmationSheet />
         </PaletteContext>
       </SafeAreaProvider>

@@ -1,3 +1,4 @@
+import { parseServerAddress } from './serverAddress';
 import { foldCase, normalizeText } from './turkish';
 
 export const INVITE_PREFIX = 'FAMILY-';
@@ -12,6 +13,8 @@ const END = '(?![a-z0-9çğöşü])';
 const EXACT_CODE = new RegExp(`^[\\s\\S]*family-${HALF}${HALF}${END}`);
 const TYPED_CODE = new RegExp(`family${GAP}${HALF}${GAP}${HALF}${END}`);
 const BARE_CODE = new RegExp(`^(?!family)${HALF}${GAP}${HALF}$`);
+/** Chat apps add a query of their own before the `#`. */
+const CODE_IN_LINK = /\/katil(?:\/?(?:\?[^#\s]*)?#|\/)([^/?#]+)/;
 
 /** Finds the code in whatever was typed or pasted, a whole share message included. */
 export function parseInviteCode(text: string): string | null {
@@ -21,7 +24,15 @@ export function parseInviteCode(text: string): string | null {
   return match && INVITE_PREFIX + match.slice(1).join('').toUpperCase();
 }
 
-/** `base` is the server's public address, or the app's own `ailepanosu://`. */
-export function inviteLinkOf(base: string, code: string): string {
-  return `${base.endsWith('/') ? base : `${base}/`}katil/${code}`;
+/** A browser sends nothing after the `#`, so no proxy can log the code. */
+export const inviteLinkOf = (server: string, code: string): string => `${server}/katil#${code}`;
+
+/** Opens the phone app. It never leaves the phone, so its code stands where every release looks. */
+export const appLinkOf = (server: string, code: string): string =>
+  `ailepanosu://katil/${code}?sunucu=${server}`;
+
+/** Reads both kinds of link, and those with the code in their path. */
+export function parseInviteLink(link: string): { code: string; server: string | null } | null {
+  const code = parseInviteCode(CODE_IN_LINK.exec(foldCase(link))?.[1] ?? '');
+  return code === null ? null : { code, server: parseServerAddress(link) };
 }

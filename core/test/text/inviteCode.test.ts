@@ -1,6 +1,12 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { INVITE_ALPHABET, inviteLinkOf, parseInviteCode } from '../../src';
+import {
+  appLinkOf,
+  INVITE_ALPHABET,
+  inviteLinkOf,
+  parseInviteCode,
+  parseInviteLink,
+} from '../../src';
 import { forAll } from '../samples';
 
 const CODE = 'FAMILY-ABCD2345';
@@ -53,18 +59,30 @@ test('any code survives either keyboard and either kind of link', () => {
       code.toLocaleLowerCase('tr'),
       code.toLowerCase().toLocaleUpperCase('tr'),
       inviteLinkOf('https://pano.example', code),
-      inviteLinkOf('ailepanosu://', code),
+      appLinkOf('https://pano.example', code),
     ];
     for (const form of forms) expect(parseInviteCode(form)).toBe(code);
   });
 });
 
+test('a browser sends no part of a link’s code to the server', () => {
+  const { pathname, search, hash } = new URL(inviteLinkOf('https://pano.example', CODE));
+  expect([pathname + search, hash]).toEqual(['/katil', `#${CODE}`]);
+});
+
 test.each([
-  ['https://pano.example', 'https://pano.example/katil/FAMILY-ABCD2345'],
-  ['https://pano.example/', 'https://pano.example/katil/FAMILY-ABCD2345'],
-  ['ailepanosu://', 'ailepanosu://katil/FAMILY-ABCD2345'],
-])('the link at %s is %s', (base, link) => {
-  expect(inviteLinkOf(base, CODE)).toBe(link);
+  [inviteLinkOf('https://family-calendar.example', CODE), 'https://family-calendar.example'],
+  [appLinkOf('https://family-calendar.example:8443', CODE), 'https://family-calendar.example:8443'],
+  ['HTTPS://PANO.EXAMPLE/KATİL/#FAMİLY-ABCD2345', 'https://pano.example'],
+  ['https://pano.example/katil/FAMILY-ABCD2345', 'https://pano.example'],
+  ['ailepanosu://katil/FAMILY-ABCD2345', null],
+  ['/katil?from=chat#FAMILY-ABCD2345', null],
+])('the link %s has the code, and the server %s', (link, server) => {
+  expect(parseInviteLink(link)).toEqual({ code: CODE, server });
+});
+
+test('an address that looks like a code is no invitation', () => {
+  expect(parseInviteLink('https://family-calendar.example/pano')).toBeNull();
 });
 
 test('new codes use no character that is read as another', () => {

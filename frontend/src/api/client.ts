@@ -6,7 +6,7 @@ import {
   type ChangeSet,
 } from '@aile-panosu/core';
 import axios from 'axios';
-import { serverAddress, serverAddressProblem } from '../config/server';
+import { isSafeAddress } from '../config/server';
 import { decodeChangeSet, decodeResponse, isApiResponse } from './decode';
 import { NoReplyError, RequestError, hasErrorCode } from './requestError';
 
@@ -16,6 +16,7 @@ type Method = 'GET' | 'POST' | 'PUT' | 'DELETE';
 
 /** What the client needs from the rest of the app, which it may not import. */
 interface ClientHooks {
+  serverAddress: () => string | null;
   token: () => string | null;
   hasNetwork: () => boolean;
   onContact: (hasReachedServer: boolean) => void;
@@ -32,13 +33,15 @@ export function configureClient(appHooks: ClientHooks): void {
   hooks = appHooks;
 }
 
-const http = axios.create({
-  baseURL: serverAddress,
+export const http = axios.create({
   headers: { [API_VERSION_HEADER]: API_VERSION },
   timeout: REQUEST_TIMEOUT_MS,
   transitional: { clarifyTimeoutError: true },
   validateStatus: () => true,
 });
+
+export const isTimeout = (error: unknown): boolean =>
+  axios.isAxiosError(error) && error.code === 'ETIMEDOUT';
 
 export async function publicRequest<Data>(
   method: Method,
@@ -46,18 +49,22 @@ export async function publicRequest<Data>(
   data?: object,
   headers?: Record<string, string>,
 ): Promise<Data> {
-  if (serverAddressProblem || hooks?.hasNetwork() === false) throw new RequestError('offline');
+  const baseURL = hooks?.serverAddress() ?? null;
+  if (!isSafeAddress(baseURL)) throw new RequestError('offline');
+  const hadNetwork = hooks?.hasNetwork();
   const {
     status,
     data: body,
     headers: replyHeaders,
   } = await http
-    .request<ApiResponse<Data> | null>({ method, url, data, headers })
+    .request<ApiResponse<Data> | null>({ baseURL, method, url, data, headers })
     .catch((error: unknown) => {
       hooks?.onContact(false);
-      const isTimeout = axios.isAxiosError(error) && error.code === 'ETIMEDOUT';
-      throw new NoReplyError(isTimeout ? 'timeout' : 'offline');
+      if (isTimeout(error)) throw new NoReplyError('timeout');
+      throw hadNetwork ? new NoReplyError('offline') : new RequestError('offline');
     });
+  // A sign-in that comes late from the server before must not be used on this one.
+  if (hooks?.serverAddress() !== baseURL) throw new RequestError('offline');
   const isFromServer = isApiResponse(body);
   hooks?.onContact(isFromServer);
   if (isFromServer) hooks?.onVersionCheck(status === ERROR_STATUS.app_outdated);

@@ -1,5 +1,4 @@
 import { API_VERSION, type LiveMessage } from '@aile-panosu/core';
-import { serverAddress } from '../config/server';
 import { REQUEST_TIMEOUT_MS } from './client';
 import { decodeLiveMessage } from './decode';
 
@@ -10,7 +9,11 @@ interface LiveListener {
 }
 
 /** Opens `/live` and signs in. After the returned function is called, the listener hears nothing. */
-export function openLiveSocket(token: string, { onMessage, onClose }: LiveListener): () => void {
+export function openLiveSocket(
+  serverAddress: string,
+  token: string,
+  { onMessage, onClose }: LiveListener,
+): () => void {
   const socket = new WebSocket(`${serverAddress.replace(/^http/i, 'ws')}/live`);
 
   function disconnect(): void {

@@ -5,16 +5,12 @@ const LOOPBACK = /^http:\/\/(localhost|127(\.\d{1,3}){3}|\[::1\])(:\d+)?(\/|$)/i
 // Expo fills this in at build time, and only where it is spelled out like this.
 const configured = process.env.EXPO_PUBLIC_API_URL;
 
-export const serverAddress = (configured?.trim() || pageOrigin || '').replace(/\/+$/, '');
+/** The only server of this build or page. Without one, the parent chooses. */
+export const builtInAddress = (configured?.trim() || pageOrigin)?.replace(/\/+$/, '') ?? null;
 
-function findProblem(): 'missing' | 'not_https' | null {
-  if (serverAddress === '') return 'missing';
-  if (/^https:\/\//i.test(serverAddress)) return null;
-  const allowsPlainHttp = __DEV__
-    ? /^http:\/\//i.test(serverAddress)
-    : pageOrigin !== null && LOOPBACK.test(serverAddress);
-  return allowsPlainHttp ? null : 'not_https';
+/** The app makes no call to any other. */
+export function isSafeAddress(address: string | null): address is string {
+  if (address === null) return false;
+  if (/^https:\/\//i.test(address)) return true;
+  return __DEV__ ? /^http:\/\//i.test(address) : pageOrigin !== null && LOOPBACK.test(address);
 }
-
-/** While there is one, the app makes no call at all. */
-export const serverAddressProblem = findProblem();

@@ -1,7 +1,5 @@
 import type { ReactElement } from 'react';
-import { serverAddressProblem } from '../config/server';
 import { ChildModeScreen } from '../screens/childMode/ChildModeScreen';
-import { ServerAddressScreen } from '../screens/welcome/ServerAddressScreen';
 import { useAccountStore } from '../store/accountStore';
 import { useChildModeStore } from '../store/childModeStore';
 import { useSetupStore } from '../store/setupStore';
@@ -15,7 +13,6 @@ export function AppNavigator(): ReactElement {
   const isCreatingFamily = useSetupStore((state) => state.isCreatingFamily);
   const isChildMode = useChildModeStore(({ childId }) => childId !== null);
 
-  if (serverAddressProblem) return <ServerAddressScreen problem={serverAddressProblem} />;
   if (!isSignedIn) return <SignedOutNavigator />;
   if (!hasFamily || isCreatingFamily) return <NoFamilyNavigator />;
   return isChildMode ? <ChildModeScreen /> : <ParentNavigator />;

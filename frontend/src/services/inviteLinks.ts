@@ -1,12 +1,12 @@
-import { parseInviteCode } from '@aile-panosu/core';
+import { parseInviteLink } from '@aile-panosu/core';
 import { persistStore } from '../storage/persistStore';
 import { useAccountStore } from '../store/accountStore';
 import { dropInvitation, useInvitationStore } from '../store/invitationStore';
 import { watchLinks } from './device/links';
 
 function takeLink(link: string): void {
-  const code = parseInviteCode(/\/katil\/([^/?#]+)/i.exec(link)?.[1] ?? '');
-  if (code) useInvitationStore.setState({ code });
+  const invitation = parseInviteLink(link);
+  if (invitation) useInvitationStore.setState(invitation);
 }
 
 /** Resolves once the link that opened the app, or one from before a restart, is in the store. */

@@ -2,6 +2,7 @@ import { configureClient } from '../api/client';
 import { useAccountStore } from '../store/accountStore';
 import { setServerReachable, useConnectionStore } from '../store/connectionStore';
 import { useFamilyStore } from '../store/familyStore';
+import { serverAddress } from '../store/serverStore';
 import { advanceClock, runClock } from './clock';
 import { watchForeground } from './device/foreground';
 import { eraseSharedFiles } from './device/jsonFile';
@@ -63,6 +64,7 @@ function startBackgroundWork(): void {
 
 async function open(): Promise<void> {
   configureClient({
+    serverAddress,
     token: () => useAccountStore.getState().token,
     hasNetwork: () => useConnectionStore.getState().hasNetwork,
     onContact: setServerReachable,

@@ -1,12 +1,19 @@
 import type { OwnParent, Session } from '@aile-panosu/core';
 import { getMe } from '../api/account';
 import { ignoreRequestError } from '../api/requestError';
+import { builtInAddress } from '../config/server';
 import { translate } from '../locales/i18n';
-import { eraseSession, readSession, writeSession } from '../storage/storedSession';
+import {
+  eraseSession,
+  readChosenServer,
+  readSession,
+  writeSession,
+} from '../storage/storedSession';
 import { useAccountStore } from '../store/accountStore';
 import { dismissConfirmation } from '../store/confirmationStore';
 import { restoreErasureState, setErasureUnanswered, useErasureStore } from '../store/erasureStore';
 import { useFamilyStore } from '../store/familyStore';
+import { serverAddress, useServerStore } from '../store/serverStore';
 import { showToast } from '../store/toastStore';
 import { eraseSharedFiles } from './device/jsonFile';
 import { oneAtATime } from './oneAtATime';
@@ -17,7 +24,8 @@ import { clearServerQueries } from './sync/serverQueries';
 
 const saveSession = oneAtATime(() => {
   const { token, parent } = useAccountStore.getState();
-  return token && parent ? writeSession({ token, parent }) : eraseSession();
+  const issuer = serverAddress();
+  return token && parent && issuer ? writeSession({ token, parent }, issuer) : eraseSession();
 });
 
 async function forgetFamily(): Promise<void> {
@@ -28,10 +36,19 @@ async function forgetFamily(): Promise<void> {
   eraseSharedFiles();
 }
 
+/** A token goes only to its issuer, so a build for another server starts signed out. */
 export async function restoreSession(): Promise<void> {
-  const [stored] = await Promise.all([readSession(), restoreErasureState()]);
-  if (stored) useAccountStore.setState(stored);
-  else await eraseSession();
+  const [stored, chosen] = await Promise.all([
+    readSession(),
+    readChosenServer(),
+    restoreErasureState(),
+  ]);
+  const address = builtInAddress ?? stored?.issuer ?? chosen;
+  useServerStore.setState({ address });
+  if (stored && address && address === (stored.issuer ?? builtInAddress))
+    useAccountStore.setState({ token: stored.token, parent: stored.parent });
+  // This erases a sign-in that does not count, and adds the issuer to one that lacks it.
+  if (stored?.issuer !== address) await saveSession().catch(console.warn);
 }
 
 export async function startSession({ token, parent }: Session): Promise<void> {

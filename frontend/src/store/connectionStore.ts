@@ -1,9 +1,9 @@
 import { create } from 'zustand';
 
 interface ConnectionState {
-  /** False while the system says that there is no network. Calls then fail at once. */
+  /** The system's word, which can be wrong. It stops no call, and any answer overrules it. */
   hasNetwork: boolean;
-  /** There is a network, and the last call reached the server. */
+  /** The last call reached the server, or the system has since found a network. */
   isOnline: boolean;
   /** The live socket is signed in. */
   isLive: boolean;
@@ -19,5 +19,8 @@ export const useConnectionStore = create<ConnectionState>(() => ({
 }));
 
 export function setServerReachable(hasReachedServer: boolean): void {
-  useConnectionStore.setState(({ hasNetwork }) => ({ isOnline: hasNetwork && hasReachedServer }));
+  useConnectionStore.setState(({ hasNetwork }) => ({
+    hasNetwork: hasNetwork || hasReachedServer,
+    isOnline: hasReachedServer,
+  }));
 }

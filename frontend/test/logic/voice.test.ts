@@ -28,7 +28,7 @@ const stringsOf = (file) => stringsIn(JSON.parse(read(file)), [file]);
 const wholeFile = (file) => ({ key: file, text: read(file) });
 
 const localeTexts = filesIn(['frontend/src/locales'], /\.json$/).flatMap(translationsOf);
-const contentTexts = filesIn(['frontend/src/content'], /\.json$/).flatMap(stringsOf);
+const contentTexts = filesIn(['frontend/src/content', 'backend/src'], /\.json$/).flatMap(stringsOf);
 const sources = filesIn(['frontend/src', 'backend/src', 'core/src'], /\.tsx?$/).map(wholeFile);
 const pages = filesIn(['frontend/public'], /\.(html|css|js|json|webmanifest|txt)$/).map(wholeFile);
 const appSettings = ['frontend/app.json'].filter(exists).flatMap(stringsOf);

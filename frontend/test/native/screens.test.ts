@@ -88,7 +88,7 @@ test('Settings leads to its pages and sheets', async () => {
 test('the system’s share sheet gets the invitation link', async () => {
   await tap('Ayarlar', 'tab');
   await tap('Paylaş');
-  const link = `${parent.url}/katil/${parent.family.inviteCode}`;
+  const link = `${parent.url}/katil#${parent.family.inviteCode}`;
   expect(device.shareSheet).toHaveBeenCalledWith(expect.stringContaining(link));
 });
 

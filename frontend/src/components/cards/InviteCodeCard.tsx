@@ -1,15 +1,16 @@
 import { inviteLinkOf } from '@aile-panosu/core';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { serverAddress } from '../../config/server';
 import { useServerInfo } from '../../hooks/data';
 import { shareText } from '../../services/device/shareText';
+import { isHomeServer, serverAddress } from '../../store/serverStore';
 import { showToast } from '../../store/toastStore';
 import { radii, space, themedStyles } from '../../theme';
 import { PillButton } from '../buttons/PillButton';
 import { Row } from '../layout/Stack';
 import { AppText } from '../text/AppText';
 import { Panel } from './Panel';
+import { QrCode } from './QrCode';
 
 interface Props {
   code: string;
@@ -28,10 +29,10 @@ export function InviteCodeCard({
   const { t } = useTranslation();
   const styles = useStyles();
   // Offline, the address by which this phone knows the server is the best that there is.
-  const base = useServerInfo().data?.publicUrl ?? serverAddress;
+  const link = inviteLinkOf(useServerInfo().data?.publicUrl ?? serverAddress() ?? '', code);
 
   async function share(): Promise<void> {
-    const message = t('setup.code.message', { code, link: inviteLinkOf(base, code) });
+    const message = t('setup.code.message', { code, link });
     try {
       if ((await shareText(message)) === 'copied') showToast(t('setup.code.copied'));
     } catch {
@@ -48,6 +49,14 @@ export function InviteCodeCard({
       <AppText variant="small" tone="muted">
         {explanation}
       </AppText>
+      {canShare && (
+        <>
+          <QrCode text={link} label={t('setup.code.qr')} />
+          <AppText variant="small" tone="muted" centered>
+            {t(isHomeServer() ? 'setup.code.scanAtHome' : 'setup.code.scan')}
+          </AppText>
+        </>
+      )}
       <Row gap="sm" wrap>
         {canShare && (
           <PillButton grow icon="share-social" label={t('setup.code.share')} onPress={share} />

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { openInPhoneApp } from '../../services/device/links';
-import { useInvitationStore } from '../../store/invitationStore';
+import { useInvitation } from '../../store/invitationStore';
 import { PillButton } from '../buttons/PillButton';
 import { Callout } from './Callout';
 
 /** Shows only after an invitation link was opened. */
 export function WaitingInvitation({ text }: { text: string }): ReactElement | null {
   const { t } = useTranslation();
-  const code = useInvitationStore((state) => state.code);
+  const { code } = useInvitation();
   if (code === null) return null;
   return (
     <Callout icon="mail-open" text={text}>

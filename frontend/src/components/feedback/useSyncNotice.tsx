@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConnectionStore } from '../../store/connectionStore';
 import { useQueueStore } from '../../store/queueStore';
+import { isHomeServer } from '../../store/serverStore';
 import { Callout } from './Callout';
 import { UpdatePrompt } from './UpdatePrompt';
 
@@ -14,7 +15,13 @@ export function useSyncNotice(): ReactElement | null {
   const isOnline = useConnectionStore((state) => state.isOnline);
   const isOutdated = useConnectionStore((state) => state.isOutdated);
   const marks = useQueueStore((queue) => (queue.isStalled ? queue.marks.length : 0));
-  if (!isOnline) return <Callout icon="cloud-offline" text={t('board.offline')} />;
+  if (!isOnline)
+    return (
+      <Callout
+        icon="cloud-offline"
+        text={t(isHomeServer() ? 'board.awayFromHome' : 'board.offline')}
+      />
+    );
   if (isOutdated) return <UpdatePrompt />;
   return marks > 0 ? <Callout icon="cloud-upload" text={t('board.unsent', { marks })} /> : null;
 }

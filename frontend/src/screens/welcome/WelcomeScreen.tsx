@@ -16,6 +16,7 @@ import { useSubmitForm } from '../../hooks/useSubmitForm';
 import { signIn, signUp } from '../../services/account';
 import { useErasureStore } from '../../store/erasureStore';
 import { useSetupStore } from '../../store/setupStore';
+import { ChosenServer } from './components/ChosenServer';
 
 export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation();
@@ -56,6 +57,7 @@ export function WelcomeScreen(): ReactElement {
         />
         <ActionButton label={t(isNew ? 'welcome.signUp' : 'welcome.signIn')} action={submit} />
       </Panel>
+      <ChosenServer />
       <Row gap="none" wrap centered>
         {!isNew && (
           <PillButton

@@ -2,11 +2,12 @@ import { LIVE_CLOSE_CODES, type LiveMessage } from '@aile-panosu/core';
 import { ensureInstances } from '../../api/instances';
 import { openLiveSocket } from '../../api/live';
 import { ignoreRequestError } from '../../api/requestError';
-import { serverAddressProblem } from '../../config/server';
+import { isSafeAddress } from '../../config/server';
 import { useAccountStore } from '../../store/accountStore';
 import { useClockStore } from '../../store/clockStore';
 import { setServerReachable, useConnectionStore } from '../../store/connectionStore';
 import { useFamilyStore } from '../../store/familyStore';
+import { serverAddress } from '../../store/serverStore';
 import { refreshOwnParent } from '../session';
 import { createBackoff } from './backoff';
 import { applyChanges, syncFamily, trySync } from './changes';
@@ -43,7 +44,9 @@ function onClose(code?: number): void {
 
 function connect(): void {
   const { token } = useAccountStore.getState();
-  if (token) disconnect = openLiveSocket(token, { onMessage, onClose });
+  const address = serverAddress();
+  if (token && isSafeAddress(address))
+    disconnect = openLiveSocket(address, token, { onMessage, onClose });
 }
 
 function startPolling(): void {
@@ -72,16 +75,14 @@ export function followMidnight(): void {
   setTimeout(() => isDayUnopened() && ensureToday(), Math.random() * MIDNIGHT_SPREAD_MS);
 }
 
-/** Drops the socket and the poll, and starts afresh if there is a family and a network. */
+/** Drops the socket and the poll, and starts afresh if there is a family. */
 export function reconnect(): void {
   disconnect?.();
   backoff.reset();
   clearInterval(pollTimer);
   useConnectionStore.setState({ isLive: false });
 
-  const { parent } = useAccountStore.getState();
-  if (serverAddressProblem || !parent?.familyId || !useConnectionStore.getState().hasNetwork)
-    return;
+  if (!useAccountStore.getState().parent?.familyId) return;
   trySendQueue();
   ensureToday();
   connect();

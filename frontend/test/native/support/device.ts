@@ -7,6 +7,7 @@ const mockDevice = {
   events: new EventEmitter().setMaxListeners(0),
   keychain: new Map(),
   fonts: new Set(),
+  sockets: [],
   notifications: new Map(),
   notificationPermission: { granted: false, canAskAgain: true },
   /** The link with which the system started the app. */
@@ -54,7 +55,7 @@ Object.assign(NativeModules, {
 
 globalThis.WebSocket = class extends require('ws') {
   // A phone's socket throws nothing for an error that nobody listens to.
-  ignoresErrors = this.on('error', () => {});
+  ignoresErrors = mockDevice.sockets.push(this.on('error', () => {}));
 };
 
 jest.mock('react-native-gesture-handler', () => ({ GestureHandlerRootView: 'GestureRoot' }));

@@ -32,6 +32,6 @@ for (const name of ['setTimeout', 'setInterval']) {
 }
 
 afterAll(() => {
-  device.setNetwork(false);
   hasEnded = true;
+  device.sockets.forEach((socket) => socket.removeAllListeners('close').terminate());
 });

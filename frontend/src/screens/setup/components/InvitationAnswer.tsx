@@ -13,7 +13,7 @@ import { joinFamily } from '../../../services/account';
 import { refreshOwnParent } from '../../../services/session';
 import { useAccountStore } from '../../../store/accountStore';
 import { useFamilyStore } from '../../../store/familyStore';
-import { dropInvitation, useInvitationStore } from '../../../store/invitationStore';
+import { dropInvitation, useInvitation, useInvitationStore } from '../../../store/invitationStore';
 import { showToast } from '../../../store/toastStore';
 
 async function declineInvitation(code: string, ownCode: string): Promise<void> {
@@ -28,7 +28,7 @@ async function declineInvitation(code: string, ownCode: string): Promise<void> {
 
 /** For the screens of a parent with a family. A link opened in child mode waits for them. */
 export function InvitationAnswer(): ReactElement | null {
-  const code = useInvitationStore((state) => state.code);
+  const { code } = useInvitation();
   const family = useFamily();
   const ownCode = family?.inviteCode;
   const isEmpty = useFamilyStore(({ cache }) => cache !== null && isEmptyFamily(cache.lists));

@@ -10,12 +10,12 @@ import { FamilyNameField, OwnNameField } from '../../../components/fields/Family
 import { useActionOfTab } from '../../../hooks/useActionOfTab';
 import { useSubmitForm } from '../../../hooks/useSubmitForm';
 import { createFamilyAndShowCode, joinWithTypedCode } from '../../../services/familySetup';
-import { useInvitationStore } from '../../../store/invitationStore';
+import { useInvitation } from '../../../store/invitationStore';
 
 /** One form for both ways, so that switching between them keeps what was typed. */
 export function SetupForm({ onCreated }: { onCreated: (family: Family) => void }): ReactElement {
   const { t } = useTranslation();
-  const invited = useInvitationStore((state) => state.code);
+  const invited = useInvitation().code;
   const { control, setValue, ...form } = useSubmitForm(
     { isJoining: invited !== null, name: '', code: invited ?? '', displayName: '' },
     ({ isJoining, name, code, displayName }) =>

@@ -13,6 +13,7 @@ const APP_MODULES = [
   'services/family',
   'services/rewardRequests',
   'services/marks',
+  'services/serverChoice',
   'services/reminders/settings',
   'api/children',
   'api/goals',
@@ -100,6 +101,7 @@ export function createPhone(serverUrl, traits = {}) {
     onStored: () => {},
     notifier: createMemoryNotifier(),
     offeredFiles: [],
+    builtInAddress: serverUrl,
     hasNetwork: true,
     clockErrorMs: 0,
     timeZone: 'Europe/Istanbul',
@@ -111,14 +113,20 @@ export function createPhone(serverUrl, traits = {}) {
     async start(prepareWire = () => {}) {
       phone.kill();
       const run = (phone.run = { hasEnded: false });
-      phone.wire = createWire(serverUrl);
+      phone.wire = createWire();
+      phone.wire.isCut = !phone.hasNetwork;
       prepareWire(phone.wire);
 
       vi.resetModules();
-      vi.stubEnv('EXPO_PUBLIC_API_URL', phone.wire.address);
+      vi.stubEnv('EXPO_PUBLIC_API_URL', phone.builtInAddress);
       axios.defaults.adapter = phone.wire.adapter;
       const standIns = { ...storageStandIns(phone, run), ...deviceStandIns(phone, run) };
       for (const [path, standIn] of Object.entries(standIns)) vi.doMock(path, () => standIn);
+      const { path: wirePath } = phone.wire;
+      vi.doMock(`${SOURCE}/api/live`, async (importOriginal) => {
+        const { openLiveSocket } = await importOriginal();
+        return { openLiveSocket: (server, ...rest) => openLiveSocket(server + wirePath, ...rest) };
+      });
       vi.doMock('@aile-panosu/core', () => ({ ...core, ...phone.release }));
       phone.app = {};
       for (const path of APP_MODULES) Object.assign(phone.app, await import(`${SOURCE}/${path}`));
@@ -129,11 +137,12 @@ export function createPhone(serverUrl, traits = {}) {
     kill() {
       if (!phone.run) return;
       phone.run.hasEnded = true;
-      phone.run.onNetwork(false);
+      phone.wire.setCut(true);
     },
 
     async setNetwork(hasNetwork) {
       phone.hasNetwork = hasNetwork;
+      phone.wire.setCut(!hasNetwork);
       phone.run.onNetwork(hasNetwork);
       await settle();
     },

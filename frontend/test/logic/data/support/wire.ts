@@ -2,16 +2,18 @@ import axios from 'axios';
 import { WebSocket } from 'ws';
 
 const sendOverHttp = axios.getAdapter('http');
-const wiresByAddress = new Map();
+const wires = [];
 
 /** A real socket that obeys the wire of the phone that opened it. */
 export class WireSocket extends WebSocket {
   constructor(url) {
-    const wire = wiresByAddress.get(url.replace(/^ws/, 'http').replace(/\/live$/, ''));
-    super(`${wire.serverUrl}/live`);
+    const [, server, number] = url.match(/(.*)\/wire-(\d+)\/live$/);
+    const wire = wires[number];
+    super(`${server}/live`);
     this.wire = wire;
     wire.socketTries.push(Date.now());
     wire.sockets.add(this);
+    wire.gotToken.add(server.replace(/^ws/, 'http'));
     this.on('error', () => {});
     this.on('close', () => wire.sockets.delete(this));
     if (wire.isCut || wire.blocksSockets) this.terminate();
@@ -27,13 +29,15 @@ export class WireSocket extends WebSocket {
 }
 
 /** The network between one phone and the real server, with the faults that a test asks for. */
-export function createWire(serverUrl) {
+export function createWire() {
   const faults = [];
   const wire = {
-    serverUrl,
-    address: `${serverUrl}/wire-${wiresByAddress.size}`,
+    /** In a socket's address, it says whose socket that is. */
+    path: `/wire-${wires.length}`,
     /** Each call as `PUT /tasks/…`, with its body and the time at which it left. */
     calls: [],
+    /** The addresses that were sent a token. */
+    gotToken: new Set(),
     callsUnderWay: 0,
     sockets: new Set(),
     socketTries: [],
@@ -46,6 +50,11 @@ export function createWire(serverUrl) {
     callsTo: (start) => wire.calls.filter(({ line }) => line.startsWith(start)),
 
     dropSockets: () => wire.sockets.forEach((socket) => socket.terminate()),
+
+    setCut(isCut) {
+      wire.isCut = isCut;
+      if (isCut) wire.dropSockets();
+    },
 
     mend() {
       faults.length = 0;
@@ -72,10 +81,11 @@ export function createWire(serverUrl) {
       const line = `${config.method.toUpperCase()} ${config.url}`;
       const call = { line, body: config.data && JSON.parse(config.data), at: Date.now() };
       wire.calls.push(call);
+      if (config.headers.Authorization) wire.gotToken.add(config.baseURL);
       if (wire.isCut) throw new Error('server out of reach');
       const send = async () => {
         wire.callsUnderWay += 1;
-        const request = { ...config, baseURL: serverUrl, proxy: false, timeout: 0 };
+        const request = { ...config, proxy: false, timeout: 0 };
         const reply = await sendOverHttp(request).finally(() => (wire.callsUnderWay -= 1));
         call.wasAccepted = reply.status < 300;
         return reply;
@@ -84,7 +94,7 @@ export function createWire(serverUrl) {
       return index < 0 ? send() : faults.splice(index, 1)[0].handle(send);
     },
   };
-  wiresByAddress.set(wire.address, wire);
+  wires.push(wire);
   return wire;
 }
 
@@ -99,7 +109,6 @@ const roundTrip = (socket) =>
 
 /** Waits until nothing is on its way between any phone and the server. No time passes. */
 export async function settle() {
-  const wires = [...wiresByAddress.values()];
   const sockets = () => wires.flatMap((wire) => [...wire.sockets]);
   const isQuiet = () =>
     wires.every(({ callsUnderWay }) => callsUnderWay === 0) &&
