@@ -1,13 +1,13 @@
 # Untested: this image has never been built. See docs/hosting.md.
 
-FROM node:20-bookworm AS build
+FROM node:26-trixie AS build
 WORKDIR /source
 COPY . .
 RUN npm ci --ignore-scripts --no-audit --no-fund \
   && npm pack --pack-destination /tmp \
   && npm install --global --prefix /opt/aile-panosu --no-audit --no-fund /tmp/aile-panosu-*.tgz
 
-FROM node:20-bookworm-slim
+FROM node:26-trixie-slim
 COPY --from=build /opt/aile-panosu /opt/aile-panosu
 RUN install -d -o node -g node -m 700 /data
 USER node
