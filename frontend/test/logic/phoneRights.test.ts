@@ -2,6 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { HOME_HOST } from '@aile-panosu/core';
 import { beforeAll, expect, test } from 'vitest';
 
 const ROOT = join(import.meta.dirname, '../../..');
@@ -81,14 +82,38 @@ test('Android copies nothing to the cloud or to another phone', () => {
   }
 });
 
-test('iOS is asked for no access, and keeps the cache out of iCloud', () => {
+test('iOS is asked only for the home network, and keeps the cache out of iCloud', () => {
   const settings = generated('ios/AilePanosu/Info.plist');
-  expect(settings).not.toMatch(/UsageDescription|UIBackgroundModes/);
+  expect(matches(settings, /(\w+UsageDescription|UIBackgroundModes)/g)).toEqual([
+    'NSLocalNetworkUsageDescription',
+  ]);
   expect(settings).toContain('<key>RCTAsyncStorageExcludeFromBackup</key><true/>');
+});
+
+test('the iOS project has the scene life cycle, without which iOS 27 does not launch it', () => {
+  expect(generated('ios/AilePanosu/Info.plist')).toMatch(
+    /UIApplicationSceneManifest.*UISceneDelegateClassName/s,
+  );
+  expect(generated('ios/AilePanosu/AppDelegate.swift')).toContain('ExpoReactNativeFactoryProvider');
+});
+
+function networkRules(sourceSet) {
+  const [name] = matches(manifest(), /networkSecurityConfig="@xml\/(\w+)"/g);
+  return generated(`android/app/src/${sourceSet}/res/xml/${name}.xml`);
+}
+
+test('Android trusts a certificate of its user’s for the home server, and for no other', () => {
+  const [forAll, ...forDomains] = networkRules('main').split('<domain-config>');
+  expect(forAll).not.toContain('certificates');
+  expect(matches(forDomains.join(), /<domain .*?>(.*?)</g)).toEqual([HOME_HOST]);
+  expect(forDomains[0]).toContain('<certificates src="user"/>');
 });
 
 test('neither system lets plain HTTP out to the internet', () => {
   expect(manifest()).not.toContain('usesCleartextTraffic');
+  const cleartextIn = (sourceSet) =>
+    matches(networkRules(sourceSet), /cleartextTrafficPermitted="(\w+)/g);
+  expect(['main', 'debug'].map(cleartextIn)).toEqual([['false'], ['true']]);
   expect(generated('ios/AilePanosu/Info.plist')).toContain(
     '<key>NSAllowsArbitraryLoads</key><false/>',
   );
