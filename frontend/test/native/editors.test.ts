@@ -1,5 +1,6 @@
 import { beforeEach, expect, jest, test } from '@jest/globals';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native/pure';
+import MockDate from 'mockdate';
 import { AccessibilityInfo, DeviceEventEmitter, Keyboard, Platform } from 'react-native';
 import { addSmallFamily, syncAll } from './support/family';
 import { device, goBack, happen, launchAs, see, seeText, tap, type } from './support/steps';
@@ -37,6 +38,29 @@ test('a birth date picked just after midnight stays on its day', async () => {
   await see('button', 'Doğum tarihi: 23.04.2020');
   const { children } = await saveAndReturnTo('Pano');
   expect(children.find(({ name }) => name === 'İpek').birthDate).toBe('2020-04-23');
+});
+
+test('a birth date before 2016 stays on its day when it is picked late in the evening', async () => {
+  MockDate.set('2027-01-13T23:30:00+03:00');
+  await tap('Çocuk ekle').finally(MockDate.reset);
+
+  // The picker keeps its hour. Hermes reads 2015 with today's offset, which is an hour more.
+  const asHermesReads = (start) => ({
+    timestamp: new Date(start).setFullYear(2015, 1, 10) + 3_600_000,
+  });
+  if (Platform.OS === 'android') {
+    device.pickerDialog.mockImplementationOnce(async ({ value }) => ({
+      action: 'dateSetAction',
+      ...asHermesReads(value),
+    }));
+  }
+  await tap('Doğum tarihi: Seç');
+  for (const wheel of screen.UNSAFE_queryAllByType('RNDateTimePicker')) {
+    await happen(() =>
+      fireEvent(wheel, 'change', { nativeEvent: asHermesReads(wheel.props.date) }),
+    );
+  }
+  await see('button', 'Doğum tarihi: 10.02.2015');
 });
 
 test('a task’s picked time becomes weekly reminders, once the phone has been asked', async () => {

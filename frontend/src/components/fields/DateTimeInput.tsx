@@ -40,9 +40,11 @@ export function DateTimeInput({
   const [isWheelOpen, setWheelOpen] = useState(false);
   const { icon, read, write, show } = MODES[mode];
   const shown = value ? show(value) : t('common.choose');
+  // A picked day keeps the hour that the picker starts with, and Hermes can be an hour off in past years.
+  const start = mode === 'date' ? dayToDate(latest ?? dateToDay(new Date())) : new Date();
   const picker = {
     mode,
-    value: value ? read(value) : new Date(),
+    value: value ? read(value) : start,
     maximumDate: latest ? dayToDate(latest) : undefined,
     onValueChange: (_event: unknown, date: Date) => onChange(write(date)),
   };
