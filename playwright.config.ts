@@ -3,6 +3,7 @@ import { findChromium } from './scripts/chromium';
 
 export default defineConfig({
   testDir: 'e2e',
+  testIgnore: 'hosted/**',
   fullyParallel: true,
   forbidOnly: true,
   timeout: 90_000,

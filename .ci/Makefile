@@ -1,5 +1,5 @@
 # The parts of .ci/run, and what each waits for. The rest runs side by side.
-.PHONY: all packages build test postgres git-installs tarball-installs installs
+.PHONY: all packages build test postgres hosted git-installs tarball-installs installs
 
 # Where SQLite has to be compiled, this takes a quarter of the time.
 export CFLAGS = -O0
@@ -10,7 +10,7 @@ export NODE_OPTIONS += --max-semi-space-size=64
 export npm_config_better_sqlite3_local_prebuilds = $(SCRATCH)
 unexport MAKEFLAGS
 
-all: test postgres installs
+all: test postgres hosted installs
 
 packages:
 	node scripts/install.js
@@ -24,6 +24,9 @@ test: build
 
 postgres: build
 	.ci/postgres
+
+hosted: build
+	.ci/hosted
 
 # These build in clones of their own, and have no time limit, so they take the cores that are idle.
 git-installs:

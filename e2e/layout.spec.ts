@@ -9,7 +9,7 @@ const SMALL_PHONE = { viewport: { width: 360, height: 740 } };
 test('the longest names fit a small phone at twice the text size', async ({ world }) => {
   test.slow();
   const family = await createCrowdedFamily(world);
-  const phone = await world.phoneOf(family.parent, SMALL_PHONE);
+  const phone = await world.phoneOf(family.parent, { ...SMALL_PHONE, serviceWorkers: 'block' });
   await enlargeText(phone, 2);
   await expect(text(phone, 'Sofraya yardım et').first()).toHaveCSS('font-size', '32px');
 

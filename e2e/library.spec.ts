@@ -58,12 +58,15 @@ test('check 9: the 13+ filter lists the templates tagged 13+ and no other', asyn
 
   // The list draws only the rows near the screen, so it is read while it scrolls.
   const listed = new Set();
+  let looks = 0;
   await expect(async () => {
-    const rows = await templateRows(phone).evaluateAll((found) => {
+    // A busy browser can scroll past a row before it is drawn.
+    const startsOver = (looks += 1) % 60 === 0;
+    const rows = await templateRows(phone).evaluateAll((found, fromTop) => {
       const drawn = found.filter((row) => row.isConnected);
-      drawn.at(-1).scrollIntoView();
+      drawn.at(fromTop ? 0 : -1).scrollIntoView();
       return drawn.map((row) => row.innerText.split('\n')[1]);
-    });
+    }, startsOver);
     rows.forEach((title) => listed.add(title));
     expect(listed).toEqual(new Set(tagged.map(({ titleTr }) => titleTr)));
   }).toPass({ intervals: [50], timeout: 40_000 });

@@ -125,7 +125,7 @@ test('each way in which joining fails says why, and keeps what was typed', async
   await phone.goOnline();
   await button(phone, 'Katıl').click();
   await expect(text(phone, 'Bu davet kodu geçerli değil.')).toBeVisible();
-  expect(asked).toEqual(['FAMILY-ABCD2345']);
+  expect(asked).toEqual(Array(2).fill('FAMILY-ABCD2345'));
   await tab(phone, 'Aile oluştur').click();
   await expect(text(phone, 'Bu davet kodu geçerli değil.')).toBeHidden();
   await tab(phone, 'Aileye katıl').click();

@@ -78,7 +78,7 @@ test('an outdated page asks to be reloaded, and its ticks arrive after that', as
   const { parent } = await familyOfElif(world, {});
   const phone = await world.phoneOf(parent);
   const balance = async () => (await syncAll(parent)).children[0].pointsBalance;
-  const prompt = text(phone, 'Uygulamayı güncellemek için sayfayı yenileyin.');
+  const prompt = text(phone, 'Uygulamayı güncellemek için sayfayı yenileyin ya da kapatıp açın.');
   await phone.route('**', (route) =>
     route.continue({ headers: { ...route.request().headers(), 'api-version': '0' } }),
   );

@@ -16,6 +16,8 @@ import { ServerGate } from './src/navigation/ServerGate';
 import { restoreChildMode } from './src/services/childMode';
 import { followInviteLinks } from './src/services/inviteLinks';
 import { initApp } from './src/services/lifecycle';
+import { keepAppOffline } from './src/services/offlineApp';
+import { restoreInstallHint } from './src/store/installHintStore';
 import { restoreVisits } from './src/store/visitStore';
 import { DARK_PALETTE, LIGHT_PALETTE, PaletteContext, fontFamilies } from './src/theme';
 
@@ -35,7 +37,10 @@ const opening = Promise.allSettled([
   restoreChildMode(),
   followInviteLinks(),
   restoreVisits(),
+  restoreInstallHint(),
 ]);
+// Afterwards, so that its downloads do not slow the first screen.
+void opening.then(keepAppOffline);
 
 export function App(): ReactElement {
   const palette = useColorScheme() === 'dark' ? DARK_PALETTE : LIGHT_PALETTE;

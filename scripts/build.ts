@@ -7,6 +7,7 @@ import { EXPO_EXPORT, runStep } from './run';
 const WEB_SOURCES = [
   'package-lock.json',
   'core/src',
+  'scripts/serviceWorker.ts',
   ...['src', 'assets', 'public', 'App.tsx', 'index.ts', 'app.json'].map(
     (name) => `frontend/${name}`,
   ),
@@ -69,6 +70,9 @@ if (lastChangeIn(WEB_FINISHED) < Math.max(...WEB_SOURCES.map(lastChangeIn))) {
     // The served app always talks to the address that it came from.
     { EXPO_PUBLIC_API_URL: '', ...DROP_UNUSED_CODE },
   );
+  // Workbox is slow to load, and most starts build nothing.
+  const { buildServiceWorker } = await import('./serviceWorker');
+  await buildServiceWorker('dist/web');
   precompress('dist/web');
   writeFileSync(WEB_FINISHED, '');
 }

@@ -32,7 +32,9 @@ export const SIGNED_IN_ROUTES: ApiRoute[] = [
 const firstSegmentOf = (path: string): string | undefined => path.split('/', 2)[1];
 
 const API_SEGMENTS = new Set(
-  [...PUBLIC_ROUTES, ...SIGNED_IN_ROUTES].map(({ path }) => firstSegmentOf(path)),
+  [...PUBLIC_ROUTES, ...SIGNED_IN_ROUTES, { path: '/live' }].map(({ path }) =>
+    firstSegmentOf(path),
+  ),
 );
 
 /** The API's paths are English and the web app's are Turkish, so the first segment tells them apart. */

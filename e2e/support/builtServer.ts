@@ -6,8 +6,15 @@ import { launch } from '../../backend/test/operations/support/serverProcess';
 
 const execArgv = ['--import', new URL('./movableClock.js', import.meta.url).href];
 
-/** What `npm start` serves, as its own process on its own SQLite file, starting at `now`. */
-export async function startBuiltServer(now: string, overrides = {}) {
+/**
+ * What `npm start` serves, as its own process on its own SQLite file, starting at `now`.
+ * `runner` is the command line that stands for `node`.
+ */
+export async function startBuiltServer(
+  now: string,
+  overrides = {},
+  { args = [], bundle, runner: [execPath, ...runnerArgs] = [process.execPath] } = {},
+) {
   const dataDir = await mkdtemp(join(tmpdir(), 'aile-panosu-'));
   const settings = {
     DATA_DIR: dataDir,
@@ -19,8 +26,10 @@ export async function startBuiltServer(now: string, overrides = {}) {
   let server;
 
   function start(port) {
-    server = launch(dataDir, { PORT: port, CLOCK_SHIFT_MS: shiftMs, ...settings }, [], {
-      execArgv,
+    server = launch(dataDir, { PORT: port, CLOCK_SHIFT_MS: shiftMs, ...settings }, args, {
+      bundle,
+      execPath,
+      execArgv: [...runnerArgs, ...execArgv],
     });
     server.child.stderr.pipe(process.stderr);
     return server.ready();
@@ -30,6 +39,7 @@ export async function startBuiltServer(now: string, overrides = {}) {
   return {
     url,
     dataDir,
+    output: () => server.output(),
     now: () => new Date(Date.now() + shiftMs),
     async travelTo(instant: string) {
       shiftMs = Date.parse(instant) - Date.now();

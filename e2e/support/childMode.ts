@@ -5,7 +5,7 @@ export const PIN = '2580';
 
 export const heading = (phone, name) => phone.getByRole('heading', { name, exact: true });
 export const openTask = (phone, title) => button(phone, new RegExp(`^Yaptım! ${title},`));
-export const dayLine = (phone) => phone.getByRole('status');
+export const dayLine = (phone) => phone.getByRole('main').getByRole('status');
 
 const TEXTS = new URL('../../frontend/src/locales/tr.json', import.meta.url);
 

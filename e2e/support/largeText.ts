@@ -29,7 +29,7 @@ function scaleTexts(scale: number) {
   }).observe(document, { subtree: true, childList: true, attributeFilter: ['style'] });
 }
 
-/** Restarts the phone with the system's text size set to `scale`. */
+/** Restarts the phone with the system's text size set to `scale`. It must have no service worker. */
 export async function enlargeText(phone, scale: number) {
   await phone.route('**/*.js', async (route) => {
     const response = await route.fetch();

@@ -40,3 +40,9 @@ export async function expectAccessible(phone: Page) {
   const found = violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
   expect(found).toEqual([]);
 }
+
+/** The service worker has stored the app, and serves this page. */
+export const waitForOfflineCopy = (phone: Page) =>
+  expect
+    .poll(() => phone.evaluate(() => navigator.serviceWorker.controller?.state))
+    .toBe('activated');

@@ -3,7 +3,7 @@ import { wallClockAt } from '@aile-panosu/core';
 import { sendMark, signUpFounder } from '../../backend/test/support/client';
 import { startBuiltServer } from './builtServer';
 import { openPhoneLine } from './phoneLine';
-import { signInAs, tab } from './steps';
+import { signInAs, tab, waitForOfflineCopy } from './steps';
 
 export * from '../../backend/test/support/client';
 export * from './steps';
@@ -33,8 +33,8 @@ async function waitForBoard(phone: Phone) {
   return phone;
 }
 
-async function createWorld(browser: Browser, settings: object) {
-  const server = await startBuiltServer(inIstanbul(FIRST_DAY, '18:00'), settings);
+export async function createWorld(browser: Browser, settings: object, launching = {}) {
+  const server = await startBuiltServer(inIstanbul(FIRST_DAY, '18:00'), settings, launching);
   const phones = [];
 
   async function openPhone(path = '/', { session, ...options } = {}): Promise<Phone> {
@@ -52,6 +52,7 @@ async function createWorld(browser: Browser, settings: object) {
     await page.goto(path);
     return Object.assign(page, {
       async goOffline() {
+        await waitForOfflineCopy(page);
         line.cut();
         await context.setOffline(true);
       },
@@ -60,10 +61,8 @@ async function createWorld(browser: Browser, settings: object) {
         await context.setOffline(false);
       },
       async restart() {
-        await context.setOffline(false);
         await page.reload();
         await page.getByRole('main').first().waitFor();
-        await context.setOffline(line.isCut());
       },
     });
   }

@@ -24,7 +24,9 @@ Phones cannot reach ${host}. Remove the setting HOST and start again.`;
 /** In colours of its own, since a light terminal would show it in the negative. */
 function drawQrCode(text: string): string {
   const lines = renderUnicodeCompact(text, { border: 3 }).split('\n');
-  return lines.map((line) => `  ${styleText(['whiteBright', 'bgBlack'], line)}`).join('\n');
+  return lines
+    .map((line) => `  ${styleText('whiteBright', styleText('bgBlack', line))}`)
+    .join('\n');
 }
 
 export function describePhoneSetup(guideUrl: string, root: string): string {

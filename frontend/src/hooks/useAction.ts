@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import { errorMessageOf } from '../services/errorMessages';
 import { showToast } from '../store/toastStore';
+import { useUpdateHold } from './useUpdateHold';
 
 export interface Action<Inputs extends unknown[]> {
   /** Never rejects. A second tap while it runs does nothing. */
@@ -20,6 +21,7 @@ export function useAction<Inputs extends unknown[]>(
   const isRunning = useRef(false);
   const [isBusy, setBusy] = useState(false);
   const [failure, setFailure] = useState<string | null>(null);
+  useUpdateHold(isBusy);
 
   async function run(...inputs: Inputs): Promise<void> {
     if (isRunning.current) return;

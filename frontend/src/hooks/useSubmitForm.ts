@@ -11,6 +11,7 @@ import { Platform, type TextInputProps } from 'react-native';
 import { RequestError } from '../api/requestError';
 import { translate } from '../locales/i18n';
 import { useAction, type Action } from './useAction';
+import { useUpdateHold } from './useUpdateHold';
 
 export interface SubmitForm<Values extends FieldValues> extends UseFormReturn<Values> {
   submit: Action<[]>;
@@ -30,6 +31,7 @@ export function useSubmitForm<Values extends FieldValues>(
   send: (values: Values, form: UseFormReturn<Values>) => Promise<unknown>,
 ): SubmitForm<Values> {
   const form = useForm<Values>({ defaultValues: initial as DefaultValues<Values> });
+  useUpdateHold(form.formState.isDirty);
 
   async function sendAndPointAtFields(values: Values): Promise<void> {
     try {

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import paths from '../config/paths.json';
 import { PrivacyScreen } from '../screens/privacy/PrivacyScreen';
 import { FamilySetupScreen } from '../screens/setup/FamilySetupScreen';
 import { RecoveryScreen } from '../screens/welcome/RecoveryScreen';
@@ -7,10 +8,7 @@ import { Stack, StackNavigator } from './StackNavigator';
 
 export function SignedOutNavigator(): ReactElement {
   return (
-    <StackNavigator
-      first="Welcome"
-      paths={{ Welcome: 'giris', Recovery: 'sifremi-unuttum', Privacy: 'gizlilik' }}
-    >
+    <StackNavigator first="Welcome" paths={paths.signedOut}>
       <Stack.Screen name="Welcome" component={WelcomeScreen} />
       <Stack.Screen name="Recovery" component={RecoveryScreen} />
       <Stack.Screen name="Privacy" component={PrivacyScreen} />
@@ -20,7 +18,7 @@ export function SignedOutNavigator(): ReactElement {
 
 export function NoFamilyNavigator(): ReactElement {
   return (
-    <StackNavigator first="FamilySetup" paths={{ FamilySetup: 'aile', Privacy: 'gizlilik' }}>
+    <StackNavigator first="FamilySetup" paths={paths.noFamily}>
       <Stack.Screen name="FamilySetup" component={FamilySetupScreen} />
       <Stack.Screen name="Privacy" component={PrivacyScreen} />
     </StackNavigator>

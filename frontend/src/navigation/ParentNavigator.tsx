@@ -1,6 +1,5 @@
-import type { PathConfigMap } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import type { StackRoutes } from '../config/routes';
+import paths from '../config/paths.json';
 import { useReminderPermissionPrompt } from '../hooks/useReminderPermissionPrompt';
 import { ChildModeEntryScreen } from '../screens/childMode/ChildModeEntryScreen';
 import { ChildEditorScreen } from '../screens/children/ChildEditorScreen';
@@ -23,34 +22,7 @@ import { TaskListScreen } from '../screens/tasks/TaskListScreen';
 import { ParentTabs } from './ParentTabs';
 import { Stack, StackNavigator } from './StackNavigator';
 
-const PATHS: PathConfigMap<StackRoutes> = {
-  Tabs: {
-    screens: {
-      Board: 'pano',
-      Library: 'kutuphane',
-      Store: 'oduller',
-      Reports: 'raporlar',
-      Settings: 'ayarlar',
-    },
-  },
-  ChildEditor: 'cocuk-bilgileri',
-  ChildProfile: 'cocuk/:childId',
-  Points: 'puanlar/:childId',
-  TaskList: 'gorevler',
-  TaskEditor: 'gorev',
-  RewardEditor: 'odul',
-  DayList: 'gunler',
-  RestDays: 'dinlenme-gunleri',
-  Notes: 'notlar',
-  NoteEditor: 'not/:childId',
-  GoalEditor: 'hedef/:childId',
-  ChildModeEntry: 'cocuk-modu',
-  PinChange: 'ayarlar/pin',
-  FamilyEditor: 'ayarlar/aile',
-  PasswordChange: 'ayarlar/sifre',
-  DeletedChildren: 'ayarlar/silinenler',
-  Privacy: 'gizlilik',
-};
+const PATHS = { ...paths.pages, Tabs: { screens: paths.tabs } };
 
 export function ParentNavigator(): ReactElement {
   useReminderPermissionPrompt();

@@ -3,6 +3,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
+import { DueReminders } from '../components/feedback/DueReminders';
+import { NoticeLayer } from '../components/feedback/NoticeLayer';
 import { Toast } from '../components/feedback/Toast';
 import type { StackRoutes } from '../config/routes';
 import { dismissConfirmation } from '../store/confirmationStore';
@@ -45,7 +47,10 @@ export function StackNavigator({ first, paths, children }: Props): ReactElement 
         layout={({ state, children: screens }) => (
           <>
             {screens}
-            <Toast isBesideBack={state.index > 0} />
+            <NoticeLayer isBesideBack={state.index > 0}>
+              <Toast />
+              <DueReminders />
+            </NoticeLayer>
           </>
         )}
         screenLayout={({ route, navigation, children: screen }) => (

@@ -1,13 +1,13 @@
 import { beforeEach, expect, test } from '@jest/globals';
-import { fireEvent, waitFor } from '@testing-library/react-native/pure';
-import { addSmallFamily, syncAll } from './support/family';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native/pure';
+import { addRow, addSmallFamily, syncAll } from './support/family';
 import { device, happen, launchAs, see, seeText, tap } from './support/steps';
 
 const TEETH = 'Dişlerini fırçala, 10 puan';
-let parent;
+let parent, child;
 
 beforeEach(async () => {
-  ({ parent } = await addSmallFamily());
+  ({ parent, child } = await addSmallFamily());
   await launchAs(parent);
 });
 
@@ -34,6 +34,15 @@ test('a tick without a network shows at once, and is sent when the phone finds o
 
   await happen(() => device.setNetwork(true));
   await serverHolds(10);
+});
+
+test('a wrong "offline" from the system stops no tick, and no news from the other parent', async () => {
+  await happen(() => device.reportNetwork(false));
+  await addRow(parent, 'tasks', { childId: child.id, title: 'Kitap oku' });
+  await see('checkbox', /Kitap oku/);
+  await tap(TEETH, 'checkbox');
+  await serverHolds(10);
+  expect(screen.queryByText(/^Bağlantı yok/)).not.toBeOnTheScreen();
 });
 
 test('the second half of a double tap presses nothing on the screen that the first opened', async () => {

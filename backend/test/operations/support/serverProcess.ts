@@ -32,7 +32,12 @@ export function follow(child: ChildProcess) {
 }
 
 /** The built command, at home in `home`, so that it reads nobody's real settings or data. */
-export function launch(home: string, settings: object, args: string[] = [], options = {}) {
+export function launch(
+  home: string,
+  settings: object,
+  args: string[] = [],
+  { bundle = BUNDLE, ...options } = {},
+) {
   const env = { HOME: home, ...settings };
-  return follow(fork(BUNDLE, args, { cwd: home, env, execArgv: [], silent: true, ...options }));
+  return follow(fork(bundle, args, { cwd: home, env, execArgv: [], silent: true, ...options }));
 }

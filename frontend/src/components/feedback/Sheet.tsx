@@ -5,6 +5,7 @@ import { Keyboard, KeyboardAvoidingView, Modal, ScrollView, View } from 'react-n
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
+import { useUpdateHold } from '../../hooks/useUpdateHold';
 import { radii, sizes, space, themedStyles } from '../../theme';
 import { IconButton } from '../buttons/IconButton';
 import { Section } from '../layout/Section';
@@ -22,10 +23,12 @@ interface Props {
 export function Sheet({ title, onClose, children }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, bottom, left, right } = useSafeAreaInsets();
   const isWide = useIsWide();
   const animation = useReducedMotion() ? 'none' : 'fade';
   const closeButton = <IconButton icon="close" label={t('common.close')} onPress={onClose} />;
+
+  useUpdateHold(true);
 
   // The sheet moves only for a keyboard that opens after it.
   useEffect(() => {
@@ -41,10 +44,18 @@ export function Sheet({ title, onClose, children }: Props): ReactElement {
       aria-label={title}
       transparent
       statusBarTranslucent
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       animationType={animation}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, isWide && styles.centered]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[
+          styles.scrim,
+          isWide && styles.centered,
+          { paddingLeft: left + space.sm, paddingRight: right + space.sm },
+        ]}
+      >
         <View
           style={[styles.sheet, { marginTop: top + space.sm, marginBottom: bottom + space.sm }]}
         >
@@ -64,7 +75,6 @@ const useStyles = themedStyles((palette) => ({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'flex-end',
-    paddingHorizontal: space.sm,
     backgroundColor: palette.scrim,
   },
   centered: { justifyContent: 'center' },

@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/buttons/IconButton';
 import { PillButton } from '../../components/buttons/PillButton';
+import { InstallHint } from '../../components/feedback/InstallHint';
 import { NoChildrenYet } from '../../components/feedback/NoChildrenYet';
 import { useSyncNotice } from '../../components/feedback/useSyncNotice';
 import { Page } from '../../components/layout/Page';
@@ -31,6 +32,7 @@ export function BoardScreen(): ReactElement {
     <Page title={t('tabs.Board')} subtitle={formatDay(today, 'recent')}>
       <NewcomerCard />
       <NoChildrenYet />
+      <InstallHint />
     </Page>
   );
 }
@@ -78,6 +80,7 @@ function FamilyBoard(): ReactElement {
         ))}
       </Row>
       <BoardLinks />
+      <InstallHint />
     </Page>
   );
 }

@@ -1,5 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
+import { DueReminders } from '../../components/feedback/DueReminders';
+import { NoticeLayer } from '../../components/feedback/NoticeLayer';
 import { useChild, useHasSynced, useToday } from '../../hooks/data';
 import { useChildModeStore } from '../../store/childModeStore';
 import { ChildHome } from './components/ChildHome';
@@ -19,6 +21,9 @@ export function ChildModeScreen(): ReactElement {
   return (
     <ErrorBoundary fallback={<AskFamilyPage cause="crash" onOpenGate={openGate} />}>
       <ChildHome key={child.id + today} child={child} today={today} onOpenGate={openGate} />
+      <NoticeLayer>
+        <DueReminders />
+      </NoticeLayer>
     </ErrorBoundary>
   );
 }

@@ -5,6 +5,7 @@ import { PillButton } from '../../components/buttons/PillButton';
 import { InviteCodeCard } from '../../components/cards/InviteCodeCard';
 import { WaitingInvitation } from '../../components/feedback/WaitingInvitation';
 import { OnboardingPage } from '../../components/layout/OnboardingPage';
+import { useUpdateHold } from '../../hooks/useUpdateHold';
 import { setCreatingFamily } from '../../store/setupStore';
 import { AccountLinks } from './components/AccountLinks';
 import { SetupForm } from './components/SetupForm';
@@ -12,6 +13,7 @@ import { SetupForm } from './components/SetupForm';
 export function FamilySetupScreen(): ReactElement {
   const { t } = useTranslation();
   const [created, setCreated] = useState<Family>();
+  useUpdateHold(created !== undefined);
 
   if (created) {
     return (

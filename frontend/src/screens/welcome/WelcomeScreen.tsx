@@ -7,6 +7,7 @@ import { PrivacyLink } from '../../components/buttons/PrivacyLink';
 import { SegmentedControl } from '../../components/buttons/SegmentedControl';
 import { Panel } from '../../components/cards/Panel';
 import { Callout } from '../../components/feedback/Callout';
+import { InstallHint } from '../../components/feedback/InstallHint';
 import { WaitingInvitation } from '../../components/feedback/WaitingInvitation';
 import { EmailField, PasswordField } from '../../components/fields/AccountFields';
 import { OnboardingPage } from '../../components/layout/OnboardingPage';
@@ -39,6 +40,7 @@ export function WelcomeScreen(): ReactElement {
       lead={t(wasSignedOut ? 'welcome.signedOut' : 'welcome.tagline')}
     >
       {mayBeErased && <Callout text={t('welcome.erasureUnanswered')} />}
+      <InstallHint isBeforeSignUp />
       <WaitingInvitation text={t('welcome.invited')} />
       <Panel gap="lg">
         <SegmentedControl

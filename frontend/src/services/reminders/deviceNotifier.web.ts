@@ -1,13 +1,83 @@
+import { addDays } from 'date-fns/addDays';
+import { translate } from '../../locales/i18n';
+import { useChildModeStore } from '../../store/childModeStore';
+import {
+  removeDueReminders,
+  useDueReminderStore,
+  type DueReminder,
+} from '../../store/dueReminderStore';
+import { readFamilyView } from '../../store/viewStore';
+import { isForViewer } from './audience';
 import type { Notifier } from './notifier';
 
-const doNothing = (): Promise<void> => Promise.resolve();
+const CHECK_MS = 3000;
+/** A reminder that is older than this is of no more use, as when the device slept through it. */
+const USEFUL_MS = 30 * 60_000;
 
-/** A closed page can be woken only through a push service, and the app uses none. */
+/** Safari has none outside an installed app. */
+const hasNotifications = 'Notification' in window && 'serviceWorker' in navigator;
+
+const waiting = new Map<string, { when: Date; weekdays: readonly number[]; text: string }>();
+
+async function show(reminder: DueReminder): Promise<void> {
+  const { id, text } = reminder;
+  useDueReminderStore.setState(({ due }) => ({ due: [...due, reminder] }));
+  if (!hasNotifications || Notification.permission !== 'granted') return;
+  if (!isForViewer(id, useChildModeStore.getState().childId, readFamilyView().tasks)) return;
+  // By its tag, the notifications of several tabs are one.
+  const details = { body: text, tag: `${id}@${reminder.dueAt}`, icon: '/icon-192.png', lang: 'tr' };
+  await (
+    await navigator.serviceWorker.ready
+  ).showNotification(translate('reminders.title'), details);
+}
+
+function showDueReminders(): void {
+  const now = Date.now();
+  removeDueReminders(({ dueAt }) => now - dueAt > USEFUL_MS);
+  for (const [id, reminder] of waiting) {
+    const { weekdays, text } = reminder;
+    while (waiting.has(id) && reminder.when.getTime() <= now) {
+      const dueAt = reminder.when.getTime();
+      const isItsDay = weekdays.length === 0 || weekdays.includes(reminder.when.getDay() || 7);
+      if (isItsDay && now - dueAt <= USEFUL_MS) show({ id, text, dueAt }).catch(console.warn);
+      if (weekdays.length === 0) waiting.delete(id);
+      reminder.when = addDays(reminder.when, 1);
+    }
+  }
+}
+
+// A long timer would fall behind while the device sleeps.
+setInterval(showDueReminders, CHECK_MS);
+
+/** Reminds while the page is open. Only a push service could wake a closed one, and the app uses none. */
 export const deviceNotifier: Notifier = {
-  schedule: doNothing,
-  cancel: doNothing,
-  permission: () => Promise.resolve('unsupported'),
-  askPermission: doNothing,
-  scheduled: () => Promise.resolve(new Map<string, string>()),
-  dismissFired: doNothing,
+  capacity: Infinity,
+  needsPermission: false,
+
+  schedule: (id, when, weekdays, text) =>
+    Promise.resolve(void waiting.set(id, { when, weekdays, text })),
+
+  cancel: (id) => Promise.resolve(void waiting.delete(id)),
+
+  permission() {
+    const permission = hasNotifications ? Notification.permission : 'unsupported';
+    return Promise.resolve(permission === 'default' ? 'undetermined' : permission);
+  },
+
+  async askPermission() {
+    await Notification.requestPermission();
+  },
+
+  scheduled() {
+    // A new plan has only what is still to come, and would cancel what has just come due.
+    showDueReminders();
+    return Promise.resolve(new Map([...waiting].map(([id, { text }]) => [id, text])));
+  },
+
+  async dismissFired() {
+    removeDueReminders(() => true);
+    if (!hasNotifications) return;
+    const shown = await (await navigator.serviceWorker.ready).getNotifications();
+    for (const notification of shown) notification.close();
+  },
 };

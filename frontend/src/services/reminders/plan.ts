@@ -1,5 +1,6 @@
 import {
   daysIn,
+  EVERY_DAY,
   instantAt,
   isRestDay,
   shiftDay,
@@ -14,14 +15,12 @@ import {
 import { subMinutes } from 'date-fns/subMinutes';
 import { translate } from '../../locales/i18n';
 
-/** iOS keeps no more than this many waiting notifications. */
-const MAX_REMINDERS = 64;
 /** Places kept for the next appointments, so that daily tasks never crowd them out. */
 const APPOINTMENT_PLACES = 8;
 const APPOINTMENT_LEAD_MINUTES = [60, 0];
 const PLANNED_DAYS = 8 * 7;
 
-/** Takes one of the system's places: it fires once, or repeats on one weekday. */
+/** Takes one of the system's places: it fires once, on one weekday, or every day. */
 export interface Reminder {
   /** Changes with the time, so a reminder with a known id and text needs no scheduling again. */
   id: string;
@@ -66,7 +65,7 @@ function taskReminders(view: FamilyView, child: Child, clock: PlanClock): Remind
     if (task.childId !== child.id || !task.active || time === null) return [];
     const text = translate('reminders.task', { name: child.name, title: task.title });
 
-    return task.weekdays.flatMap((weekday): Reminder[] => {
+    const reminders = task.weekdays.flatMap((weekday): Reminder[] => {
       const coming = (daysByWeekday[weekday] ?? [])
         .map((day) => ({ day, when: dateAt({ day, time }) }))
         .filter(({ when }) => when.getTime() > clock.now);
@@ -79,6 +78,10 @@ function taskReminders(view: FamilyView, child: Child, clock: PlanClock): Remind
       }
       return due.map((when) => once(task.id, when, text));
     });
+    const weekly = reminders.filter(({ repeatWeekdays }) => repeatWeekdays.length > 0);
+    const [next] = weekly.sort(nearestFirst);
+    if (!next || weekly.length < EVERY_DAY.length) return reminders;
+    return [{ ...next, id: `${task.id}@daily-${time}`, repeatWeekdays: [...EVERY_DAY] }];
   });
 }
 
@@ -101,13 +104,13 @@ function appointmentReminders(view: FamilyView, child: Child, clock: PlanClock):
 }
 
 /** The reminders that the phone should hold now, nearest first. */
-export function planReminders(view: FamilyView, clock: PlanClock): Reminder[] {
+export function planReminders(view: FamilyView, clock: PlanClock, capacity: number): Reminder[] {
   const tasks = view.children.flatMap((child) => taskReminders(view, child, clock));
   const appointments = view.children
     .flatMap((child) => appointmentReminders(view, child, clock))
     .sort(nearestFirst);
   const others = [...tasks, ...appointments.slice(APPOINTMENT_PLACES)].sort(nearestFirst);
   return [...appointments.slice(0, APPOINTMENT_PLACES), ...others]
-    .slice(0, MAX_REMINDERS)
+    .slice(0, capacity)
     .sort(nearestFirst);
 }

@@ -15,30 +15,33 @@ let timer: ReturnType<typeof setTimeout> | undefined;
 let isListTrusted = false;
 
 function currentPlan(): Reminder[] {
-  return planReminders(readFamilyView(), {
+  const clock = {
     // The system fires reminders by the phone's own clock.
     now: phoneNow(),
     today: useClockStore.getState().today,
     utcOffsetMinutes: utcOffsetOf(useFamilyStore.getState()),
     phoneTimeZone: phoneTimeZone(),
-  });
+  };
+  return planReminders(readFamilyView(), clock, deviceNotifier.capacity);
 }
 
 async function applyPlan(): Promise<void> {
   const permission = await deviceNotifier.permission();
   useReminderStore.setState({ permission });
   const scheduled = await deviceNotifier.scheduled();
-  const plan = permission === 'granted' && useReminderStore.getState().isOn ? currentPlan() : [];
+  const isAllowed = permission === 'granted' || !deviceNotifier.needsPermission;
+  const plan = isAllowed && useReminderStore.getState().isOn ? currentPlan() : [];
 
   const planned = new Set(plan.map(({ id }) => id));
   for (const id of scheduled.keys()) {
-    if (!planned.has(id)) await deviceNotifier.cancel(id);
+    if (!planned.has(id)) await deviceNotifier.cancel(id).catch(console.warn);
   }
-  for (const { id, when, repeatWeekdays, text } of plan) {
-    if (isListTrusted && scheduled.get(id) === text) continue;
-    await deviceNotifier.schedule(id, when, repeatWeekdays, text);
-  }
+  const mayKeep = isListTrusted;
   isListTrusted = true;
+  for (const { id, when, repeatWeekdays, text } of plan) {
+    if (mayKeep && scheduled.get(id) === text) continue;
+    await deviceNotifier.schedule(id, when, repeatWeekdays, text).catch(console.warn);
+  }
 }
 
 /**
@@ -46,6 +49,12 @@ async function applyPlan(): Promise<void> {
  * A failure of the system's scheduler stops nothing else, and the next run makes up for it.
  */
 export const reconcileReminders = oneAtATime(() => applyPlan().catch(console.warn));
+
+/** An alarm keeps the timing that it was set with. */
+export function resetReminders(): Promise<void> {
+  isListTrusted = false;
+  return reconcileReminders();
+}
 
 function reconcileSoon(): void {
   clearTimeout(timer);

@@ -1,7 +1,7 @@
 import { readRecord, writeRecord } from '../../storage/records';
 import { useReminderStore } from '../../store/reminderStore';
 import { deviceNotifier } from './deviceNotifier';
-import { reconcileReminders } from './reconcile';
+import { reconcileReminders, resetReminders } from './reconcile';
 
 const IS_ON_KEY = 'aile.remindersOn';
 const WAS_ASKED_KEY = 'aile.remindersAsked';
@@ -26,6 +26,14 @@ export async function askReminderPermission(): Promise<void> {
 
 /** For reminders that were set on another device, which would otherwise never fire on this one. */
 export async function askReminderPermissionOnce(): Promise<void> {
+  if (!deviceNotifier.needsPermission) return;
   const wasAsked = await readRecord<boolean>(WAS_ASKED_KEY);
   if (useReminderStore.getState().isOn && !wasAsked) await askReminderPermission();
+}
+
+export const canAskExactTiming = deviceNotifier.askExactTiming !== undefined;
+
+export async function askExactTiming(): Promise<void> {
+  await deviceNotifier.askExactTiming?.();
+  await resetReminders();
 }

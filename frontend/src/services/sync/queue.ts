@@ -24,6 +24,7 @@ const RETRYABLE: RequestErrorCode[] = [
 
 /** Every mark that this sign-in has queued, so that none is taken from storage a second time. */
 const seenKeys = new Set<string>();
+const unstoredMarks = new WeakSet<QueuedMark>();
 const backoff = createBackoff(trySendQueue);
 let delivery: Promise<void> | undefined;
 
@@ -96,11 +97,16 @@ export function trySendQueue(): void {
 
 export function enqueue(mark: QueuedMark): void {
   addToQueue([mark]);
+  unstoredMarks.add(mark);
   // A mark that cannot be stored is safe only once the server has it.
   writeMark(mark)
-    .catch(sendQueue)
+    .then(() => unstoredMarks.delete(mark), sendQueue)
     .catch(() => showToast(translate('failure.not_stored'), 'problem'));
   trySendQueue();
+}
+
+export function hasUnstoredMarks(): boolean {
+  return useQueueStore.getState().marks.some((mark) => unstoredMarks.has(mark));
 }
 
 /** Takes up the marks that an earlier run, an ended sign-in or another tab has stored. */

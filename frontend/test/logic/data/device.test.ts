@@ -17,6 +17,8 @@ vi.mock('react-native', () => ({
 vi.mock('@react-native-community/netinfo', () => ({
   default: { configure: vi.fn(), addEventListener: vi.fn() },
 }));
+vi.mock('expo-application', () => ({}));
+vi.mock('expo-intent-launcher', () => ({}));
 vi.mock('expo-sharing', () => ({ shareAsync: vi.fn() }));
 vi.mock('expo-file-system', () => ({
   Paths: { cache: 'cache' },
@@ -37,7 +39,7 @@ vi.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6 },
   SchedulableTriggerInputTypes: { DATE: 'date', WEEKLY: 'weekly' },
   setNotificationHandler() {},
-  setNotificationChannelAsync: vi.fn(),
+  setNotificationChannelAsync: vi.fn(async () => {}),
   getPermissionsAsync: vi.fn(),
   requestPermissionsAsync: vi.fn(),
   scheduleNotificationAsync: async (request) => requests.set(request.identifier, request),

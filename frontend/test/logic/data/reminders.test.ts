@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { SCHOOL_WEEK, shiftDay } from '@aile-panosu/core';
+import { EVERY_DAY, SCHOOL_WEEK, shiftDay } from '@aile-panosu/core';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import {
   addRow,
@@ -30,7 +30,7 @@ const firings = (phone, lastDay) => phone.notifier.firingsUntil(at(lastDay, '23:
 const times = (phone, lastDay) => firings(phone, lastDay).map((firing) => firing.at);
 const evenings = (...days) => days.map((day) => at(day, '19:00'));
 
-async function addThirtyDailyReminders({ phone, child }) {
+async function addThirtyReminders({ phone, child, weekdays = SCHOOL_WEEK }) {
   const reminderTimes = Array.from({ length: 30 }, (_, index) => `13:${59 - index}`);
   await phone.app.saveTasks(
     reminderTimes.map((reminderTime) => ({
@@ -38,6 +38,7 @@ async function addThirtyDailyReminders({ phone, child }) {
       id: randomUUID(),
       childId: child.id,
       reminderTime,
+      weekdays,
     })),
   );
   await passSeconds(1);
@@ -131,9 +132,15 @@ describe("a task's reminder", () => {
   });
 });
 
-test("thirty daily reminders fit iOS's 64, nearest first, and move on with the days", async () => {
+test('thirty daily reminders all fire, however long the app stays closed', async () => {
   const { phone, child } = await familyWithPhone();
-  const reminderTimes = await addThirtyDailyReminders({ phone, child });
+  await addThirtyReminders({ phone, child, weekdays: EVERY_DAY });
+  expect(firings(phone, shiftDay(MONDAY, 99))).toHaveLength(30 * 100);
+});
+
+test("thirty school-day reminders fit iOS's 64, nearest first, and move on with the days", async () => {
+  const { phone, child } = await familyWithPhone();
+  const reminderTimes = await addThirtyReminders({ phone, child });
   const allOf = (...days) => days.flatMap((day) => reminderTimes.map((time) => at(day, time)));
   expect(times(phone, WEDNESDAY)).toEqual(allOf(MONDAY, TUESDAY, WEDNESDAY).slice(0, 64));
   expect(phone.notifier.calls).toHaveLength(64);
@@ -151,7 +158,7 @@ test("an appointment is announced without the note's text, however many tasks th
   await addRow(founder, 'notes', { ...note, date: at(day, '10:30') });
   await addRow(founder, 'notes', { ...note, date: at(day, '16:00'), remind: false });
   await addRow(founder, 'notes', { ...note, date: at(MONDAY, '09:00') });
-  await addThirtyDailyReminders({ phone, child });
+  await addThirtyReminders({ phone, child });
 
   const text = 'Elif için randevunuz var. Saat: 10:30';
   expect(firings(phone, day).filter((firing) => !firing.text.includes(DRAFTS.tasks.title))).toEqual(
@@ -182,6 +189,15 @@ describe('reminders as a whole', () => {
     await phone.app.signOut();
     expect(phone.notifier.waiting.size).toBe(0);
     expect(phone.notifier.calls).toContain('dismissFired');
+  });
+
+  test('one that the system refuses stops no other', async () => {
+    const warn = vi.spyOn(console, 'warn').mockImplementationOnce(() => {});
+    const { phone, teeth } = await familyWithPhone();
+    vi.spyOn(phone.notifier, 'schedule').mockRejectedValueOnce(new Error('refused'));
+    await phone.app.saveTasks([{ ...teeth, reminderTime: '19:00', weekdays: [1, 2] }]);
+    await passSeconds(1);
+    expect([warn.mock.calls.length, times(phone, TUESDAY)]).toEqual([1, evenings(TUESDAY)]);
   });
 
   test('the switch holds over a restart', async () => {

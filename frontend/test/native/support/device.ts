@@ -1,15 +1,28 @@
 import { jest } from '@jest/globals';
+import axios from 'axios';
 import { EventEmitter } from 'node:events';
-import { AppState, DeviceEventEmitter, Dimensions, Linking, NativeModules } from 'react-native';
+import {
+  AppState,
+  DeviceEventEmitter,
+  Dimensions,
+  Linking,
+  NativeModules,
+  Platform,
+} from 'react-native';
 
 /** What a phone's system holds and does, in place of the native modules. */
 const mockDevice = {
   events: new EventEmitter().setMaxListeners(0),
   keychain: new Map(),
   fonts: new Set(),
+  isConnected: true,
   sockets: [],
   notifications: new Map(),
   notificationPermission: { granted: false, canAskAgain: true },
+  /** What the app answers when a reminder fires while it is open. */
+  handleNotification: null,
+  openChannel: jest.fn(async () => {}),
+  openSystemPage: jest.fn(),
   /** The link with which the system started the app. */
   openingLink: null,
   shareSheet: jest.fn(),
@@ -18,7 +31,11 @@ const mockDevice = {
 
   openLink: (url) => mockDevice.events.emit('url', { url }),
   bringToFront: () => mockDevice.events.emit('change', 'active'),
-  setNetwork: (isConnected) => mockDevice.events.emit('network', { type: 'wifi', isConnected }),
+  reportNetwork: (isConnected) => mockDevice.events.emit('network', { type: 'wifi', isConnected }),
+  setNetwork(isConnected) {
+    mockDevice.isConnected = isConnected;
+    mockDevice.reportNetwork(isConnected);
+  },
   pressBack: () => DeviceEventEmitter.emit('hardwareBackPress'),
 };
 export { mockDevice as device };
@@ -31,6 +48,9 @@ function listen(event, listener) {
 // The phone's clock agrees with the server's, whenever the tests run.
 const realNow = Date.now;
 Date.now = () => realNow() + Number(process.env.CLOCK_SHIFT_MS);
+
+// Android 14.
+if (Platform.OS === 'android') jest.spyOn(Platform, 'Version', 'get').mockReturnValue(34);
 
 const SIZE = { width: 375, height: 740, scale: 3, fontScale: 1 };
 Dimensions.set({ window: SIZE, screen: SIZE });
@@ -53,9 +73,17 @@ Object.assign(NativeModules, {
   },
 });
 
+const sendCall = axios.getAdapter(axios.defaults.adapter);
+axios.defaults.adapter = (call) =>
+  mockDevice.isConnected ? sendCall(call) : Promise.reject(new Error('No network'));
+
 globalThis.WebSocket = class extends require('ws') {
-  // A phone's socket throws nothing for an error that nobody listens to.
-  ignoresErrors = mockDevice.sockets.push(this.on('error', () => {}));
+  constructor(url) {
+    super(url);
+    // A phone's socket throws nothing for an error that nobody listens to.
+    mockDevice.sockets.push(this.on('error', () => {}));
+    if (!mockDevice.isConnected) this.terminate();
+  }
 };
 
 jest.mock('react-native-gesture-handler', () => ({ GestureHandlerRootView: 'GestureRoot' }));
@@ -80,6 +108,12 @@ jest.mock('expo-crypto', () => {
   return { randomUUID, getRandomBytes: (length) => Uint8Array.from(randomBytes(length)) };
 });
 
+jest.mock('expo-application', () => ({ applicationId: 'app.ailepanosu' }));
+
+jest.mock('expo-intent-launcher/build/ExpoIntentLauncher', () => ({
+  startActivity: mockDevice.openSystemPage,
+}));
+
 jest.mock('expo-font', () => ({
   loadAsync: async (fonts) => Object.keys(fonts).forEach((name) => mockDevice.fonts.add(name)),
   isLoaded: (name) => mockDevice.fonts.has(name),
@@ -96,8 +130,8 @@ jest.mock('expo-secure-store/build/ExpoSecureStore', () => ({
 jest.mock('expo-notifications', () => ({
   ...require('expo-notifications/build/Notifications.types'),
   ...require('expo-notifications/build/NotificationChannelManager.types'),
-  setNotificationHandler() {},
-  setNotificationChannelAsync: async () => {},
+  setNotificationHandler: (handler) => Object.assign(mockDevice, handler),
+  setNotificationChannelAsync: mockDevice.openChannel,
   dismissAllNotificationsAsync: async () => {},
   getPermissionsAsync: async () => mockDevice.notificationPermission,
   requestPermissionsAsync: async () => (mockDevice.notificationPermission = { granted: true }),

@@ -25,6 +25,9 @@ function faultsOf({ type, props, children }) {
     // Android's own text colour is half transparent, and fades emoji too.
     text && !style.color && `"${text}" has no colour`,
     props.multiline && props.scrollEnabled !== false && 'iOS leaves this box under the keyboard',
+    type === 'Modal' &&
+      !props.supportedOrientations?.includes('landscape') &&
+      'iOS turns the screen upright for this modal',
   ].filter(Boolean);
 }
 

@@ -1,12 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { PillButton } from '../../../components/buttons/PillButton';
 import { Panel } from '../../../components/cards/Panel';
 import { Callout } from '../../../components/feedback/Callout';
 import { ToggleRow } from '../../../components/fields/ToggleRow';
 import { Section } from '../../../components/layout/Section';
 import { useReminderSettings } from '../../../hooks/data';
+import { askExactTiming, canAskExactTiming } from '../../../services/reminders/settings';
+
+const isWeb = Platform.OS === 'web';
+const context = isWeb ? 'web' : undefined;
 
 export function ReminderSection(): ReactElement {
   const { t } = useTranslation();
@@ -19,30 +23,41 @@ export function ReminderSection(): ReactElement {
 
   return (
     <Section title={t('settings.reminders.title')}>
-      {permission === 'unsupported' ? (
-        <Callout icon="phone-portrait-outline" text={t('settings.reminders.unsupported')} />
-      ) : (
-        <Panel>
-          <ToggleRow
-            label={t('settings.reminders.switch')}
-            hint={t('settings.reminders.hint')}
-            value={isOn}
-            onChange={toggle}
-          />
-        </Panel>
-      )}
+      <Panel>
+        <ToggleRow
+          label={t('settings.reminders.switch')}
+          hint={t('settings.reminders.hint', { context })}
+          value={isOn}
+          onChange={toggle}
+        />
+      </Panel>
       {permission === 'denied' && (
-        <Callout tone="problem" icon="notifications-off" text={t('settings.reminders.denied')}>
-          <PillButton
-            size="compact"
-            label={t('settings.reminders.openSettings')}
-            onPress={() => Linking.openSettings()}
-          />
+        <Callout
+          tone={isWeb ? 'info' : 'problem'}
+          icon="notifications-off"
+          text={t('settings.reminders.denied', { context })}
+        >
+          {!isWeb && (
+            <PillButton
+              size="compact"
+              label={t('settings.reminders.openSettings')}
+              onPress={() => Linking.openSettings()}
+            />
+          )}
         </Callout>
       )}
       {permission === 'undetermined' && isOn && (
-        <Callout icon="notifications" text={t('settings.reminders.undetermined')}>
+        <Callout icon="notifications" text={t('settings.reminders.undetermined', { context })}>
           <PillButton size="compact" label={t('settings.reminders.allow')} onPress={ask} />
+        </Callout>
+      )}
+      {permission === 'granted' && isOn && canAskExactTiming && (
+        <Callout icon="alarm" text={t('settings.reminders.exact')}>
+          <PillButton
+            size="compact"
+            label={t('settings.reminders.openExact')}
+            onPress={askExactTiming}
+          />
         </Callout>
       )}
     </Section>

@@ -1,10 +1,14 @@
-const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
+const DAY_MS = 24 * 60 * 60 * 1000;
+/** By the number of a reminder's weekdays. */
+const REPEAT_MS = { 1: 7 * DAY_MS, 7: DAY_MS };
 const IOS_LIMIT = 64;
 
 /** A Notifier that records its calls, and holds no more reminders than iOS does. */
 export function createMemoryNotifier() {
   const waiting = new Map();
   const notifier = {
+    capacity: IOS_LIMIT,
+    needsPermission: true,
     waiting,
     calls: [],
     allowed: 'granted',
@@ -33,10 +37,9 @@ export function createMemoryNotifier() {
       const [now, end] = [Date.now(), Date.parse(instant)];
       const firings = [];
       for (const { when, repeatWeekdays, text } of waiting.values()) {
-        // The system knows no start date: a weekly reminder fires at its very next chance.
-        const step = repeatWeekdays.length > 0 ? WEEK_MS : Infinity;
-        const weeksOff = Math.ceil((when.getTime() - now) / WEEK_MS) - 1;
-        const first = when.getTime() - (step === WEEK_MS ? weeksOff * WEEK_MS : 0);
+        // The system knows no start date: a repeating reminder fires at its very next chance.
+        const step = REPEAT_MS[repeatWeekdays.length] ?? Infinity;
+        const first = now + 1 + ((when.getTime() - now - 1) % step);
         for (let at = first; at > now && at <= end; at += step) firings.push({ at, text });
       }
       return firings

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useView } from '../../hooks/data/useView';
+import { useUpdateHold } from '../../hooks/useUpdateHold';
+import { isForViewer } from '../../services/reminders/audience';
+import { useChildModeStore } from '../../store/childModeStore';
+import { removeDueReminders, useDueReminderStore } from '../../store/dueReminderStore';
+import { AppText } from '../text/AppText';
+import { Notice } from './NoticeLayer';
+
+const SHOWN_AT_ONCE = 3;
+
+/** What child mode does not show waits for the parent. */
+export function DueReminders(): ReactElement | null {
+  const { t } = useTranslation();
+  const due = useDueReminderStore((state) => state.due);
+  const childId = useChildModeStore((state) => state.childId);
+  const shown = useView(({ tasks }) =>
+    due.filter(({ id }) => isForViewer(id, childId, tasks)).slice(0, SHOWN_AT_ONCE),
+  );
+  useUpdateHold(due.length > 0);
+  if (shown.length === 0) return null;
+  return (
+    <Notice
+      icon="notifications"
+      text={shown.map(({ text }) => text).join('\n')}
+      onDismiss={() => removeDueReminders((reminder) => shown.includes(reminder))}
+    >
+      <AppText variant="label" tone="accent" centered>
+        {t('common.ok')}
+      </AppText>
+    </Notice>
+  );
+}
