@@ -5,7 +5,8 @@ WORKDIR /source
 COPY . .
 RUN npm ci --ignore-scripts --no-audit --no-fund \
   && npm pack --pack-destination /tmp \
-  && npm install --global --prefix /opt/aile-panosu --no-audit --no-fund /tmp/aile-panosu-*.tgz
+  && npm install --global --prefix /opt/aile-panosu --no-audit --no-fund \
+    --allow-scripts=bcrypt,better-sqlite3 /tmp/aile-panosu-*.tgz
 
 FROM node:26-trixie-slim
 COPY --from=build /opt/aile-panosu /opt/aile-panosu

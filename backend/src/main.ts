@@ -43,16 +43,16 @@ program
 program
   .command('backup <file>')
   .description('copy all data to a new file; the server may be running')
-  .action((file: string) => backUp(readOperatorSettings().database, file));
+  .action((file: string) => backUp(readOperatorSettings('none').database, file));
 
 program
   .command('restore <file>')
   .description('replace all data with a backup; stop the server first')
-  .action((file: string) => restoreBackup(readOperatorSettings(), file));
+  .action((file: string) => restoreBackup(readOperatorSettings('none'), file));
 
 program
   .command('recovery-code <email>')
   .description('make a one-time code for a forgotten password')
-  .action((email: string) => printRecoveryCode(readOperatorSettings().database, email));
+  .action((email: string) => printRecoveryCode(readOperatorSettings('none').database, email));
 
 await runCommand(() => program.parseAsync());

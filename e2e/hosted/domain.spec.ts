@@ -47,7 +47,7 @@ test('behind Caddy with the shipped files: the core job, one family, and no code
   await signUpAs(stranger, accountOf('komsu'));
   await field(stranger, 'Aile adı').fill('Kaya');
   await button(stranger, 'Aileyi oluştur').click();
-  await expect(text(stranger, /^Bu sunucu en çok 1 aile alıyor/)).toBeVisible();
+  await expect(text(stranger, /^Bu sunucuda en çok 1 aile olabilir/)).toBeVisible();
 
   await server.restart(() => stranger.goto(`${SITE}/katil/FAMILY-ABCD2345`).catch(() => {}));
   expect(caddy.output()).toContain('"status":502');

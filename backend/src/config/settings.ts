@@ -127,7 +127,8 @@ const homeSchema = fieldsSchema.extend({
   TRUST_PROXY: FIELDS.TRUST_PROXY.refine((hops) => hops === 0, '`home` stands behind no proxy'),
 });
 
-const SCHEMAS = { standard: environmentSchema, home: homeSchema };
+/** `none` is for the commands that do not listen. */
+const SCHEMAS = { standard: environmentSchema, home: homeSchema, none: fieldsSchema };
 
 export type ServingMode = keyof typeof SCHEMAS;
 

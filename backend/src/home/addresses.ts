@@ -20,10 +20,8 @@ const RANGE_LISTS = PRIVATE_RANGES.map(({ network, prefix }) => {
 
 /** This computer's private IPv4 addresses, first the one that phones most likely reach. */
 export function findHomeAddresses(interfaces: NodeJS.Dict<NetworkInterfaceInfo[]>): string[] {
-  return [false, true].flatMap((isVirtual) => {
-    const addresses = Object.entries(interfaces)
-      .filter(([name]) => VIRTUAL_INTERFACE.test(name) === isVirtual)
-      .flatMap(([, list = []]) => list.map(({ address }) => address));
-    return RANGE_LISTS.flatMap((list) => addresses.filter((address) => list.check(address)));
-  });
+  const addresses = Object.entries(interfaces)
+    .filter(([name]) => !VIRTUAL_INTERFACE.test(name))
+    .flatMap(([, list = []]) => list.map(({ address }) => address));
+  return RANGE_LISTS.flatMap((list) => addresses.filter((address) => list.check(address)));
 }

@@ -1,7 +1,7 @@
 import type { Server } from 'node:https';
 import { networkInterfaces } from 'node:os';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { HOME_HOST } from '@aile-panosu/core';
+import { HOME_HOST, isHomeNetworkHost } from '@aile-panosu/core';
 import { EVERY_ADDRESS } from '../config/settings';
 import { portOf } from '../http/listener';
 import { findHomeAddresses } from './addresses';
@@ -9,6 +9,7 @@ import { announceName } from './announce';
 import { issueCertificate, type Authority } from './certificates';
 
 const CHECK_MS = 2000;
+const SLEPT_AFTER_MS = 10_000;
 const TAKEN_NAME_RETRY_MS = 60_000;
 
 interface HomeServer {
@@ -18,6 +19,15 @@ interface HomeServer {
   /** Tells the address for phones, and each change of it. Null while there is none. */
   onAddress: (address: string | null) => void;
   onNameTaken: () => void;
+}
+
+function servedAddresses(host: string): string[] {
+  const interfaces = networkInterfaces();
+  if (host === EVERY_ADDRESS) return findHomeAddresses(interfaces);
+  const isUp = Object.values(interfaces).some((list) =>
+    list?.some(({ address }) => address === host),
+  );
+  return isUp && isHomeNetworkHost(host) ? [host] : [];
 }
 
 /** Renews the certificate and the name's announcement each day, and whenever an address changes. */
@@ -35,18 +45,21 @@ export async function followNetwork(server: HomeServer): Promise<never> {
     nameRetry = setTimeout(() => (served = undefined), TAKEN_NAME_RETRY_MS);
   }
 
-  for (; ; await sleep(CHECK_MS)) {
-    const addresses = findHomeAddresses(networkInterfaces()).filter(
-      (address) => host === EVERY_ADDRESS || address === host,
-    );
+  for (let checkedAt = Date.now(); ; await sleep(CHECK_MS)) {
+    // After a sleep, an adapter can be back with its old address and yet deaf to the name.
+    if (Date.now() - checkedAt > SLEPT_AFTER_MS) served = undefined;
+    checkedAt = Date.now();
+    const addresses = servedAddresses(host);
     const due = [new Date().toDateString(), ...addresses].join();
     if (due === served) continue;
     served = due;
     listener.setSecureContext(await issueCertificate(authority, HOME_HOST, addresses));
+
+    // Only one, or a phone could be answered with that of a network which it is not on.
+    const [best = null] = addresses;
     // A farewell cannot be sent from an address that is gone.
     await stopAnnouncing?.().catch(() => {});
-    stopAnnouncing = announceName(addresses, port, retryName);
-    const [best = null] = addresses;
+    stopAnnouncing = best ? announceName(best, port, retryName) : undefined;
     if (best !== told) server.onAddress((told = best));
   }
 }

@@ -15,11 +15,11 @@ const nothingButItself = helmet({
   originAgentCluster: false,
 });
 
-/** An iPad calls itself a Mac, and a large Android tablet a Linux computer. */
+/** An iPad calls itself a Mac with Safari, and a large Android tablet a Linux computer. */
 function deviceOf(request: Request): Device {
   const agent = request.get('user-agent') ?? '';
   if (/Android|Linux/.test(agent)) return 'android';
-  return /iPhone|iPad|Macintosh/.test(agent) ? 'ios' : 'computer';
+  return /iPhone|iPad|Macintosh.*Version\//.test(agent) ? 'ios' : 'computer';
 }
 
 /** All that goes over plain HTTP: the guide, and the public certificate. */

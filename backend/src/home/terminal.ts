@@ -1,17 +1,17 @@
 import { X509Certificate } from 'node:crypto';
 import { styleText } from 'node:util';
-import { HOME_HOST } from '@aile-panosu/core';
+import { HOME_HOST, isHomeNetworkHost } from '@aile-panosu/core';
 import { renderUnicodeCompact } from 'uqr';
 import { EVERY_ADDRESS } from '../config/settings';
 
 // A parent reads these, so each is in Turkish too.
 
 export const NAME_TAKEN = `
-Bu ağda başka bir cihaz ${HOME_HOST} adını kullanıyor. O kapanana kadar yalnızca sayılı adres çalışır.
+Bu ağda başka bir cihaz ${HOME_HOST} adını kullanıyor. O kapanana kadar yalnızca IP adresi çalışır.
 Another device on this network is ${HOME_HOST}. Until it stops, only the address works.`;
 
 export function describeNoNetwork(host: string): string {
-  if (host === EVERY_ADDRESS) {
+  if (host === EVERY_ADDRESS || isHomeNetworkHost(host)) {
     return `
 Bu bilgisayar bir ev ağında değil. Ağa bağlanınca telefonlar için karekod burada görünecek.
 This computer is on no home network. The code for phones appears here once it is.`;

@@ -113,6 +113,12 @@ test('only `home` leaves loopback, and it refuses the settings of a server with 
   expect(() => readSettings(withDomain, 'home')).toThrow(/TRUST_PROXY.*PUBLIC_URL/s);
 });
 
+test('a HOST that is set for `home` stops no backup', async () => {
+  const { serve, run } = await createHome();
+  await (await serve()).stop();
+  await expectSuccess(run(['backup', 'copy.sqlite'], { HOST: '192.168.1.20' }));
+});
+
 test('the address for phones is that of the Wi-Fi, not of a container or a virtual machine', () => {
   const interfaces = {
     lo: [{ address: '127.0.0.1' }],
@@ -120,5 +126,5 @@ test('the address for phones is that of the Wi-Fi, not of a container or a virtu
     wlan0: [{ address: 'fe80::1' }, { address: '10.0.0.5' }],
     eth0: [{ address: '203.0.113.7' }],
   };
-  expect(findHomeAddresses(interfaces)).toEqual(['10.0.0.5', '192.168.122.1']);
+  expect(findHomeAddresses(interfaces)).toEqual(['10.0.0.5']);
 });

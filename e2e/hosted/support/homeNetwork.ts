@@ -1,7 +1,8 @@
 import { execFileSync, spawn } from 'node:child_process';
+import { createSocket } from 'node:dgram';
 import { once } from 'node:events';
 import { expect } from '@playwright/test';
-import multicastDns from 'multicast-dns';
+import dnsPacket from 'dns-packet';
 
 const run = ([command, ...args]) => execFileSync(command, args);
 
@@ -14,6 +15,9 @@ export async function createComputer() {
   const onComputer = (words) => run([...inside, 'ip', ...words.split(' ')]);
   onPhones(`link add name wlan0 type veth peer name wlan0 netns ${holder.pid}`);
   onComputer('link set lo up');
+  onComputer('link add name docker0 up type veth peer name veth0');
+  onComputer('link set veth0 up');
+  onComputer('address add 172.17.0.1/16 dev docker0');
   let phoneAddress;
 
   return {
@@ -33,19 +37,18 @@ export async function createComputer() {
       }
     },
 
-    /** Asks the network for a `.local` name, as a phone does. */
+    /** Asks as Android does, from a port of its own, and so overhears no announcement. */
     async expectToAnswer(name, address) {
-      const asker = multicastDns({ interface: phoneAddress, bind: '0.0.0.0' });
-      let heard;
-      asker.on('response', ({ answers }) => {
-        heard =
-          answers.find((it) => it.name === name && it.type === 'A' && it.ttl > 0)?.data ?? heard;
-      });
-      const ask = () => (asker.query(name, 'A'), heard);
+      const asker = createSocket('udp4').bind(0, phoneAddress);
+      await once(asker, 'listening');
+      const heard = [];
+      asker.on('message', (packet) => heard.push(...dnsPacket.decode(packet).answers));
+      const question = dnsPacket.encode({ type: 'query', questions: [{ name, type: 'A' }] });
+      const ask = () => (asker.send(question, 5353, '224.0.0.251'), heard[0]?.data);
       await expect
         .poll(ask, { timeout: 30_000 })
         .toBe(address)
-        .finally(() => asker.destroy());
+        .finally(() => asker.close());
     },
 
     close() {
