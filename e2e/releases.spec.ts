@@ -85,11 +85,13 @@ test('a new release waits for a half-filled form, then takes over with the unsen
   await expect(field(phone, 'Görevin adı')).toHaveValue('Kitap o');
 
   // Another tab is idle and lets the release in, which still costs this one nothing.
-  const idleTab = await phone.context().newPage();
-  await idleTab.route('**/instances/*-*', (route) => route.abort());
-  await idleTab.goto('/');
-  await expectNextRelease(idleTab);
-  await idleTab.close();
+  const otherTab = await phone.context().newPage();
+  await otherTab.route('**/instances/*-*', (route) => route.abort());
+  await otherTab.goto('/');
+  await expectBalance(otherTab, 'Elif', 10);
+  await leaveAlone(otherTab);
+  await expectNextRelease(otherTab);
+  await otherTab.close();
   await expectToStay(phone);
 
   await button(phone, 'Kaydet').click();
@@ -121,4 +123,30 @@ test('a new release waits for a mark that the browser could not store', async ({
   await leaveAlone(phone);
   await expectNextRelease(phone);
   await expectBalance(phone, 'Elif', 10);
+});
+
+test('a new release waits for a sign-up that was begun', async ({ world }) => {
+  const phone = await world.openPhone();
+  await upgradeUnder(world, phone);
+  await phone.goto('/');
+  await field(phone, 'E-posta').fill('ayse@');
+  await expectWaitingRelease(phone);
+  await expectToStay(phone);
+  await field(phone, 'E-posta').clear();
+  await leaveAlone(phone);
+  await expectNextRelease(phone);
+});
+
+test('a new release spares an app that was just opened, and comes with a reload', async ({
+  world,
+  page,
+}) => {
+  await page.goto(world.server.url);
+  await upgradeUnder(world, page);
+  await page.goto(world.server.url);
+  await expectWaitingRelease(page);
+  await page.waitForTimeout(3000);
+  expect(await runsNextRelease(page)).toBe(false);
+  await page.reload();
+  await expect.poll(() => runsNextRelease(page), { timeout: 25_000 }).toBe(true);
 });

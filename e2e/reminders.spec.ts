@@ -10,7 +10,7 @@ import {
   test,
   text,
 } from './support/world';
-import { handOver, knock } from './support/childMode';
+import { handOver, knock, openTask } from './support/childMode';
 
 const reminder = (phone, words) => phone.getByRole('status').getByText(words);
 
@@ -50,7 +50,8 @@ test('in child mode a brother’s reminder waits for the parent', async ({ world
 
   await waitUntil(world, phone, FIRST_DAY, '19:00');
   await expect(reminder(phone, 'görev zamanı')).toHaveText('Elif için görev zamanı: Kitap oku');
-  await reminder(phone, 'Tamam').click();
+  await openTask(phone, 'Kitap oku').click();
+  await expect(reminder(phone, 'görev zamanı')).toBeHidden();
   await knock(phone);
   await button(phone, 'Panoya dön').click();
   await expect(reminder(phone, 'Can için görev zamanı')).toBeVisible();

@@ -20,6 +20,7 @@ export async function buildServiceWorker(folder: string): Promise<void> {
     dontCacheBustURLsMatching: HASHED_NAME,
     navigateFallback: '/index.html',
     navigateFallbackAllowlist: [new RegExp(`^/(${[...firstSegments].join('|')})?($|[/?])`)],
+    importScripts: ['notification-taps.js'],
     clientsClaim: true,
     inlineWorkboxRuntime: true,
     sourcemap: false,

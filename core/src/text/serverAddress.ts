@@ -30,7 +30,8 @@ export function parseServerAddress(text: string): string | null {
   if (!host || host.length > MAX_HOST_LENGTH) return null;
 
   const protocol = scheme ?? 'https';
-  const unsaidPort = !scheme && isHomeNetworkHost(host) ? HOME_PORT : USUAL_PORTS[protocol];
+  const isHome = scheme ? host === HOME_HOST : isHomeNetworkHost(host);
+  const unsaidPort = isHome ? HOME_PORT : USUAL_PORTS[protocol];
   const port = Number(typedPort ?? unsaidPort);
   if (port < 1 || port > MAX_PORT) return null;
   return `${protocol}://${host}${port === USUAL_PORTS[protocol] ? '' : `:${port}`}`;

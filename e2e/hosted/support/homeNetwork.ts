@@ -44,7 +44,7 @@ export async function createComputer() {
       const heard = [];
       asker.on('message', (packet) => heard.push(...dnsPacket.decode(packet).answers));
       const question = dnsPacket.encode({ type: 'query', questions: [{ name, type: 'A' }] });
-      const ask = () => (asker.send(question, 5353, '224.0.0.251'), heard[0]?.data);
+      const ask = () => (asker.send(question, 5353, '224.0.0.251'), heard.splice(0)[0]?.data);
       await expect
         .poll(ask, { timeout: 30_000 })
         .toBe(address)

@@ -7,6 +7,7 @@ import { DueReminders } from '../components/feedback/DueReminders';
 import { NoticeLayer } from '../components/feedback/NoticeLayer';
 import { Toast } from '../components/feedback/Toast';
 import type { StackRoutes } from '../config/routes';
+import { useUpdateHold } from '../hooks/useUpdateHold';
 import { dismissConfirmation } from '../store/confirmationStore';
 import { hideToast, useToastStore } from '../store/toastStore';
 import { usePalette } from '../theme';
@@ -25,6 +26,17 @@ interface Props {
 function leaveScreen(): void {
   dismissConfirmation();
   if (useToastStore.getState().toast?.tone === 'praise') hideToast();
+}
+
+function Notices({ hasWayBack }: { hasWayBack: boolean }): ReactElement {
+  // A reload would reset what the parent chose on such a page, such as the day being marked.
+  useUpdateHold(hasWayBack);
+  return (
+    <NoticeLayer isBesideBack={hasWayBack}>
+      <Toast />
+      <DueReminders />
+    </NoticeLayer>
+  );
 }
 
 export function StackNavigator({ first, paths, children }: Props): ReactElement {
@@ -47,10 +59,7 @@ export function StackNavigator({ first, paths, children }: Props): ReactElement 
         layout={({ state, children: screens }) => (
           <>
             {screens}
-            <NoticeLayer isBesideBack={state.index > 0}>
-              <Toast />
-              <DueReminders />
-            </NoticeLayer>
+            <Notices hasWayBack={state.index > 0} />
           </>
         )}
         screenLayout={({ route, navigation, children: screen }) => (

@@ -10,19 +10,21 @@ const CHECK_MS = 1000;
 let registration: ServiceWorkerRegistration | undefined;
 /** The worker of the release that this page runs. */
 let ownWorker: ServiceWorker | null = null;
-let lastInputAt = 0;
+let lastUsedAt = 0;
 let isReloading = false;
 
 function isQuietMoment(): boolean {
-  const isUnused = document.hidden || Date.now() - lastInputAt > QUIET_AFTER_MS;
+  const isUnused = document.hidden || Date.now() - lastUsedAt > QUIET_AFTER_MS;
   return isUnused && !areUpdatesHeld() && !hasUnstoredMarks();
 }
 
 /** Each tab waits for a quiet moment of its own, even once another has let the new worker in. */
 function switchToNewRelease(): void {
+  if (!registration?.active) return;
+  ownWorker ??= registration.active;
   if (isReloading || !isQuietMoment()) return;
-  registration?.waiting?.postMessage({ type: 'SKIP_WAITING' });
-  isReloading = ownWorker !== null && ownWorker !== navigator.serviceWorker.controller;
+  registration.waiting?.postMessage({ type: 'SKIP_WAITING' });
+  isReloading = ownWorker !== registration.active;
   if (isReloading) window.location.reload();
 }
 
@@ -34,20 +36,24 @@ function lookForNewRelease(): void {
     .catch(() => {});
 }
 
+function noteUse(): void {
+  lastUsedAt = Date.now();
+}
+
 function followReleases(): void {
-  const workers = navigator.serviceWorker;
-  ownWorker = workers.controller;
-  workers.addEventListener('controllerchange', () => {
-    ownWorker ??= workers.controller;
-    switchToNewRelease();
-  });
+  ownWorker = navigator.serviceWorker.controller;
+  navigator.serviceWorker.addEventListener('controllerchange', switchToNewRelease);
+  // Who opens the app is about to tap. Who reloads it has asked for the newest.
+  const [opening] = performance.getEntriesByType('navigation') as PerformanceNavigationTiming[];
+  if (opening?.type !== 'reload') noteUse();
   for (const input of ['pointerdown', 'keydown', 'wheel', 'click']) {
-    window.addEventListener(input, () => (lastInputAt = Date.now()), {
-      capture: true,
-      passive: true,
-    });
+    window.addEventListener(input, noteUse, { capture: true, passive: true });
   }
-  watchForeground((isInFront) => (isInFront ? lookForNewRelease() : switchToNewRelease()));
+  watchForeground((isInFront) => {
+    if (!isInFront) return switchToNewRelease();
+    noteUse();
+    lookForNewRelease();
+  });
   // An upgrade restarts the server, and so ends the socket.
   useConnectionStore.subscribe(({ isLive, isOutdated }, before) => {
     if ((isLive && !before.isLive) || (isOutdated && !before.isOutdated)) lookForNewRelease();

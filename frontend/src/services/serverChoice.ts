@@ -1,30 +1,25 @@
-import { parseInviteLink, parseServerAddress } from '@aile-panosu/core';
+import { parseInviteCode, parseInviteLink, parseServerAddress } from '@aile-panosu/core';
 import { findServerProblem } from '../api/serverCheck';
 import { isSafeAddress } from '../config/server';
 import { translate } from '../locales/i18n';
 import { writeChosenServer } from '../storage/storedSession';
 import { useAccountStore } from '../store/accountStore';
 import { useConnectionStore } from '../store/connectionStore';
-import { dropInvitation, useInvitationStore, type InvitationState } from '../store/invitationStore';
+import { dropInvitation, isInvitationFor, useInvitationStore } from '../store/invitationStore';
 import { isHomeServer, serverAddress, useServerStore } from '../store/serverStore';
 
 let latestChoice = 0;
 
-/** An invitation follows to the chosen server, unless it was for the one that the app leaves. */
-function carryInvitation({ code, server }: InvitationState, address: string): void {
-  const staysBehind = server !== null && server === serverAddress() && server !== address;
-  if (code === null || staysBehind) dropInvitation();
-  else useInvitationStore.setState({ code, server: address });
-}
-
 /** Checks a typed or pasted address and makes it the app's server, or else gives the reason. */
 export async function chooseServer(typed: string): Promise<string | null> {
   const address = parseServerAddress(typed);
+  if (parseInviteCode(typed) && !/[.,/]/.test(typed))
+    return translate('serverChoice.problem.isCode');
   if (address === null) return translate('serverChoice.problem.misshapen');
   if (!isSafeAddress(address)) return translate('serverChoice.problem.notHttps');
 
   const choice = (latestChoice += 1);
-  const invitation = parseInviteLink(typed) ?? useInvitationStore.getState();
+  const { code, server } = parseInviteLink(typed) ?? useInvitationStore.getState();
   const problem = await findServerProblem(address);
   const wasUnanswered = problem === 'name' || problem === 'unreachable';
   if (wasUnanswered && !useConnectionStore.getState().hasNetwork)
@@ -36,7 +31,9 @@ export async function chooseServer(typed: string): Promise<string | null> {
 
   // A slow sign-in may have ended during the check, and its token belongs to the server before.
   if (choice !== latestChoice || useAccountStore.getState().token) return null;
-  carryInvitation(invitation, address);
+  if (code && isInvitationFor(address, server))
+    useInvitationStore.setState({ code, server: address });
+  else dropInvitation();
   useServerStore.setState({ address, isChanging: false });
   await writeChosenServer(address);
   return null;
@@ -45,7 +42,6 @@ export async function chooseServer(typed: string): Promise<string | null> {
 /** Ends the choice with no change, also where a check is still under way. */
 export function keepServer(): void {
   latestChoice += 1;
-  const { server } = useInvitationStore.getState();
-  if (server !== null && server !== serverAddress()) dropInvitation();
+  if (!isInvitationFor(serverAddress(), useInvitationStore.getState().server)) dropInvitation();
   useServerStore.setState({ isChanging: false });
 }

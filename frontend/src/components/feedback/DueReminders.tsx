@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useView } from '../../hooks/data/useView';
 import { useUpdateHold } from '../../hooks/useUpdateHold';
-import { isForViewer } from '../../services/reminders/audience';
+import { isForViewer } from '../../services/reminders/relevance';
 import { useChildModeStore } from '../../store/childModeStore';
 import { removeDueReminders, useDueReminderStore } from '../../store/dueReminderStore';
 import { AppText } from '../text/AppText';

@@ -8,13 +8,18 @@ import { Row } from '../layout/Stack';
 import { AppText } from '../text/AppText';
 import { Callout } from './Callout';
 
+interface Props {
+  isBeforeSignUp?: boolean;
+  otherwise?: ReactElement | null;
+}
+
 /** Comes before sign-up only on iOS, where the installed app has a storage of its own. */
-export function InstallHint({ isBeforeSignUp }: { isBeforeSignUp?: boolean }): ReactElement | null {
+export function InstallHint({ isBeforeSignUp, otherwise = null }: Props): ReactElement | null {
   const { t } = useTranslation();
   const offer = useInstallOffer();
   const isDismissed = useInstallHintStore((state) => state.isDismissed);
   const { code } = useInvitation();
-  if (!offer || isDismissed || (isBeforeSignUp && offer.way !== 'share')) return null;
+  if (!offer || isDismissed || (isBeforeSignUp && offer.way !== 'share')) return otherwise;
   return (
     <Callout
       icon={offer.way === 'share' ? 'share-outline' : 'download-outline'}

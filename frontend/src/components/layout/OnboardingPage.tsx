@@ -9,13 +9,14 @@ import { Column } from './Stack';
 interface Props {
   title: string;
   lead: string;
+  footer?: ReactNode;
   children: ReactNode;
 }
 
 /** A screen on the way to the Board: the app's mark over one narrow column. */
-export function OnboardingPage({ title, lead, children }: Props): ReactElement {
+export function OnboardingPage({ title, lead, footer, children }: Props): ReactElement {
   return (
-    <PageFrame>
+    <PageFrame footer={footer}>
       <Column gap="lg" style={styles.middle}>
         <Column gap="xs" centered>
           <AppLogo size={88} />

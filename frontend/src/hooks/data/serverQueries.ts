@@ -6,6 +6,7 @@ import { getStreaks } from '../../api/children';
 import type { RequestError } from '../../api/requestError';
 import { useConnectionStore } from '../../store/connectionStore';
 import { useFamilyStore } from '../../store/familyStore';
+import { serverAddress } from '../../store/serverStore';
 
 /** A run of changes, such as a queue being sent, leads to one read. */
 const DEBOUNCE_MS = 150;
@@ -63,5 +64,5 @@ export function useNoteCounts(): ServerQuery<NoteCounts> {
 }
 
 export function useServerInfo(): ServerQuery<ServerInfo> {
-  return useServerQuery('about', getAbout);
+  return useServerQuery(`about ${serverAddress()}`, getAbout);
 }

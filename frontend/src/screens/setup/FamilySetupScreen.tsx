@@ -16,15 +16,22 @@ export function FamilySetupScreen(): ReactElement {
   useUpdateHold(created !== undefined);
 
   if (created) {
+    const onward = (
+      <PillButton
+        variant="soft"
+        icon="arrow-forward"
+        label={t('setup.founded.toBoard')}
+        onPress={() => setCreatingFamily(false)}
+      />
+    );
     return (
-      <OnboardingPage key="created" title={t('setup.founded.title')} lead={created.name}>
+      <OnboardingPage
+        key="created"
+        title={t('setup.founded.title')}
+        lead={created.name}
+        footer={onward}
+      >
         <InviteCodeCard code={created.inviteCode} explanation={t('setup.founded.explanation')} />
-        <PillButton
-          variant="soft"
-          icon="arrow-forward"
-          label={t('setup.founded.toBoard')}
-          onPress={() => setCreatingFamily(false)}
-        />
       </OnboardingPage>
     );
   }

@@ -40,8 +40,7 @@ export function WelcomeScreen(): ReactElement {
       lead={t(wasSignedOut ? 'welcome.signedOut' : 'welcome.tagline')}
     >
       {mayBeErased && <Callout text={t('welcome.erasureUnanswered')} />}
-      <InstallHint isBeforeSignUp />
-      <WaitingInvitation text={t('welcome.invited')} />
+      <InstallHint isBeforeSignUp otherwise={<WaitingInvitation text={t('welcome.invited')} />} />
       <Panel gap="lg">
         <SegmentedControl
           label={t('welcome.mode')}

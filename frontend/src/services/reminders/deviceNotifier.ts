@@ -6,7 +6,7 @@ import { Platform } from 'react-native';
 import { translate } from '../../locales/i18n';
 import { useChildModeStore } from '../../store/childModeStore';
 import { readFamilyView } from '../../store/viewStore';
-import { isForViewer } from './audience';
+import { isForViewer } from './relevance';
 import type { Notifier } from './notifier';
 
 const CHANNEL_ID = 'reminders';

@@ -1,13 +1,14 @@
 import { addDays } from 'date-fns/addDays';
 import { translate } from '../../locales/i18n';
 import { useChildModeStore } from '../../store/childModeStore';
+import { useClockStore } from '../../store/clockStore';
 import {
   removeDueReminders,
   useDueReminderStore,
   type DueReminder,
 } from '../../store/dueReminderStore';
-import { readFamilyView } from '../../store/viewStore';
-import { isForViewer } from './audience';
+import { readFamilyView, useViewStore } from '../../store/viewStore';
+import { isForViewer, isStillToDo } from './relevance';
 import type { Notifier } from './notifier';
 
 const CHECK_MS = 3000;
@@ -19,13 +20,21 @@ const hasNotifications = 'Notification' in window && 'serviceWorker' in navigato
 
 const waiting = new Map<string, { when: Date; weekdays: readonly number[]; text: string }>();
 
+/** By its tag, the notifications of several tabs are one. */
+const tagOf = ({ id, dueAt }: DueReminder): string => `${id}@${dueAt}`;
+
+async function closeNotifications(tag?: string): Promise<void> {
+  if (!hasNotifications) return;
+  const shown = await (await navigator.serviceWorker.ready).getNotifications({ tag });
+  for (const notification of shown) notification.close();
+}
+
 async function show(reminder: DueReminder): Promise<void> {
   const { id, text } = reminder;
   useDueReminderStore.setState(({ due }) => ({ due: [...due, reminder] }));
   if (!hasNotifications || Notification.permission !== 'granted') return;
   if (!isForViewer(id, useChildModeStore.getState().childId, readFamilyView().tasks)) return;
-  // By its tag, the notifications of several tabs are one.
-  const details = { body: text, tag: `${id}@${reminder.dueAt}`, icon: '/icon-192.png', lang: 'tr' };
+  const details = { body: text, tag: tagOf(reminder), icon: '/icon-192.png', lang: 'tr' };
   await (
     await navigator.serviceWorker.ready
   ).showNotification(translate('reminders.title'), details);
@@ -48,6 +57,15 @@ function showDueReminders(): void {
 
 // A long timer would fall behind while the device sleeps.
 setInterval(showDueReminders, CHECK_MS);
+
+useViewStore.subscribe(({ view }) =>
+  removeDueReminders(({ id }) => !isStillToDo(id, view, useClockStore.getState().today)),
+);
+
+useDueReminderStore.subscribe(({ due }, before) => {
+  for (const gone of before.due.filter((it) => !due.includes(it)))
+    void closeNotifications(tagOf(gone));
+});
 
 /** Reminds while the page is open. Only a push service could wake a closed one, and the app uses none. */
 export const deviceNotifier: Notifier = {
@@ -74,10 +92,8 @@ export const deviceNotifier: Notifier = {
     return Promise.resolve(new Map([...waiting].map(([id, { text }]) => [id, text])));
   },
 
-  async dismissFired() {
+  dismissFired() {
     removeDueReminders(() => true);
-    if (!hasNotifications) return;
-    const shown = await (await navigator.serviceWorker.ready).getNotifications();
-    for (const notification of shown) notification.close();
+    return closeNotifications();
   },
 };

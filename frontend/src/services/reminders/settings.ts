@@ -13,6 +13,7 @@ export async function loadReminderSettings(): Promise<void> {
 /** Switches reminders for this phone only. */
 export async function setRemindersOn(isOn: boolean): Promise<void> {
   useReminderStore.setState({ isOn });
+  if (!isOn) void deviceNotifier.dismissFired();
   await Promise.all([writeRecord(IS_ON_KEY, isOn), reconcileReminders()]);
 }
 

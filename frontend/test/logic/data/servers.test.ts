@@ -83,6 +83,17 @@ describe('a token goes only to the server that issued it', () => {
   });
 });
 
+test.each([
+  ['https://192.168.1.20:8443', 'aile-panosu.local', 'FAMILY-ABCD2345'],
+  ['https://baska.example', 'pano.example', null],
+])('an invitation from %s, after the choice of %s, is %s', async (named, typed, code) => {
+  const { app, wire } = await newPhone(FOR_ANY_SERVER);
+  app.useInvitationStore.setState({ code: 'FAMILY-ABCD2345', server: named });
+  wire.answerNext('GET /about', 200, { ok: true, data: { operator: {} } });
+  expect(await app.chooseServer(typed)).toBeNull();
+  expect(app.useInvitationStore.getState().code).toBe(code);
+});
+
 describe('a failed check of an address names its cause', () => {
   const failWith = (responseText, code) => () =>
     Promise.reject({ isAxiosError: true, code, request: { responseText } });
@@ -104,6 +115,7 @@ describe('a failed check of an address names its cause', () => {
     ['pano.example', answerWith(200, '<html>'), /Aile Panosu sunucusu yok/],
     ['pano.example', answerWith(200, { ok: true }), /Aile Panosu sunucusu yok/],
     ['pano.example', answerWith(502, ''), /şu anda çalışmıyor/],
+    ['family-abcd2345', failWith(''), /Bu bir davet kodu/],
     ['ayse@example.com', failWith(''), /gibi yazın/],
   ])('at %s: case %#', async (typed, reply, words) => {
     const phone = await newPhone(FOR_ANY_SERVER);

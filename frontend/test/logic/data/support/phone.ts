@@ -25,6 +25,7 @@ const APP_MODULES = [
   'store/confirmationStore',
   'store/connectionStore',
   'store/familyStore',
+  'store/invitationStore',
   'store/toastStore',
   'store/queueStore',
   'store/reminderStore',
