@@ -6,12 +6,11 @@ import { areUpdatesHeld } from './updateHolds';
 
 const QUIET_AFTER_MS = 30_000;
 const CHECK_MS = 1000;
+const OWN_SCRIPTS = [...document.querySelectorAll('script[src^="/_expo/"]')];
 
 let registration: ServiceWorkerRegistration | undefined;
-/** The worker of the release that this page runs. */
-let ownWorker: ServiceWorker | null = null;
+let isPageStale = false;
 let lastUsedAt = 0;
-let isReloading = false;
 
 function isQuietMoment(): boolean {
   const isUnused = document.hidden || Date.now() - lastUsedAt > QUIET_AFTER_MS;
@@ -20,12 +19,19 @@ function isQuietMoment(): boolean {
 
 /** Each tab waits for a quiet moment of its own, even once another has let the new worker in. */
 function switchToNewRelease(): void {
-  if (!registration?.active) return;
-  ownWorker ??= registration.active;
-  if (isReloading || !isQuietMoment()) return;
-  registration.waiting?.postMessage({ type: 'SKIP_WAITING' });
-  isReloading = ownWorker !== registration.active;
-  if (isReloading) window.location.reload();
+  if (!isQuietMoment()) return;
+  if (registration?.waiting) return registration.waiting.postMessage({ type: 'SKIP_WAITING' });
+  if (isPageStale) window.location.reload();
+  isPageStale = false;
+}
+
+/** By what a reload would bring, since a new worker can also come in while this page loads. */
+async function checkPage(): Promise<void> {
+  if (!navigator.serviceWorker.controller) return;
+  const reply = await fetch('/').catch(() => null);
+  if (!reply?.ok) return;
+  const page = await reply.text();
+  isPageStale = OWN_SCRIPTS.some((script) => !page.includes(script.getAttribute('src') ?? ''));
 }
 
 function lookForNewRelease(): void {
@@ -41,8 +47,8 @@ function noteUse(): void {
 }
 
 function followReleases(): void {
-  ownWorker = navigator.serviceWorker.controller;
-  navigator.serviceWorker.addEventListener('controllerchange', switchToNewRelease);
+  void checkPage();
+  navigator.serviceWorker.addEventListener('controllerchange', () => void checkPage());
   // Who opens the app is about to tap. Who reloads it has asked for the newest.
   const [opening] = performance.getEntriesByType('navigation') as PerformanceNavigationTiming[];
   if (opening?.type !== 'reload') noteUse();
@@ -50,7 +56,7 @@ function followReleases(): void {
     window.addEventListener(input, noteUse, { capture: true, passive: true });
   }
   watchForeground((isInFront) => {
-    if (!isInFront) return switchToNewRelease();
+    if (!isInFront) return;
     noteUse();
     lookForNewRelease();
   });
