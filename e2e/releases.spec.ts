@@ -48,15 +48,16 @@ const runsNextRelease = (phone) =>
   phone.evaluate(() => window.isNextRelease === true).catch(() => 'loading');
 
 /** A call during the hand-over keeps the old worker until it idles, which it never does in a test. */
-async function expectNextRelease(phone) {
+async function letWorkersIdle(phone) {
   const browser = await phone.context().newCDPSession(phone);
   await browser.send('ServiceWorker.enable');
-  const idling = setInterval(
-    () => browser.send('ServiceWorker.stopAllWorkers').catch(() => {}),
-    8000,
-  );
+  await browser.send('ServiceWorker.stopAllWorkers');
+}
+
+async function expectNextRelease(phone) {
+  const idling = setInterval(() => letWorkersIdle(phone).catch(() => {}), 8000);
   await expect
-    .poll(() => runsNextRelease(phone), { timeout: 25_000 })
+    .poll(() => runsNextRelease(phone), { timeout: 28_000 })
     .toBe(true)
     .finally(() => clearInterval(idling));
 }
@@ -79,6 +80,8 @@ const leaveAlone = (phone) => phone.clock.fastForward(60_000).catch(() => {});
 
 async function expectToStay(phone) {
   await leaveAlone(phone);
+  await phone.waitForTimeout(1500);
+  await letWorkersIdle(phone);
   await phone.waitForTimeout(3000);
   expect(await runsNextRelease(phone)).toBe(false);
 }
