@@ -49,6 +49,12 @@ export function InviteCodeCard({
       <AppText variant="small" tone="muted">
         {explanation}
       </AppText>
+      <Row gap="sm" wrap>
+        {canShare && (
+          <PillButton grow icon="share-social" label={t('setup.code.share')} onPress={share} />
+        )}
+        {children}
+      </Row>
       {canShare && (
         <>
           <QrCode text={link} label={t('setup.code.qr')} />
@@ -57,12 +63,6 @@ export function InviteCodeCard({
           </AppText>
         </>
       )}
-      <Row gap="sm" wrap>
-        {canShare && (
-          <PillButton grow icon="share-social" label={t('setup.code.share')} onPress={share} />
-        )}
-        {children}
-      </Row>
     </Panel>
   );
 }
