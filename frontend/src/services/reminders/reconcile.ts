@@ -40,7 +40,10 @@ async function applyPlan(): Promise<void> {
   isListTrusted = true;
   for (const { id, when, repeatWeekdays, text } of plan) {
     if (mayKeep && scheduled.get(id) === text) continue;
-    await deviceNotifier.schedule(id, when, repeatWeekdays, text).catch(console.warn);
+    await deviceNotifier.schedule(id, when, repeatWeekdays, text).catch((error: unknown) => {
+      isListTrusted = false;
+      console.warn(error);
+    });
   }
 }
 

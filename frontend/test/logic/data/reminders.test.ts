@@ -200,6 +200,17 @@ describe('reminders as a whole', () => {
     expect([warn.mock.calls.length, times(phone, TUESDAY)]).toEqual([1, evenings(TUESDAY)]);
   });
 
+  test('one that is refused at a start is set by the next run, though the system lists it', async () => {
+    const { phone } = await familyWithReminder();
+    vi.spyOn(console, 'warn').mockImplementationOnce(() => {});
+    vi.spyOn(phone.notifier, 'schedule').mockRejectedValueOnce(new Error('refused'));
+    phone.notifier.calls.length = 0;
+    await phone.start();
+    await passSeconds(1);
+    await phone.setInFront(true);
+    expect(phone.notifier.calls).toEqual(['schedule']);
+  });
+
   test('the switch holds over a restart', async () => {
     const { phone } = await familyWithReminder();
     await phone.app.setRemindersOn(false);
