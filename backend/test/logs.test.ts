@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { beforeEach, expect, test, vi } from 'vitest';
+import { beforeEach, expect, test } from 'vitest';
 import { logFault } from '../src/utils/log';
 import {
   CALLS_ON_ROWS,
@@ -25,7 +25,7 @@ test('the log names each route, and holds no secret, id or family text', async (
   for (const [route, callOf] of calls) await home.founder.send(methodOf(route), ...callOf(home));
   await home.partner.post('/auth/logout');
 
-  await vi.waitFor(() => expect(written).toContain('/auth/logout'));
+  await expect.poll(() => written).toContain('/auth/logout');
   for (const [route] of calls) expect(written).toContain(`"route":"${route.split(' ')[1]}"`);
   const secrets = [token, ...Object.values(credentials), family.inviteCode, home.child.id];
   const texts = [family.name, home.child.name, home.task.title, home.reward.title];

@@ -11,8 +11,6 @@ import { createInstallation, expectSuccess, inDatabase } from './support/install
 import { startCluster } from './support/postgresCluster';
 import { createSmallFamily } from './support/smallFamily';
 
-const PATIENCE = { timeout: 30_000 };
-
 async function serveTwice(overrides = {}) {
   const installation = await createInstallation(overrides);
   const [first, second] = await Promise.all([installation.serve(), installation.serve()]);
@@ -42,7 +40,7 @@ async function openPhone(client) {
   }
 
   await connect();
-  const expectBalance = (points) => expect.poll(() => phone.balance, PATIENCE).toBe(points);
+  const expectBalance = (points) => expect.poll(() => phone.balance).toBe(points);
   await expectBalance(0);
   return { expectBalance };
 }

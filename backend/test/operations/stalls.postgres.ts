@@ -30,7 +30,7 @@ test('when connections go silent a call times out, later ones work, and SIGTERM 
   const family = await createSmallFamily(server.url);
   line.silence();
   await expect(family.mark(server.url)).rejects.toMatchObject({ code: 'server_fault' });
-  await expect.poll(() => family.balance(server.url), { timeout: 30_000 }).toBe(0);
+  await expect.poll(() => family.balance(server.url)).toBe(0);
   line.silence();
   await expectSuccess(server.stop());
 });
@@ -54,9 +54,7 @@ test("while one family's lock is held its calls time out, and other families are
     .map((call) => call.catch(({ code }) => codes.push(code)));
   const waiters =
     'select from pg_locks join pg_database on oid = database where not granted and datname = current_database()';
-  await expect
-    .poll(async () => (await holder.query(waiters)).rowCount, { timeout: 30_000 })
-    .toBe(1);
+  await expect.poll(async () => (await holder.query(waiters)).rowCount).toBe(1);
   await other.mark(server.url);
   expect(codes.length).toBeLessThan(calls.length);
   await Promise.all(calls);

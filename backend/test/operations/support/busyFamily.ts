@@ -1,28 +1,31 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
-import { addRow, clientOf, sendMark, syncAll } from '../../support/client';
+import { addRow, clientOf, DRAFTS, sendMark, syncAll } from '../../support/client';
 import { createSmallFamily } from './smallFamily';
 
 const WRITERS = 8;
 const TASKS_PER_WRITER = 5;
 const SAVED_HUNDREDS = 50;
 
-const times = (length, make) => Promise.all(Array.from({ length }, (_, index) => make(index)));
+const times = (length, make) => Array.from({ length }, (_, index) => make(index));
 const sumOf = (rows, field) => rows.reduce((sum, row) => sum + row[field], 0);
 
 /** A family whose phones tick, undo and ask for rewards without a pause, and note each success. */
 export async function createBusyFamily(firstUrl) {
   const { founder, childId, today } = await createSmallFamily(firstUrl);
   const rewardId = (await addRow(founder, 'rewards', { cost: 1 })).id;
-  const addTask = async (points) => (await addRow(founder, 'tasks', { childId, points })).id;
+  const taskOf = (points) => ({ ...DRAFTS.tasks, id: randomUUID(), childId, points });
   // Savings, so that no request or undo is refused for want of points.
-  await times(SAVED_HUNDREDS, async () => sendMark(founder, await addTask(100), today));
-  const taskLists = await times(WRITERS, () => times(TASKS_PER_WRITER, (nth) => addTask(nth + 1)));
+  const savings = times(SAVED_HUNDREDS, () => taskOf(100));
+  const taskLists = times(WRITERS, () => times(TASKS_PER_WRITER, (nth) => taskOf(nth + 1)));
+  await founder.put('/tasks', { tasks: [...savings, ...taskLists.flat()] });
+  // One by one: on a busy machine, the last of a burst would wait too long for the family's turn.
+  for (const { id } of savings) await sendMark(founder, id, today);
 
   const acknowledged = { marks: new Map(), requests: [], count: 0 };
 
-  async function writeRound(phone, taskIds) {
-    for (const taskId of taskIds) {
+  async function writeRound(phone, tasks) {
+    for (const { id: taskId } of tasks) {
       const status = acknowledged.marks.get(taskId)?.status === 'done' ? 'pending' : 'done';
       const at = new Date().toISOString();
       await sendMark(phone, taskId, today, status, at);
@@ -42,9 +45,9 @@ export async function createBusyFamily(firstUrl) {
     keepWriting(url) {
       let isWriting = true;
       let failures = 0;
-      const writers = taskLists.map(async (taskIds) => {
+      const writers = taskLists.map(async (tasks) => {
         const phone = clientOf(url, founder.token);
-        while (isWriting) await writeRound(phone, taskIds).catch(() => (failures += 1));
+        while (isWriting) await writeRound(phone, tasks).catch(() => (failures += 1));
       });
       return () => {
         isWriting = false;
@@ -54,8 +57,7 @@ export async function createBusyFamily(firstUrl) {
 
     async waitForMarks(more) {
       const goal = acknowledged.count + more;
-      const patience = { interval: 1, timeout: 30_000 };
-      await expect.poll(() => acknowledged.count, patience).toBeGreaterThan(goal);
+      await expect.poll(() => acknowledged.count, { interval: 1 }).toBeGreaterThan(goal);
     },
 
     /** All that was acknowledged is there, and the balance is what the rows add up to. */
