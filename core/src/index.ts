@@ -6,6 +6,7 @@ export * from './cache/overlay';
 export * from './cache/projection';
 export * from './model/entities';
 export * from './model/limits';
+export * from './model/order';
 export * from './model/rowKinds';
 export * from './model/wire';
 export * from './rules/absence';

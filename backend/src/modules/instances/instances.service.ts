@@ -1,5 +1,6 @@
 import {
   applyMark,
+  ascending,
   instanceIdOf,
   withoutTapsAfter,
   type Day,
@@ -83,6 +84,12 @@ export async function listShownInstances(
 ): Promise<TaskInstance[]> {
   const shown = (await listInstances(db, childId, range)).filter(
     (record) => !isHidden(record) && !isPremature(record, family.today),
+  );
+  shown.sort(
+    ascending(
+      (row) => row.date,
+      (row) => row.id,
+    ),
   );
   return shown.map((record) => toWire('instances', record));
 }

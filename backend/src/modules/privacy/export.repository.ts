@@ -10,6 +10,8 @@ export async function listRowIds(
     .selectFrom<string>(kind)
     .select('id')
     .where('familyId', '=', family.id)
+    .orderBy('seq')
+    .orderBy('id')
     .execute();
   return rows.map(({ id }) => id as string);
 }

@@ -1,4 +1,5 @@
-import { kindsUnder, type ChangeSet } from '@aile-panosu/core';
+import { ascending, kindsUnder, ROW_KINDS, type ChangeSet, type RowKind } from '@aile-panosu/core';
+import type { Records } from '../../database/tables';
 import {
   includeRemoval,
   includeRow,
@@ -6,6 +7,7 @@ import {
   type FamilyChange,
   type ChangedRows,
 } from '../rows/familyChange';
+import { toWire } from '../rows/toWire';
 import { findNthSeq, listChanged, listOldClaims, type SyncScope } from './sync.repository';
 
 const MEMBER_KINDS = kindsUnder('families');
@@ -24,6 +26,15 @@ async function findPageEnd(change: FamilyChange, scope: SyncScope): Promise<numb
   return end;
 }
 
+/** The database's own order shifts as it tidies a table, and the same rows should give one reply. */
+function inChangeOrder<Kind extends RowKind>(
+  kind: Kind,
+  records: Records[Kind][],
+): Records[Kind][] {
+  const { order } = ROW_KINDS[kind];
+  return records.sort((a, b) => a.seq - b.seq || order(toWire(kind, a), toWire(kind, b)));
+}
+
 export async function readChangesSince(
   change: FamilyChange,
   { since, initial }: { since: number; initial: boolean },
@@ -39,14 +50,22 @@ export async function readChangesSince(
   const { family } = change;
   if (since < family.seq && family.seq <= cursor) includeRow(changed, 'families', family);
   for (const kind of MEMBER_KINDS) {
-    for (const record of await listChanged(change, kind, scope, cursor))
+    for (const record of inChangeOrder(kind, await listChanged(change, kind, scope, cursor)))
       includeRow(changed, kind, record);
   }
-  for (const gone of await listChanged(change, 'tombstones', scope, cursor))
-    includeRemoval(changed, gone);
+  const tombstones = await listChanged(change, 'tombstones', scope, cursor);
+  tombstones.sort(
+    ascending(
+      (row) => row.seq,
+      (row) => row.kind,
+      (row) => row.id,
+    ),
+  );
+  for (const gone of tombstones) includeRemoval(changed, gone);
   // On the last page, or one that is confirmed between two pages would wait on the phone for ever.
   if (scope.isFirst && !more) {
-    for (const claim of await listOldClaims(change)) includeRow(changed, 'instances', claim);
+    for (const claim of inChangeOrder('instances', await listOldClaims(change)))
+      includeRow(changed, 'instances', claim);
   }
   return { ...changeSetOf(change, changed), since, cursor, more };
 }
