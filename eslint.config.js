@@ -32,6 +32,7 @@ const MODULE_ORDER = [
   'tasks',
   'restDays',
   'rewards',
+  'points',
   'goals',
   'sync',
   'accounts',

@@ -30,7 +30,9 @@ test('check 5: a weekday task is on neither Board on Saturday', async ({ world }
   for (const each of phones) {
     await each.restart();
     await expect(text(each, '16 Ocak Cumartesi')).toBeVisible();
-    await expect(each.getByRole('checkbox')).toHaveAccessibleName(/Dişlerini fırçala/);
+    await expect(group(each, 'Elif').getByRole('checkbox')).toHaveAccessibleName(
+      /Dişlerini fırçala/,
+    );
   }
   await button(phone, 'Tüm görevler: Elif').click();
   await expect(button(phone, /Çantanı hazırla.*Hafta içi/)).toBeVisible();

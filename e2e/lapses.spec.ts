@@ -1,5 +1,7 @@
+import { daysIn } from '@aile-panosu/core';
 import { addSampleFamily, startWithOneTask } from './support/sampleFamily';
 import {
+  addRow,
   button,
   expect,
   expectAccessible,
@@ -23,7 +25,7 @@ async function comeBackOn(world, returnDay) {
   await world.travelTo(returnDay);
   await phone.restart();
   const streak = async () => (await parent.get(`/children/${child.id}/streaks`)).current;
-  return { phone, streak };
+  return { phone, parent, child, streak };
 }
 
 test("last night's claims wait, and are confirmed singly, handed back or confirmed together", async ({
@@ -86,7 +88,40 @@ test('a rest day set afterwards keeps the streak, and can be removed', async ({ 
   await expect.poll(streak).toBe(1);
   await expectAccessible(phone);
   await button(phone, 'Kaldır: Elif, 14.01.2027 – 15.01.2027').click();
+  await expect(text(phone, 'seri orada sona erer')).toBeVisible();
+  await button(phone.getByRole('dialog'), 'Kaldır').click();
   await expect.poll(streak).toBe(0);
+});
+
+test('rest days are ended early, and the streak goes on', async ({ world }) => {
+  const { phone, parent, child, streak } = await comeBackOn(world, '2027-01-17');
+  await addRow(parent, 'rest-days', { childId: child.id, from: '2027-01-14', to: '2027-01-20' });
+  await button(phone, 'Dinlenme günleri').click();
+  await button(phone, 'Bugün bitsin: Elif, 14.01.2027 – 20.01.2027').click();
+  await expect(button(phone, 'Kaldır: Elif, 14.01.2027 – 17.01.2027')).toBeVisible();
+  await world.travelTo('2027-01-18');
+  expect(await streak()).toBe(1);
+});
+
+test('a phone that was closed while the other parent ticked offers nothing, however slow its line', async ({
+  world,
+}) => {
+  const { parent, task } = await startWithOneTask(world);
+  await world.mark(parent, task, FIRST_DAY);
+  const phone = await world.phoneOf(parent, { serviceWorkers: 'block' });
+  await phone.goto('about:blank');
+  for (const day of daysIn({ from: '2027-01-14', to: '2027-01-18' })) {
+    await world.travelTo(day);
+    await world.mark(parent, task, day);
+  }
+  await phone.routeWebSocket('**/live', () => {});
+  await phone.route(/\/(sync|instances)/, () => {});
+  const answer = phone.waitForResponse('**/absence');
+  await phone.goto('/pano');
+  await answer;
+  await expect(button(phone, YESTERDAY_STRIP)).toBeVisible();
+  await expectBalance(phone, 'Elif', 10);
+  await expect(text(phone, WELCOME_BACK)).toBeHidden();
 });
 
 test.describe('after three days away, one card', () => {
@@ -95,8 +130,32 @@ test.describe('after three days away, one card', () => {
     await expect(text(phone, '14 Ocak – 16 Ocak')).toBeVisible();
     await expectAccessible(phone);
     await button(phone, 'Dinlenme günü say').click();
+    await expect(text(phone, 'Elif için güncel seri: 1 gün.')).toBeVisible();
     await expect(text(phone, WELCOME_BACK)).toBeHidden();
     expect(await streak()).toBe(1);
+  });
+
+  test('stays until it is answered, whatever is ticked meanwhile', async ({ world }) => {
+    const { phone, streak } = await comeBackOn(world, '2027-01-17');
+    await expect(text(phone, WELCOME_BACK)).toBeVisible();
+    await taskRow(phone, 'Dişlerini fırçala').click();
+    await expect.poll(streak).toBe(1);
+    await world.travelTo('2027-01-18', '07:30');
+    await phone.restart();
+    await button(phone, 'Dinlenme günü say').click();
+    await expect.poll(streak).toBe(2);
+  });
+
+  test("is matched by the day list's button, which suggests the whole absence", async ({
+    world,
+  }) => {
+    const { phone, streak } = await comeBackOn(world, '2027-03-01');
+    await button(phone, 'Bugünden devam et').click();
+    await button(phone, YESTERDAY_STRIP).click();
+    await button(phone, 'Dinlenme günü say').click();
+    await expect(field(phone, 'İlk gün')).toHaveValue('14.01.2027');
+    await button(phone, 'Dinlenme günü ekle').click();
+    await expect.poll(streak).toBe(1);
   });
 
   test('opens the first of them for ticking', async ({ world }) => {
@@ -110,7 +169,8 @@ test.describe('after three days away, one card', () => {
   test('goes on from today, and does not ask again', async ({ world }) => {
     const { phone } = await comeBackOn(world, '2027-01-17');
     await button(phone, 'Bugünden devam et').click();
-    await phone.restart();
+    await expect(text(phone, WELCOME_BACK)).toBeHidden();
+    await Promise.all([phone.waitForResponse('**/absence'), phone.restart()]);
     await expectBalance(phone, 'Elif', 10);
     await expect(text(phone, WELCOME_BACK)).toBeHidden();
   });

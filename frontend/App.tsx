@@ -18,7 +18,6 @@ import { followInviteLinks } from './src/services/inviteLinks';
 import { initApp } from './src/services/lifecycle';
 import { keepAppOffline } from './src/services/offlineApp';
 import { restoreInstallHint } from './src/store/installHintStore';
-import { restoreVisits } from './src/store/visitStore';
 import { DARK_PALETTE, LIGHT_PALETTE, PaletteContext, fontFamilies } from './src/theme';
 
 const FONTS = {
@@ -36,7 +35,6 @@ const opening = Promise.allSettled([
   initApp(),
   restoreChildMode(),
   followInviteLinks(),
-  restoreVisits(),
   restoreInstallHint(),
 ]);
 // Afterwards, so that its downloads do not slow the first screen.

@@ -6,6 +6,7 @@ import { familyRoutes } from './modules/families/families.routes';
 import { goalRoutes } from './modules/goals/goals.routes';
 import { instanceRoutes } from './modules/instances/instances.routes';
 import { noteRoutes } from './modules/notes/notes.routes';
+import { pointsRoutes } from './modules/points/points.routes';
 import { privacyRoutes } from './modules/privacy/privacy.routes';
 import { restDayRoutes } from './modules/restDays/restDays.routes';
 import { rewardRoutes } from './modules/rewards/rewards.routes';
@@ -19,6 +20,7 @@ export const SIGNED_IN_ROUTES: ApiRoute[] = [
   ...instanceRoutes,
   ...syncRoutes,
   ...rewardRoutes,
+  ...pointsRoutes,
   ...childRoutes,
   ...taskRoutes,
   ...restDayRoutes,

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { ALL_KINDS, kindsUnder, ROW_KINDS } from '@aile-panosu/core';
 import { beforeEach, expect, onTestFinished, test } from 'vitest';
 import { openDatabase } from '../src/database/open';
@@ -29,19 +30,27 @@ test('`hasText` is set for just the kinds in which a call can store free text', 
   for (const [route, describeCall] of Object.entries(calls)) {
     const [path, body = {}] = structuredClone(describeCall(home));
     for (const field of Object.keys(body)) {
-      const { ok } = await home.founder.send(methodOf(route), path, {
+      // An Aferin is never edited, so each try needs a new one.
+      const target = route === 'PUT /bonuses/:id' ? describeCall(home)[0] : path;
+      const { ok } = await home.founder.send(methodOf(route), target, {
         ...body,
         [field]: 'Serbest',
       });
       if (ok) body[field] = 'Serbest';
     }
   }
+  // A request copies its reward's title.
+  await home.founder.post('/redemptions', {
+    ...home.redemption,
+    id: randomUUID(),
+    rewardId: home.reward.id,
+  });
   const withText = ALL_KINDS.filter((kind) => ROW_KINDS[kind].hasText);
   expect(await tablesHolding('Serbest')).toEqual(withText.sort());
 });
 
 test('of an erased child only a tombstone is left', async () => {
-  const own = ['children', ...kindsUnder('children'), 'tallies'];
+  const own = ['children', ...kindsUnder('children'), 'rewards', 'tallies'];
   expect(await tablesHolding(home.child.id)).toEqual(own.sort());
   await home.founder.delete(`/children/${home.child.id}?purge=true`);
   expect(await tablesHolding(home.child.id)).toEqual(['tombstones']);

@@ -5,7 +5,7 @@ import {
   MARK_STATUSES,
   NO_STREAKS,
   shiftDay,
-  tallyOf,
+  requiredTallyOf,
 } from '@aile-panosu/core';
 import fc from 'fast-check';
 import { expect, test, vi } from 'vitest';
@@ -25,6 +25,10 @@ const STEPS = {
   },
   editTask: ({ home, tasks }, { pick, days, flag }) =>
     home.edit('tasks', tasks[pick], { active: flag, points: days + 1 }),
+  planOnce: ({ home, tasks, today }, { days }) =>
+    home.edit('tasks', tasks[1], { weekdays: [], onceFrom: shiftDay(today, 1 - days) }),
+  pause: ({ home, tasks, today }, { pick, days }) =>
+    home.edit('tasks', tasks[pick], { pausedUntil: shiftDay(today, days - 1) }),
   moveRest: ({ home, rest, today }, { pick, days }) =>
     home.edit('rest-days', rest, {
       from: shiftDay(today, -days),
@@ -50,7 +54,7 @@ const sum = (rows, field) => rows.reduce((total, row) => total + row[field], 0);
 async function expectRunningFiguresToMatchRecords({ home, today }) {
   const { instances, restDays, redemptions, children } = await home.founder.get('/me/export');
   const days = daysIn({ from: shiftDay(MON, -90), to: today }).map((day) => ({
-    ...tallyOf(instances.filter(({ date }) => date === day)),
+    ...requiredTallyOf(instances.filter(({ date }) => date === day)),
     isRest: isRestDay(day, restDays),
     isToday: day === today,
   }));

@@ -11,6 +11,7 @@ export const TASK = {
   points: 10,
   area: 'selfcare',
   weekdays: [1, 2, 3, 4, 5, 6, 7],
+  onceFrom: null,
   active: true,
   deletedAt: null,
 };

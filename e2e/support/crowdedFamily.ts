@@ -45,7 +45,7 @@ export async function createCrowdedFamily(world) {
   await parent.delete(`/children/${gone.id}?purge=false`);
   giveSavings(world.server, 888_000);
 
-  await addRow(parent, 'rewards');
+  const wished = await addRow(parent, 'rewards', { title: `${NAMES[0]} ile piknik` });
   const reward = await addRow(parent, 'rewards', { title: LONGEST_TITLE, cost: LIMITS.rewardCost });
   await world.travelTo(SECOND_DAY);
   for (const { childId, tasks } of children.slice(0, 2)) {
@@ -53,8 +53,15 @@ export async function createCrowdedFamily(world) {
     await world.mark(parent, tasks[0], SECOND_DAY, 'claimed');
     for (const approve of [true, false]) {
       const id = crypto.randomUUID();
-      await parent.post('/redemptions', { id, rewardId: reward.id, childId, approve });
+      await parent.post('/redemptions', {
+        id,
+        rewardId: approve ? reward.id : wished.id,
+        childId,
+        approve,
+      });
     }
+    await addRow(parent, 'bonuses', { childId, reason: LONGEST_TITLE, at: world.server.now() });
+    await world.mark(parent, tasks[1], SECOND_DAY, 'skipped');
     await addRow(parent, 'rest-days', { childId });
   }
 

@@ -48,6 +48,7 @@ const TODAY_SO_FAR: MarkStatus[][] = [
   ['done', 'claimed'],
 ];
 const SATURDAY = 6;
+const DAYS_BETWEEN_BONUSES = 2;
 const DAYS_BETWEEN_NOTES = 7;
 const DAYS_BETWEEN_REST_DAYS = 90;
 
@@ -88,6 +89,7 @@ async function spendPoints(story: Story, daysAgo: number): Promise<void> {
     await founder.call('post /redemptions', { id, childId, rewardId: reward.id });
     const decision = chance(index, daysAgo, 'reward') < ODDS.approval ? 'approve' : 'decline';
     await founder.call(`post /redemptions/:id/${decision}`, { id });
+    if (decision === 'approve') await founder.call('post /redemptions/:id/given', { id });
   }
 }
 
@@ -114,6 +116,11 @@ async function livePastDay(story: Story, daysAgo: number): Promise<void> {
     const note = nthOf(sample.notes, turn + Math.floor(turn / sample.notes.length));
     const childId = nthOf(story.children, turn).id;
     await addTo(story, 'notes', { ...note, childId, date: instantOf(day, '20:30'), remind: false });
+  }
+  if (daysAgo % DAYS_BETWEEN_BONUSES === 0) {
+    const childId = nthOf(story.children, daysAgo / DAYS_BETWEEN_BONUSES).id;
+    const bonus = { childId, points: 5, reason: sample.kindness, at: new Date().toISOString() };
+    await addTo(story, 'bonuses', bonus);
   }
   if (weekdayOf(day) === SATURDAY) await spendPoints(story, daysAgo);
 }

@@ -5,6 +5,7 @@ import { addProvisionalInstances } from './migrations/003-provisional-instances'
 import { addNoteCoAuthors } from './migrations/004-note-co-authors';
 import { addNewcomers } from './migrations/005-newcomers';
 import { createClockReadings } from './migrations/006-clock-readings';
+import { addChangesOfPlan } from './migrations/007-changes-of-plan';
 import type { Db } from './tables';
 
 /** Listed in code, since the server ships as one bundle. */
@@ -15,6 +16,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '004-note-co-authors': { up: addNoteCoAuthors },
   '005-newcomers': { up: addNewcomers },
   '006-clock-readings': { up: createClockReadings },
+  '007-changes-of-plan': { up: addChangesOfPlan },
 };
 
 const UNKNOWN_MIGRATION = /previously executed migration .* is missing/;

@@ -36,6 +36,8 @@ export interface FamilyRecord extends Omit<Family, 'newcomerId'> {
   /** The days of the latest long absence that were too old to fill in. */
   skippedFrom: Day | null;
   skippedTo: Day | null;
+  /** The last day of the latest absence about which a parent has answered. */
+  absenceAnsweredTo?: Day | null;
 }
 
 /** Every account has one, with the account's id, whether or not it is in a family. */
@@ -48,6 +50,8 @@ export interface ChildRecord
   extends Omit<Child, 'noteAuthorIds'>, SyncColumns, Record<`${Area}Done`, number> {
   noteAuthorId: string | null;
   noteCoAuthorId: string | null;
+  /** The latest `addedAt` of their instances. */
+  taskAddedAt?: Instant | null;
 }
 
 export interface NoteRecord extends Omit<Note, 'authorIds'>, SyncColumns {
@@ -60,6 +64,8 @@ export interface InstanceRecord extends TaskInstance, SyncColumns {
   droppedAt: Instant | null;
   /** Added while its day was today for a second time. Left open, it goes when that day ends. */
   provisional?: boolean;
+  /** When it joined a day that had already begun. */
+  addedAt?: Instant | null;
 }
 
 /** The kinds of row that have columns of the server's own. */

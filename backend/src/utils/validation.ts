@@ -1,4 +1,4 @@
-import type { FieldRule } from '@aile-panosu/core';
+import { fieldRules, type FieldRule } from '@aile-panosu/core';
 import { z } from 'zod';
 import { HttpError } from './httpError';
 
@@ -17,6 +17,8 @@ function ruled<Value>(base: z.ZodType<Value>, rule: FieldRule<Value>): z.ZodType
 
 export const textField = (rule: FieldRule<string>): z.ZodType<string> => ruled(z.string(), rule);
 export const countField = (rule: FieldRule<number>): z.ZodType<number> => ruled(z.number(), rule);
+
+export const dayField = textField(fieldRules.day);
 
 export const idField = z.uuid().toLowerCase();
 

@@ -2,7 +2,7 @@ import { cp } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 import Sqlite from 'better-sqlite3';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { clientOf, sendMark, startTestServer, syncAll } from '../support/testServer';
+import { allLinesOf, clientOf, sendMark, startTestServer, syncAll } from '../support/testServer';
 import { createInstallation, expectSuccess } from './support/installation';
 
 /** Written by release 0.1, with rows in every table. Later releases must open it as it is. */
@@ -41,6 +41,15 @@ async function expectWholeFamily(database) {
   const elif = rows.children.find(({ name }) => name === 'Elif');
   expect(elif).toMatchObject({ pointsBalance: 82, pointsSpent: 100, doneCount: 37 });
   expect(await founder.get(`/children/${elif.id}/streaks`)).toEqual({ current: 9, best: 9 });
+  for (const { id, pointsBalance } of rows.children) {
+    const lines = await allLinesOf(founder, id);
+    expect(lines.reduce((sum, { points }) => sum + points, 0)).toBe(pointsBalance);
+  }
+  for (const request of rows.redemptions) {
+    const { title, icon } = rows.rewards.find(({ id }) => id === request.rewardId);
+    const givenAt = request.status === 'approved' ? request.decidedAt : null;
+    expect(request).toMatchObject({ title, icon, givenAt });
+  }
   const claim = rows.instances.find((it) => it.childId === elif.id && it.status === 'claimed');
   const confirmed = await sendMark(founder, claim.taskId, claim.date);
   expect(confirmed.rows.children).toMatchObject([{ pointsBalance: 82 + claim.points }]);
@@ -61,6 +70,20 @@ test('a family that the first release left on a day to come thaws', async () => 
         "formerZone" = 'Europe/Berlin';
       update instances set status = 'missed' where status = 'pending';
       update tallies set "current" = 0 where date = '2027-01-06'`,
+    )
+    .close();
+  await expectWholeFamily(location);
+});
+
+test('a request that the first release declined has both of its lines', async () => {
+  const { location } = await createInstallation({ DATABASE_URL: '' });
+  await cp(FIXTURE, location.file);
+  new Sqlite(location.file)
+    .exec(
+      `update children set "pointsBalance" = "pointsBalance" + cost from redemptions
+        where "childId" = children.id and status = 'approved' and name <> 'Elif';
+      update redemptions set status = 'declined'
+        where status = 'approved' and "childId" in (select id from children where name <> 'Elif')`,
     )
     .close();
   await expectWholeFamily(location);

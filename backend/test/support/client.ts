@@ -71,6 +71,7 @@ export const DRAFTS = {
     active: true,
   },
   rewards: { title: 'Parkta piknik', cost: 15, icon: '🧺', archived: false },
+  bonuses: { points: 5, reason: 'Kardeşine yardım ettin' },
   'rest-days': { from: '2027-01-01', to: '2027-01-02' },
   notes: { type: 'observation', date: '2027-01-04T09:00:00.000Z', text: 'Not', remind: false },
   goals: { title: 'Bisiklete bin', period: 'monthly', endDate: '2027-01-31' },
@@ -99,4 +100,15 @@ export async function syncAll(parent) {
     for (const [kind, list] of Object.entries(page.rows)) (rows[kind] ??= []).push(...list);
   }
   return rows;
+}
+
+/** Every line of a child's balance, newest first. */
+export async function allLinesOf(parent, childId) {
+  const lines = [];
+  for (let after = ''; after !== null;) {
+    const page = await parent.get(`/children/${childId}/points?after=${after}`);
+    lines.push(...page.lines);
+    after = page.next;
+  }
+  return lines;
 }

@@ -14,8 +14,10 @@ export async function setUpFullHousehold(server) {
     task,
     goal,
     step: await home.add('goal-steps', { goalId: goal.id }),
-    reward: await home.add('rewards'),
+    reward: await home.add('rewards', { childIds: [home.child.id] }),
     redemption: await home.request(5),
+    approved: await home.request(5, { approve: true }),
+    bonus: await home.add('bonuses', { at: new Date().toISOString() }),
     note: await home.add('notes'),
     rest: await home.add('rest-days'),
   };
@@ -48,6 +50,16 @@ export const CALLS_ON_ROWS = {
   'POST /redemptions': ({ redemption }) => ['/redemptions', { ...redemption, id: randomUUID() }],
   'POST /redemptions/:id/approve': ({ redemption }) => [`/redemptions/${redemption.id}/approve`],
   'POST /redemptions/:id/decline': ({ redemption }) => [`/redemptions/${redemption.id}/decline`],
+  'POST /redemptions/:id/withdraw': ({ redemption }) => [
+    `/redemptions/${redemption.id}/withdraw`,
+    { inTransit: false },
+  ],
+  'POST /redemptions/:id/given': ({ approved }) => [`/redemptions/${approved.id}/given`],
+  'POST /redemptions/:id/refund': ({ approved }) => [`/redemptions/${approved.id}/refund`],
+  'PUT /bonuses/:id': ({ bonus }) =>
+    put('bonuses', { ...bonus, id: randomUUID(), at: new Date().toISOString() }),
+  'DELETE /bonuses/:id': ({ bonus }) => [`/bonuses/${bonus.id}`, { at: new Date().toISOString() }],
+  'GET /children/:id/points': ({ child }) => [`/children/${child.id}/points`],
   'PUT /rest-days/:id': ({ rest }) => put('rest-days', rest),
   'DELETE /rest-days/:id': ({ rest }) => remove('rest-days', rest),
   'PUT /notes/:id': ({ note }) => put('notes', note),
@@ -66,6 +78,8 @@ export const CALLS_ON_ROWS = {
 export const CALLS_ON_SELF = {
   'GET /sync': () => ['/sync?since=0'],
   'POST /instances/ensure': () => ['/instances/ensure'],
+  'GET /absence': () => ['/absence'],
+  'POST /absence/answer': () => ['/absence/answer', { to: '2027-01-01' }],
   'POST /families': () => ['/families', { name: 'Kaya', displayName: 'Can', timeZone: 'UTC' }],
   'POST /families/join': ({ founder }) => ['/families/join', { code: founder.family.inviteCode }],
   'POST /families/code/regenerate': () => ['/families/code/regenerate'],

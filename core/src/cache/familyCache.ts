@@ -1,4 +1,4 @@
-import type { Day, TaskInstance } from '../model/entities';
+import type { Day, Instant, TaskInstance } from '../model/entities';
 import {
   ALL_KINDS,
   isOwnerKind,
@@ -10,7 +10,8 @@ import {
   type RowTypes,
 } from '../model/rowKinds';
 import type { ChangeSet } from '../model/wire';
-import { firstCachedDay, wallClockAt } from '../rules/days';
+import { firstCachedDay, firstCachedInstant } from '../rules/days';
+import { isUnderWay } from '../rules/requests';
 import { reuseList } from './reuse';
 
 export type ListKind = Exclude<RowKind, 'instances'>;
@@ -71,17 +72,25 @@ export function withoutRows(lists: RowLists, kind: ListKind, ids: ReadonlySet<un
   );
 }
 
-/** What is worth storing: the recent days, whatever waits for a parent, and the named instances. */
-export function pruneCache(cache: FamilyCache, instanceIds: readonly string[] = []): FamilyCache {
+/** What is worth storing: the recent days, whatever still waits, and the named rows. */
+export function pruneCache(cache: FamilyCache, ids: readonly string[] = []): FamilyCache {
   const firstDay = firstCachedDay(cache.today);
-  const named = new Set(instanceIds);
+  const since = firstCachedInstant(cache.today);
+  const named = new Set(ids);
+  const isRecent = (at: Instant | null): boolean => at !== null && at >= since;
   const redemptions = cache.lists.redemptions.filter(
-    ({ decidedAt }) =>
-      decidedAt === null || wallClockAt(decidedAt, cache.utcOffsetMinutes).day >= firstDay,
+    (row) =>
+      isUnderWay(row) || [row.createdAt, row.decidedAt, row.givenAt, row.returnedAt].some(isRecent),
   );
+  const bonuses = cache.lists.bonuses.filter(({ id, at }) => isRecent(at) || named.has(id));
   const days = filterInstances(
     cache.days,
-    ({ id, date, status }) => date >= firstDay || status === 'claimed' || named.has(id),
+    ({ id, date, status, doneAt }) =>
+      // Of an earlier day, only a one-off is still pending.
+      date >= firstDay ||
+      ['claimed', 'pending'].includes(status) ||
+      isRecent(doneAt) ||
+      named.has(id),
   );
-  return { ...cache, lists: { ...cache.lists, redemptions }, days };
+  return { ...cache, lists: { ...cache.lists, redemptions, bonuses }, days };
 }

@@ -1,4 +1,4 @@
-import type { Child, Day, Task, TaskInstance } from '../model/entities';
+import type { Child, Day, Redemption, Task, TaskInstance } from '../model/entities';
 import { entriesOf, type TaskEntry } from './entries';
 import {
   NO_ROWS,
@@ -42,6 +42,14 @@ function identityOf({ id, name, birthDate, color, icon }: Child): ChildIdentity 
   return { id, name, birthDate, color, icon };
 }
 
+/** The first release's server and cache keep no title in a request. */
+function titledRequests({ redemptions, rewards }: RowLists): Redemption[] {
+  return redemptions.map((request) => {
+    const reward = request.title ? undefined : rewards.find(({ id }) => id === request.rewardId);
+    return reward ? { ...request, title: reward.title, icon: reward.icon } : request;
+  });
+}
+
 function indexTasks(tasks: Task[], known: FamilyView['tasksById']): FamilyView['tasksById'] {
   const isSame = tasks.length === known.size && tasks.every((task) => known.get(task.id) === task);
   return isSame ? known : new Map(tasks.map((task) => [task.id, task]));
@@ -66,6 +74,7 @@ export function viewOf(cache: FamilyCache, previous: FamilyView): FamilyView {
     children: reuseRows(previous.children, lists.children),
     roster: reuseRows(previous.roster, lists.children.map(identityOf)),
     tasks: lists.tasks.filter(({ deletedAt }) => deletedAt === null),
+    redemptions: reuseRows(previous.redemptions, titledRequests(lists)),
     deletedChildren,
     tasksById,
     entriesByDay: Object.fromEntries(days.map((day) => [day, entriesOn(day, cache.days[day])])),

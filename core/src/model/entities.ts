@@ -94,9 +94,9 @@ export interface Child {
   note: string;
   noteAuthorIds: string[];
   pointsBalance: number;
-  /** The costs of all approved requests, so that a phone needs no history to explain a balance. */
+  /** The costs of all approved requests. */
   pointsSpent: number;
-  /** The costs of all declined requests. */
+  /** The costs of all requests whose points went back. */
   pointsReturned: number;
   doneCount: number;
   createdAt: Instant;
@@ -112,12 +112,34 @@ export interface Task extends WithUnknownValues {
   area: OrUnknown<Area>;
   points: number;
   slot: OrUnknown<Slot>;
-  /** 1 is Monday, 7 is Sunday. */
+  /** 1 is Monday, 7 is Sunday. Empty for a one-off. */
   weekdays: number[];
+  /** Makes it a one-off: it has one instance, of this date, which stays open until it is done. */
+  onceFrom: Day | null;
+  onceDone: boolean;
+  /** The last day of a pause that ends by itself. */
+  pausedUntil: Day | null;
   reminderTime: TimeOfDay | null;
   active: boolean;
   createdAt: Instant;
   deletedAt: Instant | null;
+}
+
+/** A parent's tick, or their "Bugün gerek yok". */
+export interface Tap {
+  id: string;
+  by: string | null;
+  at: Instant;
+}
+
+export interface Taps {
+  /** Those that stand. The first tick is the one that paid. */
+  ticks: Tap[];
+  skips: Tap[];
+  /** The latest undo that named no tap, and so takes back all before it. */
+  undoneAt: Instant | null;
+  /** The ids of the latest taps that were taken back by name. */
+  takenBack: string[];
 }
 
 export interface TaskInstance {
@@ -131,13 +153,31 @@ export interface TaskInstance {
   area: OrUnknown<Area>;
   /** The child had no fair chance, so leaving it unfinished ends no streak. */
   excused: boolean;
+  /** A parent has set it aside, and it is neither done nor claimed. */
+  skipped: boolean;
+  /** Of a one-off task. */
+  once: boolean;
+  /** Added to a day that was already complete. */
+  extra: boolean;
   pointsAwarded: number;
   doneBy: string | null;
   doneAt: Instant | null;
-  /** The latest done or undo tap. With the next two, it orders marks that arrive out of turn. */
+  /** The latest tick that stands, or `undoneAt`. With the next two, it orders marks that arrive out of turn. */
   markedAt: Instant | null;
   claimedAt: Instant | null;
   returnedAt: Instant | null;
+  /** Null where the fields above say it all, as after a single tick. */
+  taps: Taps | null;
+}
+
+/** An "Aferin": points for something that is no task. */
+export interface Bonus {
+  id: string;
+  childId: string;
+  points: number;
+  reason: string;
+  at: Instant;
+  givenBy: string;
 }
 
 export interface Reward {
@@ -147,17 +187,26 @@ export interface Reward {
   cost: number;
   icon: string;
   archived: boolean;
+  /** Who is offered it. Null is every child, later ones too. */
+  childIds: string[] | null;
 }
 
 export interface Redemption {
   id: string;
   rewardId: string;
   childId: string;
+  /** The reward's cost, title and picture when it was asked for. */
   cost: number;
+  title: string;
+  icon: string;
   status: RedemptionStatus;
   createdAt: Instant;
   decidedBy: string | null;
   decidedAt: Instant | null;
+  givenAt: Instant | null;
+  /** How and when the points went back. The status is `declined` in all three cases. */
+  returnedAs: 'declined' | 'withdrawn' | 'refunded' | null;
+  returnedAt: Instant | null;
 }
 
 export interface BadgeAward {

@@ -9,6 +9,7 @@ export const LIMITS = {
   /** bcrypt ignores whatever follows. */
   passwordMaxBytes: 72,
   taskPoints: 100,
+  bonusPoints: 1000,
   rewardCost: 100_000,
   childrenPerFamily: 20,
   rewardsPerFamily: 500,
@@ -19,6 +20,7 @@ export const LIMITS = {
     children: 100,
     tasks: 10_000,
     redemptions: 50_000,
+    bonuses: 50_000,
     notes: 5000,
     goals: 1000,
     goalSteps: 5000,
@@ -32,6 +34,9 @@ export const LIMITS = {
   cachedDays: 35,
   /** The longest range that `GET /instances` reads. */
   instanceRangeDays: 62,
+  linesPerPage: 50,
+  /** How many ticks of one instance are told apart, and how many set-asides. */
+  tapsPerInstance: 10,
   /** How long a deleted child can be brought back. */
   purgeAfterDays: 30,
 } as const;

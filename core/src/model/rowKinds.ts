@@ -1,6 +1,7 @@
 import { compareTurkish } from '../text/turkish';
 import type {
   BadgeAward,
+  Bonus,
   Child,
   Family,
   Goal,
@@ -24,6 +25,7 @@ export interface RowTypes {
   instances: TaskInstance;
   rewards: Reward;
   redemptions: Redemption;
+  bonuses: Bonus;
   badges: BadgeAward;
   notes: Note;
   goals: Goal;
@@ -78,9 +80,10 @@ export const ROW_KINDS: { [Kind in RowKind]: RowKindSpec<RowTypes[Kind]> } = {
   },
   redemptions: {
     owner: 'children',
-    hasText: false,
+    hasText: true,
     order: descending((row) => row.createdAt, rowIdOf),
   },
+  bonuses: { owner: 'children', hasText: true, order: ascending((row) => row.at, rowIdOf) },
   badges: { owner: 'children', hasText: false, order: ascending((row) => row.awardedAt, rowIdOf) },
   notes: { owner: 'children', hasText: true, order: descending((row) => row.date, rowIdOf) },
   goals: { owner: 'children', hasText: true, order: ascending((row) => row.endDate, rowIdOf) },

@@ -1,4 +1,5 @@
 import type {
+  Bonus,
   Child,
   Day,
   Family,
@@ -15,7 +16,7 @@ import type {
 import type { RowKind, RowTypes } from './rowKinds';
 
 /** What this app tells the server that it is. Raise it whenever the wire grows. */
-export const API_VERSION = 2;
+export const API_VERSION = 3;
 export const API_VERSION_HEADER = 'Api-Version';
 /** The oldest app that this server serves. */
 export const MIN_API_VERSION = 1;
@@ -65,7 +66,9 @@ export const ERROR_STATUS = {
   undo_closed: 409,
   points_spent: 409,
   not_enough_points: 409,
+  price_changed: 409,
   already_decided: 409,
+  not_approved: 409,
   not_deleted: 409,
   limit_reached: 409,
   too_large: 413,
@@ -109,8 +112,8 @@ export interface ServerInfo {
   operator: OperatorDetails;
 }
 
-export const MARK_STATUSES = ['done', 'claimed', 'pending', 'returned'] as const;
-/** `pending` undoes a done mark; `returned` hands a claim back. */
+export const MARK_STATUSES = ['done', 'claimed', 'skipped', 'pending', 'returned'] as const;
+/** `pending` takes back `done` and `skipped`; `returned` takes back a claim. */
 export type MarkStatus = (typeof MARK_STATUSES)[number];
 
 export interface Mark {
@@ -119,6 +122,8 @@ export interface Mark {
   status: MarkStatus;
   /** The time of the tap. */
   at: Instant;
+  /** With `pending`: the ids of the taps to take back. Without it, every earlier one goes. */
+  undoes?: string[];
 }
 
 type Draft<Row, Needed extends keyof Row, Optional extends keyof Row = never> = Pick<Row, Needed> &
@@ -132,10 +137,11 @@ export type ChildDraft = Draft<Child, 'name' | 'birthDate' | 'color' | 'icon', '
 export type TaskDraft = Draft<
   Task,
   'childId' | 'title' | 'area' | 'points' | 'slot' | 'weekdays' | 'active',
-  'icon' | 'reminderTime'
+  'icon' | 'reminderTime' | 'onceFrom' | 'pausedUntil'
 >;
-export type RewardDraft = Draft<Reward, 'title' | 'cost' | 'icon' | 'archived'>;
-export type RedemptionDraft = Draft<Redemption, 'id' | 'rewardId' | 'childId'> & {
+export type RewardDraft = Draft<Reward, 'title' | 'cost' | 'icon' | 'archived', 'childIds'>;
+export type BonusDraft = Draft<Bonus, 'childId' | 'points' | 'at', 'reason'>;
+export type RedemptionDraft = Draft<Redemption, 'id' | 'rewardId' | 'childId', 'cost'> & {
   approve?: boolean;
 };
 export type RestDayDraft = Omit<RestDay, 'id'>;

@@ -1,8 +1,8 @@
 import type { Day, DayRange, RestDay, TaskInstance } from '../model/entities';
-import { daysBetween, instantAt, shiftDay } from './days';
-import { isRestDay } from './tallies';
+import { isRequired, isRestDay, type Tally } from './tallies';
 
-const AWAY_DAYS = 3;
+/** So many ticked days in a row are life at home. Fewer can be stray ticks on a trip. */
+export const HOME_DAYS = 3;
 
 /** The past instances, of any child, that a parent may still want to tick. */
 export function untickedOf(
@@ -11,39 +11,68 @@ export function untickedOf(
 ): TaskInstance[] {
   const restDaysOf = (childId: string): RestDay[] =>
     restDays.filter((rest) => rest.childId === childId);
-  return instances.filter(
-    ({ status, date, childId }) => status === 'missed' && !isRestDay(date, restDaysOf(childId)),
-  );
+  return instances
+    .filter(isRequired)
+    .filter(
+      ({ status, date, childId }) => status === 'missed' && !isRestDay(date, restDaysOf(childId)),
+    );
 }
 
 export interface Absence extends DayRange {
   childIds: string[];
 }
 
-interface Visit {
-  /** Null on a phone that has not shown the Board before. */
-  lastVisit: Day | null;
-  today: Day;
-  utcOffsetMinutes: number;
+export interface FamilyDay {
+  date: Day;
+  hasTicks: boolean;
+  /** The children whose streak this day ends. */
+  childIds: string[];
 }
 
-/** The unticked days from the last tick on, where both parents have been away for three or more. */
-export function absenceOf(
-  instances: readonly TaskInstance[],
-  restDays: readonly RestDay[],
-  { lastVisit, today, utcOffsetMinutes }: Visit,
-): Absence | null {
-  // Neither a child's claim nor a tick made on coming back says that a parent was there.
-  const midnight = instantAt({ day: today, time: '00:00' }, utcOffsetMinutes);
-  const lastTicked = instances
-    .filter(({ doneAt }) => doneAt !== null && doneAt < midnight)
-    .reduce((latest, { date }) => (date > latest ? date : latest), '');
-  // That day too: a trip often starts after the morning's tasks.
-  const unticked = untickedOf(instances, restDays).filter(({ date }) => date >= lastTicked);
-  const [from] = unticked.map(({ date }) => date).sort();
-  if (from === undefined || unticked.every(({ date }) => date === lastTicked)) return null;
-  const lastHere = [lastTicked, lastVisit ?? ''].sort()[1] || from;
-  if (daysBetween(lastHere, today) < AWAY_DAYS) return null;
-  const childIds = [...new Set(unticked.map(({ childId }) => childId))];
-  return { from, to: shiftDay(today, -1), childIds };
+/** The children's past days, but for rest days, as the family's. Blank and forgiven ones are left out. */
+export function familyDaysOf(
+  tallies: readonly (Tally & { childId: string; date: Day })[],
+): FamilyDay[] {
+  const days = new Map<Day, FamilyDay>();
+  for (const { childId, date, scheduled, done, forgiven } of tallies) {
+    if (scheduled === forgiven) continue;
+    const day = days.get(date) ?? { date, hasTicks: false, childIds: [] };
+    day.hasTicks ||= done > 0;
+    if (done + forgiven < scheduled) day.childIds.push(childId);
+    days.set(date, day);
+  }
+  return [...days.values()].sort((a, b) => (a.date < b.date ? -1 : 1));
+}
+
+/** The places of the days without a tick, in groups that life at home keeps apart. */
+function quietStretchesOf(days: readonly FamilyDay[]): number[][] {
+  const stretches: number[][] = [];
+  days.forEach(({ hasTicks }, index) => {
+    if (hasTicks) return;
+    const latest = stretches.at(-1);
+    if (latest && index - Math.max(...latest) <= HOME_DAYS) latest.push(index);
+    else stretches.push([index]);
+  });
+  return stretches;
+}
+
+/** The half-ticked days of leaving: one, or two where that reaches back to a child's full day. */
+function countLeavingDays(before: readonly FamilyDay[]): number {
+  const [last, second, third] = [...before].reverse().map(({ childIds }) => childIds);
+  if (!last?.length) return 0;
+  return third && second?.some((childId) => !third.includes(childId)) ? 2 : 1;
+}
+
+/** Each time that nobody ticked for two days in a row, from the day of leaving to that of coming home. */
+export function absencesOf(days: readonly FamilyDay[]): Absence[] {
+  return quietStretchesOf(days)
+    .filter((stretch) => stretch.some((index) => stretch.includes(index + 1)))
+    .map((stretch) => {
+      const [first, last] = [Math.min(...stretch), Math.max(...stretch)];
+      const away = days
+        .slice(first - countLeavingDays(days.slice(0, first)), last + 2)
+        .filter(({ childIds }) => childIds.length > 0);
+      const childIds = [...new Set(away.flatMap((day) => day.childIds))].sort();
+      return { from: away[0]?.date ?? '', to: away.at(-1)?.date ?? '', childIds };
+    });
 }

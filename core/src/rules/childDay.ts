@@ -1,5 +1,6 @@
 import { SLOTS, type Day, type Slot, type TaskInstance } from '../model/entities';
 import { daysBetween } from './days';
+import { isToDo } from './schedule';
 import { isAllDone, tallyOf } from './tallies';
 
 const WELCOME_BACK_AFTER_DAYS = 3;
@@ -18,11 +19,11 @@ interface ChildVisit {
 export function dayMoodOf(instances: readonly TaskInstance[], visit: ChildVisit): DayMood {
   const tally = tallyOf(instances);
   const claims = instances.filter(({ status }) => status === 'claimed');
-  if (isAllDone(tally)) return 'allDone';
-  if (claims.length > 0 && claims.length + tally.done === tally.scheduled) return 'allClaimed';
+  if (claims.length === 0 && isAllDone(tally)) return 'allDone';
+  if (claims.length > 0 && !instances.some(isToDo)) return 'allClaimed';
   if (claims.some(({ id }) => id === visit.tappedId)) return 'claimed';
   if (visit.isRest) return 'rest';
-  if (tally.scheduled === 0) return 'free';
+  if (instances.every(({ skipped }) => skipped)) return 'free';
   return daysBetween(visit.lastVisit, visit.today) >= WELCOME_BACK_AFTER_DAYS ? 'back' : 'hello';
 }
 

@@ -53,6 +53,11 @@ export function firstCachedDay(today: Day): Day {
   return shiftDay(today, 1 - LIMITS.cachedDays);
 }
 
+/** A phone holds every row that has moved a balance since this instant. */
+export function firstCachedInstant(today: Day): Instant {
+  return `${firstCachedDay(today)}T00:00:00.000Z`;
+}
+
 export interface WallClock {
   day: Day;
   time: TimeOfDay;
@@ -68,6 +73,13 @@ export function wallClockAt(instant: Instant | number, utcOffsetMinutes: number)
 
 export function instantAt({ day, time }: WallClock, utcOffsetMinutes: number): Instant {
   return new Date(Date.parse(`${day}T${time}:00Z`) - utcOffsetMinutes * MINUTE_MS).toISOString();
+}
+
+/** For so long after midnight, a child can still claim the tasks of the day before. */
+export const SMALL_HOURS = 4;
+
+export function isInSmallHours(time: TimeOfDay): boolean {
+  return Number(time.slice(0, 2)) < SMALL_HOURS;
 }
 
 /** The hours after midnight count as morning, since the new day's night is still far off. */

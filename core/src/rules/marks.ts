@@ -1,6 +1,10 @@
-import type { Day, Instant, TaskInstance } from '../model/entities';
+import type { Day, Instant, Tap, TaskInstance } from '../model/entities';
 import type { Mark, MarkStatus } from '../model/wire';
-import { openStatusOn } from './schedule';
+import { SMALL_HOURS } from './days';
+import { isOpen, openStatusOf } from './schedule';
+import { addTap, latestOf, removeTaps, tapIdOf, tapsOf, withTaps } from './taps';
+
+const HOUR_MS = 3_600_000;
 
 export interface MarkContext {
   today: Day;
@@ -11,52 +15,84 @@ export interface MarkContext {
   dayOf: (instant: Instant) => Day;
 }
 
-export type MarkRefusal = 'not_scheduled' | 'undo_closed' | 'points_spent';
-export type MarkOutcome = { instance: TaskInstance } | { refusal: MarkRefusal };
-
-type MarkRule = (instance: TaskInstance, at: Instant, context: MarkContext) => MarkOutcome;
-
-const precedes = (at: Instant, other: Instant | null): boolean => other !== null && at < other;
-const latest = (at: Instant, other: Instant | null): Instant =>
-  other !== null && at < other ? other : at;
-
-function isClaimedAfter(at: Instant, { claimedAt, returnedAt }: TaskInstance): boolean {
-  return precedes(latest(at, returnedAt), claimedAt);
+interface TimedMark extends Pick<Mark, 'status' | 'at' | 'undoes'> {
+  /** What the phone gave as `at`, where the server has corrected that. */
+  sentAt?: Instant;
 }
 
-const complete: MarkRule = (instance, at, { parentId }) => {
-  if (precedes(at, instance.markedAt)) return { instance };
-  if (instance.status === 'done') return { instance: { ...instance, markedAt: at } };
-  const paid = { pointsAwarded: instance.points, doneBy: parentId, doneAt: at };
-  return { instance: { ...instance, ...paid, status: 'done', markedAt: at } };
-};
+export type UndoRefusal = 'undo_closed' | 'points_spent';
+export type MarkRefusal = UndoRefusal | 'not_scheduled';
+export type MarkOutcome = { instance: TaskInstance } | { refusal: MarkRefusal };
 
-const undo: MarkRule = (instance, at, { today, balance, dayOf }) => {
-  if (precedes(at, instance.markedAt)) return { instance };
-  // The time is kept so that an earlier done mark, still on its way, loses to this tap.
-  if (instance.doneAt === null) return { instance: { ...instance, markedAt: at } };
+type MarkRule = (instance: TaskInstance, mark: TimedMark, context: MarkContext) => MarkOutcome;
+
+const precedes = (at: Instant, other: Instant | null): boolean => other !== null && at < other;
+
+function tapOf({ at, sentAt = at }: TimedMark, { parentId }: MarkContext): Tap {
+  return { id: tapIdOf(sentAt, parentId), by: parentId, at };
+}
+
+/** Why the points of a tick or an Aferin cannot be taken back at this time, if they cannot. */
+export function undoRefusalOf(
+  credit: { points: number; at: Instant; date?: Day },
+  at: Instant,
+  { balance, dayOf }: Pick<MarkContext, 'balance' | 'dayOf'>,
+): UndoRefusal | null {
   // After a move west, the new calendar can date a tick before the day that it was made for.
-  if (dayOf(at) > latest(dayOf(instance.doneAt), instance.date)) return { refusal: 'undo_closed' };
-  if (balance < instance.pointsAwarded) return { refusal: 'points_spent' };
-  const unpaid = { pointsAwarded: 0, doneBy: null, doneAt: null };
-  // A tick and its undo that arrive late must not wipe out what the child has claimed since.
-  const status = isClaimedAfter(at, instance) ? 'claimed' : openStatusOn(instance.date, today);
-  return { instance: { ...instance, ...unpaid, status, markedAt: at } };
+  if (dayOf(at) > dayOf(credit.at) && dayOf(at) > (credit.date ?? '')) return 'undo_closed';
+  return balance < credit.points ? 'points_spent' : null;
+}
+
+const complete: MarkRule = (instance, mark, context) => {
+  const taps = addTap(tapsOf(instance), 'ticks', tapOf(mark, context));
+  const [tick] = taps.ticks;
+  if (!tick || instance.status === 'done') return { instance: { ...instance, taps } };
+  const paid = { pointsAwarded: instance.points, doneBy: tick.by, doneAt: tick.at };
+  return { instance: { ...instance, ...paid, status: 'done', taps } };
 };
 
-const claim: MarkRule = (instance, at, { dayOf }) => {
+const setAside: MarkRule = (instance, mark, context) => {
+  // A one-off is due on no particular day.
+  if (instance.once) return { instance };
+  const taps = addTap(tapsOf(instance), 'skips', tapOf(mark, context));
+  return { instance: { ...instance, taps } };
+};
+
+const undo: MarkRule = (instance, { at, undoes }, context) => {
+  const { date, doneAt, pointsAwarded: points, claimedAt, returnedAt } = instance;
+  const before = tapsOf(instance);
+  const taps = removeTaps(before, at, undoes);
+  const [tick] = taps.ticks;
+  const isPaidStill = tick !== undefined && tick === before.ticks[0];
+  // It has lost to a later tick.
+  if (isPaidStill && !undoes) return { instance };
+  if (doneAt === null || isPaidStill) return { instance: { ...instance, taps } };
+
+  const refusal = undoRefusalOf({ points, at: doneAt, date }, at, context);
+  if (tick && refusal === 'undo_closed') return { instance };
+  if (tick) return { instance: { ...instance, doneBy: tick.by, doneAt: tick.at, taps } };
+  if (refusal) return { refusal };
+
+  const isClaimed = precedes(latestOf(taps.undoneAt, returnedAt) ?? '', claimedAt);
+  const status = isClaimed ? 'claimed' : openStatusOf(instance, context.today);
+  return { instance: { ...instance, pointsAwarded: 0, doneBy: null, doneAt: null, status, taps } };
+};
+
+const claim: MarkRule = (instance, { at }, { dayOf }) => {
   const { status, markedAt, returnedAt } = instance;
   const isAnswered = status === 'done' || precedes(at, markedAt) || precedes(at, returnedAt);
-  if (dayOf(at) > instance.date) return isAnswered ? { instance } : { refusal: 'not_scheduled' };
-  // The time of an answered one is kept too, in case an earlier undo is still on its way.
-  const claimedAt = latest(at, instance.claimedAt);
+  const evening = new Date(Date.parse(at) - SMALL_HOURS * HOUR_MS).toISOString();
+  if (!instance.once && dayOf(at) > instance.date && dayOf(evening) > instance.date)
+    return isAnswered ? { instance } : { refusal: 'not_scheduled' };
+  // The time of an answered one is kept too, in case the tick is taken back.
+  const claimedAt = latestOf(at, instance.claimedAt);
   return { instance: { ...instance, status: isAnswered ? status : 'claimed', claimedAt } };
 };
 
-const handBack: MarkRule = (instance, at, { today }) => {
-  const noted = { ...instance, returnedAt: latest(at, instance.returnedAt) };
+const handBack: MarkRule = (instance, { at }, { today }) => {
+  const noted = { ...instance, returnedAt: latestOf(at, instance.returnedAt) };
   if (instance.status !== 'claimed' || precedes(at, instance.claimedAt)) return { instance: noted };
-  return { instance: { ...noted, status: openStatusOn(instance.date, today) } };
+  return { instance: { ...noted, status: openStatusOf(instance, today) } };
 };
 
 /** A hand-back or an undo ended its claim when the child could no longer try again. */
@@ -75,6 +111,7 @@ function wasTurnedDownLate(
 
 const MARK_RULES: Record<MarkStatus, MarkRule> = {
   done: complete,
+  skipped: setAside,
   pending: undo,
   claimed: claim,
   returned: handBack,
@@ -83,13 +120,16 @@ const MARK_RULES: Record<MarkStatus, MarkRule> = {
 /** What a mark does to an instance, on the server and in a phone's preview alike. */
 export function applyMark(
   instance: TaskInstance,
-  mark: Pick<Mark, 'status' | 'at'>,
+  mark: TimedMark,
   context: MarkContext,
 ): MarkOutcome {
-  const outcome = MARK_RULES[mark.status](instance, mark.at, context);
-  if ('refusal' in outcome || !wasTurnedDownLate(instance, outcome.instance, context))
-    return outcome;
-  return { instance: { ...outcome.instance, excused: true } };
+  const outcome = MARK_RULES[mark.status](instance, mark, context);
+  if ('refusal' in outcome) return outcome;
+  const taps = tapsOf(outcome.instance);
+  const marked = withTaps(outcome.instance, taps);
+  const skipped = taps.skips.length > 0 && isOpen(marked) && !marked.once;
+  const excused = marked.excused || wasTurnedDownLate(instance, marked, context);
+  return { instance: { ...marked, skipped, excused } };
 }
 
 /** Taps that a wrong clock dated after `limit` would beat every true one, so they move to `at`. */
@@ -98,11 +138,17 @@ export function withoutTapsAfter(
   instance: TaskInstance,
   at: Instant,
 ): TaskInstance {
-  const redate = (tap: Instant | null): Instant | null => (precedes(limit, tap) ? at : tap);
-  return {
-    ...instance,
-    markedAt: redate(instance.markedAt),
-    claimedAt: redate(instance.claimedAt),
-    returnedAt: redate(instance.returnedAt),
-  };
+  const redate = (time: Instant | null): Instant | null => (precedes(limit, time) ? at : time);
+  const redateTap = (tap: Tap): Tap => (limit < tap.at ? { ...tap, at } : tap);
+  const { ticks, skips, undoneAt, takenBack } = tapsOf(instance);
+  const { claimedAt, returnedAt } = instance;
+  return withTaps(
+    { ...instance, claimedAt: redate(claimedAt), returnedAt: redate(returnedAt) },
+    {
+      ticks: ticks.map(redateTap),
+      skips: skips.map(redateTap),
+      undoneAt: redate(undoneAt),
+      takenBack,
+    },
+  );
 }

@@ -1,6 +1,6 @@
 import type { Child, Day, DayRange, Task, TaskInstance } from '../model/entities';
 import { LIMITS } from '../model/limits';
-import { daysIn, shiftDay } from './days';
+import { daysIn, isWithin, shiftDay } from './days';
 import { isScheduledOn, openInstance } from './schedule';
 
 interface FamilyRows {
@@ -21,13 +21,15 @@ export interface Rollover {
   close: <Instance extends TaskInstance>(instance: Instance) => Instance;
   /** The instances of the days since, today included. */
   opened: TaskInstance[];
-  /** The days that are too old to fill in, and stay blank. */
+  /** The days that are too old to fill in, and stay blank but for their one-offs. */
   skipped: DayRange | null;
 }
 
 /** A family with very many tasks gets fewer days, so that its return holds up nobody else. */
 function oldestDayToFill(tasks: readonly Task[], today: Day): Day {
-  const { length } = tasks.filter(({ active, deletedAt }) => active && deletedAt === null);
+  const { length } = tasks.filter(
+    (task) => task.active && task.deletedAt === null && !task.onceFrom,
+  );
   const days = Math.min(LIMITS.settledDays, Math.ceil(LIMITS.settledInstances / length));
   return shiftDay(today, 1 - days);
 }
@@ -43,13 +45,19 @@ export function rollOverDays(
   const [next, oldest] = [shiftDay(ended, 1), oldestDayToFill(tasks, today)];
   const skipped = oldest > next ? { from: next, to: shiftDay(oldest, -1) } : null;
 
-  const opened = daysIn({ from: skipped ? oldest : next, to: today }).flatMap((date) =>
-    tasks
-      .filter((task) => !deletedIds.has(task.childId) && isScheduledOn(task, date))
-      .map((task) => ({ ...openInstance(task, date, today), excused: cutShort })),
-  );
+  const present = tasks.filter(({ childId }) => !deletedIds.has(childId));
+  const open = (task: Task, date: Day): TaskInstance[] =>
+    isScheduledOn(task, date) ? [{ ...openInstance(task, date, today), excused: cutShort }] : [];
+  const opened = [
+    ...present.flatMap((task) =>
+      skipped && task.onceFrom && isWithin(task.onceFrom, skipped) ? open(task, task.onceFrom) : [],
+    ),
+    ...daysIn({ from: skipped ? oldest : next, to: today }).flatMap((date) =>
+      present.flatMap((task) => open(task, date)),
+    ),
+  ];
   const close: Rollover['close'] = (instance) => {
-    if (instance.status !== 'pending') return instance;
+    if (instance.status !== 'pending' || instance.once) return instance;
     const excused = instance.excused || cutShort || deletedIds.has(instance.childId);
     return { ...instance, status: 'missed', excused };
   };

@@ -1,8 +1,10 @@
 import type { TaskEntry } from '../cache/entries';
 import type { FamilyView } from '../cache/familyView';
-import type { BadgeKey, Day, Instant, Redemption } from '../model/entities';
+import type { BadgeKey, Bonus, Day, Instant, Redemption } from '../model/entities';
 import { firstCachedDay, wallClockAt } from './days';
-import { isAllDone, tallyOf } from './tallies';
+import { stageOf, type RequestStage } from './requests';
+import { isAllDone, requiredTallyOf } from './tallies';
+import { latestOf } from './taps';
 
 /** What one phone has told one child. */
 export interface SeenNews {
@@ -23,8 +25,9 @@ interface NewsOf<Kind, Subject> {
 export type News =
   | NewsOf<'confirmed', TaskEntry>
   | NewsOf<'finished', Day>
+  | NewsOf<'bonus', Bonus>
   | NewsOf<'badge', BadgeKey>
-  | NewsOf<'declined' | 'approved', Redemption>;
+  | NewsOf<'declined' | 'refunded' | 'approved', Redemption>;
 
 interface NewsEvent<Subject> {
   /** Names the thing and not its time, so that an undo and a new tick are the same happening. */
@@ -37,18 +40,18 @@ interface NewsEvent<Subject> {
 const keyOf = (id: string): string => id.slice(-12);
 
 function finishedDay(day: Day, entries: TaskEntry[]): NewsEvent<Day> {
-  const instances = entries.map(({ instance }) => instance);
-  const ticks = isAllDone(tallyOf(instances)) ? instances.map(({ doneAt }) => doneAt) : [];
-  return { key: day, at: ticks.sort().at(-1) ?? null, subject: day };
+  const instances = entries.map(({ instance }) => instance).filter(({ once }) => !once);
+  const ticks = isAllDone(requiredTallyOf(instances)) ? instances.map(({ doneAt }) => doneAt) : [];
+  return { key: day, at: latestOf(...ticks), subject: day };
 }
 
-/** The same reward has had the opposite answer since, so this one would mislead. */
-function isOverruled({ rewardId, status, decidedAt }: Redemption, all: Redemption[]): boolean {
+/** The child has had a yes for the same reward since asking, so a no would mislead. */
+function isOverruled({ rewardId, createdAt }: Redemption, all: Redemption[]): boolean {
   return all.some(
     (other) =>
       other.rewardId === rewardId &&
-      other.status !== status &&
-      (other.decidedAt ?? '') > (decidedAt ?? ''),
+      other.status === 'approved' &&
+      (other.decidedAt ?? '') >= createdAt,
   );
 }
 
@@ -75,7 +78,7 @@ export function markNewsSeen(
 
 /** What to tell the child next. A declined request comes before an approved one, to end well. */
 export function nextNews(
-  view: Pick<FamilyView, 'entriesByDay' | 'badges' | 'redemptions'>,
+  view: Pick<FamilyView, 'entriesByDay' | 'bonuses' | 'badges' | 'redemptions'>,
   seen: SeenNews,
   { childId, today, utcOffsetMinutes }: { childId: string; today: Day; utcOffsetMinutes: number },
 ): News | null {
@@ -114,16 +117,48 @@ export function nextNews(
     .filter(isOwn)
     .map(({ badgeKey, awardedAt }) => ({ key: badgeKey, at: awardedAt, subject: badgeKey }));
   const requests = view.redemptions.filter(isOwn);
-  const decisions = (status: Redemption['status']): NewsEvent<Redemption>[] =>
-    requests
-      .filter((row) => row.status === status && !isOverruled(row, requests))
-      .map((row) => ({ key: keyOf(row.id), at: row.decidedAt, subject: row }));
+  const inStage = (...stages: RequestStage[]): Redemption[] =>
+    requests.filter((row) => stages.includes(stageOf(row)));
+  const decision = (row: Redemption): NewsEvent<Redemption> => ({
+    key: keyOf(row.id),
+    at: row.decidedAt,
+    subject: row,
+  });
+  const approvals = inStage('approved', 'given').map(decision);
+  const declines = inStage('declined')
+    .filter((row) => !isOverruled(row, requests))
+    .map(decision);
+  const refunds = inStage('refunded').map((row) => ({
+    key: `${keyOf(row.id)} refund`,
+    at: row.returnedAt,
+    subject: row,
+  }));
+  const bonuses = view.bonuses
+    .filter(isOwn)
+    .map((row) => ({ key: keyOf(row.id), at: row.at, subject: row }));
 
   return (
     unseen('confirmed', ticks) ??
     unseen('finished', finishes) ??
+    unseen('bonus', bonuses) ??
     unseen('badge', awards) ??
-    unseen('declined', decisions('declined')) ??
-    unseen('approved', decisions('approved'))
+    unseen('declined', declines) ??
+    unseen('refunded', refunds) ??
+    unseen('approved', approvals)
   );
+}
+
+export function isAboutReturn({ kind }: News): boolean {
+  return kind === 'declined' || kind === 'refunded';
+}
+
+/** The points that the news has brought, or brought back. */
+export function pointsIn(news: News): number {
+  const sum = (points: number[]): number => points.reduce((total, more) => total + more, 0);
+  if (news.kind === 'confirmed')
+    return sum(news.subjects.map(({ instance }) => instance.pointsAwarded));
+  if (news.kind === 'bonus') return sum(news.subjects.map(({ points }) => points));
+  if (news.kind === 'declined' || news.kind === 'refunded')
+    return sum(news.subjects.map(({ cost }) => cost));
+  return 0;
 }

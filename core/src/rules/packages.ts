@@ -2,7 +2,10 @@ import { v5 as uuidV5 } from 'uuid';
 import type { Task } from '../model/entities';
 import { searchKeyOf } from '../text/turkish';
 
-type KnownTask = Pick<Task, 'id' | 'childId' | 'title' | 'active' | 'deletedAt'>;
+type KnownTask = Pick<
+  Task,
+  'id' | 'childId' | 'title' | 'active' | 'pausedUntil' | 'onceFrom' | 'deletedAt'
+>;
 
 export interface PackageTaskMatch {
   id: string;
@@ -26,8 +29,10 @@ export function matchPackageTask(
   while (deletedIds.has(id)) id = uuidV5(template.id, id);
 
   const titleKey = searchKeyOf(template.titleTr);
+  const isNamesake = (task: KnownTask): boolean =>
+    !task.onceFrom && searchKeyOf(task.title) === titleKey;
   const matches = own.filter(
-    (task) => task.deletedAt === null && (task.id === id || searchKeyOf(task.title) === titleKey),
+    (task) => task.deletedAt === null && (task.id === id || isNamesake(task)),
   );
   return { id, present: matches.find((task) => task.active) ?? matches[0] };
 }

@@ -1,4 +1,4 @@
-import type { Child, Redemption, TaskInstance } from '../model/entities';
+import type { Bonus, Child, Redemption, TaskInstance } from '../model/entities';
 
 export type ChildTotals = Pick<
   Child,
@@ -12,10 +12,11 @@ export const ZERO_TOTALS: ChildTotals = {
   doneCount: 0,
 };
 
-type PointsRow = TaskInstance | Redemption;
+type PointsRow = TaskInstance | Redemption | Bonus;
 
 /** What a row adds to its child's totals. */
 function shareOf(row: PointsRow): Partial<ChildTotals> {
+  if (!('status' in row)) return { pointsBalance: row.points };
   switch (row.status) {
     case 'done':
       return { pointsBalance: row.pointsAwarded, doneCount: 1 };
@@ -50,22 +51,4 @@ export function moveBalance<Totals extends ChildTotals>(
   for (const row of before) add(row, -1);
   for (const row of after) add(row, 1);
   return moved;
-}
-
-export interface PointsSummary {
-  earned: number;
-  /** In requests that wait for a parent. */
-  setAside: number;
-  spent: number;
-  /** Set aside once, and given back. It is part of the balance again. */
-  returned: number;
-}
-
-/** Explains a balance: it is what was earned, less what is set aside and what was spent. */
-export function pointsSummaryOf(child: Child, redemptions: readonly Redemption[]): PointsSummary {
-  const setAside = redemptions
-    .filter(({ childId, status }) => childId === child.id && status === 'requested')
-    .reduce((sum, { cost }) => sum + cost, 0);
-  const { pointsBalance, pointsSpent: spent, pointsReturned: returned } = child;
-  return { earned: pointsBalance + setAside + spent, setAside, spent, returned };
 }

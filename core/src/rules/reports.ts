@@ -1,14 +1,7 @@
 import type { Day, DayRange, TaskInstance } from '../model/entities';
 import { daysIn, isWithin, monthOf, shiftDay, weekdayOf, weekOf } from './days';
 import { EVERY_DAY } from './schedule';
-import {
-  areaTalliesOf,
-  countedInstances,
-  isRestDay,
-  tallyOf,
-  type AreaTally,
-  type Tally,
-} from './tallies';
+import { countedInstances, isRestDay, tallyOf, type Tally } from './tallies';
 
 export const REPORT_SPANS = ['day', 'week', 'month'] as const;
 export type ReportSpan = (typeof REPORT_SPANS)[number];
@@ -30,9 +23,9 @@ export interface DayStats extends Tally {
 
 export interface RangeStats {
   days: DayStats[];
-  areas: AreaTally[];
+  /** The instances behind the figures. */
+  counted: TaskInstance[];
   total: Tally;
-  /** Of unfinished rest days too, whose tasks are in no tally but earn all the same. */
   points: number;
 }
 
@@ -50,10 +43,17 @@ export function statsOf(
       isRest: isRestDay(day, restDays),
       ...tallyOf(counted.filter(({ date }) => date === day)),
     })),
-    areas: areaTalliesOf(counted),
+    counted,
     total: tallyOf(counted),
     points: inRange.reduce((sum, { pointsAwarded }) => sum + pointsAwarded, 0),
   };
+}
+
+/** Each task's own figures, for the tasks that have any. */
+export function taskTalliesOf(instances: readonly TaskInstance[]): (Tally & { taskId: string })[] {
+  return [...new Set(instances.map(({ taskId }) => taskId))]
+    .map((taskId) => ({ taskId, ...tallyOf(instances.filter((row) => row.taskId === taskId)) }))
+    .filter(({ scheduled }) => scheduled > 0);
 }
 
 /** A month as rows of seven, Monday first. Null stands for a day of another month. */

@@ -11,11 +11,24 @@ export function instanceIdOf(taskId: string, date: Day): string {
   return uuidV5(date, taskId);
 }
 
-export function isScheduledOn(
-  task: Pick<Task, 'active' | 'deletedAt' | 'weekdays'>,
+/** Of an Aferin that stands in for a refused tick, so that two phones give it once. */
+export function bonusIdOf({ id }: TaskInstance): string {
+  return uuidV5('bonus', id);
+}
+
+/** Switched off, or paused until that date or later. */
+export function isPausedOn(
+  task: Pick<Task, 'active' | 'pausedUntil' | 'onceFrom'>,
   date: Day,
 ): boolean {
-  return task.active && task.deletedAt === null && task.weekdays.includes(weekdayOf(date));
+  return !task.active || (!task.onceFrom && date <= (task.pausedUntil ?? ''));
+}
+
+/** Whether the task has an instance of this date. */
+export function isScheduledOn(task: Task, date: Day): boolean {
+  if (isPausedOn(task, date) || task.deletedAt !== null) return false;
+  if (task.onceFrom) return task.onceFrom === date && !task.onceDone;
+  return task.weekdays.includes(weekdayOf(date));
 }
 
 /** Neither done nor claimed. */
@@ -23,30 +36,43 @@ export function isOpen({ status }: Pick<TaskInstance, 'status'>): boolean {
   return status === 'pending' || status === 'missed';
 }
 
+/** Open, and not set aside. */
+export function isToDo(instance: TaskInstance): boolean {
+  return isOpen(instance) && !instance.skipped;
+}
+
 /** The status of an instance that nobody has marked. */
-export function openStatusOn(date: Day, today: Day): 'pending' | 'missed' {
-  return date < today ? 'missed' : 'pending';
+export function openStatusOf(
+  { date, once }: Pick<TaskInstance, 'date' | 'once'>,
+  today: Day,
+): 'pending' | 'missed' {
+  return date < today && !once ? 'missed' : 'pending';
 }
 
 export function openInstance(
-  task: Pick<Task, 'id' | 'childId' | 'points' | 'area'>,
+  task: Pick<Task, 'id' | 'childId' | 'points' | 'area' | 'onceFrom'>,
   date: Day,
   today: Day,
 ): TaskInstance {
+  const once = task.onceFrom === date;
   return {
     id: instanceIdOf(task.id, date),
     taskId: task.id,
     childId: task.childId,
     date,
-    status: openStatusOn(date, today),
+    status: openStatusOf({ date, once }, today),
     points: task.points,
     area: task.area,
     excused: false,
+    skipped: false,
+    once,
+    extra: false,
     pointsAwarded: 0,
     doneBy: null,
     doneAt: null,
     markedAt: null,
     claimedAt: null,
     returnedAt: null,
+    taps: null,
   };
 }

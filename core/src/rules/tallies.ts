@@ -10,13 +10,29 @@ export interface Tally {
 
 export const EMPTY_TALLY: Tally = { scheduled: 0, done: 0, forgiven: 0 };
 
-export function tallyOf(instances: readonly Pick<TaskInstance, 'status' | 'excused'>[]): Tally {
-  const unfinished = instances.filter(({ status }) => status !== 'done');
+/** Whether a day is complete only with it. A task that is done always counts. */
+export function isRequired({ status, skipped, once, extra }: TaskInstance): boolean {
+  return status === 'done' || !(skipped || once || extra);
+}
+
+/** An extra task shows in the figures for as long as the child can still do it. */
+function isCounted(instance: TaskInstance): boolean {
+  return isRequired(instance.status === 'missed' ? instance : { ...instance, extra: false });
+}
+
+export function tallyOf(instances: readonly TaskInstance[]): Tally {
+  const counted = instances.filter(isCounted);
+  const unfinished = counted.filter(({ status }) => status !== 'done');
   return {
-    scheduled: instances.length,
-    done: instances.length - unfinished.length,
+    scheduled: counted.length,
+    done: counted.length - unfinished.length,
     forgiven: unfinished.filter(({ status, excused }) => status === 'claimed' || excused).length,
   };
+}
+
+/** The tally that says whether a day is complete, and so counts for a streak. */
+export function requiredTallyOf(instances: readonly TaskInstance[]): Tally {
+  return tallyOf(instances.filter(isRequired));
 }
 
 export function isAllDone({ scheduled, done }: Tally): boolean {
@@ -34,17 +50,12 @@ export function isRestDay(day: Day, restDays: readonly DayRange[]): boolean {
   return restDays.some((range) => isWithin(day, range));
 }
 
-/** One child's instances without those of unfinished rest days, which count as days with no tasks. */
+/** One child's instances without what was left unfinished on rest days. */
 export function countedInstances(
   instances: readonly TaskInstance[],
   restDays: readonly DayRange[],
 ): TaskInstance[] {
-  const blankDays = new Set(
-    instances
-      .filter(({ status, date }) => status !== 'done' && isRestDay(date, restDays))
-      .map(({ date }) => date),
-  );
-  return instances.filter(({ date }) => !blankDays.has(date));
+  return instances.filter(({ status, date }) => status === 'done' || !isRestDay(date, restDays));
 }
 
 export interface AreaTally extends Tally {
@@ -56,19 +67,4 @@ export function areaTalliesOf(instances: readonly TaskInstance[]): AreaTally[] {
     area,
     ...tallyOf(instances.filter((instance) => instance.area === area)),
   }));
-}
-
-export interface AreaHighlights {
-  strongest: AreaTally;
-  toSupport: AreaTally;
-}
-
-/** Null where the areas that had tasks are all equal. */
-export function areaHighlightsOf(tallies: readonly AreaTally[]): AreaHighlights | null {
-  const byRate = (a: Tally, b: Tally): number => a.done * b.scheduled - b.done * a.scheduled;
-  const ascending = tallies.filter(({ scheduled }) => scheduled > 0).sort(byRate);
-  const toSupport = ascending[0];
-  const strongest = ascending.at(-1);
-  if (!toSupport || !strongest || byRate(toSupport, strongest) === 0) return null;
-  return { strongest, toSupport };
 }

@@ -12,6 +12,7 @@ export type FieldProblem =
   | 'not_date'
   | 'not_time'
   | 'in_future'
+  | 'in_past'
   | 'out_of_range'
   | 'password_too_long'
   | 'too_common';
@@ -86,6 +87,7 @@ export const fieldRules = {
   name: required(textRule(LIMITS.nameLength, normalizeLine)),
   optionalName: textRule(LIMITS.nameLength, normalizeLine),
   title: required(textRule(LIMITS.titleLength, normalizeLine)),
+  reason: textRule(LIMITS.titleLength, normalizeLine),
   note: required(textRule(LIMITS.noteLength, normalizeText)),
   optionalNote: textRule(LIMITS.noteLength, normalizeText),
   icon: textRule(LIMITS.iconLength, normalizeLine),
@@ -98,11 +100,16 @@ export const fieldRules = {
   day,
   time,
   points: countRule(LIMITS.taskPoints),
+  bonusPoints: countRule(LIMITS.bonusPoints),
   cost: countRule(LIMITS.rewardCost),
 } as const;
 
 export function birthDateRule(today: Day): FieldRule<string> {
   return narrowed(day, (value) => value <= today, 'in_future');
+}
+
+export function comingDayRule(today: Day): FieldRule<string> {
+  return narrowed(day, (value) => value >= today, 'in_past');
 }
 
 const WHOLE_NUMBER = /^\+?(\d+|[1-9]\d{0,2}(?:[. ]\d{3})+)(?:[.,]00?)?(?: ?puan)?$/i;

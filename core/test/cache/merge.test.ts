@@ -111,14 +111,21 @@ describe('pruning', () => {
     expect(pruned.days).toEqual(cacheOf({ instances: kept }).days);
   });
 
-  test('drops requests decided long ago, and none that waits or was just decided', () => {
+  test('drops requests decided long ago, and none that is under way or has just changed', () => {
     const longAgo = '2025-01-01T09:00:00.000Z';
     const redemptions = [
-      { id: 'just-decided', createdAt: longAgo, decidedAt: NOON },
-      { id: 'old', createdAt: longAgo, decidedAt: longAgo },
-      { id: 'waiting', createdAt: longAgo, decidedAt: null },
-    ];
+      { id: 'just-given', status: 'approved', givenAt: NOON },
+      { id: 'just-refunded', status: 'declined', givenAt: longAgo, returnedAt: NOON },
+      { id: 'old', status: 'approved', givenAt: longAgo },
+      { id: 'to-give', status: 'approved', givenAt: null },
+      { id: 'waiting', status: 'requested', givenAt: null, decidedAt: null },
+    ].map((row) => ({ createdAt: longAgo, decidedAt: longAgo, returnedAt: null, ...row }));
     const { lists } = pruneCache(cacheOf({ redemptions }));
-    expect(lists.redemptions.map(({ id }) => id).sort()).toEqual(['just-decided', 'waiting']);
+    expect(lists.redemptions.map(({ id }) => id).sort()).toEqual([
+      'just-given',
+      'just-refunded',
+      'to-give',
+      'waiting',
+    ]);
   });
 });

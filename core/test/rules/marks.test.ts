@@ -1,13 +1,25 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { applyMark, MARK_STATUSES, wallClockAt } from '../../src';
+import { applyMark, MARK_STATUSES, tapIdOf, wallClockAt } from '../../src';
 import { forAll, instanceWith, MONDAY, TUESDAY, WEDNESDAY } from '../samples';
 
 const dayOf = (instant) => wallClockAt(instant, 180).day;
 const tap =
   (status) =>
   (time, day = MONDAY) => ({ status, at: new Date(`${day}T${time}+03:00`).toISOString() });
-const [done, undo, claim, handBack] = ['done', 'pending', 'claimed', 'returned'].map(tap);
+const [done, undo, claim, handBack, skip] = [
+  'done',
+  'pending',
+  'claimed',
+  'returned',
+  'skipped',
+].map(tap);
+const byPartner = (mark) => ({ ...mark, parentId: 'partner' });
+/** An undo as the app sends it, naming the taps that its phone showed. */
+const undoOf = (time, ...shown) => ({
+  ...undo(time),
+  undoes: shown.map(({ at, parentId = 'founder' }) => tapIdOf(at, parentId)),
+});
 
 /** Delivers marks for Monday's 10-point task in the order given, and keeps the child's balance. */
 function deliver(marks, { today = MONDAY, spent = 0, instance: start } = {}) {
@@ -103,6 +115,99 @@ describe('undo', () => {
   });
 });
 
+describe('an undo that names its taps', () => {
+  const [own, theirs] = [done('19:01'), byPartner(done('19:00'))];
+  const slip = [own, undoOf('19:02', own)];
+
+  test.each([0, 1, 2])("spares the other parent's tick, which arrives as number %i", (place) => {
+    const paid = {
+      status: 'done',
+      balance: 10,
+      doneBy: 'partner',
+      doneAt: theirs.at,
+      refusals: [],
+    };
+    expect(deliver(slip.toSpliced(place, 0, theirs))).toMatchObject(paid);
+  });
+
+  test.each([0, 1, 2])('spares a claim and a set-aside, which arrive as number %i', (place) => {
+    expect(deliver(slip.toSpliced(place, 0, claim('18:00'))).status).toBe('claimed');
+    expect(deliver(slip.toSpliced(place, 0, byPartner(skip('18:00')))).skipped).toBe(true);
+  });
+
+  test('takes back both ticks where it has seen both, and neither comes back when sent again', () => {
+    const result = deliver([theirs, own, undoOf('19:02', theirs, own), theirs, own]);
+    expect(result).toMatchObject({ status: 'pending', balance: 0 });
+  });
+
+  test('needs no points where another tick stands', () => {
+    const result = deliver([slip[1]], { instance: deliver([own, theirs]), spent: 10 });
+    expect(result).toMatchObject({ status: 'done', refusals: [] });
+  });
+
+  test('ends the same in any order, however often each tap is sent', () => {
+    const taps = ['19:00', '19:10', '19:20', '19:30'].map((time, index) => {
+      const mark = index < 2 ? done(time) : skip(time);
+      return index % 2 ? byPartner(mark) : mark;
+    });
+    const arrivals = fc.subarray(taps).chain((undone) => {
+      const sent = [...taps, ...undone.map((mark) => undoOf('20:00', mark))];
+      return fc.tuple(
+        fc.constant(undone),
+        fc.shuffledSubarray([...sent, ...sent], { minLength: 2 * sent.length }),
+      );
+    });
+    forAll(arrivals, ([undone, marks]) => {
+      const stands = (status) =>
+        taps.some((mark) => mark.status === status && !undone.includes(mark));
+      const skipped = stands('skipped') && !stands('done');
+      expect(deliver(marks)).toMatchObject({ balance: stands('done') ? 10 : 0, skipped });
+    });
+  });
+
+  test('leaves a record that stays small, and a single tick leaves none', () => {
+    expect(deliver([own]).taps).toBeNull();
+    const ticks = Array.from({ length: 50 }, (_, minute) => done(`10:${10 + minute}`));
+    expect(deliver(ticks).taps.ticks).toHaveLength(10);
+    expect(
+      deliver(ticks.flatMap((tick) => [tick, undoOf('12:00', tick)])).taps.takenBack,
+    ).toHaveLength(20);
+  });
+});
+
+describe('a set-aside', () => {
+  test('keeps the status, and is taken back by an undo', () => {
+    expect(deliver([skip('18:00')])).toMatchObject({ status: 'pending', skipped: true });
+    expect(onTuesday(skip('08:00', TUESDAY))).toMatchObject({ status: 'missed', skipped: true });
+    expect(deliver([skip('18:00'), undo('18:01'), skip('18:00')]).skipped).toBe(false);
+  });
+
+  test.each([
+    ['done', done('17:00')],
+    ['done', done('19:00')],
+    ['claimed', claim('17:00')],
+    ['claimed', claim('19:00')],
+  ])('never takes away what is %s (%j), and nor does bringing it back', (status, mark) => {
+    const aside = byPartner(skip('18:00'));
+    for (const place of [0, 1, 2]) {
+      expect(deliver([aside].toSpliced(place, 0, mark))).toMatchObject({ status, skipped: false });
+      expect(deliver([aside, undoOf('20:00', aside)].toSpliced(place, 0, mark)).status).toBe(
+        status,
+      );
+    }
+  });
+});
+
+test('a one-off is claimed on any later day, and is never missed or set aside', () => {
+  const later = (...marks) =>
+    deliver(marks, { today: WEDNESDAY, instance: instanceWith({ once: true }) });
+  const claimed = claim('19:00', WEDNESDAY);
+  expect(later(claimed).status).toBe('claimed');
+  expect(later(claimed, handBack('19:01', WEDNESDAY)).status).toBe('pending');
+  expect(later(done('19:00', WEDNESDAY), undo('19:01', WEDNESDAY)).status).toBe('pending');
+  expect(later(skip('19:00', WEDNESDAY)).skipped).toBe(false);
+});
+
 describe('a claim', () => {
   test('made at 23:50 waits without points, and is paid once at 07:30', () => {
     expect(onTuesday(claim('23:50'))).toMatchObject({ status: 'claimed', balance: 0 });
@@ -110,10 +215,11 @@ describe('a claim', () => {
     expect(result).toMatchObject({ status: 'done', balance: 10, date: MONDAY });
   });
 
-  test("is made only on the task's own day", () => {
-    const result = onTuesday(claim('00:00', TUESDAY));
+  test("is made only on the task's own day, or in the small hours after it", () => {
+    expect(onTuesday(claim('03:59', TUESDAY)).status).toBe('claimed');
+    const result = onTuesday(claim('04:00', TUESDAY));
     expect(result).toMatchObject({ status: 'missed', refusals: ['not_scheduled'] });
-    const underDone = onTuesday(done('08:00'), claim('00:00', TUESDAY), undo('08:01'));
+    const underDone = onTuesday(done('08:00'), claim('04:00', TUESDAY), undo('08:01'));
     expect(underDone).toMatchObject({ status: 'missed', refusals: [] });
   });
 

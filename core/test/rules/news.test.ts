@@ -1,5 +1,12 @@
 import { describe, expect, test } from 'vitest';
-import { daysIn, nextNews, openInstance, shiftDay, markNewsSeen } from '../../src';
+import {
+  daysIn,
+  markNewsSeen,
+  nextNews,
+  openInstance,
+  shiftDay,
+  withPointsReturned,
+} from '../../src';
 import { MONDAY, TASK, TUESDAY, WEDNESDAY } from '../samples';
 
 const noonOf = (day) => `${day}T09:00:00.000Z`;
@@ -16,12 +23,14 @@ const request = (id, status, day, rewardId = id) => ({
   rewardId,
   childId: 'ada',
   status,
+  createdAt: noonOf(MONDAY),
   decidedAt: day && noonOf(day),
+  givenAt: null,
 });
 
 /** Opens child mode and taps every piece of news away. */
 function visit(before, today, rows = {}) {
-  const view = { entriesByDay: {}, badges: [], redemptions: [], ...rows };
+  const view = { entriesByDay: {}, bonuses: [], badges: [], redemptions: [], ...rows };
   const next = (told) => nextNews(view, told, { childId: 'ada', today, utcOffsetMinutes: 180 });
   const heard = [];
   let told = markNewsSeen(before, today);
@@ -53,13 +62,48 @@ describe('news for a child', () => {
   test.each([
     ['approved', 'declined'],
     ['declined', 'approved'],
-  ])('of a reward that was %s and then %s, only the last answer is told', (first, last) => {
+  ])('of a reward that was %s and then %s, only the approval is told', (first, last) => {
     const redemptions = [
       request('b', last, WEDNESDAY, 'park'),
       request('a', first, TUESDAY, 'park'),
     ];
-    expect(visit(sinceMonday, WEDNESDAY, { redemptions }).heard).toEqual([`${last} 1`]);
+    expect(visit(sinceMonday, WEDNESDAY, { redemptions }).heard).toEqual(['approved 1']);
   });
+
+  test('a no is told where the yes was for an earlier wish', () => {
+    const again = { ...request('b', 'declined', WEDNESDAY, 'park'), createdAt: noonOf(WEDNESDAY) };
+    const redemptions = [again, request('a', 'approved', TUESDAY, 'park')];
+    expect(visit(sinceMonday, WEDNESDAY, { redemptions }).heard).toEqual([
+      'declined 1',
+      'approved 1',
+    ]);
+  });
+
+  test('a withdrawn request is no news, and a refund is told after its approval was', () => {
+    const approved = request('a', 'approved', MONDAY);
+    const { told } = visit(sinceMonday, MONDAY, { redemptions: [approved] });
+    const redemptions = [
+      withPointsReturned(approved, 'refunded', noonOf(TUESDAY)),
+      withPointsReturned(request('b', 'requested', null), 'withdrawn', noonOf(TUESDAY)),
+    ];
+    expect(visit(told, TUESDAY, { redemptions }).heard).toEqual(['refunded 1']);
+  });
+
+  test("an Aferin is told once, and a sibling's never", () => {
+    const bonuses = ['ada', 'can'].map((childId) => ({ id: childId, childId, at: noonOf(MONDAY) }));
+    const { heard, told } = visit(sinceMonday, MONDAY, { bonuses });
+    expect([heard, visit(told, TUESDAY, { bonuses }).heard]).toEqual([['bonus 1'], []]);
+  });
+
+  test.each(['skipped', 'once', 'extra'])(
+    'an open task that is %s holds up no finished day',
+    (flag) => {
+      const { task, instance } = open(2, MONDAY);
+      const day = [entry(1, MONDAY), { task, instance: { ...instance, [flag]: true } }];
+      const { heard } = visit(sinceMonday, MONDAY, { entriesByDay: { [MONDAY]: day } });
+      expect(heard).toEqual(['confirmed 1', 'finished 1']);
+    },
+  );
 
   test('an undo and a new tick, even on the next day, repeat nothing', () => {
     const ticked = visit(sinceMonday, MONDAY, { entriesByDay: { [MONDAY]: [entry(1, MONDAY)] } });

@@ -2,11 +2,12 @@ import { expect, test } from 'vitest';
 import {
   dayBeside,
   daysIn,
-  statsOf,
   inWeeks,
   monthOf,
   percentOf,
   spanAround,
+  statsOf,
+  taskTalliesOf,
   weekOf,
 } from '../../src';
 import { instanceWith, MONDAY, TUESDAY, WEDNESDAY } from '../samples';
@@ -28,16 +29,27 @@ test('a week sums counts, keeps %0 apart from blank, and counts a claim as pendi
   expect([percentOf(total), points]).toEqual([25, 20]);
 });
 
-test('an unfinished rest day is in no tally but keeps its points, and a finished one counts', () => {
-  const instances = [...on(MONDAY, 'done', 'missed'), ...on(TUESDAY, 'done', 'done')];
+test('the ticks of a rest day stay in the figures, and nothing else of it does', () => {
+  const instances = [...on(MONDAY, 'done', 'missed'), ...on(TUESDAY, 'missed', 'claimed')];
   const range = { from: MONDAY, to: TUESDAY };
-  const { days, areas, total, points } = statsOf(range, instances, [range]);
+  const { days, total, points } = statsOf(range, instances, [range]);
   expect(days).toMatchObject([
+    { isRest: true, scheduled: 1, done: 1 },
     { isRest: true, scheduled: 0 },
-    { isRest: true, scheduled: 2 },
   ]);
-  expect(areas.map(percentOf)).toEqual([null, 100, null, null, null]);
-  expect([total.done, points]).toEqual([2, 30]);
+  expect([total.done, points]).toEqual([1, 10]);
+});
+
+test('each task is counted by itself, so that a gap can be seen to be one task', () => {
+  const instances = [
+    ...on(MONDAY, 'done', 'done').map((row) => ({ ...row, taskId: 'teeth' })),
+    ...on(MONDAY, 'done', 'missed', 'missed').map((row) => ({ ...row, taskId: 'bag' })),
+    instanceWith({ taskId: 'homework', skipped: true }),
+  ];
+  expect(taskTalliesOf(instances)).toMatchObject([
+    { taskId: 'teeth', done: 2, scheduled: 2 },
+    { taskId: 'bag', done: 1, scheduled: 3 },
+  ]);
 });
 
 test.each([

@@ -1,4 +1,4 @@
-import type { ChildDraft, Edit, RestDayDraft, Streaks } from '@aile-panosu/core';
+import type { Absence, ChildDraft, Day, Edit, RestDayDraft, Streaks } from '@aile-panosu/core';
 import { request, sendEdit } from './client';
 
 export const saveChild = (id: string, draft: Edit<ChildDraft>): Promise<void> =>
@@ -20,3 +20,9 @@ export const saveRestDay = (id: string, draft: Edit<RestDayDraft>): Promise<void
   sendEdit('PUT', `/rest-days/${id}`, draft);
 
 export const removeRestDay = (id: string): Promise<void> => sendEdit('DELETE', `/rest-days/${id}`);
+
+export const getAbsence = (day?: Day): Promise<{ absence: Absence | null }> =>
+  request('GET', day ? `/absence?day=${day}` : '/absence');
+
+export const postAbsenceAnswer = (to: Day): Promise<void> =>
+  sendEdit('POST', '/absence/answer', { to });

@@ -14,9 +14,14 @@ import {
   UNKNOWN,
   type AnyRow,
   type ApiResponse,
+  type Area,
   type ChangeSet,
   type ErrorCode,
   type LiveMessage,
+  type OrUnknown,
+  type PointsLine,
+  type PointsPage,
+  type Redemption,
   type RowKind,
   type RowTypes,
   type WithUnknownValues,
@@ -86,17 +91,38 @@ export function restoreUnknownValues<Draft extends object>(
   return { ...draft, ...Object.fromEntries(untouched) };
 }
 
+const knownArea = (area: OrUnknown<Area>): OrUnknown<Area> =>
+  isIn(KNOWN.area, area) ? area : UNKNOWN;
+
+// What an older server, or an older app's stored cache, leaves out.
+const TASK_DEFAULTS = { onceFrom: null, onceDone: false, pausedUntil: null };
+const INSTANCE_DEFAULTS = { skipped: false, once: false, extra: false, taps: null };
+
+function requestDefaults({ status, decidedAt }: Redemption): Partial<Redemption> {
+  const isDeclined = status === 'declined';
+  return {
+    title: '',
+    icon: '',
+    givenAt: isDeclined ? null : decidedAt,
+    returnedAs: isDeclined ? status : null,
+    returnedAt: isDeclined ? decidedAt : null,
+  };
+}
+
 /** Null leaves the row out. Fields that the app does not know pass through. */
 const ROW_DECODERS: { [Kind in RowKind]?: (row: RowTypes[Kind]) => RowTypes[Kind] | null } = {
   parents: (row) => (isIn(KNOWN.parentRole, row.role) ? row : { ...row, role: 'partner' }),
   children: (row) => ({ ...row, noteAuthorIds: row.noteAuthorIds ?? [] }),
-  tasks: (row) => orUnknown(orUnknown(row, 'slot', KNOWN.slot), 'area', KNOWN.area),
+  tasks: (row) =>
+    orUnknown(orUnknown({ ...TASK_DEFAULTS, ...row }, 'slot', KNOWN.slot), 'area', KNOWN.area),
   instances: (row) => {
     const nearestStatus = row.doneAt === null ? 'pending' : 'done';
     const status = isIn(KNOWN.instanceStatus, row.status) ? row.status : nearestStatus;
-    return { ...row, status, area: isIn(KNOWN.area, row.area) ? row.area : UNKNOWN };
+    return { ...INSTANCE_DEFAULTS, ...row, status, area: knownArea(row.area) };
   },
-  redemptions: (row) => (isIn(KNOWN.redemptionStatus, row.status) ? row : null),
+  rewards: (row) => ({ ...row, childIds: row.childIds ?? null }),
+  redemptions: (row) =>
+    isIn(KNOWN.redemptionStatus, row.status) ? { ...requestDefaults(row), ...row } : null,
   badges: (row) => (isIn(KNOWN.badge, row.badgeKey) ? row : null),
   notes: (row) => orUnknown({ ...row, authorIds: row.authorIds ?? [] }, 'type', KNOWN.noteType),
   goals: (row) => orUnknown(row, 'period', KNOWN.goalPeriod),
@@ -108,6 +134,12 @@ export function decodeRows<Kind extends RowKind>(
 ): RowTypes[Kind][] {
   const decodeRow = ROW_DECODERS[kind];
   return decodeRow ? rows.map(decodeRow).filter((row) => row !== null) : rows;
+}
+
+export function decodePointsPage({ lines, next }: PointsPage): PointsPage {
+  const decodeLine = (line: PointsLine): PointsLine =>
+    line.kind === 'task' ? { ...line, area: knownArea(line.area) } : line;
+  return { lines: lines.map(decodeLine), next };
 }
 
 /** Leaves out the kinds of row that the app does not know. */

@@ -31,4 +31,4 @@ export const putFamily = (id: string, draft: Edit<FamilyDraft>): Promise<void> =
   sendEdit('PUT', `/families/${id}`, draft);
 
 export const getChanges = (since: number, isFirstSync: boolean): Promise<ChangeSet> =>
-  requestChanges('GET', `/sync?since=${since}${isFirstSync ? '&initial=true' : ''}`);
+  requestChanges('GET', `/sync?since=${since}${isFirstSync ? '&initial=true&lateTicks=true' : ''}`);

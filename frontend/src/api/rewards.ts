@@ -1,5 +1,5 @@
-import type { Edit, RedemptionDraft, RewardDraft } from '@aile-panosu/core';
-import { sendEdit } from './client';
+import type { ChangeSet, Edit, RedemptionDraft, RewardDraft } from '@aile-panosu/core';
+import { requestChanges, sendEdit } from './client';
 
 export type Decision = 'approve' | 'decline';
 
@@ -11,3 +11,13 @@ export const postRedemption = (draft: RedemptionDraft): Promise<void> =>
 
 export const postDecision = (id: string, decision: Decision): Promise<void> =>
   sendEdit('POST', `/redemptions/${id}/${decision}`);
+
+export const postGiven = (id: string): Promise<void> =>
+  sendEdit('POST', `/redemptions/${id}/given`);
+
+export const postRefund = (id: string): Promise<void> =>
+  sendEdit('POST', `/redemptions/${id}/refund`);
+
+/** It also stops a request that is still on its way. */
+export const postWithdrawal = (id: string): Promise<ChangeSet> =>
+  requestChanges('POST', `/redemptions/${id}/withdraw`, { inTransit: true });

@@ -23,6 +23,7 @@ export type StackRoutes = {
   Points: { childId: string };
   TaskList: ForChild;
   TaskEditor: { taskId?: string; childId?: string; templateId?: string } | undefined;
+  TaskPause: undefined;
   RewardEditor: { rewardId?: string; suggestionId?: string } | undefined;
   DayList: { day?: Day } | undefined;
   RestDays: { day?: Day } | undefined;

@@ -1,19 +1,11 @@
-import type { ChildIdentity, Redemption, Reward } from '@aile-panosu/core';
-import { useRoster, useRedemptions, useRewards } from './data';
+import type { ChildIdentity, Redemption } from '@aile-panosu/core';
+import { useRoster, useRedemptions } from './data';
 
-export interface RewardRequest {
-  redemption: Redemption;
-  reward: Reward;
-  child: ChildIdentity;
-}
-
-/** Waiting and decided requests with their reward and child, newest first. */
-export function useRewardRequests(childId?: string): RewardRequest[] {
-  const rewards = useRewards();
+/** Requests of every stage with their child, newest first. */
+export function useRewardRequests(childId?: string): (Redemption & { child: ChildIdentity })[] {
   const children = useRoster();
-  return useRedemptions(childId).flatMap((redemption) => {
-    const reward = rewards.find(({ id }) => id === redemption.rewardId);
-    const child = children.find(({ id }) => id === redemption.childId);
-    return reward && child ? { redemption, reward, child } : [];
+  return useRedemptions(childId).flatMap((request) => {
+    const child = children.find(({ id }) => id === request.childId);
+    return child ? { ...request, child } : [];
   });
 }

@@ -28,7 +28,7 @@ export function sendOnEnter<Values extends FieldValues>(control: Control<Values>
 /** A form that is sent to the server. It keeps what was typed, whatever goes wrong. */
 export function useSubmitForm<Values extends FieldValues>(
   initial: Values,
-  send: (values: Values, form: UseFormReturn<Values>) => Promise<unknown>,
+  send: (values: Values, form: UseFormReturn<Values>) => unknown,
 ): SubmitForm<Values> {
   const form = useForm<Values>({ defaultValues: initial as DefaultValues<Values> });
   useUpdateHold(form.formState.isDirty);

@@ -19,6 +19,7 @@ import { PasswordChangeScreen } from '../screens/settings/PasswordChangeScreen';
 import { InvitationAnswer } from '../screens/setup/components/InvitationAnswer';
 import { TaskEditorScreen } from '../screens/tasks/TaskEditorScreen';
 import { TaskListScreen } from '../screens/tasks/TaskListScreen';
+import { TaskPauseScreen } from '../screens/tasks/TaskPauseScreen';
 import { ParentTabs } from './ParentTabs';
 import { Stack, StackNavigator } from './StackNavigator';
 
@@ -35,6 +36,7 @@ export function ParentNavigator(): ReactElement {
         <Stack.Screen name="Points" component={PointsScreen} />
         <Stack.Screen name="TaskList" component={TaskListScreen} />
         <Stack.Screen name="TaskEditor" component={TaskEditorScreen} />
+        <Stack.Screen name="TaskPause" component={TaskPauseScreen} />
         <Stack.Screen name="RewardEditor" component={RewardEditorScreen} />
         <Stack.Screen name="DayList" component={DayListScreen} />
         <Stack.Screen name="RestDays" component={RestDaysScreen} />

@@ -39,7 +39,7 @@ export async function recoverAccount(email: string, code: string, password: stri
 
 async function leavePhone(parentId: string): Promise<void> {
   setErasureUnanswered(false);
-  await Promise.all([endSession(), eraseMarksOf(parentId)]);
+  await endSession().finally(() => eraseMarksOf(parentId));
 }
 
 /** Waits for no reply, so it works offline too. Unsent marks are dropped. */

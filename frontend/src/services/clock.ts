@@ -1,4 +1,11 @@
-import { slotAt, wallClockAt, type ChangeSet, type Day, type WallClock } from '@aile-panosu/core';
+import {
+  isInSmallHours,
+  slotAt,
+  wallClockAt,
+  type ChangeSet,
+  type Day,
+  type WallClock,
+} from '@aile-panosu/core';
 import { useClockStore } from '../store/clockStore';
 import { useFamilyStore, utcOffsetOf } from '../store/familyStore';
 import { phoneNow } from './device/phoneClock';
@@ -19,7 +26,7 @@ export function advanceClock(shownDay: Day = useClockStore.getState().today): vo
   const { day, time } = familyClockAt(serverNow());
   const settledDay = useFamilyStore.getState().cache?.today ?? day;
   const today = [settledDay, shownDay].reduce((a, b) => (a > b ? a : b), day);
-  useClockStore.setState({ today, slot: slotAt(time) });
+  useClockStore.setState({ today, slot: slotAt(time), isSmallHours: isInSmallHours(time) });
 }
 
 /**

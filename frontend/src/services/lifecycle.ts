@@ -3,6 +3,7 @@ import { useAccountStore } from '../store/accountStore';
 import { setServerReachable, useConnectionStore } from '../store/connectionStore';
 import { useFamilyStore } from '../store/familyStore';
 import { serverAddress } from '../store/serverStore';
+import { restoreUnpaidTicks } from '../store/unpaidTickStore';
 import { advanceClock, runClock } from './clock';
 import { watchForeground } from './device/foreground';
 import { eraseSharedFiles } from './device/jsonFile';
@@ -50,7 +51,12 @@ function followDevice(): void {
 async function readStorage(): Promise<void> {
   await restoreSession();
   const { parent } = useAccountStore.getState();
-  await Promise.all([persistCache(parent), loadStoredMarks(), loadReminderSettings()]);
+  await Promise.all([
+    persistCache(parent),
+    loadStoredMarks(),
+    loadReminderSettings(),
+    restoreUnpaidTicks(),
+  ]);
 }
 
 function startBackgroundWork(): void {

@@ -1,6 +1,7 @@
-import { matchPackageTask } from '@aile-panosu/core';
+import { isPausedOn, matchPackageTask } from '@aile-panosu/core';
 import { saveTasks } from '../api/tasks';
 import { templatesOf, type TaskPackage } from '../content/library';
+import { useClockStore } from '../store/clockStore';
 import { readFamilyView } from '../store/viewStore';
 import { syncFamily } from './sync/changes';
 
@@ -8,7 +9,7 @@ export interface PackageOutcome {
   added: number;
   /** The child had these already. They stay as the parents left them. */
   kept: number;
-  /** Those of the kept ones that are inactive. */
+  /** Those of the kept ones that are paused. */
   paused: number;
 }
 
@@ -17,6 +18,7 @@ export async function addPackage(pack: TaskPackage, childId: string): Promise<Pa
   // With a stale cache, a task that the other parent added and then edited would be written over.
   await syncFamily();
   const tasks = [...readFamilyView().tasksById.values()];
+  const { today } = useClockStore.getState();
   const places = templatesOf(pack).map((template) => ({
     template,
     ...matchPackageTask(template, childId, tasks),
@@ -38,6 +40,6 @@ export async function addPackage(pack: TaskPackage, childId: string): Promise<Pa
   return {
     added: drafts.length,
     kept: places.length - drafts.length,
-    paused: places.filter(({ present }) => present?.active === false).length,
+    paused: places.filter(({ present }) => present && isPausedOn(present, today)).length,
   };
 }

@@ -1,10 +1,24 @@
-import type { RedemptionDraft } from '@aile-panosu/core';
+import {
+  findWaitingRequest,
+  isUnderWay,
+  stageOf,
+  type Redemption,
+  type RedemptionDraft,
+} from '@aile-panosu/core';
 import { hasErrorCode } from '../api/requestError';
-import { postDecision, postRedemption, type Decision } from '../api/rewards';
+import { postDecision, postGiven, postRedemption, postRefund, type Decision } from '../api/rewards';
 import { translate } from '../locales/i18n';
+import { askToConfirm } from '../store/confirmationStore';
 import { showToast } from '../store/toastStore';
 import { readFamilyView } from '../store/viewStore';
+import { newId } from './ids';
 import { sendQueue } from './sync/queue';
+
+/** By child and reward, the id of each "Kullan" that has had no answer. It outlasts the sheet. */
+const unansweredIds = new Map<string, string>();
+
+const findRequest = (id?: string): Redemption | undefined =>
+  readFamilyView().redemptions.find((request) => request.id === id);
 
 /** The queue goes first, since the points that pay for the reward may still be in it. */
 export async function requestReward(draft: RedemptionDraft): Promise<void> {
@@ -12,22 +26,58 @@ export async function requestReward(draft: RedemptionDraft): Promise<void> {
   await postRedemption(draft);
 }
 
-/** When it rejects with `already_decided`, the cache holds what the other parent decided. */
+/** When it rejects with `already_decided`, the cache holds what became of the request. */
 export async function decideRequest(id: string, decision: Decision): Promise<void> {
   await sendQueue();
   await postDecision(id, decision);
 }
 
-/** Decides a request and says how it ended, also where the other parent decided first. */
-export async function answerRequest(id: string, decision: Decision): Promise<void> {
-  const wording = await decideRequest(id, decision).then(
+/** Says how a call on a request ended, also where the other parent or the child came first. */
+async function report(id: string, call: Promise<void>): Promise<void> {
+  const wording = await call.then(
     () => 'decided' as const,
     (error: unknown) => {
       if (hasErrorCode(error, 'already_decided')) return 'decidedByOther' as const;
       throw error;
     },
   );
-  const status = readFamilyView().redemptions.find((request) => request.id === id)?.status;
-  const isKnown = status === 'approved' || status === 'declined';
-  showToast(translate(isKnown ? `store.${wording}.${status}` : 'failure.already_decided'));
+  const request = findRequest(id);
+  const stage = request ? stageOf(request) : 'requested';
+  showToast(
+    translate(stage === 'requested' ? 'failure.already_decided' : `store.${wording}.${stage}`),
+  );
+}
+
+export function answerRequest(id: string, decision: Decision): Promise<void> {
+  return report(id, decideRequest(id, decision));
+}
+
+export function markGiven(id: string): Promise<void> {
+  return report(id, postGiven(id));
+}
+
+/** Asks first about a reward that was given, where a slip would hand the child its points twice over. */
+export async function refundRequest(id: string, isGiven: boolean): Promise<void> {
+  const question = {
+    title: translate('store.refundQuestion'),
+    body: translate('store.refundBody'),
+    confirmLabel: translate('store.refund'),
+  };
+  if (!isGiven || (await askToConfirm(question))) await report(id, postRefund(id));
+}
+
+/** A parent's "Kullan". It settles the child's waiting request, and a second try spends nothing more. */
+export async function redeemReward(order: Omit<RedemptionDraft, 'id'>): Promise<void> {
+  const key = order.childId + order.rewardId;
+  const earlier = findRequest(unansweredIds.get(key));
+  if (earlier && !isUnderWay(earlier)) unansweredIds.delete(key);
+
+  const waiting = findWaitingRequest(readFamilyView().redemptions, order);
+  const hasCounted = earlier && stageOf(earlier) === 'approved';
+  const id = hasCounted ? earlier.id : (waiting?.id ?? unansweredIds.get(key) ?? newId());
+  unansweredIds.set(key, id);
+  await (id === waiting?.id
+    ? decideRequest(id, 'approve')
+    : requestReward({ ...order, id, approve: true }));
+  unansweredIds.delete(key);
 }

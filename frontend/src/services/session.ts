@@ -3,6 +3,7 @@ import { getMe } from '../api/account';
 import { ignoreRequestError } from '../api/requestError';
 import { builtInAddress } from '../config/server';
 import { translate } from '../locales/i18n';
+import { eraseReasonsOf } from '../storage/storedMarks';
 import {
   eraseSession,
   readChosenServer,
@@ -15,6 +16,7 @@ import { restoreErasureState, setErasureUnanswered, useErasureStore } from '../s
 import { useFamilyStore } from '../store/familyStore';
 import { serverAddress, useServerStore } from '../store/serverStore';
 import { showToast } from '../store/toastStore';
+import { useUnpaidTickStore } from '../store/unpaidTickStore';
 import { eraseSharedFiles } from './device/jsonFile';
 import { oneAtATime } from './oneAtATime';
 import { reconcileReminders } from './reminders/reconcile';
@@ -30,6 +32,7 @@ const saveSession = oneAtATime(() => {
 
 async function forgetFamily(): Promise<void> {
   useFamilyStore.setState({ cache: null });
+  useUnpaidTickStore.setState({ instances: [] });
   clearServerQueries();
   dismissConfirmation();
   await Promise.all([saveCache(), reconcileReminders()]);
@@ -58,11 +61,12 @@ export async function startSession({ token, parent }: Session): Promise<void> {
   trySendQueue();
 }
 
-/** The sign-in may have ended with an erasure, so only the stored marks, which hold no text, stay. */
+/** The sign-in may have ended with an erasure, so only the stored marks stay, and without text. */
 export async function endSession(): Promise<void> {
+  const { parent } = useAccountStore.getState();
   useAccountStore.setState({ token: null, parent: null });
   unloadQueue();
-  await Promise.all([saveSession(), forgetFamily()]);
+  await Promise.all([saveSession(), forgetFamily(), parent && eraseReasonsOf(parent.userId)]);
 }
 
 export async function setOwnParent(parent: OwnParent): Promise<void> {

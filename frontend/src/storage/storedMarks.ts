@@ -1,4 +1,4 @@
-import type { QueuedMark } from '@aile-panosu/core';
+import { markedIdOf, type QueuedMark } from '@aile-panosu/core';
 import { decode } from './format';
 import { eraseRecords, keysUnder, textsUnder, writeRecord } from './records';
 
@@ -7,8 +7,8 @@ export const MARK_PREFIX = 'aile.mark.';
 const prefixOf = (parentId: string): string => `${MARK_PREFIX}${parentId}.`;
 
 /** Each mark has its own key, so that two browser tabs never write over each other's. */
-export function markKeyOf({ parentId, at, instance, status }: QueuedMark): string {
-  return `${prefixOf(parentId)}${at}.${instance.id}.${status}`;
+export function markKeyOf(mark: QueuedMark): string {
+  return `${prefixOf(mark.parentId)}${mark.at}.${markedIdOf(mark)}.${mark.status}`;
 }
 
 /** One account's marks, in the order of their taps. */
@@ -22,6 +22,13 @@ export function writeMark(mark: QueuedMark): Promise<void> {
 
 export function eraseMarks(marks: readonly QueuedMark[]): Promise<void> {
   return eraseRecords(marks.map(markKeyOf));
+}
+
+/** Leaves an account's marks without any text that was typed. */
+export async function eraseReasonsOf(parentId: string): Promise<void> {
+  for (const mark of await readMarks(parentId)) {
+    if ('bonus' in mark) await writeMark({ ...mark, bonus: { ...mark.bonus, reason: '' } });
+  }
 }
 
 export async function eraseMarksOf(parentId: string): Promise<void> {

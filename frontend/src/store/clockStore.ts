@@ -1,4 +1,4 @@
-import { slotAt, wallClockAt, type Day, type Slot } from '@aile-panosu/core';
+import { isInSmallHours, slotAt, wallClockAt, type Day, type Slot } from '@aile-panosu/core';
 import { create } from 'zustand';
 import { useFamilyStore, utcOffsetOf } from './familyStore';
 
@@ -8,9 +8,11 @@ interface ClockState {
   /** The family's day and time slot. */
   today: Day;
   slot: Slot;
+  /** The day has turned, and the family may still be up from the evening before. */
+  isSmallHours: boolean;
 }
 
 export const useClockStore = create<ClockState>(() => {
   const { day, time } = wallClockAt(Date.now(), utcOffsetOf(useFamilyStore.getState()));
-  return { skewMs: 0, today: day, slot: slotAt(time) };
+  return { skewMs: 0, today: day, slot: slotAt(time), isSmallHours: isInSmallHours(time) };
 });

@@ -25,6 +25,20 @@ test('a tick credits the points, and a second tap takes them back', async () => 
   await serverHolds(0);
 });
 
+test('a task is set aside and brought back, and an Aferin is given and taken back', async () => {
+  await tap('Bugün gerek yok: Elif');
+  await tap(/^Dişlerini fırçala/);
+  await tap('Geri getir: Dişlerini fırçala');
+  await see('checkbox', TEETH);
+
+  await tap('Aferin: Elif');
+  await tap('+20', 'radio');
+  await tap('Puanı ver');
+  await serverHolds(20);
+  await tap('Geri al: Aferin, 20 puan');
+  await serverHolds(0);
+});
+
 test('a tick without a network shows at once, and is sent when the phone finds one', async () => {
   await happen(() => device.setNetwork(false));
   await tap(TEETH, 'checkbox');

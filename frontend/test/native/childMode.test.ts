@@ -47,6 +47,8 @@ test.each([
 
   await tap('Ödüller', 'tab');
   await tap('Bunu istiyorum: Parkta piknik');
+  await backOr('Vazgeçtim');
+  await tap('Bunu istiyorum: Parkta piknik');
   await tap('Evet, istiyorum');
   await see('heading', 'İsteğini gönderdik');
   await tap('Tamam');

@@ -20,7 +20,9 @@ async function visit(button, title) {
 
 test('the Board leads to the lists of tasks, days, points and notes', async () => {
   await see('heading', 'Onay bekleyenler');
-  await visit('Tüm görevler: Elif', 'Tüm görevler');
+  await tap('Tüm görevler: Elif');
+  await visit('Ara ver', 'Görevlere ara ver');
+  await tap('Geri');
   await visit('Önceki günler', 'Önceki günler');
   await visit('Dinlenme günleri', 'Eklenen günler');
   await visit(/^Elif: \d+ puan/, 'Puan dökümü');
@@ -67,7 +69,7 @@ test('reports show a day, a week and a month', async () => {
   await tap('Hafta', 'tab');
   await see('img', /^13 Ocak Çarşamba, %33/);
   await tap('Ay', 'tab');
-  await seeText('Destek olabileceğiniz alan');
+  await seeText('Kitap oku');
 });
 
 test('Settings leads to its pages and sheets', async () => {

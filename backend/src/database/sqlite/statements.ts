@@ -4,15 +4,19 @@ import type { SqliteDatabase, SqliteStatement } from 'kysely';
 /** Longer texts are bulk inserts, which come in too many lengths to be worth keeping. */
 const MAX_CACHED_SQL_LENGTH = 2000;
 
-/** SQLite has no booleans or arrays. These restore them by the type that the column declares. */
+const parse = (stored: unknown): unknown => (stored === null ? null : JSON.parse(stored as string));
+
+/** SQLite has no booleans, arrays or objects. These restore them by the type that the column declares. */
 const DECODERS: Record<string, (stored: unknown) => unknown> = {
   boolean: (stored) => stored === 1,
-  'smallint array': (stored): unknown => JSON.parse(stored as string),
+  'smallint array': parse,
+  'text array': parse,
+  json: parse,
 };
 
 function encode(value: unknown): unknown {
   if (typeof value === 'boolean') return Number(value);
-  return Array.isArray(value) ? JSON.stringify(value) : value;
+  return typeof value === 'object' && value !== null ? JSON.stringify(value) : value;
 }
 
 function adapt(statement: Sqlite.Statement): SqliteStatement {

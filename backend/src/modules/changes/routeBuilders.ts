@@ -13,21 +13,30 @@ type Save<Draft> = (
   parentId: string,
 ) => Promise<unknown>;
 
-/** `PUT /collection/:id`, answered with a change set. */
+/** A call with a body on the row that `:id` names, answered with a change set. */
+export function rowBodyRoute<Body>(
+  method: 'put' | 'post' | 'delete',
+  path: string,
+  schema: ZodType<Body>,
+  act: Save<Body>,
+): ApiRoute {
+  return {
+    method,
+    path,
+    handler: (request) => {
+      const id = parseId(request.params);
+      const body = parseInput(schema, request.body);
+      return changeFamily(request, (change) => act(change, id, body, request.caller.userId));
+    },
+  };
+}
+
 export function putRoute<Draft>(
   collection: string,
   schema: ZodType<Draft>,
   save: Save<Draft>,
 ): ApiRoute {
-  return {
-    method: 'put',
-    path: `${collection}/:id`,
-    handler: (request) => {
-      const id = parseId(request.params);
-      const draft = parseInput(schema, request.body);
-      return changeFamily(request, (change) => save(change, id, draft, request.caller.userId));
-    },
-  };
+  return rowBodyRoute('put', `${collection}/:id`, schema, save);
 }
 
 /** A `putRoute` for a row that both parents edit, whose body may say which fields were edited. */
@@ -78,7 +87,7 @@ export function bodyRoute<Body>(
   };
 }
 
-/** A `GET` with a query, answered with what `read` returns. */
+/** A `GET` whose schema reads the query and the path's parameters, answered with what `read` returns. */
 export function queryRoute<Query>(
   path: string,
   schema: ZodType<Query>,
@@ -88,7 +97,10 @@ export function queryRoute<Query>(
     method: 'get',
     path,
     handler: (request) => {
-      const query = parseInput(schema, request.query);
+      const query = parseInput(schema, {
+        ...(request.query as object),
+        ...(request.params as object),
+      });
       return withFamily(request, (change) => read(change, query));
     },
   };

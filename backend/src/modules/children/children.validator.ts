@@ -1,11 +1,11 @@
 import { fieldRules } from '@aile-panosu/core';
 import { z } from 'zod';
-import { textField } from '../../utils/validation';
+import { dayField, textField } from '../../utils/validation';
 
 export const childSchema = z.object({
   name: textField(fieldRules.name),
   // Whether it is in the future depends on the family's today, so the service checks that.
-  birthDate: textField(fieldRules.day),
+  birthDate: dayField,
   color: z.string().regex(/^#[0-9a-f]{6}$/i),
   icon: textField(fieldRules.icon),
   note: textField(fieldRules.optionalNote).optional(),

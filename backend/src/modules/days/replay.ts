@@ -17,6 +17,7 @@ export function admitInstances(
   const markedDays = new Set(known.filter((instance) => !isOpen(instance)).map(({ date }) => date));
   const lastKnownDay = known.at(-1)?.date ?? '';
   return due.flatMap((instance) => {
+    if (instance.once) return { ...instance, provisional: false, droppedAt: null };
     const provisional = markedDays.has(instance.date);
     const isPassedAgain = instance.date < today && instance.date <= lastKnownDay;
     if (isPassedAgain && (provisional || isBeforeItsTask(instance))) return [];

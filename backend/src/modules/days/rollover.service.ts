@@ -84,7 +84,7 @@ export async function advanceDays(
 ): Promise<void> {
   const { today } = change.family;
   const children = await listRows(change, 'children');
-  const tasks = await listRows(change, 'tasks', { deletedAt: null });
+  const tasks = await listRows(change, 'tasks', { deletedAt: null, onceDone: false });
   const rollover = rollOverDays({ children, tasks }, { ended, today, cutShort });
   if (rollover.skipped) {
     const { from: skippedFrom, to: skippedTo } = rollover.skipped;

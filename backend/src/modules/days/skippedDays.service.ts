@@ -31,15 +31,21 @@ export async function fillSkippedDay(
   const existed = ({ createdAt, deletedAt }: Task): boolean =>
     familyDayOf(createdAt, family) < date && (deletedAt === null || at <= deletedAt);
   const daysLate = daysBetween(date, calendarDayOf(at, family));
-  const wasShown = existed(marked) && daysLate >= 0 && daysLate < LIMITS.settledDays;
+  const wasShown =
+    existed(marked) &&
+    (marked.onceFrom ?? date) === date &&
+    daysLate >= 0 &&
+    daysLate < LIMITS.settledDays;
   const { skippedFrom: from, skippedTo: to } = family;
   const wasSkipped = from !== null && to !== null && isWithin(date, { from, to });
   if (!wasShown || !(wasSkipped || date === shiftDay(family.today, 1))) return undefined;
 
   // Alone on its day, one tick would count as a whole day in the streak.
-  const isBlank = (await listInstances(change.db, childId, { from: date, to: date })).length === 0;
+  const isBlank = (await listInstances(change.db, childId, { from: date, to: date })).every(
+    ({ once }) => once,
+  );
   const others = (isBlank ? await listRows(change, 'tasks', { childId }) : []).filter(
-    (task) => task.id !== marked.id && isScheduledOn(task, date) && existed(task),
+    (task) => task.id !== marked.id && isScheduledOn(task, date) && existed(task) && !task.onceFrom,
   );
   const due = [marked, ...others].map((task) => ({
     ...openInstance(task, date, family.today),

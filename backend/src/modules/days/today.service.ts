@@ -7,30 +7,77 @@ import {
   type Day,
   type Task,
 } from '@aile-panosu/core';
-import type { ChildRecord, InstanceRecord } from '../../database/tables';
+import type { ChildRecord, InstanceRecord, Records } from '../../database/tables';
 import { recordProgress } from '../progress/progress.service';
 import type { FamilyChange } from '../rows/familyChange';
 import { findRow, insertRows, updateRow } from '../rows/rows.repository';
-import { requireChild } from '../rows/rows.service';
+import { requireChild, requireRow } from '../rows/rows.service';
 import { listInstances } from './days.repository';
+import { hasFinishedToday } from './extras';
 
-/** Makes today's instance of a task appear or drop, as the task now asks. */
-export async function updateTodayInstance(
+async function saveInstance(
   change: FamilyChange,
   task: Task,
+  date: Day,
+  stored: InstanceRecord | undefined,
+  patch: Partial<InstanceRecord>,
+): Promise<void> {
+  const fresh = { ...openInstance(task, date, change.family.today), droppedAt: null, ...patch };
+  const after = stored
+    ? [await updateRow(change, 'instances', stored, patch)]
+    : await insertRows(change, 'instances', [fresh]);
+  const child = await requireRow(change, 'children', task.childId);
+  const noted = await updateRow(change, 'children', child, { taskAddedAt: patch.addedAt });
+  await recordProgress(change, noted, { from: date, before: stored && [stored], after });
+}
+
+/** Makes a one-off's instance of this date appear or drop, as the task now asks. */
+export async function updateOneOffInstance(
+  change: FamilyChange,
+  task: Records['tasks'],
+  date: Day,
+): Promise<void> {
+  if (date > change.family.today) return;
+  const stored = await findRow(change, 'instances', instanceIdOf(task.id, date));
+  if (task.onceFrom !== date || !isScheduledOn(task, date)) {
+    if (stored?.once && stored.droppedAt === null)
+      await saveInstance(change, task, date, stored, { droppedAt: change.now });
+    return;
+  }
+  const shown = { once: true, skipped: false, provisional: false, droppedAt: null };
+  // It has no later instance that could take up an edit.
+  const open = { ...shown, status: 'pending', points: task.points, area: task.area } as const;
+  await saveInstance(change, task, date, stored, !stored || isOpen(stored) ? open : shown);
+  if (stored?.status === 'done') await updateRow(change, 'tasks', task, { onceDone: true });
+}
+
+/** Makes the instance that a task has for today appear or drop, as the task now asks. */
+export async function updateTodayInstance(
+  change: FamilyChange,
+  task: Records['tasks'],
   { provisional = false } = {},
 ): Promise<void> {
-  const { today } = change.family;
-  const stored = await findRow(change, 'instances', instanceIdOf(task.id, today));
-  const isDue = isScheduledOn(task, today);
-  if (isDue === (stored?.droppedAt === null)) return;
-
-  const added = { excused: true, droppedAt: null, provisional };
-  const after = stored
-    ? [await updateRow(change, 'instances', stored, isDue ? added : { droppedAt: change.now })]
-    : await insertRows(change, 'instances', [{ ...openInstance(task, today, today), ...added }]);
-  const child = await requireChild(change, task.childId);
-  await recordProgress(change, child, { from: today, before: stored && [stored], after });
+  const {
+    now,
+    family: { today },
+  } = change;
+  if (task.onceFrom !== today) {
+    const stored = await findRow(change, 'instances', instanceIdOf(task.id, today));
+    const isDue = isScheduledOn(task, today);
+    if (isDue !== (stored?.droppedAt === null)) {
+      const extra = isDue && (await hasFinishedToday(change, task.childId));
+      const added = {
+        excused: true,
+        once: false,
+        extra,
+        addedAt: now,
+        droppedAt: null,
+        provisional,
+      };
+      await saveInstance(change, task, today, stored, isDue ? added : { droppedAt: now });
+    }
+  }
+  if (task.onceFrom !== null) await updateOneOffInstance(change, task, task.onceFrom);
 }
 
 /** Writes to instances of one child, none of them before the day `from`, and counts the effect. */
@@ -56,7 +103,9 @@ export async function updateEarlyInstances(change: FamilyChange, task: Task): Pr
   const early = later.filter((instance) => instance.taskId === id && isOpen(instance));
   if (early.length === 0) return;
   await updateInstances(change, await requireChild(change, childId), from, early, ({ date }) =>
-    isScheduledOn(task, date) ? { points, area } : { droppedAt: change.now },
+    isScheduledOn(task, date)
+      ? { points, area, once: date === task.onceFrom }
+      : { droppedAt: change.now },
   );
 }
 

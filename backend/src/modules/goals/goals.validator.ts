@@ -1,12 +1,12 @@
 import { fieldRules, GOAL_PERIODS, LIMITS } from '@aile-panosu/core';
 import { z } from 'zod';
-import { editedField, idField, listField, textField } from '../../utils/validation';
+import { dayField, editedField, idField, listField, textField } from '../../utils/validation';
 
 export const goalSchema = z.object({
   childId: idField,
   title: textField(fieldRules.title),
   period: z.enum(GOAL_PERIODS),
-  endDate: textField(fieldRules.day),
+  endDate: dayField,
 });
 
 export const goalStepSchema = z.object({

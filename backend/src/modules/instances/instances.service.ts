@@ -9,11 +9,13 @@ import {
   type Mark,
   type TaskInstance,
 } from '@aile-panosu/core';
-import type { InstanceRecord } from '../../database/tables';
+import type { ChildRecord, InstanceRecord } from '../../database/tables';
 import { CLOCK_TOLERANCE_MS, instantNow } from '../../utils/clock';
 import { HttpError } from '../../utils/httpError';
 import { findOutermostDay, listInstances } from '../days/days.repository';
+import { findLateExtras } from '../days/extras';
 import { fillSkippedDay } from '../days/skippedDays.service';
+import { updateInstances, updateOneOffInstance } from '../days/today.service';
 import { calendarDayOf, familyDayOf } from '../days/zones';
 import { recordProgress } from '../progress/progress.service';
 import { isHidden, isPremature, type FamilyChange } from '../rows/familyChange';
@@ -22,6 +24,22 @@ import { requireChild, requireRow } from '../rows/rows.service';
 import { toWire } from '../rows/toWire';
 
 const isAfter = (at: Instant, limit: Instant | null): boolean => limit !== null && at > limit;
+
+/** No tap is later than the server's own clock. */
+export function dateTap({ now }: FamilyChange, sentAt: Instant): Instant {
+  return sentAt < now ? sentAt : now;
+}
+
+/** A tap that was made before the child was deleted still counts. */
+export async function requireChildAt(
+  change: FamilyChange,
+  id: string,
+  at: Instant,
+): Promise<ChildRecord> {
+  const child = await requireRow(change, 'children', id);
+  if (isAfter(at, child.deletedAt)) throw new HttpError('not_found');
+  return child;
+}
 
 async function requireInstance(
   change: FamilyChange,
@@ -48,6 +66,30 @@ async function wasShownEarly(
   return calendarDayOf(at, family) >= date || (await findOutermostDay(db, childId, 'max')) === date;
 }
 
+/** A one-off whose date was changed has had two instances, and only one of them pays. */
+async function followOneOff(
+  change: FamilyChange,
+  before: InstanceRecord,
+  after: InstanceRecord,
+): Promise<void> {
+  const onceDone = after.status === 'done';
+  if (onceDone === (before.status === 'done')) return;
+  const task = await requireRow(change, 'tasks', after.taskId);
+  if (task.onceFrom === null) return;
+  if (onceDone && task.onceDone) throw new HttpError('not_scheduled');
+  const saved = await updateRow(change, 'tasks', task, { onceDone });
+  await updateOneOffInstance(change, saved, task.onceFrom);
+}
+
+async function markLateExtras(
+  change: FamilyChange,
+  { childId, date }: InstanceRecord,
+): Promise<void> {
+  const extras = await findLateExtras(change, childId, date);
+  const child = await requireRow(change, 'children', childId);
+  await updateInstances(change, child, date, extras, () => ({ extra: true }));
+}
+
 export async function markInstance(
   change: FamilyChange,
   id: string,
@@ -55,10 +97,9 @@ export async function markInstance(
   parentId: string,
 ): Promise<void> {
   const { family, now } = change;
-  const at = mark.at < now ? mark.at : now;
+  const at = dateTap(change, mark.at);
   const stored = await requireInstance(change, id, mark);
-  const child = await requireRow(change, 'children', stored.childId);
-  if (isAfter(at, child.deletedAt)) throw new HttpError('not_found');
+  const child = await requireChildAt(change, stored.childId, at);
   if (isHidden(stored) && isAfter(at, stored.droppedAt)) throw new HttpError('not_scheduled');
   if (isPremature(stored, family.today) && !(await wasShownEarly(change, stored, mark))) {
     throw new HttpError('not_scheduled');
@@ -67,7 +108,7 @@ export async function markInstance(
   const dayOf = (instant: Instant): Day => familyDayOf(instant, family);
   const context = { today: family.today, balance: child.pointsBalance, parentId, dayOf };
   const ordered = withoutTapsAfter(instantNow(CLOCK_TOLERANCE_MS), stored, at);
-  const outcome = applyMark(ordered, { status: mark.status, at }, context);
+  const outcome = applyMark(ordered, { ...mark, at, sentAt: mark.at }, context);
   if ('refusal' in outcome) throw new HttpError(outcome.refusal);
 
   // The rule copies the columns that it does not know.
@@ -76,6 +117,8 @@ export async function markInstance(
   const patch = isHidden(marked) && !isHidden(stored) ? { ...marked, droppedAt: now } : marked;
   const saved = await updateRow(change, 'instances', stored, patch);
   await recordProgress(change, child, { from: stored.date, before: [stored], after: [saved] });
+  if (saved.once) await followOneOff(change, stored, saved);
+  if (at < (child.taskAddedAt ?? '')) await markLateExtras(change, saved);
 }
 
 export async function listShownInstances(

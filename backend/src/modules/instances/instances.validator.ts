@@ -1,14 +1,15 @@
-import { daysBetween, fieldRules, LIMITS, MARK_STATUSES } from '@aile-panosu/core';
+import { daysBetween, LIMITS, MARK_STATUSES } from '@aile-panosu/core';
 import { z } from 'zod';
-import { idField, instantField, textField } from '../../utils/validation';
+import { dayField, idField, instantField, listField } from '../../utils/validation';
 
-const dayField = textField(fieldRules.day);
+const TAP_ID = /^\d{4}-\d\d-\d\dT[\d:.]{12}Z_[\da-f-]{36}$/;
 
 export const markSchema = z.object({
   taskId: idField,
   date: dayField,
   status: z.enum(MARK_STATUSES),
   at: instantField,
+  undoes: listField(z.string().regex(TAP_ID), LIMITS.tapsPerInstance).optional(),
 });
 
 export const childDaysSchema = z

@@ -44,3 +44,12 @@ export async function findStreaks(db: Db, childId: string): Promise<Streaks> {
     .executeTakeFirst();
   return latest ?? NO_STREAKS;
 }
+
+export const listTallies = compileOnce((db, { childId, from, to }: FromDay & DayRange) =>
+  db
+    .selectFrom('tallies')
+    .selectAll()
+    .where('childId', '=', childId)
+    .where('date', '>=', from)
+    .where('date', '<=', to),
+);

@@ -2,9 +2,11 @@ import {
   AREAS,
   EMPTY_TALLY,
   moveBalance,
-  tallyOf,
+  requiredTallyOf,
   type Area,
+  type Bonus,
   type Day,
+  type Redemption,
   type Streaks,
   type Tally,
 } from '@aile-panosu/core';
@@ -39,7 +41,10 @@ export async function recordProgress(
   function shiftTally(instance: InstanceRecord, sign: 1 | -1): void {
     if (isHidden(instance)) return;
     const { date } = instance;
-    shifts.set(date, addTallies(shifts.get(date) ?? EMPTY_TALLY, tallyOf([instance]), sign));
+    shifts.set(
+      date,
+      addTallies(shifts.get(date) ?? EMPTY_TALLY, requiredTallyOf([instance]), sign),
+    );
   }
   for (const instance of before) shiftTally(instance, -1);
   for (const instance of after) shiftTally(instance, 1);
@@ -52,6 +57,17 @@ export async function recordProgress(
   const bestStreak = await recomputeStreaks(change, child.id, from, shifts);
   const updated = await updateRow(change, 'children', child, totals);
   await awardBadges(change, child, updated, bestStreak);
+}
+
+/** The same for a request or an Aferin, as it was and as it is now. */
+export async function recordPoints(
+  change: FamilyChange,
+  child: ChildRecord,
+  before: (Redemption | Bonus)[],
+  after: (Redemption | Bonus)[],
+): Promise<void> {
+  const totals = moveBalance(child, before, after);
+  await awardBadges(change, child, await updateRow(change, 'children', child, totals));
 }
 
 export async function readStreaks(change: FamilyChange, childId: string): Promise<Streaks> {

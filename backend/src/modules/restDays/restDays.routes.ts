@@ -1,9 +1,14 @@
+import { z } from 'zod';
 import type { ApiRoute } from '../../context';
-import { editRoute, rowRoute } from '../changes/routeBuilders';
+import { dayField } from '../../utils/validation';
+import { bodyRoute, editRoute, queryRoute, rowRoute } from '../changes/routeBuilders';
 import { childDaysSchema } from '../instances/instances.validator';
+import { answerAbsence, readAbsence } from './absence.service';
 import { removeRestDays, saveRestDays } from './restDays.service';
 
 export const restDayRoutes: ApiRoute[] = [
   editRoute('/rest-days', 'restDays', childDaysSchema, saveRestDays),
   rowRoute('delete', '/rest-days/:id', removeRestDays),
+  queryRoute('/absence', z.object({ day: dayField.optional() }), readAbsence),
+  bodyRoute('post', '/absence/answer', z.object({ to: dayField }), answerAbsence),
 ];

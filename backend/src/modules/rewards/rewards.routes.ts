@@ -1,7 +1,14 @@
 import type { ApiRoute } from '../../context';
-import { bodyRoute, editRoute, rowRoute } from '../changes/routeBuilders';
-import { decideRequest, requestReward, saveReward } from './rewards.service';
-import { redemptionSchema, rewardSchema } from './rewards.validator';
+import { bodyRoute, editRoute, rowBodyRoute, rowRoute } from '../changes/routeBuilders';
+import {
+  decideRequest,
+  markGiven,
+  refundRequest,
+  requestReward,
+  withdrawRequest,
+} from './requests.service';
+import { saveReward } from './rewards.service';
+import { redemptionSchema, rewardSchema, withdrawalSchema } from './rewards.validator';
 
 export const rewardRoutes: ApiRoute[] = [
   editRoute('/rewards', 'rewards', rewardSchema, saveReward),
@@ -12,4 +19,7 @@ export const rewardRoutes: ApiRoute[] = [
   rowRoute('post', '/redemptions/:id/decline', (change, id, parentId) =>
     decideRequest(change, id, 'declined', parentId),
   ),
+  rowRoute('post', '/redemptions/:id/given', markGiven),
+  rowRoute('post', '/redemptions/:id/refund', refundRequest),
+  rowBodyRoute('post', '/redemptions/:id/withdraw', withdrawalSchema, withdrawRequest),
 ];

@@ -8,7 +8,7 @@ import {
 } from '@aile-panosu/core';
 import { anyTable } from '../../database/tables';
 import { includeRemoval, takeSeq, type FamilyChange } from './familyChange';
-import { listRows, type OwnedKind } from './rows.repository';
+import { listRows, updateRow, type OwnedKind } from './rows.repository';
 
 /** Tells phones, now and at their next sync, that the row is gone. */
 export async function insertTombstone(change: FamilyChange, removed: RemovedRow): Promise<void> {
@@ -77,6 +77,14 @@ async function eraseOwnedRows(change: FamilyChange, owner: OwnedKind, id: string
   }
 }
 
+async function takeOffRewards(change: FamilyChange, childId: string): Promise<void> {
+  for (const reward of await listRows(change, 'rewards')) {
+    if (!reward.childIds?.includes(childId)) continue;
+    const childIds = reward.childIds.filter((id) => id !== childId);
+    await updateRow(change, 'rewards', reward, { childIds });
+  }
+}
+
 /** Deletes a row and all that it owns for good, from the database's files too. */
 export async function eraseRow(
   change: FamilyChange,
@@ -84,8 +92,11 @@ export async function eraseRow(
   { id }: { id: string },
 ): Promise<void> {
   await insertTombstone(change, { kind, id });
-  // One tombstone stands for a child's years of rows.
-  if (kind === 'children') return deleteWithOwnedRows(change, kind, id);
+  if (kind === 'children') {
+    await takeOffRewards(change, id);
+    // One tombstone stands for a child's years of rows.
+    return deleteWithOwnedRows(change, kind, id);
+  }
   await eraseOwnedRows(change, kind, id);
   await deleteRows(change, kind, 'id', id);
 }

@@ -1,6 +1,6 @@
-import { firstCachedDay, kindsUnder, type KindUnder } from '@aile-panosu/core';
-import { sql, type SelectQueryBuilder } from 'kysely';
-import { anyTable, type AnyTables, type InstanceRecord, type Tables } from '../../database/tables';
+import { firstCachedDay, firstCachedInstant, kindsUnder, type KindUnder } from '@aile-panosu/core';
+import type { SelectQueryBuilder } from 'kysely';
+import { anyTable, type AnyTables, type Tables } from '../../database/tables';
 import type { FamilyChange } from '../rows/familyChange';
 
 type SyncedTable = KindUnder<'families'> | 'tombstones';
@@ -9,7 +9,7 @@ const CHILD_KINDS = kindsUnder('children');
 
 export interface SyncScope {
   since: number;
-  /** A first sync leaves out old instances, and the rows of deleted children. */
+  /** A first sync leaves out old instances and Aferins, and the rows of deleted children. */
   isFirst: boolean;
 }
 
@@ -38,6 +38,9 @@ function changedRows(
     .where('childId', 'in', presentChildIds(change))
     .$if(table === 'instances', (query) =>
       query.where('date', '>=', firstCachedDay(change.family.today)),
+    )
+    .$if(table === 'bonuses', (query) =>
+      query.where('at', '>=', firstCachedInstant(change.family.today)),
     );
 }
 
@@ -68,15 +71,4 @@ export async function listChanged<Table extends SyncedTable>(
     .selectAll()
     .execute();
   return rows as Tables[Table][];
-}
-
-/** Claims that have waited for longer than a phone keeps other instances. */
-export function listOldClaims(change: FamilyChange): Promise<InstanceRecord[]> {
-  return change.db
-    .selectFrom('instances')
-    .selectAll()
-    .where('childId', 'in', presentChildIds(change))
-    .where('status', '=', sql.lit('claimed'))
-    .where('date', '<', firstCachedDay(change.family.today))
-    .execute();
 }

@@ -10,6 +10,7 @@ const syncQuerySchema = z.object({
     .transform(Number)
     .default(0),
   initial: z.stringbool().default(false),
+  lateTicks: z.stringbool().default(false),
 });
 
 export const syncRoutes: ApiRoute[] = [queryRoute('/sync', syncQuerySchema, readChangesSince)];

@@ -1,5 +1,6 @@
 import { ascending, kindsUnder, ROW_KINDS, type ChangeSet, type RowKind } from '@aile-panosu/core';
 import type { Records } from '../../database/tables';
+import { listOldKeptInstances } from '../days/days.repository';
 import {
   includeRemoval,
   includeRow,
@@ -7,8 +8,9 @@ import {
   type FamilyChange,
   type ChangedRows,
 } from '../rows/familyChange';
+import { listRows } from '../rows/rows.repository';
 import { toWire } from '../rows/toWire';
-import { findNthSeq, listChanged, listOldClaims, type SyncScope } from './sync.repository';
+import { findNthSeq, listChanged, type SyncScope } from './sync.repository';
 
 const MEMBER_KINDS = kindsUnder('families');
 
@@ -35,9 +37,16 @@ function inChangeOrder<Kind extends RowKind>(
   return records.sort((a, b) => a.seq - b.seq || order(toWire(kind, a), toWire(kind, b)));
 }
 
+async function listOldInstances(change: FamilyChange): Promise<Records['instances'][]> {
+  const instances = [];
+  for (const { id } of await listRows(change, 'children', { deletedAt: null }))
+    instances.push(...(await listOldKeptInstances(change.db, id, change.family.today)));
+  return instances;
+}
+
 export async function readChangesSince(
   change: FamilyChange,
-  { since, initial }: { since: number; initial: boolean },
+  { since, initial, lateTicks }: { since: number; initial: boolean; lateTicks: boolean },
 ): Promise<ChangeSet> {
   const changed: ChangedRows = new Map();
   // A phone that is ahead holds a database from before a restore. The epoch tells it so.
@@ -64,8 +73,8 @@ export async function readChangesSince(
   for (const gone of tombstones) includeRemoval(changed, gone);
   // On the last page, or one that is confirmed between two pages would wait on the phone for ever.
   if (scope.isFirst && !more) {
-    for (const claim of inChangeOrder('instances', await listOldClaims(change)))
-      includeRow(changed, 'instances', claim);
+    for (const old of inChangeOrder('instances', await listOldInstances(change)))
+      if (lateTicks || old.once || old.status === 'claimed') includeRow(changed, 'instances', old);
   }
   return { ...changeSetOf(change, changed), since, cursor, more };
 }

@@ -1,4 +1,5 @@
 import type { ApiRoute } from '../../context';
+import { parseInput } from '../../utils/validation';
 import { bodyRoute, editRoute, rowRoute } from '../changes/routeBuilders';
 import { keepUnedited } from '../rows/rows.service';
 import { removeTask, saveTask } from './tasks.service';
@@ -9,7 +10,8 @@ export const taskRoutes: ApiRoute[] = [
   rowRoute('delete', '/tasks/:id', removeTask),
   bodyRoute('put', '/tasks', taskListSchema, async (change, { tasks }) => {
     for (const { id, edited, ...draft } of tasks) {
-      await saveTask(change, id, await keepUnedited(change, 'tasks', id, draft, edited));
+      const merged = await keepUnedited(change, 'tasks', id, draft, edited);
+      await saveTask(change, id, parseInput(taskSchema, merged));
     }
   }),
 ];

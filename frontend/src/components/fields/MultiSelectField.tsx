@@ -13,7 +13,7 @@ interface Props<Values extends FieldValues, Value> extends FieldProps<Values, Va
   children?: ReactNode;
 }
 
-const atLeastOne = (chosen: unknown[]): string | null =>
+export const atLeastOne = (chosen: unknown[]): string | null =>
   chosen.length > 0 ? null : translate('fieldProblem.choose_one');
 
 /** One or more of the choices, kept in the order in which they are offered. */

@@ -2,7 +2,9 @@ import {
   entriesOf,
   firstCachedDay,
   isWithin,
+  lastEveningEntriesOf,
   shiftDay,
+  todayEntriesOf,
   type Day,
   type DayRange,
   type FamilyView,
@@ -10,9 +12,8 @@ import {
 } from '@aile-panosu/core';
 import { useMemo } from 'react';
 import { readInstances } from '../../services/sync/serverQueries';
-import { useFamilyStore } from '../../store/familyStore';
 import { useServerQuery, type ServerQuery } from './serverQueries';
-import { useToday } from './status';
+import { useIsSmallHours, useSettledDay, useToday, useUtcOffset } from './status';
 import { useView } from './useView';
 
 interface RangeEntries extends Omit<ServerQuery<unknown>, 'data'> {
@@ -21,29 +22,48 @@ interface RangeEntries extends Omit<ServerQuery<unknown>, 'data'> {
   isLoading: boolean;
 }
 
+function ofChild(entries: TaskEntry[], childId?: string): TaskEntry[] {
+  return entries.filter(({ instance }) => childId === undefined || instance.childId === childId);
+}
+
 function pick(view: FamilyView, wantsDay: (day: Day) => boolean, childId?: string): TaskEntry[] {
-  return Object.entries(view.entriesByDay)
-    .flatMap(([day, entries]) => (wantsDay(day) ? entries : []))
-    .filter(({ instance }) => childId === undefined || instance.childId === childId);
+  const days = Object.entries(view.entriesByDay);
+  return ofChild(
+    days.flatMap(([day, entries]) => (wantsDay(day) ? entries : [])),
+    childId,
+  );
 }
 
 /** From this day on the cache holds every instance. Of earlier days it holds only some. */
 function useFirstWholeDay(): Day {
-  const today = useToday();
-  return firstCachedDay(useFamilyStore(({ cache }) => cache?.today ?? today));
+  return firstCachedDay(useSettledDay());
 }
 
 export function useDayEntries(day: Day, childId?: string): TaskEntry[] {
   return useView((view) => pick(view, (other) => other === day, childId));
 }
 
+export function useTodayEntries(childId: string): TaskEntry[] {
+  const clock = { today: useToday(), utcOffsetMinutes: useUtcOffset() };
+  return useView((view) => ofChild(todayEntriesOf(view, clock), childId));
+}
+
+/** Empty outside the small hours. */
+export function useLastEveningEntries(childId?: string): TaskEntry[] {
+  const clock = { today: useToday(), utcOffsetMinutes: useUtcOffset() };
+  const isSmallHours = useIsSmallHours();
+  return useView((view) =>
+    isSmallHours ? ofChild(lastEveningEntriesOf(view, clock), childId) : [],
+  );
+}
+
 export function useEntryCount(day: Day): number {
   return useView(({ entriesByDay }) => entriesByDay[day]?.length ?? 0);
 }
 
-export function useCachedEntries(childId?: string): TaskEntry[] {
-  const firstDay = useFirstWholeDay();
-  return useView((view) => pick(view, (day) => day >= firstDay, childId));
+/** Of every day that the cache has any. */
+export function useCachedEntries(childId: string): TaskEntry[] {
+  return useView((view) => pick(view, () => true, childId));
 }
 
 /** The claims of every day, oldest first. */

@@ -4,5 +4,12 @@ export { readFamilyView } from '../../store/viewStore';
 export * from './entries';
 export * from './reminders';
 export * from './rows';
-export { useNoteCounts, useServerInfo, useStreaks } from './serverQueries';
+export {
+  useAbsenceAround,
+  useNoteCounts,
+  usePointsPage,
+  useServerInfo,
+  useStreaks,
+  useUnansweredAbsence,
+} from './serverQueries';
 export * from './status';

@@ -1,5 +1,6 @@
 import type {
   BadgeAward,
+  Bonus,
   Child,
   ChildIdentity,
   Family,
@@ -41,10 +42,13 @@ export const useTasks = (childId?: string): Task[] =>
 export const useTask = (id: string | null | undefined): Task | undefined =>
   useView(({ tasks }) => tasks.find((task) => task.id === id));
 
+/** Deleted ones too. */
+export const useTasksById = (): ReadonlyMap<string, Task> => useView(({ tasksById }) => tasksById);
+
 /** Cheapest first, archived ones too. */
 export const useRewards = (): Reward[] => useView(({ rewards }) => rewards);
 
-/** Newest first: those that wait, and those decided on the cached days. */
+/** Newest first: those under way, and those that changed on the cached days. */
 export const useRedemptions = (childId?: string): Redemption[] =>
   useView(({ redemptions }) => ofChild(redemptions, childId));
 
@@ -53,6 +57,10 @@ export const useWaitingRequests = (): Redemption[] =>
   useView(({ redemptions }) =>
     redemptions.filter(({ status }) => status === 'requested').reverse(),
   );
+
+/** Those of the cached days, oldest first. */
+export const useBonuses = (childId: string): Bonus[] =>
+  useView(({ bonuses }) => ofChild(bonuses, childId));
 
 /** In the order in which they were earned. */
 export const useBadges = (childId: string): BadgeAward[] =>

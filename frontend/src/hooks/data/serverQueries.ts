@@ -1,12 +1,15 @@
-import type { NoteCounts, ServerInfo, Streaks } from '@aile-panosu/core';
-import { useCallback, useEffect } from 'react';
+import type { Absence, Day, NoteCounts, PointsPage, ServerInfo, Streaks } from '@aile-panosu/core';
+import { useCallback, useEffect, useId } from 'react';
 import useSWR from 'swr';
 import { getAbout, getNoteCounts } from '../../api/account';
 import { getStreaks } from '../../api/children';
+import { getPointsPage } from '../../api/points';
 import type { RequestError } from '../../api/requestError';
+import { readAbsence } from '../../services/restDays';
 import { useConnectionStore } from '../../store/connectionStore';
 import { useFamilyStore } from '../../store/familyStore';
 import { serverAddress } from '../../store/serverStore';
+import { useSettledDay } from './status';
 
 /** A run of changes, such as a queue being sent, leads to one read. */
 const DEBOUNCE_MS = 150;
@@ -39,11 +42,11 @@ export function useServerQuery<Data>(
   return { data, failure: data === undefined ? error : undefined, retry };
 }
 
-/** Only the server has the whole history, so streaks are read again after every change. */
-export function useStreaks(childId: string): ServerQuery<Streaks> {
-  const streaks = useServerQuery(['streaks', childId], () => getStreaks(childId));
-  const { retry } = streaks;
+/** Reads again after every change to the family, for as long as `follows` is set. */
+function useFollowing<Data>(query: ServerQuery<Data>, follows = true): ServerQuery<Data> {
+  const { retry } = query;
   useEffect(() => {
+    if (!follows) return;
     let timer: ReturnType<typeof setTimeout> | undefined;
     const unsubscribe = useFamilyStore.subscribe(() => {
       clearTimeout(timer);
@@ -53,8 +56,31 @@ export function useStreaks(childId: string): ServerQuery<Streaks> {
       clearTimeout(timer);
       unsubscribe();
     };
-  }, [retry]);
-  return streaks;
+  }, [retry, follows]);
+  return query;
+}
+
+/** Only the server has the whole history. */
+export function useStreaks(childId: string): ServerQuery<Streaks> {
+  return useFollowing(useServerQuery(['streaks', childId], () => getStreaks(childId)));
+}
+
+/** Only a new day can bring one, and any change can end one. */
+export function useUnansweredAbsence(): ServerQuery<Absence | null> {
+  const query = useServerQuery(['absence', useSettledDay()], () => readAbsence());
+  return useFollowing(query, Boolean(query.data));
+}
+
+/** Read afresh for each screen that asks, since a form takes its first values from it. */
+export function useAbsenceAround(day: Day | null): ServerQuery<Absence | null> {
+  const screenId = useId();
+  return useServerQuery(day === null ? null : ['absence', day, screenId], () =>
+    readAbsence(day ?? undefined),
+  );
+}
+
+export function usePointsPage(childId: string, after: string): ServerQuery<PointsPage> {
+  return useServerQuery(['points', childId, after], () => getPointsPage(childId, after));
 }
 
 /** From the server, since a phone may lack a deleted child's notes. Never an earlier count. */

@@ -7,6 +7,14 @@ export const useToday = (): Day => useClockStore(({ today }) => today);
 
 export const useCurrentSlot = (): Slot => useClockStore(({ slot }) => slot);
 
+export const useIsSmallHours = (): boolean => useClockStore(({ isSmallHours }) => isSmallHours);
+
+/** The server's today, as the phone last heard it. */
+export function useSettledDay(): Day {
+  const today = useToday();
+  return useFamilyStore(({ cache }) => cache?.today ?? today);
+}
+
 /** The family's offset from UTC, in minutes. */
 export const useUtcOffset = (): number => useFamilyStore(utcOffsetOf);
 

@@ -13,7 +13,9 @@ import { useRoster, useToday } from '../../hooks/data';
 import { BoardFilters, type BoardFilter } from './components/BoardFilters';
 import { BoardLinks } from './components/BoardLinks';
 import { ChildDayCard } from './components/ChildDayCard';
+import { LastEvening } from './components/LastEvening';
 import { NewcomerCard } from './components/NewcomerCard';
+import { UnpaidTicks } from './components/UnpaidTicks';
 import { WaitingClaims } from './components/WaitingClaims';
 import { WelcomeBack } from './components/WelcomeBack';
 import { YesterdayStrip } from './components/YesterdayStrip';
@@ -72,6 +74,8 @@ function FamilyBoard(): ReactElement {
       footer={syncNotice}
     >
       <NewcomerCard />
+      <UnpaidTicks />
+      <LastEvening childId={filter.childId} />
       <WelcomeBack otherwise={<YesterdayStrip />} />
       <WaitingClaims {...filter} />
       <Row gap="lg" wrap style={{ alignItems: 'flex-start' }}>

@@ -1,20 +1,22 @@
 import { fieldRules, type ChildIdentity, type RestDay } from '@aile-panosu/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { removeRestDay } from '../../api/children';
 import { ActionButton } from '../../components/buttons/ActionButton';
 import { ChildIcon } from '../../components/cards/ChildIcon';
 import { ListRow } from '../../components/cards/ListRow';
 import { Panel } from '../../components/cards/Panel';
 import { NoChildrenYet } from '../../components/feedback/NoChildrenYet';
+import { Spinner } from '../../components/feedback/Spinner';
 import { Page } from '../../components/layout/Page';
 import { PagedList } from '../../components/layout/PagedList';
 import { Section } from '../../components/layout/Section';
+import { Column } from '../../components/layout/Stack';
 import { AppText } from '../../components/text/AppText';
 import type { RouteProps } from '../../config/routes';
-import { useRoster, useRestDays, useToday } from '../../hooks/data';
+import { useAbsenceAround, useRestDays, useRoster, useToday } from '../../hooks/data';
 import { useAction } from '../../hooks/useAction';
 import { formatDayRange } from '../../locales/formatDays';
+import { endRestDays, removeRestDays } from '../../services/restDays';
 import { RestDayForm } from './components/RestDayForm';
 
 export function RestDaysScreen({ route }: RouteProps<'RestDays'>): ReactElement {
@@ -30,6 +32,12 @@ export function RestDaysScreen({ route }: RouteProps<'RestDays'>): ReactElement 
   // A saved range, or a child who comes or goes, brings a fresh form with fresh ids.
   const [savedCount, setSavedCount] = useState(0);
   const asked = fieldRules.day(route.params?.day ?? '');
+  const askedDay = 'value' in asked && savedCount === 0 ? asked.value : null;
+  // One day out of a week away would mend nothing.
+  const { data: absence, failure } = useAbsenceAround(askedDay);
+  const day = askedDay ?? today;
+  const suggested = absence ?? { childIds: children.map(({ id }) => id), from: day, to: day };
+  const isLoading = askedDay !== null && absence === undefined && !failure;
 
   if (children.length === 0) {
     return (
@@ -42,11 +50,15 @@ export function RestDaysScreen({ route }: RouteProps<'RestDays'>): ReactElement 
   return (
     <Page title={t('rest.title')}>
       <AppText tone="muted">{t('rest.intro')}</AppText>
-      <RestDayForm
-        key={[savedCount, children.length].join()}
-        day={'value' in asked ? asked.value : today}
-        onSaved={() => setSavedCount(savedCount + 1)}
-      />
+      {isLoading ? (
+        <Spinner />
+      ) : (
+        <RestDayForm
+          key={[savedCount, children.length].join()}
+          suggested={suggested}
+          onSaved={() => setSavedCount(savedCount + 1)}
+        />
+      )}
       {listed.length > 0 && (
         <Section title={t('rest.listed')}>
           <Panel>
@@ -63,22 +75,24 @@ export function RestDaysScreen({ route }: RouteProps<'RestDays'>): ReactElement 
 
 function RestDayRow({ rest, child }: { rest: RestDay; child: ChildIdentity }): ReactElement {
   const { t } = useTranslation();
-  const removal = useAction(() => removeRestDay(rest.id), { asToast: true });
+  const today = useToday();
+  const removal = useAction(() => removeRestDays(rest, today), { asToast: true });
+  const ending = useAction(() => endRestDays(rest, today), { asToast: true });
   const days = formatDayRange(rest, 'numeric');
+  const button = { size: 'compact', about: `${child.name}, ${days}` } as const;
   return (
-    <ListRow
-      leading={<ChildIcon child={child} size={36} />}
-      title={child.name}
-      detail={days}
-      trailing={
-        <ActionButton
-          size="compact"
-          variant="plain"
-          label={t('rest.remove')}
-          about={`${child.name}, ${days}`}
-          action={removal}
-        />
-      }
-    />
+    <Column gap="xs">
+      <ListRow
+        leading={<ChildIcon child={child} size={36} />}
+        title={child.name}
+        detail={days}
+        trailing={
+          <ActionButton {...button} variant="plain" label={t('rest.remove')} action={removal} />
+        }
+      />
+      {rest.from <= today && today < rest.to && (
+        <ActionButton {...button} variant="soft" label={t('rest.end')} action={ending} />
+      )}
+    </Column>
   );
 }

@@ -1,31 +1,21 @@
-import { pointsSummaryOf, formatNumber } from '@aile-panosu/core';
+import { formatNumber } from '@aile-panosu/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChildIcon } from '../../components/cards/ChildIcon';
 import { Panel } from '../../components/cards/Panel';
-import { StatTile } from '../../components/cards/StatTile';
 import { NotFoundPage } from '../../components/feedback/NotFoundPage';
 import { Page } from '../../components/layout/Page';
 import { Column, Row } from '../../components/layout/Stack';
 import { AppText } from '../../components/text/AppText';
 import { Icon } from '../../components/text/Icon';
 import type { RouteProps } from '../../config/routes';
-import { useChild, useRedemptions } from '../../hooks/data';
-import { RecentMovements } from './components/RecentMovements';
-
-const FIGURES = [
-  ['earned', 'star'],
-  ['setAside', 'hourglass'],
-  ['spent', 'gift'],
-  ['returned', 'arrow-undo'],
-] as const;
+import { useChild } from '../../hooks/data';
+import { PointsLines } from './components/PointsLines';
 
 export function PointsScreen({ route }: RouteProps<'Points'>): ReactElement {
   const { t } = useTranslation();
   const child = useChild(route.params.childId);
-  const redemptions = useRedemptions(route.params.childId);
   if (!child) return <NotFoundPage />;
-  const account = pointsSummaryOf(child, redemptions);
 
   return (
     <Page title={t('points.title')} subtitle={child.name}>
@@ -48,20 +38,7 @@ export function PointsScreen({ route }: RouteProps<'Points'>): ReactElement {
           {t('points.promise')}
         </AppText>
       </Panel>
-      <Row wrap>
-        {FIGURES.map(([figure, icon]) => (
-          <StatTile
-            key={figure}
-            icon={icon}
-            label={t(`points.${figure}`)}
-            figure={formatNumber(account[figure])}
-          />
-        ))}
-      </Row>
-      <AppText variant="small" tone="muted">
-        {t('points.sum', { ...account, balance: child.pointsBalance })}
-      </AppText>
-      <RecentMovements childId={child.id} />
+      <PointsLines child={child} />
     </Page>
   );
 }

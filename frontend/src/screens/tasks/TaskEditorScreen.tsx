@@ -1,8 +1,7 @@
-import { AREAS, fieldRules, SLOTS, type Task } from '@aile-panosu/core';
+import { AREAS, fieldRules, formatDay, SLOTS, type Task } from '@aile-panosu/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { restoreUnknownValues } from '../../api/decode';
-import { asEdit } from '../../api/edit';
 import { removeTask, saveTasks } from '../../api/tasks';
 import { childChoiceOf } from '../../components/buttons/ChildChips';
 import { DeleteButton } from '../../components/buttons/DeleteButton';
@@ -19,7 +18,7 @@ import { Page } from '../../components/layout/Page';
 import type { RouteProps } from '../../config/routes';
 import { TASK_TEMPLATES } from '../../content/library';
 import { TASK_PICTURES } from '../../content/pictures';
-import { useRoster, useCurrentSlot, useTask } from '../../hooks/data';
+import { useCurrentSlot, useRoster, useTask, useToday } from '../../hooks/data';
 import { useDraftIds } from '../../hooks/useDraftIds';
 import { useEditor } from '../../hooks/useEditor';
 import { useLastKnown } from '../../hooks/useLastKnown';
@@ -28,13 +27,14 @@ import { showToast } from '../../store/toastStore';
 import { PointsField } from './components/PointsField';
 import { ReminderFields } from './components/ReminderFields';
 import { WeekdaysField } from './components/WeekdaysField';
-import { draftsOf, valuesOfNewTask, valuesOfTask, type TaskValues } from './taskForm';
+import { draftsOf, editOf, valuesOfNewTask, valuesOfTask, type TaskValues } from './taskForm';
 
 export function TaskEditorScreen({ route }: RouteProps<'TaskEditor'>): ReactElement {
   const { t } = useTranslation();
   const { taskId, childId, templateId } = route.params ?? {};
   const children = useRoster();
   const presentSlot = useCurrentSlot();
+  const today = useToday();
   const task = useTask(taskId);
   const known = useLastKnown(task);
   const firstChild = useLastKnown(children[0]);
@@ -42,7 +42,11 @@ export function TaskEditorScreen({ route }: RouteProps<'TaskEditor'>): ReactElem
   if (known) {
     const child = children.find(({ id }) => id === known.childId);
     return (
-      <TaskForm task={task} values={valuesOfTask(known)} gone={whatIsGone(child, taskId, task)} />
+      <TaskForm
+        task={task}
+        values={valuesOfTask(known, today)}
+        gone={whatIsGone(child, taskId, task)}
+      />
     );
   }
   if (taskId) return <NotFoundPage />;
@@ -57,7 +61,7 @@ export function TaskEditorScreen({ route }: RouteProps<'TaskEditor'>): ReactElem
     .map(({ id }) => id)
     .filter((id) => id === childId || children.length === 1);
   const template = TASK_TEMPLATES.find(({ id }) => id === templateId);
-  return <TaskForm values={valuesOfNewTask(childIds, presentSlot, template)} />;
+  return <TaskForm values={valuesOfNewTask(childIds, { today, presentSlot }, template)} />;
 }
 
 function TaskForm({
@@ -76,7 +80,7 @@ function TaskForm({
   const form = useEditor(initial, async (typed) => {
     await saveTasks(
       draftsOf(typed).map((draft) => ({
-        ...restoreUnknownValues(asEdit(draft, task), task),
+        ...restoreUnknownValues(task ? editOf(draft, values) : draft, task),
         id: task?.id ?? idFor(draft.childId),
       })),
     );
@@ -84,6 +88,7 @@ function TaskForm({
   });
   useStoredValues(form, task && values);
   const { control, leave } = form;
+  const pausedUntil = task?.active && !values.active && task.pausedUntil;
 
   return (
     <EditorPage
@@ -114,7 +119,7 @@ function TaskForm({
         label={t('taskEditor.slot')}
         choices={SLOTS.map((value) => ({ value, label: t(`slot.${value}`) }))}
       />
-      <WeekdaysField form={form} />
+      <WeekdaysField form={form} storedDay={task?.onceFrom} />
       <SelectField
         control={control}
         name="area"
@@ -128,7 +133,11 @@ function TaskForm({
           control={control}
           name="active"
           label={t('taskEditor.active')}
-          hint={t('taskEditor.activeHint')}
+          hint={
+            pausedUntil
+              ? t('taskEditor.pausedHint', { day: formatDay(pausedUntil, 'brief') })
+              : t('taskEditor.activeHint')
+          }
         />
       </Panel>
       {task && (

@@ -1,7 +1,8 @@
-import type { Task } from '@aile-panosu/core';
+import { formatDay, isPausedOn, type Task } from '@aile-panosu/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../../components/buttons/ActionButton';
 import { ChildChips } from '../../components/buttons/ChildChips';
 import { PillButton } from '../../components/buttons/PillButton';
 import { ListRow } from '../../components/cards/ListRow';
@@ -13,29 +14,37 @@ import { Section } from '../../components/layout/Section';
 import { SlotGroups } from '../../components/tasks/SlotGroups';
 import { TaskPicture } from '../../components/tasks/TaskPicture';
 import type { RouteProps } from '../../config/routes';
-import { useTasks } from '../../hooks/data';
+import { useTasks, useToday } from '../../hooks/data';
+import { useAction } from '../../hooks/useAction';
 import { useChosenChild } from '../../hooks/useChosenChild';
 import { formatWeekdays } from '../../locales/formatWeekdays';
+import { pauseTasks } from '../../services/taskPauses';
 
 export function TaskListScreen({ route }: RouteProps<'TaskList'>): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [child, chooseChild] = useChosenChild(route.params?.childId);
-  const tasks = useTasks(child?.id);
+  const today = useToday();
+  const tasks = useTasks(child?.id).filter(({ onceDone }) => !onceDone);
+  const active = tasks.filter((task) => !isPausedOn(task, today));
+  const inactive = tasks.filter((task) => isPausedOn(task, today));
+  const pausedForNow = inactive.filter((task) => task.active);
+  const resume = useAction(() => pauseTasks(pausedForNow, null), { asToast: true });
   if (!child) return <NotFoundPage />;
-  const active = tasks.filter((task) => task.active);
-  const inactive = tasks.filter((task) => !task.active);
+
+  function daysOf(task: Task): string {
+    const { onceFrom, pausedUntil, weekdays } = task;
+    if (onceFrom) return t('taskList.once', { day: formatDay(onceFrom, 'brief') });
+    if (!pausedUntil || !pausedForNow.includes(task)) return formatWeekdays(weekdays);
+    return t('taskList.pausedUntil', { day: formatDay(pausedUntil, 'brief') });
+  }
 
   const rowOf = (task: Task): ReactElement => (
     <ListRow
       key={task.id}
       leading={<TaskPicture task={task} />}
       title={task.title}
-      detail={[
-        t('common.points', { points: task.points }),
-        formatWeekdays(task.weekdays),
-        task.reminderTime,
-      ]
+      detail={[t('common.points', { points: task.points }), daysOf(task), task.reminderTime]
         .filter(Boolean)
         .join(' · ')}
       onPress={() => navigation.navigate('TaskEditor', { taskId: task.id })}
@@ -46,6 +55,17 @@ export function TaskListScreen({ route }: RouteProps<'TaskList'>): ReactElement 
     <Page
       title={t('taskList.title')}
       subtitle={child.name}
+      actions={
+        active.some(({ onceFrom }) => !onceFrom) && (
+          <PillButton
+            size="compact"
+            variant="soft"
+            icon="pause"
+            label={t('pause.open')}
+            onPress={() => navigation.navigate('TaskPause')}
+          />
+        )
+      }
       controls={<ChildChips childId={child.id} onChange={chooseChild} />}
       footer={
         <PillButton
@@ -64,7 +84,14 @@ export function TaskListScreen({ route }: RouteProps<'TaskList'>): ReactElement 
         </Panel>
       )}
       {inactive.length > 0 && (
-        <Section title={t('taskList.inactive')}>
+        <Section
+          title={t('taskList.inactive')}
+          action={
+            pausedForNow.length > 0 && (
+              <ActionButton size="compact" variant="soft" label={t('pause.end')} action={resume} />
+            )
+          }
+        >
           <Panel>{inactive.map(rowOf)}</Panel>
         </Section>
       )}

@@ -1,10 +1,14 @@
 import {
   EVERY_DAY,
+  isPausedOn,
   parseWholeNumber,
+  type Day,
+  type Edit,
   type Slot,
   type Task,
   type TaskDraft,
 } from '@aile-panosu/core';
+import { asEdit } from '../../api/edit';
 import type { TaskTemplate } from '../../content/library';
 
 export interface TaskValues {
@@ -15,6 +19,8 @@ export interface TaskValues {
   points: string;
   slot: Task['slot'];
   weekdays: number[];
+  isOnce: boolean;
+  onceFrom: string;
   reminds: boolean;
   reminderTime: string;
   active: boolean;
@@ -28,18 +34,8 @@ export const USUAL_REMINDER_TIMES: Record<Task['slot'], string> = {
   unknown: '18:30',
 };
 
-export function valuesOfTask({
-  childId,
-  title,
-  icon,
-  area,
-  points,
-  slot,
-  weekdays,
-  reminderTime,
-  active,
-}: Task): TaskValues {
-  const reminder = { reminds: reminderTime !== null, reminderTime: reminderTime ?? '' };
+export function valuesOfTask(task: Task, today: Day): TaskValues {
+  const { childId, title, icon, area, points, slot, weekdays, onceFrom, reminderTime } = task;
   return {
     childIds: [childId],
     title,
@@ -48,14 +44,17 @@ export function valuesOfTask({
     points: String(points),
     slot,
     weekdays,
-    active,
-    ...reminder,
+    isOnce: onceFrom !== null,
+    onceFrom: onceFrom ?? today,
+    reminds: reminderTime !== null,
+    reminderTime: reminderTime ?? '',
+    active: !isPausedOn(task, today),
   };
 }
 
 export function valuesOfNewTask(
   childIds: string[],
-  presentSlot: Slot,
+  { today, presentSlot }: { today: Day; presentSlot: Slot },
   template?: TaskTemplate,
 ): TaskValues {
   return {
@@ -66,6 +65,8 @@ export function valuesOfNewTask(
     points: String(template?.defaultPoints ?? 5),
     slot: template?.defaultSlot ?? presentSlot,
     weekdays: [...EVERY_DAY],
+    isOnce: false,
+    onceFrom: today,
     reminds: false,
     reminderTime: '',
     active: true,
@@ -78,6 +79,7 @@ export function draftsOf({
   points,
   reminds,
   reminderTime,
+  isOnce,
   ...rest
 }: TaskValues): TaskDraft[] {
   return childIds.map((childId) => ({
@@ -85,7 +87,18 @@ export function draftsOf({
     childId,
     points: parseWholeNumber(points),
     reminderTime: reminds ? reminderTime : null,
+    ...(isOnce ? { weekdays: [] } : { onceFrom: null }),
+    // Switching a task on also ends a pause.
+    pausedUntil: rest.active ? null : undefined,
   }));
+}
+
+/** The weekdays and a one-off's date go together, or two parents could leave a task with both. */
+export function editOf(draft: TaskDraft, shown: TaskValues): Edit<TaskDraft> {
+  const { edited = [] } = asEdit(draft, draftsOf(shown)[0]);
+  const days = ['weekdays', 'onceFrom'];
+  const movesDays = days.some((field) => edited.includes(field));
+  return { ...draft, edited: movesDays ? [...new Set([...edited, ...days])] : edited };
 }
 
 /** For a value that a shortcut sets. */

@@ -3,6 +3,8 @@ import {
   EVERY_DAY,
   instantAt,
   isRestDay,
+  isScheduledOn,
+  isToDo,
   shiftDay,
   weekdayOf,
   zoneClockOf,
@@ -55,15 +57,22 @@ function taskReminders(view: FamilyView, child: Child, clock: PlanClock): Remind
   const dateAt = (wall: WallClock): Date =>
     new Date(isAtHome ? `${wall.day}T${wall.time}:00` : instantAt(wall, clock.utcOffsetMinutes));
   const isOpen = (task: Task, day: Day): boolean =>
+    isScheduledOn(task, day) &&
     !isRestDay(day, restDays) &&
     !view.entriesByDay[day]?.some(
-      ({ instance }) => instance.taskId === task.id && instance.status !== 'pending',
+      ({ instance }) => instance.taskId === task.id && !isToDo(instance),
     );
 
   return view.tasks.flatMap((task) => {
     const time = task.reminderTime;
     if (task.childId !== child.id || !task.active || time === null) return [];
     const text = translate('reminders.task', { name: child.name, title: task.title });
+    if (task.onceFrom) {
+      const when = dateAt({ day: task.onceFrom, time });
+      return when.getTime() > clock.now && isOpen(task, task.onceFrom)
+        ? once(task.id, when, text)
+        : [];
+    }
 
     const reminders = task.weekdays.flatMap((weekday): Reminder[] => {
       const coming = (daysByWeekday[weekday] ?? [])

@@ -1,4 +1,4 @@
-import type { Day, FamilyView, Task } from '@aile-panosu/core';
+import { isToDo, type Day, type FamilyView, type Task } from '@aile-panosu/core';
 
 const isOf = (reminderId: string, row: { id: string }): boolean => reminderId.startsWith(row.id);
 
@@ -12,7 +12,7 @@ export function isForViewer(reminderId: string, childId: string | null, tasks: T
 export function isStillToDo(reminderId: string, view: FamilyView, today: Day): boolean {
   const entries = view.entriesByDay[today] ?? [];
   return (
-    entries.some(({ task, instance }) => isOf(reminderId, task) && instance.status === 'pending') ||
+    entries.some(({ task, instance }) => isOf(reminderId, task) && isToDo(instance)) ||
     view.notes.some((note) => isOf(reminderId, note) && note.remind)
   );
 }

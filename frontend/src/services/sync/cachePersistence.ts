@@ -1,4 +1,4 @@
-import { pruneCache, type OwnParent, type QueuedMark } from '@aile-panosu/core';
+import { markedIdOf, pruneCache, type OwnParent, type QueuedMark } from '@aile-panosu/core';
 import { eraseCache } from '../../storage/records';
 import { readCache, writeCache } from '../../storage/storedCache';
 import { eraseMarks } from '../../storage/storedMarks';
@@ -20,10 +20,8 @@ async function storeCache(delivered: QueuedMark[]): Promise<void> {
   const { cache } = useFamilyStore.getState();
   if (!parent || !cache) return eraseCache();
   const { skewMs, today } = useClockStore.getState();
-  // With its instance at hand, a mark that is read again after a crash adds no points twice.
-  const markedIds = [...delivered, ...useQueueStore.getState().marks].map(
-    ({ instance }) => instance.id,
-  );
+  // With its row at hand, a mark that is read again after a crash adds no points twice.
+  const markedIds = [...delivered, ...useQueueStore.getState().marks].map(markedIdOf);
   const pruned = pruneCache(cache, markedIds);
   // On a full disk the cache gives way: the server has it all, and unsent marks need the room.
   await writeCache({ parentId: parent.userId, cache: pruned, clock: { skewMs, today } }).catch(

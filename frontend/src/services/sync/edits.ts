@@ -7,7 +7,8 @@ import { applyChanges, trySync } from './changes';
 /** Some refusals show that the phone is behind. It catches up first, so the screen can offer a way on. */
 async function catchUpAndRethrow(error: unknown): Promise<never> {
   if (hasErrorCode(error, 'consent_required')) await refreshOwnParent();
-  if (hasErrorCode(error, 'not_found', 'not_deleted', 'already_decided')) await trySync();
+  if (hasErrorCode(error, 'not_found', 'not_deleted', 'already_decided', 'price_changed'))
+    await trySync();
   throw error;
 }
 

@@ -1,6 +1,8 @@
 import type { ChangeSet, QueuedMark } from '@aile-panosu/core';
 import { putMark } from '../../api/instances';
+import { deleteBonus, putBonus } from '../../api/points';
 import { RequestError, ignoreRequestError, type RequestErrorCode } from '../../api/requestError';
+import { postWithdrawal } from '../../api/rewards';
 import { translate } from '../../locales/i18n';
 import { eraseMarks, markKeyOf, readMarks, writeMark } from '../../storage/storedMarks';
 import { useAccountStore } from '../../store/accountStore';
@@ -10,6 +12,7 @@ import { withClockSync } from '../clock';
 import { createBackoff } from './backoff';
 import { eraseMarkAfterCacheSave } from './cachePersistence';
 import { applyChanges, trySync } from './changes';
+import { reportRefusal } from './refusals';
 
 /** These say nothing about the mark itself, so it stays in the queue. */
 const RETRYABLE: RequestErrorCode[] = [
@@ -44,21 +47,27 @@ function takeFromQueue(mark: QueuedMark): void {
   }));
 }
 
-export function showMarkError(code: RequestErrorCode): void {
-  showToast(translate(`failure.${code}`));
+function callFor(mark: QueuedMark): Promise<ChangeSet> {
+  if ('requestId' in mark) return postWithdrawal(mark.requestId);
+  if ('bonus' in mark)
+    return mark.status === 'given' ? putBonus(mark.bonus) : deleteBonus(mark.bonus.id, mark.at);
+  const {
+    instance: { id, taskId, date },
+    status,
+    at,
+    undoes,
+  } = mark;
+  return putMark(id, { taskId, date, status, at, undoes });
 }
 
 /** Null where the server refused the mark, which is then rolled back. */
 async function sendMark(mark: QueuedMark): Promise<ChangeSet | null> {
-  const { id, taskId, date } = mark.instance;
   try {
-    return await withClockSync(() =>
-      putMark(id, { taskId, date, status: mark.status, at: mark.at }),
-    );
+    return await withClockSync(() => callFor(mark));
   } catch (error) {
     if (!(error instanceof RequestError) || RETRYABLE.includes(error.code)) throw error;
     takeFromQueue(mark);
-    showMarkError(error.code);
+    reportRefusal(mark, error.code);
     await eraseMarks([mark]);
     // The preview allowed what the server did not, so the cache is probably behind.
     void trySync();

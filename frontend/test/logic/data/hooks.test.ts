@@ -106,12 +106,12 @@ describe('days older than the cache', () => {
   }
 
   test('a claim on one still waits, although the day is not among the cached ones', async () => {
-    const { phone } = await familyWithHistory();
+    const { phone, child } = await familyWithHistory();
     const [[claims, cached]] = await renders(() => [
       phone.app.useClaims(),
-      phone.app.useCachedEntries(),
+      phone.app.useCachedEntries(child.id),
     ]);
-    expect([summary(claims), cached.length]).toEqual([[`${MONDAY} claimed`], 35 * 2]);
+    expect([summary(claims), cached.length]).toEqual([[`${MONDAY} claimed`], 35 * 2 + 1]);
   });
 
   test('are read from the server and joined with the cached ones', async () => {

@@ -54,6 +54,21 @@ describe("a task's reminder", () => {
     expect(firings(phone, shiftDay(MONDAY, 52 * 7 - 1))).toHaveLength(52 * 5);
   });
 
+  test('skips a day that is set aside and the days of a pause', async () => {
+    const { phone, teeth } = await familyWithReminder();
+    phone.mark(teeth, 'skipped');
+    await passSeconds(1);
+    expect(times(phone, WEDNESDAY)).toEqual(evenings(TUESDAY, WEDNESDAY));
+    await phone.app.pauseTasks([teeth], TUESDAY);
+    await passSeconds(1);
+    expect(times(phone, WEDNESDAY)).toEqual(evenings(WEDNESDAY));
+  });
+
+  test('of a one-off fires once, on its date', async () => {
+    const { phone } = await familyWithReminder({ weekdays: [], onceFrom: TUESDAY });
+    expect(times(phone, shiftDay(MONDAY, 30))).toEqual(evenings(TUESDAY));
+  });
+
   test("at 19:00, with the task done at 18:00: none today, and tomorrow's still fires", async () => {
     const { phone, teeth } = await familyWithReminder();
     await phone.setNetwork(false);

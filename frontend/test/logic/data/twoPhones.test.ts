@@ -1,15 +1,29 @@
 import { randomUUID } from 'node:crypto';
-import { EVERY_DAY, NO_ROWS, SCHOOL_WEEK, shiftDay } from '@aile-panosu/core';
+import {
+  EVERY_DAY,
+  isToDo,
+  NO_ROWS,
+  pointsLinesOf,
+  SCHOOL_WEEK,
+  shiftDay,
+  stageOf,
+} from '@aile-panosu/core';
 import fc from 'fast-check';
 import { expect, test, vi } from 'vitest';
+import { unkindWordsIn } from '../unkindWords';
 import {
   expectBadgesKept,
   expectExactBalances,
+  expectFairStreaks,
   expectLateTapsCounted,
+  expectLinesToAddUp,
   expectNoPointsTaken,
+  expectNothingMissedToday,
 } from './support/promises';
 import {
   addRow,
+  allLinesOf,
+  DRAFTS,
   jumpTo,
   MONDAY,
   newFamily,
@@ -45,19 +59,99 @@ const tap =
     const shown = Object.values(phone.view().entriesByDay).flatMap((day) =>
       day.map((entry) => entry.instance),
     );
-    const instance = pick(shown.filter((row) => isOffered(row.status)).slice(-5), which);
+    const instance = pick(shown.filter((row) => isOffered(row)).slice(-5), which);
     if (!instance || !phone.app.markInstance(instance, status)) return;
     const wasScheduled = rows.instances.some(({ id }) => id === instance.id);
     taps.push({ ...phone.unsent().at(-1), wasScheduled });
   };
 
-const FAULTY_CALLS = ['PUT /instances', 'PUT /instances', 'POST /redemptions', 'GET /sync'];
+const FAULTY_CALLS = [
+  'PUT /instances',
+  'PUT /instances',
+  'PUT /bonuses',
+  'POST /redemptions',
+  'GET /sync',
+];
+
+const requestIn = (phone, stages, which) =>
+  pick(
+    phone.view().redemptions.filter((row) => stages.includes(stageOf(row))),
+    which,
+  );
 
 const STEPS = {
-  tick: tap('done', (status) => status !== 'done'),
-  undo: tap('pending', (status) => status === 'done'),
-  claim: tap('claimed', (status) => status === 'pending'),
-  handBack: tap('returned', (status) => status === 'claimed'),
+  tick: tap('done', ({ status, skipped }) => status !== 'done' && !skipped),
+  undo: tap('pending', ({ status }) => status === 'done'),
+  claim: tap('claimed', ({ status, skipped }) => status === 'pending' && !skipped),
+  handBack: tap('returned', ({ status }) => status === 'claimed'),
+  setAside: tap('skipped', (row) => isToDo(row) && !row.once),
+  bringBack: tap('pending', ({ skipped }) => skipped),
+
+  giveBonus({ taps, children }, phone, [a, b]) {
+    const bonus = {
+      id: randomUUID(),
+      childId: pick(children, a).id,
+      points: 1 + (b % 9),
+      reason: '',
+    };
+    if (phone.app.giveBonus(bonus)) taps.push(phone.unsent().at(-1));
+  },
+
+  takeBackBonus({ taps }, phone, [a]) {
+    const bonus = pick(phone.view().bonuses.slice(-2), a);
+    if (bonus && phone.app.takeBackBonus(bonus)) taps.push(phone.unsent().at(-1));
+  },
+
+  addOneOff: ({ children, today }, phone, [a, b]) =>
+    attempt(
+      phone.app.saveTasks([
+        {
+          ...DRAFTS.tasks,
+          id: randomUUID(),
+          childId: pick(children, a).id,
+          weekdays: [],
+          onceFrom: shiftDay(today, b % 2),
+        },
+      ]),
+    ),
+
+  pause: ({ today }, phone, [a, b]) =>
+    attempt(
+      phone.app.pauseTasks(
+        phone.view().tasks.slice(a % 3, 3),
+        b % 3 ? shiftDay(today, b % 2) : null,
+      ),
+    ),
+
+  redeem: ({ children, rewards }, phone, [a, b]) =>
+    attempt(
+      phone.app.redeemReward({
+        childId: pick(children, a).id,
+        rewardId: pick(rewards, b).id,
+        cost: 15,
+      }),
+    ),
+
+  withdraw(_, phone, [a]) {
+    const request = requestIn(phone, ['requested'], a);
+    if (request) phone.app.withdrawRequest(request.id);
+  },
+
+  async give(_, phone, [a]) {
+    const request = requestIn(phone, ['approved'], a);
+    if (request) await attempt(phone.app.markGiven(request.id));
+  },
+
+  /** Promise 9. */
+  async refund(world, phone, [a]) {
+    const request = requestIn(phone, ['approved', 'given'], a);
+    if (!request) return;
+    phone.wire.mend();
+    await attempt(phone.app.postRefund(request.id));
+    if (!phone.hasNetwork) return;
+    const { redemptions } = await serverRows(world);
+    expect(redemptions.find(({ id }) => id === request.id).returnedAs).toBe('refunded');
+  },
 
   request: ({ children, rewards }, phone, [a, b]) =>
     attempt(
@@ -70,10 +164,7 @@ const STEPS = {
     ),
 
   async decide(_, phone, [a, b]) {
-    const request = pick(
-      phone.view().redemptions.filter(({ decidedAt }) => !decidedAt),
-      a,
-    );
+    const request = requestIn(phone, ['requested'], a);
     if (request)
       await attempt(phone.app.decideRequest(request.id, pick(['approve', 'decline'], b)));
   },
@@ -81,11 +172,12 @@ const STEPS = {
   async editTask(_, phone, [a, b]) {
     const task = pick(phone.view().tasks, a);
     if (!task) return;
+    const weekdays = pick([EVERY_DAY, EVERY_DAY, SCHOOL_WEEK, [2, 4, 6]], b);
     const draft = {
       ...task,
       points: 1 + (b % 20),
       active: b % 3 > 0,
-      weekdays: pick([EVERY_DAY, EVERY_DAY, SCHOOL_WEEK, [2, 4, 6]], b),
+      weekdays: task.onceFrom ? [] : weekdays,
     };
     await attempt(
       b % 13 === 1
@@ -125,13 +217,13 @@ const STEPS = {
   /** Promise 4: a call that the server took reaches it once more, perhaps days later. */
   async repeat(world, phone, [a]) {
     const counted = phone.wire.calls.filter(
-      ({ line, wasAccepted }) => wasAccepted && /^PUT \/instances|redemptions/.test(line),
+      ({ line, wasAccepted }) => wasAccepted && /^PUT \/instances|redemptions|bonuses/.test(line),
     );
     const call = pick(counted, a);
     if (!call) return;
     await phone.owner.send(...call.line.split(' '), call.body);
-    const { children, redemptions } = world.rows;
-    expect(await serverRows(world)).toMatchObject({ children, redemptions });
+    const { children, redemptions, bonuses } = world.rows;
+    expect(await serverRows(world)).toMatchObject({ children, redemptions, bonuses });
   },
 
   switchNetwork: (_, phone) => phone.setNetwork(!phone.hasNetwork),
@@ -157,6 +249,13 @@ const WEIGHTS = {
   undo: 5,
   claim: 3,
   handBack: 2,
+  setAside: 3,
+  bringBack: 2,
+  giveBonus: 2,
+  redeem: 2,
+  withdraw: 2,
+  give: 2,
+  refund: 2,
   request: 3,
   decide: 2,
   editTask: 3,
@@ -216,6 +315,25 @@ async function expectPromisesKept(world) {
     world.phones.flatMap((phone) => phone.unsent()),
   );
   expectBadgesKept(before, world.rows);
+  for (const child of world.rows.children) {
+    expectLinesToAddUp(await allLinesOf(world.founder, child.id), child);
+    const streaks = await world.founder.get(`/children/${child.id}/streaks`);
+    expectFairStreaks(streaks, child.id, world.rows, { from: MONDAY, to: world.today });
+  }
+  for (const phone of world.phones) {
+    const { children, entriesByDay, bonuses, redemptions } = phone.view();
+    for (const child of children) {
+      const own = ({ childId }) => childId === child.id;
+      const ticks = Object.values(entriesByDay)
+        .flat()
+        .filter(({ instance }) => own(instance));
+      const rows = { ticks, bonuses: bonuses.filter(own), redemptions: redemptions.filter(own) };
+      expectLinesToAddUp(pointsLinesOf(rows), child);
+    }
+    expectNothingMissedToday(phone.view(), phone.today());
+    // Promise 8.
+    expect(unkindWordsIn(phone.notice() ?? '')).toEqual([]);
+  }
 }
 
 async function live(steps) {
@@ -244,8 +362,8 @@ async function live(steps) {
   vi.clearAllTimers();
 }
 
-test('whatever two phones and their networks do, promises 1 to 6 hold and both end equal to the server', async () => {
-  const anyLife = fc.array(anyStep, { minLength: 80, maxLength: 80 });
+test('whatever two phones and their networks do, the ten promises hold and both end equal to the server', async () => {
+  const anyLife = fc.array(anyStep, { minLength: 100, maxLength: 100 });
   await fc.assert(fc.asyncProperty(anyLife, live), {
     seed: 20270111,
     numRuns: 8,

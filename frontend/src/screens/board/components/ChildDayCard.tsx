@@ -12,11 +12,14 @@ import { Column, Row } from '../../../components/layout/Stack';
 import { TextRow } from '../../../components/layout/TextRow';
 import { LinearProgress } from '../../../components/progress/LinearProgress';
 import { DayEntries } from '../../../components/tasks/DayEntries';
+import { SetAsideButton } from '../../../components/tasks/SetAsideButton';
 import { AppText } from '../../../components/text/AppText';
 import { ChildName } from '../../../components/text/ChildName';
 import { Icon } from '../../../components/text/Icon';
-import { useDayEntries, useTasks, useToday } from '../../../hooks/data';
+import { useTasks, useToday, useTodayEntries } from '../../../hooks/data';
 import { radii, sizes, space, tintOf } from '../../../theme';
+import { BonusButton } from './BonusButton';
+import { TodayBonuses } from './TodayBonuses';
 
 interface Props {
   child: ChildIdentity;
@@ -28,7 +31,7 @@ export const ChildDayCard = memo(function ChildDayCard({ child, slot }: Props): 
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
-  const entries = useDayEntries(today, child.id);
+  const entries = useTodayEntries(child.id);
   const hasTasks = useTasks(child.id).length > 0;
   const tally = tallyOf(entries.map(({ instance }) => instance));
   const forChild = { childId: child.id };
@@ -76,7 +79,10 @@ export const ChildDayCard = memo(function ChildDayCard({ child, slot }: Props): 
         entries={entries.filter(({ task }) => slot === null || task.slot === slot)}
         emptyText={hasTasks ? freeText : t('board.noTasks')}
       />
+      <TodayBonuses childId={child.id} />
       <Row gap="sm" wrap>
+        <BonusButton child={child} />
+        {entries.length > 0 && <SetAsideButton name={child.name} entries={entries} isToday grow />}
         <PillButton
           {...link}
           variant="soft"

@@ -1,3 +1,4 @@
+import { openStatusOf, tapsOf } from '@aile-panosu/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PillButton } from '../../../components/buttons/PillButton';
@@ -39,7 +40,10 @@ export function WaitingClaims({ childId, slot }: BoardFilter): ReactElement | nu
 
   function handBack({ instance }: TaskEntry): void {
     if (!markInstance(instance, 'returned')) return;
-    showToast(t(instance.date < today ? 'claims.handedBackEarlier' : 'claims.handedBack'));
+    // Where the other parent has set it aside, the task is not open again.
+    if (tapsOf(instance).skips.length > 0) return;
+    const isPast = openStatusOf(instance, today) === 'missed';
+    showToast(t(isPast ? 'claims.handedBackEarlier' : 'claims.handedBack'));
   }
 
   return (
@@ -58,7 +62,7 @@ export function WaitingClaims({ childId, slot }: BoardFilter): ReactElement | nu
           <ListRow
             leading={<TaskPicture task={task} />}
             title={task.title}
-            detail={`${child.name} · ${formatRelativeDay(instance.date, today)}`}
+            detail={`${child.name} · ${instance.once ? t('repeat.once') : formatRelativeDay(instance.date, today)}`}
             trailing={<StarPill points={instance.points} />}
           />
         );

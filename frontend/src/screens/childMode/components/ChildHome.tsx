@@ -30,8 +30,7 @@ export function ChildHome({ child, today, onOpenGate }: Props): ReactElement {
   const closeRequest = (): void => setChosenRewardId(null);
 
   useBackButton(() => {
-    if (chosenReward) closeRequest();
-    else if (news) dismiss();
+    if (news) dismiss();
     else setPart('today');
   });
 

@@ -1,4 +1,4 @@
-import type { News, Reward, TaskEntry } from '@aile-panosu/core';
+import { pointsIn, type News, type TaskEntry } from '@aile-panosu/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -27,7 +27,6 @@ function PointsLine({ words }: { words: string }): ReactElement {
 
 function Earnings({ entries }: { entries: TaskEntry[] }): ReactElement {
   const { t } = useTranslation();
-  const points = entries.reduce((sum, { instance }) => sum + instance.pointsAwarded, 0);
   return (
     <>
       <Row gap="xs" wrap centered>
@@ -40,21 +39,35 @@ function Earnings({ entries }: { entries: TaskEntry[] }): ReactElement {
           ? t('childMode.news.tasks', { tasks: entries.length })
           : entries[0]?.task.title}
       </AppText>
-      <PointsLine words={t('childMode.news.earned', { points })} />
     </>
   );
 }
 
+const POINTS_WORDING = {
+  confirmed: 'earned',
+  bonus: 'given',
+  declined: 'refund',
+  refunded: 'refund',
+} as const;
+
 /** What the news is about, in pictures first. */
 export function NewsDetails({
   news,
-  rewards,
+  isPlain,
 }: {
   news: News;
-  rewards: Reward[];
+  isPlain: boolean;
 }): ReactElement | null {
   const { t } = useTranslation();
   if (news.kind === 'finished') return null;
+  const reasons = news.kind === 'bonus' ? news.subjects.filter(({ reason }) => reason !== '') : [];
+  // A teenager's title has the points.
+  const namesPoints = !(isPlain && news.kind === 'bonus');
+  if (!namesPoints && reasons.length === 0) return null;
+  const requests =
+    news.kind === 'confirmed' || news.kind === 'bonus' || news.kind === 'badge'
+      ? []
+      : news.subjects;
   return (
     <Panel gap="sm" style={styles.card}>
       {news.kind === 'confirmed' && <Earnings entries={news.subjects} />}
@@ -67,16 +80,23 @@ export function NewsDetails({
             detail={t(`badges.${key}.earned`)}
           />
         ))}
-      {rewards.map((reward) => (
-        <ListRow key={reward.id} leading={<RewardPicture reward={reward} />} title={reward.title} />
+      {requests.map((request) => (
+        <ListRow
+          key={request.id}
+          leading={<RewardPicture reward={request} />}
+          title={request.title}
+        />
       ))}
-      {news.kind === 'declined' && (
+      {namesPoints && news.kind !== 'badge' && news.kind !== 'approved' && (
         <PointsLine
-          words={t('childMode.news.refund', {
-            points: news.subjects.reduce((sum, { cost }) => sum + cost, 0),
-          })}
+          words={t(`childMode.news.${POINTS_WORDING[news.kind]}`, { points: pointsIn(news) })}
         />
       )}
+      {reasons.map(({ id, reason }) => (
+        <AppText key={id} variant="strong" centered>
+          {reason}
+        </AppText>
+      ))}
     </Panel>
   );
 }

@@ -1,10 +1,11 @@
-import type { News, Reward } from '@aile-panosu/core';
+import { isAboutReturn, pointsIn, type News } from '@aile-panosu/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BadgeMedal } from '../../../components/badges/BadgeMedal';
+import { BONUS_PICTURE } from '../../../components/cards/BonusPicture';
 import { PLAIN_REWARD_PICTURE } from '../../../components/cards/RewardPicture';
 import { Icon } from '../../../components/text/Icon';
-import { useRewards, useToday } from '../../../hooks/data';
+import { useToday } from '../../../hooks/data';
 import { isTeen, type ChildViewProps } from '../childView';
 import { Bouquet } from '../drawings/Bouquet';
 import { SmilingStar } from '../drawings/StarFlower';
@@ -13,17 +14,12 @@ import { ContinueButton } from './ContinueButton';
 import { FullScreenMessage } from './FullScreenMessage';
 import { NewsDetails } from './NewsDetails';
 
-function rewardsIn(news: News, rewards: Reward[]): Reward[] {
-  if (news.kind !== 'approved' && news.kind !== 'declined') return [];
-  return rewards.filter(({ id }) => news.subjects.some(({ rewardId }) => rewardId === id));
-}
-
-function pictureFor(news: News, [reward]: Reward[], isPlain: boolean): ReactElement | string {
+function pictureFor(news: News, isPlain: boolean): ReactElement | string {
   if (news.kind === 'badge' && news.subjects[0])
     return <BadgeMedal badgeKey={news.subjects[0]} isEarned size={148} />;
-  if (news.kind === 'approved') return reward?.icon || PLAIN_REWARD_PICTURE;
-  if (news.kind === 'declined')
-    return isPlain ? <Icon name="wallet" size={88} tone="accent" /> : '👛';
+  if (news.kind === 'bonus' && !isPlain) return BONUS_PICTURE;
+  if (news.kind === 'approved') return news.subjects[0]?.icon || PLAIN_REWARD_PICTURE;
+  if (isAboutReturn(news)) return isPlain ? <Icon name="wallet" size={88} tone="accent" /> : '👛';
   if (news.kind === 'finished')
     return isPlain ? <Icon name="checkmark-done" size={88} tone="growth" /> : <Bouquet />;
   return isPlain ? <Icon name="star" size={88} tone="starEdge" /> : <SmilingStar size={128} />;
@@ -38,21 +34,22 @@ interface Props extends ChildViewProps {
 export function NewsPage({ child, band, news, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
-  const rewards = rewardsIn(news, useRewards());
   const finishesToday = news.kind === 'finished' && news.subjects.includes(today);
   const sentence = useLine(finishesToday ? 'allDone' : news.kind, band);
   const isPlain = isTeen(band);
-  const isFestive = !isPlain && news.kind !== 'declined';
+  const isFestive = !isPlain && !isAboutReturn(news);
   return (
     <FullScreenMessage
-      picture={pictureFor(news, rewards, isPlain)}
+      picture={pictureFor(news, isPlain)}
       color={isFestive ? undefined : child.color}
       isFestive={isFestive}
-      title={t(`childMode.news.${isPlain ? 'teen' : 'child'}.${news.kind}`)}
+      title={t(`childMode.news.${isPlain ? 'teen' : 'child'}.${news.kind}`, {
+        points: pointsIn(news),
+      })}
       sentence={sentence}
       answers={<ContinueButton onPress={onClose} />}
     >
-      <NewsDetails news={news} rewards={rewards} />
+      <NewsDetails news={news} isPlain={isPlain} />
     </FullScreenMessage>
   );
 }

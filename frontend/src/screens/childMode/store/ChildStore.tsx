@@ -1,4 +1,4 @@
-import { pointsSummaryOf, formatNumber, type Reward } from '@aile-panosu/core';
+import { formatNumber, isOfferedTo, stageOf, type Reward } from '@aile-panosu/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PillButton } from '../../../components/buttons/PillButton';
@@ -6,6 +6,7 @@ import { ListRow } from '../../../components/cards/ListRow';
 import { Panel } from '../../../components/cards/Panel';
 import { RewardPicture } from '../../../components/cards/RewardPicture';
 import { StarPill } from '../../../components/cards/StarPill';
+import { Callout } from '../../../components/feedback/Callout';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { Column, Row } from '../../../components/layout/Stack';
 import { LinearProgress } from '../../../components/progress/LinearProgress';
@@ -13,8 +14,10 @@ import { AppText } from '../../../components/text/AppText';
 import { Icon } from '../../../components/text/Icon';
 import { useRewards } from '../../../hooks/data';
 import { useRewardRequests } from '../../../hooks/useRewardRequests';
+import { sizes } from '../../../theme';
 import { isTeen, type ChildViewProps } from '../childView';
 import { SmilingStar } from '../drawings/StarFlower';
+import { OwnRequests } from './OwnRequests';
 
 interface Props extends ChildViewProps {
   onChoose: (rewardId: string) => void;
@@ -44,72 +47,73 @@ function Savings({ child, band, setAside }: ChildViewProps & { setAside: number 
   );
 }
 
-function Offer({ child, band, reward, onChoose }: Props & { reward: Reward }): ReactElement {
+interface OfferProps extends Props {
+  reward: Reward;
+  isAskedFor: boolean;
+}
+
+function OfferAnswer({ child, band, reward, isAskedFor, onChoose }: OfferProps): ReactElement {
   const { t } = useTranslation();
   const points = reward.cost - child.pointsBalance;
-  const toGo = t('childMode.store.toGo', { points });
-  return (
-    <Panel role="group" aria-label={reward.title}>
-      <ListRow
-        leading={<RewardPicture reward={reward} size={isTeen(band) ? undefined : 84} />}
-        title={reward.title}
-        trailing={<StarPill points={reward.cost} />}
-      />
-      {points > 0 ? (
-        <Column gap="xs">
-          <LinearProgress
-            value={child.pointsBalance}
-            total={reward.cost}
-            label={toGo}
-            color={child.color}
-          />
-          <AppText aria-hidden variant="label" tone="muted">
-            {toGo}
-          </AppText>
-        </Column>
-      ) : (
-        <PillButton
-          size="child"
-          variant={isTeen(band) ? 'soft' : 'filled'}
-          icon={isTeen(band) ? undefined : 'heart'}
-          label={t('childMode.store.want')}
-          about={reward.title}
-          onPress={() => onChoose(reward.id)}
+  if (isAskedFor)
+    return (
+      <Callout icon="hourglass" minHeight={sizes.childTouch} text={t('childMode.store.asked')} />
+    );
+  if (points > 0) {
+    const toGo = t('childMode.store.toGo', { points });
+    return (
+      <Column gap="xs">
+        <LinearProgress
+          value={child.pointsBalance}
+          total={reward.cost}
+          label={toGo}
+          color={child.color}
         />
-      )}
-    </Panel>
+        <AppText aria-hidden variant="label" tone="muted">
+          {toGo}
+        </AppText>
+      </Column>
+    );
+  }
+  return (
+    <PillButton
+      size="child"
+      variant={isTeen(band) ? 'soft' : 'filled'}
+      icon={isTeen(band) ? undefined : 'heart'}
+      label={t('childMode.store.want')}
+      about={reward.title}
+      onPress={() => onChoose(reward.id)}
+    />
   );
 }
 
 export function ChildStore(props: Props): ReactElement {
   const { t } = useTranslation();
-  const rewards = useRewards().filter(({ archived }) => !archived);
-  const waiting = useRewardRequests(props.child.id).filter(
-    ({ redemption }) => redemption.status === 'requested',
-  );
-  const { setAside } = pointsSummaryOf(
-    props.child,
-    waiting.map(({ redemption }) => redemption),
-  );
+  const { child, band } = props;
+  const rewards = useRewards().filter((reward) => isOfferedTo(reward, child.id));
+  const requests = useRewardRequests(child.id);
+  const waiting = requests.filter(({ status }) => status === 'requested');
 
   return (
     <>
-      <Savings {...props} setAside={setAside} />
-      {waiting.length > 0 && (
-        <Panel role="group" aria-label={t('childMode.store.requests')} background="waitingSoft">
-          {waiting.map(({ redemption, reward }) => (
-            <ListRow
-              key={redemption.id}
-              leading={<RewardPicture reward={reward} />}
-              title={reward.title}
-              detail={t('childMode.store.waiting')}
-              trailing={<Icon name="hourglass" size={30} tone="waiting" />}
-            />
-          ))}
-        </Panel>
-      )}
+      <Savings {...props} setAside={waiting.reduce((sum, { cost }) => sum + cost, 0)} />
+      <OwnRequests
+        waiting={waiting}
+        coming={requests.filter((request) => stageOf(request) === 'approved')}
+      />
       {rewards.map((reward) => (
-        <Offer key={reward.id} {...props} reward={reward} />
+        <Panel key={reward.id} role="group" aria-label={reward.title}>
+          <ListRow
+            leading={<RewardPicture reward={reward} size={isTeen(band) ? undefined : 84} />}
+            title={reward.title}
+            trailing={<StarPill points={reward.cost} />}
+          />
+          <OfferAnswer
+            {...props}
+            reward={reward}
+            isAskedFor={waiting.some(({ rewardId }) => rewardId === reward.id)}
+          />
+        </Panel>
       ))}
       {rewards.length === 0 && (
         <EmptyState

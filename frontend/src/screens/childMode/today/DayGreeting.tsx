@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column } from '../../../components/layout/Stack';
 import { AppText } from '../../../components/text/AppText';
-import { useDayEntries, useRestDays, useToday } from '../../../hooks/data';
+import { useRestDays, useToday } from '../../../hooks/data';
 import { sizes, space } from '../../../theme';
 import { isTeen, type ChildViewProps } from '../childView';
 import { useLine } from '../useLine';
+import { useOwnEntries } from '../useOwnEntries';
 import { Garden } from './Garden';
 
 interface Props extends ChildViewProps {
@@ -19,7 +20,8 @@ interface Props extends ChildViewProps {
 export function DayGreeting({ child, band, lastVisit, tappedId }: Props): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
-  const instances = useDayEntries(today, child.id).map(({ instance }) => instance);
+  const own = useOwnEntries(child.id);
+  const instances = [...own.lastEvening, ...own.today].map(({ instance }) => instance);
   const isRest = isRestDay(today, useRestDays(child.id));
   const line = useLine(
     dayMoodOf(instances, { today, lastVisit, isRest, tappedId }),
@@ -27,7 +29,7 @@ export function DayGreeting({ child, band, lastVisit, tappedId }: Props): ReactE
     tappedId,
   );
 
-  if (!isTeen(band)) return <Garden instances={instances} color={child.color} line={line} />;
+  if (!isTeen(band)) return <Garden child={child} instances={instances} line={line} />;
   const day = formatDay(today, 'recent');
   const points = instances.reduce((sum, { pointsAwarded }) => sum + pointsAwarded, 0);
   return (

@@ -1,15 +1,19 @@
-import type { TaskInstance } from '@aile-panosu/core';
+import { treeSizesOf, type Child, type TaskInstance } from '@aile-panosu/core';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../components/text/AppText';
-import { useCurrentSlot } from '../../../hooks/data';
+import { useCurrentSlot, useIsSmallHours } from '../../../hooks/data';
 import { radii, sizes, space, themedStyles } from '../../../theme';
 import { Meadow } from '../drawings/Meadow';
 import { PopIn } from '../drawings/PopIn';
 import { StarFlower } from '../drawings/StarFlower';
+import { Tree } from '../drawings/Tree';
 
 const PLANT_WIDTH = 34;
 const GOLDEN_RATIO = 0.618;
+/** Where each new tree stands, in percent of the bed's width. */
+const TREE_SPOTS = [36, 62, 12, 96, 49, 24, 80, 2, 70];
 
 /** Each task has its own spot, and tasks that follow each other get spots far apart. */
 function scattered(instances: TaskInstance[]): TaskInstance[] {
@@ -20,16 +24,18 @@ function scattered(instances: TaskInstance[]): TaskInstance[] {
 }
 
 interface Props {
+  child: Child;
   instances: TaskInstance[];
-  color: string;
   line: string;
 }
 
-/** A bud for each claim and a star-flower for each done task. An open task leaves only grass. */
-export function Garden({ instances, color, line }: Props): ReactElement {
+/** A bud for each claim and a star-flower for each done task, among trees that outlast the day. */
+export function Garden({ child: { color, doneCount }, instances, line }: Props): ReactElement {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { width } = useWindowDimensions();
-  const isNight = useCurrentSlot() === 'night';
+  const isSmallHours = useIsSmallHours();
+  const isNight = useCurrentSlot() === 'night' || isSmallHours;
 
   const plants = scattered(instances).map(({ id, status }, index) => {
     if (status !== 'claimed' && status !== 'done') return null;
@@ -49,6 +55,12 @@ export function Garden({ instances, color, line }: Props): ReactElement {
     );
   });
 
+  const trees = treeSizesOf(doneCount).map((size, index) => (
+    <View key={index} style={[styles.tree, { left: `${TREE_SPOTS[index] ?? 0}%` }]}>
+      <Tree size={size} />
+    </View>
+  ));
+
   return (
     <View>
       <Meadow width={width} isNight={isNight} />
@@ -61,7 +73,19 @@ export function Garden({ instances, color, line }: Props): ReactElement {
               {line}
             </AppText>
           </View>
-          <View style={styles.bed}>{plants}</View>
+          <View style={styles.bed}>
+            {trees.length > 0 && (
+              <View
+                accessible
+                role="img"
+                aria-label={t('childMode.trees', { tasks: doneCount })}
+                style={StyleSheet.absoluteFill}
+              >
+                {trees}
+              </View>
+            )}
+            {plants}
+          </View>
         </View>
       </View>
     </View>
@@ -102,6 +126,13 @@ const useStyles = themedStyles((palette) => ({
   },
   bed: { height: 82, marginLeft: -space.md, marginRight: space.sm },
   plant: { position: 'absolute', marginLeft: -PLANT_WIDTH / 2, transformOrigin: 'bottom' },
+  tree: {
+    position: 'absolute',
+    bottom: space.md,
+    width: 60,
+    marginLeft: -30,
+    alignItems: 'center',
+  },
   behind: { bottom: space.lg },
   inFront: { bottom: 2, zIndex: 1 },
 }));

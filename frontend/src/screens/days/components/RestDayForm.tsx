@@ -1,4 +1,4 @@
-import { fieldRules, type Day, type DayRange } from '@aile-panosu/core';
+import { fieldRules, type Absence, type Day } from '@aile-panosu/core';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -11,19 +11,14 @@ import { useRoster } from '../../../hooks/data';
 import { useDraftIds } from '../../../hooks/useDraftIds';
 import { useSubmitForm } from '../../../hooks/useSubmitForm';
 import { addRestDays } from '../../../services/restDays';
-import { showToast } from '../../../store/toastStore';
 
 interface Props {
-  day: Day;
+  suggested: Absence;
   onSaved: () => void;
 }
 
-interface RestValues extends DayRange {
-  childIds: string[];
-}
-
 /** Until the parent chooses a last day, it keeps up with the first. */
-function useFollowingEnd(form: UseFormReturn<RestValues>, day: Day): void {
+function useFollowingEnd(form: UseFormReturn<Absence>, day: Day): void {
   const { control, getValues, getFieldState, setValue, trigger } = form;
   const from = useWatch({ control, name: 'from' });
   const suggested = useRef(day);
@@ -36,18 +31,15 @@ function useFollowingEnd(form: UseFormReturn<RestValues>, day: Day): void {
   }, [from, day, getValues, getFieldState, setValue, trigger]);
 }
 
-export function RestDayForm({ day, onSaved }: Props): ReactElement {
+export function RestDayForm({ suggested, onSaved }: Props): ReactElement {
   const { t } = useTranslation();
   const children = useRoster();
   const idFor = useDraftIds();
-  const initial = { childIds: children.map(({ id }) => id), from: day, to: day };
-  const form = useSubmitForm(initial, async ({ childIds, ...days }) => {
-    await Promise.all(childIds.map((childId) => addRestDays(idFor(childId), childId, days)));
-    const names = children.filter(({ id }) => childIds.includes(id)).map(({ name }) => name);
-    showToast(t('rest.added', { names: names.join(', ') }));
+  const form = useSubmitForm(suggested, async (values) => {
+    await addRestDays(values, idFor);
     onSaved();
   });
-  useFollowingEnd(form, day);
+  useFollowingEnd(form, suggested.to);
   const { control, submit } = form;
 
   return (

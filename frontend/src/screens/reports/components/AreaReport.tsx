@@ -1,5 +1,13 @@
-import { areaHighlightsOf, percentOf, formatPercent, type AreaTally } from '@aile-panosu/core';
-import type { ReactElement } from 'react';
+import {
+  areaHighlightsOf,
+  areaTalliesOf,
+  formatPercent,
+  percentOf,
+  taskTalliesOf,
+  type AreaTally,
+  type TaskInstance,
+} from '@aile-panosu/core';
+import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Panel } from '../../../components/cards/Panel';
 import { Column, Row } from '../../../components/layout/Stack';
@@ -7,6 +15,7 @@ import { TextRow } from '../../../components/layout/TextRow';
 import { LinearProgress } from '../../../components/progress/LinearProgress';
 import { AppText } from '../../../components/text/AppText';
 import { Icon } from '../../../components/text/Icon';
+import { useTasksById } from '../../../hooks/data';
 import { formatTally } from '../../../locales/formatStats';
 import { AREA_COLORS } from '../../../theme';
 
@@ -15,27 +24,15 @@ const HIGHLIGHTS = [
   { kind: 'toSupport', icon: 'heart', foreground: 'waiting', background: 'waitingSoft' },
 ] as const;
 
-export function AreaReport({ areas }: { areas: readonly AreaTally[] }): ReactElement {
+interface Props {
+  instances: readonly TaskInstance[];
+}
+
+export function AreaReport({ instances }: Props): ReactElement {
   const { t } = useTranslation();
-  const highlights = areaHighlightsOf(areas);
+  const highlights = areaHighlightsOf(instances);
   return (
     <>
-      <Panel role="group" aria-label={t('reports.areas')}>
-        {areas.map((tally) => (
-          <Column key={tally.area} gap="xs">
-            <AreaLine tally={tally} />
-            {tally.scheduled > 0 && (
-              <LinearProgress
-                value={tally.done}
-                total={tally.scheduled}
-                color={AREA_COLORS[tally.area]}
-                height={12}
-                label={`${t(`area.${tally.area}`)}: ${formatTally(tally)}`}
-              />
-            )}
-          </Column>
-        ))}
-      </Panel>
       {highlights &&
         HIGHLIGHTS.map(({ kind, icon, foreground, background }) => (
           <Panel
@@ -51,14 +48,55 @@ export function AreaReport({ areas }: { areas: readonly AreaTally[] }): ReactEle
                 {t(`reports.${kind}`)}
               </AppText>
             </Row>
-            <AreaLine tally={highlights[kind]} />
-            {kind === 'toSupport' && (
-              <AppText variant="small">{t(`reports.tips.${highlights.toSupport.area}`)}</AppText>
-            )}
+            {highlights[kind].map((tally) => (
+              <Fragment key={tally.area}>
+                <AreaLine tally={tally} />
+                {kind === 'toSupport' && (
+                  <AppText variant="small">{t(`reports.tips.${tally.area}`)}</AppText>
+                )}
+              </Fragment>
+            ))}
           </Panel>
         ))}
+      {highlights && (
+        <AppText variant="small" tone="muted">
+          {t('reports.highlightsBasis')}
+        </AppText>
+      )}
+      <Panel role="group" aria-label={t('reports.areas')} gap="lg">
+        {areaTalliesOf(instances).map((tally) => (
+          <Column key={tally.area} gap="xs">
+            <AreaLine tally={tally} />
+            {tally.scheduled > 0 && (
+              <LinearProgress
+                value={tally.done}
+                total={tally.scheduled}
+                color={AREA_COLORS[tally.area]}
+                height={12}
+                label={`${t(`area.${tally.area}`)}: ${formatTally(tally)}`}
+              />
+            )}
+            <TaskCounts instances={instances.filter(({ area }) => area === tally.area)} />
+          </Column>
+        ))}
+      </Panel>
     </>
   );
+}
+
+function TaskCounts({ instances }: Props): ReactElement[] {
+  const { t } = useTranslation();
+  const tasksById = useTasksById();
+  return taskTalliesOf(instances).map(({ taskId, ...tally }) => (
+    <Row key={taskId} gap="sm">
+      <Column grow>
+        <AppText variant="small">{tasksById.get(taskId)?.title}</AppText>
+      </Column>
+      <AppText variant="small" tone="muted">
+        {t('reports.counts', { ...tally })}
+      </AppText>
+    </Row>
+  ));
 }
 
 function AreaLine({ tally }: { tally: AreaTally }): ReactElement {

@@ -33,7 +33,7 @@ export function SpanReport({ child, span, range }: Props): ReactElement {
   const stats = useRangeStats(child.id, range);
   if (!stats.data) return <QueryFallback read={stats} />;
 
-  const { days, areas, total, points } = stats.data;
+  const { days, counted, total, points } = stats.data;
   const percent = percentOf(total);
   const blankKey = days.every(({ isRest }) => isRest)
     ? 'entry.restDay'
@@ -47,7 +47,7 @@ export function SpanReport({ child, span, range }: Props): ReactElement {
         <ListRow
           leading={<ChildIcon child={child} size={sizes.touch} />}
           title={percent === null ? t(blankKey) : t(tallyKey, { ...total })}
-          detail={points > 0 ? t('points.line.done', { points }) : undefined}
+          detail={points > 0 ? t('reports.earned', { points }) : undefined}
           trailing={percent !== null && <AppText variant="title">{formatPercent(percent)}</AppText>}
         />
         {percent !== null && span === 'week' && <WeekGraph days={days} color={child.color} />}
@@ -70,7 +70,7 @@ export function SpanReport({ child, span, range }: Props): ReactElement {
         )}
         {hasDayTasks && isDayOpen && <AnyDayEntries child={child} day={range.from} />}
       </Panel>
-      {percent !== null && span === 'month' && <AreaReport areas={areas} />}
+      {percent !== null && span === 'month' && <AreaReport instances={counted} />}
     </>
   );
 }

@@ -1,4 +1,10 @@
-import type { Child, Reward } from '@aile-panosu/core';
+import {
+  findWaitingRequest,
+  isOfferedTo,
+  stageOf,
+  type Child,
+  type Reward,
+} from '@aile-panosu/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PillButton } from '../../../components/buttons/PillButton';
@@ -9,10 +15,10 @@ import { RewardPicture } from '../../../components/cards/RewardPicture';
 import { StarPill } from '../../../components/cards/StarPill';
 import { Callout } from '../../../components/feedback/Callout';
 import { Sheet } from '../../../components/feedback/Sheet';
-import { useChildren } from '../../../hooks/data';
+import { useChildren, useRedemptions } from '../../../hooks/data';
 import { useAction } from '../../../hooks/useAction';
-import { useDraftIds } from '../../../hooks/useDraftIds';
-import { requestReward } from '../../../services/rewardRequests';
+import { useShownPrice } from '../../../hooks/useShownPrice';
+import { redeemReward } from '../../../services/rewardRequests';
 import { showToast } from '../../../store/toastStore';
 import { sizes } from '../../../theme';
 
@@ -21,57 +27,61 @@ interface Props {
   onClose: () => void;
 }
 
-/** A parent spends a child's points directly, with no request to wait for. */
+/** A parent spends a child's points directly, or settles the request that the child has made. */
 export function RedeemSheet({ reward, onClose }: Props): ReactElement {
   const { t } = useTranslation();
-  const children = useChildren();
-  const idFor = useDraftIds();
+  const children = useChildren().filter(({ id }) => isOfferedTo(reward, id));
+  const requests = useRedemptions().filter(({ rewardId }) => rewardId === reward.id);
+  const { cost, follow } = useShownPrice(reward.cost);
   const redeem = useAction(async (child: Child) => {
-    await requestReward({
-      id: idFor(child.id),
-      rewardId: reward.id,
-      childId: child.id,
-      approve: true,
-    });
+    await follow(redeemReward({ rewardId: reward.id, childId: child.id, cost }));
     onClose();
     showToast(t('store.redeemed', { name: child.name, title: reward.title }), 'praise');
   });
+
+  function rowOf(child: Child): ReactElement {
+    const waiting = findWaitingRequest(requests, { childId: child.id, rewardId: reward.id });
+    const hasOneComing = requests.some(
+      (row) => row.childId === child.id && stageOf(row) === 'approved',
+    );
+    const toGo = waiting ? 0 : cost - child.pointsBalance;
+    const balance =
+      toGo > 0
+        ? t('common.pointsToGo', { points: toGo })
+        : t('common.points', { points: child.pointsBalance });
+    const details = [
+      waiting ? t('store.alreadyAsked', { points: waiting.cost }) : balance,
+      hasOneComing && t('store.alreadyApproved'),
+    ];
+    return (
+      <ListRow
+        key={child.id}
+        leading={<ChildIcon child={child} size={sizes.touch} />}
+        title={child.name}
+        detail={details.filter(Boolean).join(' · ')}
+        trailing={
+          toGo <= 0 && (
+            <PillButton
+              size="compact"
+              label={t('store.redeem')}
+              about={child.name}
+              isBusy={redeem.isBusy}
+              onPress={() => redeem.run(child)}
+            />
+          )
+        }
+      />
+    );
+  }
 
   return (
     <Sheet title={t('store.redeemFor')} onClose={onClose}>
       <ListRow
         leading={<RewardPicture reward={reward} />}
         title={reward.title}
-        trailing={<StarPill points={reward.cost} />}
+        trailing={<StarPill points={cost} />}
       />
-      <Panel>
-        {children.map((child) => {
-          const toGo = reward.cost - child.pointsBalance;
-          return (
-            <ListRow
-              key={child.id}
-              leading={<ChildIcon child={child} size={sizes.touch} />}
-              title={child.name}
-              detail={
-                toGo > 0
-                  ? t('common.pointsToGo', { points: toGo })
-                  : t('common.points', { points: child.pointsBalance })
-              }
-              trailing={
-                toGo <= 0 && (
-                  <PillButton
-                    size="compact"
-                    label={t('store.redeem')}
-                    about={child.name}
-                    isBusy={redeem.isBusy}
-                    onPress={() => redeem.run(child)}
-                  />
-                )
-              }
-            />
-          );
-        })}
-      </Panel>
+      <Panel>{children.map(rowOf)}</Panel>
       <Callout tone="problem" text={redeem.failure} />
     </Sheet>
   );

@@ -1,4 +1,4 @@
-import type { Reward } from '@aile-panosu/core';
+import { isOfferedTo, type Reward } from '@aile-panosu/core';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,7 +23,7 @@ const WELL_STOCKED = 3;
 export function RewardShelves(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const hasChildren = useRoster().length > 0;
+  const children = useRoster();
   const rewards = useRewards();
   const [wantsArchive, setWantsArchive] = useState(false);
   const [redeemedId, setRedeemedId] = useState<string | null>(null);
@@ -37,15 +37,20 @@ export function RewardShelves(): ReactElement {
     { value: true, label: t('store.archived') },
   ];
 
-  const redeemButtonOf = ({ id, title }: Reward): ReactNode =>
-    hasChildren &&
-    !isArchive && (
+  function detailOf({ cost, childIds }: Reward): string {
+    const names = children.filter(({ id }) => childIds?.includes(id)).map(({ name }) => name);
+    const points = t('common.points', { points: cost });
+    return childIds ? `${points} · ${names.join(', ') || t('store.forNobody')}` : points;
+  }
+
+  const redeemButtonOf = (reward: Reward): ReactNode =>
+    children.some(({ id }) => isOfferedTo(reward, id)) && (
       <PillButton
         size="compact"
         variant="soft"
         label={t('store.redeem')}
-        about={title}
-        onPress={() => setRedeemedId(id)}
+        about={reward.title}
+        onPress={() => setRedeemedId(reward.id)}
       />
     );
 
@@ -70,7 +75,7 @@ export function RewardShelves(): ReactElement {
               <ListRow
                 leading={<RewardPicture reward={reward} />}
                 title={reward.title}
-                detail={t('common.points', { points: reward.cost })}
+                detail={detailOf(reward)}
                 trailing={<Icon name="create-outline" size={20} tone="muted" />}
                 onPress={() => navigation.navigate('RewardEditor', { rewardId: reward.id })}
               />

@@ -30,7 +30,7 @@ export function PointsField({ form: { control, setValue }, task }: Props): React
       control={control}
       name="points"
       label={t('taskEditor.points')}
-      hint={task && points !== (todays ?? task).points ? holdsFrom : undefined}
+      hint={task && !task.onceFrom && points !== (todays ?? task).points ? holdsFrom : undefined}
       rule={(typed) => fieldRules.points(parseWholeNumber(typed))}
       inputMode="numeric"
       selectTextOnFocus

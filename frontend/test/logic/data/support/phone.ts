@@ -13,6 +13,8 @@ const APP_MODULES = [
   'services/family',
   'services/rewardRequests',
   'services/marks',
+  'services/restDays',
+  'services/taskPauses',
   'services/serverChoice',
   'services/reminders/settings',
   'api/children',
@@ -29,6 +31,7 @@ const APP_MODULES = [
   'store/toastStore',
   'store/queueStore',
   'store/reminderStore',
+  'store/unpaidTickStore',
   'store/viewStore',
   'hooks/data/index',
 ];

@@ -1,0 +1,44 @@
+import type { Day, Instant } from '../model/entities';
+import { instantAt, shiftDay } from '../rules/days';
+import { isRestDay } from '../rules/tallies';
+import type { TaskEntry } from './entries';
+import type { FamilyView } from './familyView';
+
+interface Today {
+  today: Day;
+  utcOffsetMinutes: number;
+}
+
+export function startOfToday({ today, utcOffsetMinutes }: Today): Instant {
+  return instantAt({ day: today, time: '00:00' }, utcOffsetMinutes);
+}
+
+/** One that has been ticked since stays too, so that it can be undone and no row moves. */
+function unfinishedAt(midnight: Instant): (entry: TaskEntry) => boolean {
+  return ({ instance }) => (instance.doneAt ?? midnight) >= midnight;
+}
+
+/** Today's own tasks, and the one-offs that earlier days have left for it. */
+export function todayEntriesOf({ entriesByDay }: FamilyView, clock: Today): TaskEntry[] {
+  const oneOffs = Object.entries(entriesByDay).flatMap(([day, entries]) =>
+    day < clock.today ? entries.filter(({ instance }) => instance.once) : [],
+  );
+  return [
+    ...(entriesByDay[clock.today] ?? []),
+    ...oneOffs.filter(unfinishedAt(startOfToday(clock))),
+  ];
+}
+
+/** What yesterday's evening left unfinished, for a family that is still up. */
+export function lastEveningEntriesOf(view: FamilyView, clock: Today): TaskEntry[] {
+  const yesterday = shiftDay(clock.today, -1);
+  const wasResting = (childId: string): boolean =>
+    isRestDay(
+      yesterday,
+      view.restDays.filter((rest) => rest.childId === childId),
+    );
+  return (view.entriesByDay[yesterday] ?? [])
+    .filter(({ task }) => task.slot === 'evening' || task.slot === 'night')
+    .filter(({ instance }) => !instance.once && !instance.skipped && !wasResting(instance.childId))
+    .filter(unfinishedAt(startOfToday(clock)));
+}
