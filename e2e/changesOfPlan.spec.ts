@@ -67,7 +67,7 @@ test("a holiday pauses every child's school tasks at once, and they come back by
   await expect(text(phone, 'Bugünü ya da daha sonraki bir günü seçin.')).toBeVisible();
   await field(phone, 'Aranın son günü').fill('24.1.2027');
   await button(phone, 'Kaydet').click();
-  await button(phone, /^Ödevini yap.*24 Ocak dâhil ara/).click();
+  await button(phone, /^Ödevini yap.*son günü: 24 Ocak/).click();
   await phone.getByRole('switch', { name: /^Etkin/ }).click();
   await button(phone, 'Kaydet').click();
   await expect(heading(phone, 'Tüm görevler')).toBeVisible();
@@ -140,6 +140,9 @@ test("until 04:00 the Board and child mode lead with last evening's tasks", asyn
   const phone = await world.phoneOf(parent);
   const evening = group(phone, 'Dün akşamdan kalanlar');
   await expect(evening.getByRole('checkbox')).toHaveCount(2);
+  await button(evening, 'O gün gerek yoktu: Elif').click();
+  await button(phone, /^Ödevini yap/).click();
+  await button(evening, 'Geri getir: Ödevini yap').click();
   await taskRow(evening, 'Ödevini yap').click();
   await expect(taskRow(evening, 'Ödevini yap')).toBeChecked();
   await expectAccessible(phone);
@@ -148,7 +151,7 @@ test("until 04:00 the Board and child mode lead with last evening's tasks", asyn
   await hear(phone, 'Puanların geldi!', 'Yeni rozet!');
   await expect(phone.getByRole('heading', { level: 2 }).first()).toHaveText('Yatmadan önce');
   await expect(text(phone, 'Şimdi').filter({ hasText: /^Şimdi$/ })).toHaveCount(1);
-  await openTask(phone, 'Dişlerini fırçala').first().click();
+  await openTask(phone, 'Dişlerini fırçala').click();
   const claims = async () =>
     (await syncAll(parent)).instances.filter(({ status }) => status === 'claimed');
   await expect.poll(claims).toMatchObject([{ date: FIRST_DAY }]);
@@ -171,6 +174,9 @@ test('a tick for a task that was paused meanwhile is named, and paid as an Aferi
   await phone.goOnline();
   await expect(text(phone, 'Elif · Dişlerini fırçala')).toBeVisible();
   await expectAccessible(phone);
+  await parent.put(`/tasks/${tasks[0].id}`, tasks[0]);
+  await expect(button(phone, /^Yapıldı olarak işaretle: Elif/)).toBeVisible();
+  await parent.put(`/tasks/${tasks[0].id}`, { ...tasks[0], active: false });
   await button(phone, 'Aferin olarak ver: Elif, Dişlerini fırçala').click();
   await expect.poll(async () => (await syncAll(parent)).children[0].pointsBalance).toBe(10);
   await expect(button(phone, /^Aferin olarak ver/)).toBeHidden();

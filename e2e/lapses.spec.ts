@@ -137,7 +137,8 @@ test.describe('after three days away, one card', () => {
 
   test('stays until it is answered, whatever is ticked meanwhile', async ({ world }) => {
     const { phone, streak } = await comeBackOn(world, '2027-01-17');
-    await expect(text(phone, WELCOME_BACK)).toBeVisible();
+    await button(phone, 'O günleri işaretle').click();
+    await button(phone, 'Geri').click();
     await taskRow(phone, 'Dişlerini fırçala').click();
     await expect.poll(streak).toBe(1);
     await world.travelTo('2027-01-18', '07:30');

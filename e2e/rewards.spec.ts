@@ -77,7 +77,7 @@ test('an approved reward waits until it is given, and its points can go back, al
   const phone = await world.phoneOf(parent);
   await tab(phone, 'Ödüller').click();
   await button(phone, 'Kullan: Piknik').click();
-  await expect(text(phone, 'İsteği bekliyor, 20 puan ayrıldı')).toBeVisible();
+  await expect(text(phone, 'İsteği bekliyor; 20 puanla onaylanır')).toBeVisible();
   await button(phone, 'Kullan: Elif').click();
   await button(phone, 'Onayla: Elif, Sinema').click();
   await button(phone, 'Verildi: Elif, Sinema').click();

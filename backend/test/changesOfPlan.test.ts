@@ -108,6 +108,8 @@ describe('a day that was complete stays so', () => {
       setClock(SUN, time);
       await home.add('tasks');
     }
+    setClock(SUN, '21:35');
+    await sendMark(home.partner, task.id, SUN);
     await home.mark(task, SUN, 'done', istanbul(SUN, '19:00'));
     await expectSeven();
   });
@@ -181,8 +183,9 @@ describe('a one-off', () => {
       setClock(WED);
       await home.edit('tasks', once, { onceFrom: WED });
       expect(await instancesOf(once)).toMatchObject([{ date: WED }]);
+      setClock(WED, '19:00');
       await home.mark(once, first);
-      await expectRefusal(home.mark(once, second), 'not_scheduled');
+      await home.mark(once, second);
       await home.edit('tasks', once, { onceFrom: THU });
       setClock(FRI);
       expect([await home.balance(), await instancesOf(once)]).toMatchObject([
@@ -191,6 +194,22 @@ describe('a one-off', () => {
       ]);
     },
   );
+
+  test('that is claimed stays one task when its date is moved', async () => {
+    const once = await addOnce(MON);
+    await home.mark(once, MON, 'claimed');
+    setClock(TUE);
+    await home.edit('tasks', once, { onceFrom: WED });
+    setClock(WED);
+    expect(await instancesOf(once)).toMatchObject([{ date: MON, status: 'claimed' }]);
+    await home.mark(once, MON, 'returned');
+    expect(await instancesOf(once)).toMatchObject([{ date: WED, status: 'pending' }]);
+  });
+
+  test('makes no day complete by itself', async () => {
+    await home.mark(await addOnce('2027-01-01'), '2027-01-01');
+    expect([await home.balance(), await streak()]).toEqual([25, 0]);
+  });
 
   test('takes new points while it is open, and can become a repeating task and back', async () => {
     const once = await addOnce(MON);
@@ -238,6 +257,13 @@ describe('an absence', () => {
       expect([await streak(), await absence()]).toEqual([5, null]);
     },
   );
+
+  test('of one child is no offer on the Board, and is found from any of its days', async () => {
+    const sibling = await home.add('tasks', { childId: (await home.add('children')).id });
+    await home.tickOn(sibling, daysIn({ from: LEFT, to: shiftDay(LEFT, 5) }));
+    const atCamp = { from: LEFT, to: shiftDay(LEFT, 4), childIds: [home.child.id] };
+    expect([await absence(), await absence(`?day=${atCamp.to}`)]).toEqual([null, atCamp]);
+  });
 
   test("stays on offer while life goes on, until either parent's answer", async () => {
     for (const day of daysIn({ from: shiftDay(LEFT, 4), to: shiftDay(LEFT, 10) }))

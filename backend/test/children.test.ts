@@ -53,7 +53,8 @@ describe('saving a child', () => {
 });
 
 describe('a deleted child', () => {
-  const STILL_OPEN = /families|parents|rewards|restore|DELETE \/children/;
+  // The sample's undo of an Aferin was tapped before the deletion.
+  const STILL_OPEN = /families|parents|rewards|restore|DELETE \/(children|bonuses)/;
 
   test('is out of reach of every call but restoring and erasing', async () => {
     await remove();

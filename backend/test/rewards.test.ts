@@ -148,6 +148,20 @@ describe('promise 9: points for a reward that did not come', () => {
     expect(await home.balance()).toBe(50);
   });
 
+  test.each([
+    [10, 10],
+    [40, 15],
+  ])('"Kullan" at a price of %i settles a waiting request for %i, once', async (cost, paid) => {
+    const asked = await home.request(15);
+    await home.edit('rewards', (await home.list('rewards'))[0], { cost });
+    const order = { ...asked, id: randomUUID(), approve: true };
+    for (const parent of [home.partner, home.partner]) await parent.post('/redemptions', order);
+    expect(await home.list('redemptions')).toMatchObject([
+      { id: asked.id, status: 'approved', cost: paid },
+    ]);
+    expect(await home.balance()).toBe(50 - paid);
+  });
+
   test('a request keeps its title and picture, and never pays more than was shown', async () => {
     await expectRefusal(home.request(20, { cost: 15 }), 'price_changed', { cost: '20' });
     const request = await home.request(10, { cost: 15 });

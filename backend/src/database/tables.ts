@@ -7,6 +7,7 @@ import type {
   Instant,
   Note,
   Parent,
+  Redemption,
   RemovedRow,
   RowKind,
   RowTypes,
@@ -74,6 +75,8 @@ export interface ExtendedRecords {
   parents: ParentRecord;
   children: ChildRecord;
   instances: InstanceRecord;
+  /** `settledWith` is the id of the parent's "Kullan" that approved it. */
+  redemptions: Redemption & SyncColumns & { settledWith?: string | null };
   notes: NoteRecord;
   goalSteps: GoalStep & SyncColumns & { childId: string };
 }

@@ -58,7 +58,7 @@ export const CALLS_ON_ROWS = {
   'POST /redemptions/:id/refund': ({ approved }) => [`/redemptions/${approved.id}/refund`],
   'PUT /bonuses/:id': ({ bonus }) =>
     put('bonuses', { ...bonus, id: randomUUID(), at: new Date().toISOString() }),
-  'DELETE /bonuses/:id': ({ bonus }) => [`/bonuses/${bonus.id}`, { at: new Date().toISOString() }],
+  'DELETE /bonuses/:id': ({ bonus }) => [`/bonuses/${bonus.id}`, { at: bonus.at }],
   'GET /children/:id/points': ({ child }) => [`/children/${child.id}/points`],
   'PUT /rest-days/:id': ({ rest }) => put('rest-days', rest),
   'DELETE /rest-days/:id': ({ rest }) => remove('rest-days', rest),

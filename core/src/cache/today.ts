@@ -1,6 +1,7 @@
 import type { Day, Instant } from '../model/entities';
 import { instantAt, shiftDay } from '../rules/days';
 import { isRestDay } from '../rules/tallies';
+import { tapsOf } from '../rules/taps';
 import type { TaskEntry } from './entries';
 import type { FamilyView } from './familyView';
 
@@ -13,9 +14,10 @@ export function startOfToday({ today, utcOffsetMinutes }: Today): Instant {
   return instantAt({ day: today, time: '00:00' }, utcOffsetMinutes);
 }
 
-/** One that has been ticked since stays too, so that it can be undone and no row moves. */
+/** One that has been ticked or set aside since stays too, so that it can be undone and no row moves. */
 function unfinishedAt(midnight: Instant): (entry: TaskEntry) => boolean {
-  return ({ instance }) => (instance.doneAt ?? midnight) >= midnight;
+  return ({ instance }) =>
+    (instance.doneAt ?? tapsOf(instance).skips[0]?.at ?? midnight) >= midnight;
 }
 
 /** Today's own tasks, and the one-offs that earlier days have left for it. */
@@ -39,6 +41,6 @@ export function lastEveningEntriesOf(view: FamilyView, clock: Today): TaskEntry[
     );
   return (view.entriesByDay[yesterday] ?? [])
     .filter(({ task }) => task.slot === 'evening' || task.slot === 'night')
-    .filter(({ instance }) => !instance.once && !instance.skipped && !wasResting(instance.childId))
+    .filter(({ instance }) => !instance.once && !wasResting(instance.childId))
     .filter(unfinishedAt(startOfToday(clock)));
 }

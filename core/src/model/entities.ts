@@ -130,6 +130,8 @@ export interface Tap {
   id: string;
   by: string | null;
   at: Instant;
+  /** When it reached the server, for a tick that found the task done. */
+  arrivedAt?: Instant;
 }
 
 export interface Taps {

@@ -144,7 +144,7 @@ export type BonusDraft = Draft<Bonus, 'childId' | 'points' | 'at', 'reason'>;
 export type RedemptionDraft = Draft<Redemption, 'id' | 'rewardId' | 'childId', 'cost'> & {
   approve?: boolean;
 };
-export type RestDayDraft = Omit<RestDay, 'id'>;
+export type RestDayDraft = Omit<RestDay, 'id'> & { excuseToday?: boolean };
 export type NoteDraft = Omit<Note, 'id' | 'authorIds'>;
 export type GoalDraft = Omit<Goal, 'id' | 'status'>;
 export type GoalStepDraft = Omit<GoalStep, 'id'>;

@@ -56,11 +56,14 @@ function quietStretchesOf(days: readonly FamilyDay[]): number[][] {
   return stretches;
 }
 
-/** The half-ticked days of leaving: one, or two where that reaches back to a child's full day. */
-function countLeavingDays(before: readonly FamilyDay[]): number {
-  const [last, second, third] = [...before].reverse().map(({ childIds }) => childIds);
-  if (!last?.length) return 0;
-  return third && second?.some((childId) => !third.includes(childId)) ? 2 : 1;
+/**
+ * How many half-ticked days of travel lie beside an absence, given the days nearest first: one, or
+ * two where they reach a child's full day or the last day known.
+ */
+function countTravelDays(beside: readonly FamilyDay[]): number {
+  const [nearest, second, third = []] = beside.map(({ childIds }) => childIds);
+  if (!nearest?.length) return 0;
+  return second?.some((childId) => !third.includes(childId)) ? 2 : 1;
 }
 
 /** Each time that nobody ticked for two days in a row, from the day of leaving to that of coming home. */
@@ -69,9 +72,9 @@ export function absencesOf(days: readonly FamilyDay[]): Absence[] {
     .filter((stretch) => stretch.some((index) => stretch.includes(index + 1)))
     .map((stretch) => {
       const [first, last] = [Math.min(...stretch), Math.max(...stretch)];
-      const away = days
-        .slice(first - countLeavingDays(days.slice(0, first)), last + 2)
-        .filter(({ childIds }) => childIds.length > 0);
+      const start = first - countTravelDays(days.slice(0, first).reverse());
+      const end = last + 1 + countTravelDays(days.slice(last + 1));
+      const away = days.slice(start, end).filter(({ childIds }) => childIds.length > 0);
       const childIds = [...new Set(away.flatMap((day) => day.childIds))].sort();
       return { from: away[0]?.date ?? '', to: away.at(-1)?.date ?? '', childIds };
     });

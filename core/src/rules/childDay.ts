@@ -1,7 +1,7 @@
 import { SLOTS, type Day, type Slot, type TaskInstance } from '../model/entities';
 import { daysBetween } from './days';
 import { isToDo } from './schedule';
-import { isAllDone, tallyOf } from './tallies';
+import { isAllDone, requiredTallyOf, tallyOf } from './tallies';
 
 const WELCOME_BACK_AFTER_DAYS = 3;
 
@@ -17,9 +17,9 @@ interface ChildVisit {
 
 /** What there is to say to a child about today. Nothing here speaks of what is left to do. */
 export function dayMoodOf(instances: readonly TaskInstance[], visit: ChildVisit): DayMood {
-  const tally = tallyOf(instances);
+  const isComplete = [requiredTallyOf(instances), tallyOf(instances)].some(isAllDone);
   const claims = instances.filter(({ status }) => status === 'claimed');
-  if (claims.length === 0 && isAllDone(tally)) return 'allDone';
+  if (claims.length === 0 && isComplete) return 'allDone';
   if (claims.length > 0 && !instances.some(isToDo)) return 'allClaimed';
   if (claims.some(({ id }) => id === visit.tappedId)) return 'claimed';
   if (visit.isRest) return 'rest';

@@ -2,7 +2,7 @@ import type { Day, Instant, Tap, TaskInstance } from '../model/entities';
 import type { Mark, MarkStatus } from '../model/wire';
 import { SMALL_HOURS } from './days';
 import { isOpen, openStatusOf } from './schedule';
-import { addTap, latestOf, removeTaps, tapIdOf, tapsOf, withTaps } from './taps';
+import { addTap, latestOf, ownTapIds, removeTaps, tapIdOf, tapsOf, withTaps } from './taps';
 
 const HOUR_MS = 3_600_000;
 
@@ -18,6 +18,7 @@ export interface MarkContext {
 interface TimedMark extends Pick<Mark, 'status' | 'at' | 'undoes'> {
   /** What the phone gave as `at`, where the server has corrected that. */
   sentAt?: Instant;
+  arrivedAt?: Instant;
 }
 
 export type UndoRefusal = 'undo_closed' | 'points_spent';
@@ -44,9 +45,11 @@ export function undoRefusalOf(
 }
 
 const complete: MarkRule = (instance, mark, context) => {
-  const taps = addTap(tapsOf(instance), 'ticks', tapOf(mark, context));
+  const isDone = instance.status === 'done';
+  const tap = { ...tapOf(mark, context), ...(isDone && { arrivedAt: mark.arrivedAt }) };
+  const taps = addTap(tapsOf(instance), 'ticks', tap);
   const [tick] = taps.ticks;
-  if (!tick || instance.status === 'done') return { instance: { ...instance, taps } };
+  if (!tick || isDone) return { instance: { ...instance, taps } };
   const paid = { pointsAwarded: instance.points, doneBy: tick.by, doneAt: tick.at };
   return { instance: { ...instance, ...paid, status: 'done', taps } };
 };
@@ -58,9 +61,10 @@ const setAside: MarkRule = (instance, mark, context) => {
   return { instance: { ...instance, taps } };
 };
 
-const undo: MarkRule = (instance, { at, undoes }, context) => {
+const undo: MarkRule = (instance, mark, context) => {
   const { date, doneAt, pointsAwarded: points, claimedAt, returnedAt } = instance;
   const before = tapsOf(instance);
+  const { at, undoes = ownTapIds(before, tapOf(mark, context)) } = mark;
   const taps = removeTaps(before, at, undoes);
   const [tick] = taps.ticks;
   const isPaidStill = tick !== undefined && tick === before.ticks[0];

@@ -3,7 +3,7 @@ import type { FamilyView } from '../cache/familyView';
 import type { BadgeKey, Bonus, Day, Instant, Redemption } from '../model/entities';
 import { firstCachedDay, wallClockAt } from './days';
 import { stageOf, type RequestStage } from './requests';
-import { isAllDone, requiredTallyOf } from './tallies';
+import { isAllDone, isRequired, requiredTallyOf } from './tallies';
 import { latestOf } from './taps';
 
 /** What one phone has told one child. */
@@ -40,8 +40,10 @@ interface NewsEvent<Subject> {
 const keyOf = (id: string): string => id.slice(-12);
 
 function finishedDay(day: Day, entries: TaskEntry[]): NewsEvent<Day> {
-  const instances = entries.map(({ instance }) => instance).filter(({ once }) => !once);
-  const ticks = isAllDone(requiredTallyOf(instances)) ? instances.map(({ doneAt }) => doneAt) : [];
+  const instances = entries.map(({ instance }) => instance);
+  const ticks = isAllDone(requiredTallyOf(instances))
+    ? instances.filter(isRequired).map(({ doneAt }) => doneAt)
+    : [];
   return { key: day, at: latestOf(...ticks), subject: day };
 }
 
@@ -113,9 +115,6 @@ export function nextNews(
   const finishes = days
     .filter(({ day }) => day >= firstWholeDay)
     .map(({ day, entries }) => finishedDay(day, entries));
-  const awards = view.badges
-    .filter(isOwn)
-    .map(({ badgeKey, awardedAt }) => ({ key: badgeKey, at: awardedAt, subject: badgeKey }));
   const requests = view.redemptions.filter(isOwn);
   const inStage = (...stages: RequestStage[]): Redemption[] =>
     requests.filter((row) => stages.includes(stageOf(row)));
@@ -133,6 +132,11 @@ export function nextNews(
     at: row.returnedAt,
     subject: row,
   }));
+  // A reward that was a slip has earned a badge all the same, but "you got your first reward" must wait.
+  const hasHadNoReward = refunds.length > 0 && approvals.length === 0;
+  const awards = view.badges
+    .filter((award) => isOwn(award) && !(award.badgeKey === 'first_reward' && hasHadNoReward))
+    .map(({ badgeKey, awardedAt }) => ({ key: badgeKey, at: awardedAt, subject: badgeKey }));
   const bonuses = view.bonuses
     .filter(isOwn)
     .map((row) => ({ key: keyOf(row.id), at: row.at, subject: row }));

@@ -24,14 +24,3 @@ export function withPointsReturned<Request extends Redemption>(
 export function isOfferedTo({ archived, childIds }: Reward, childId: string): boolean {
   return !archived && (childIds?.includes(childId) ?? true);
 }
-
-/** A child's oldest request for this reward that no parent has answered. */
-export function findWaitingRequest(
-  newestFirst: readonly Redemption[],
-  { childId, rewardId }: Pick<Redemption, 'childId' | 'rewardId'>,
-): Redemption | undefined {
-  return newestFirst
-    .filter((row) => row.status === 'requested')
-    .filter((row) => row.childId === childId && row.rewardId === rewardId)
-    .at(-1);
-}

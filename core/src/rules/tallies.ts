@@ -10,14 +10,14 @@ export interface Tally {
 
 export const EMPTY_TALLY: Tally = { scheduled: 0, done: 0, forgiven: 0 };
 
-/** Whether a day is complete only with it. A task that is done always counts. */
+/** Whether it has a part in completing its day. A one-off belongs to no day. */
 export function isRequired({ status, skipped, once, extra }: TaskInstance): boolean {
-  return status === 'done' || !(skipped || once || extra);
+  return !once && (status === 'done' || !(skipped || extra));
 }
 
 /** An extra task shows in the figures for as long as the child can still do it. */
-function isCounted(instance: TaskInstance): boolean {
-  return isRequired(instance.status === 'missed' ? instance : { ...instance, extra: false });
+function isCounted({ status, skipped, once, extra }: TaskInstance): boolean {
+  return status === 'done' || !(skipped || once || (extra && status === 'missed'));
 }
 
 export function tallyOf(instances: readonly TaskInstance[]): Tally {

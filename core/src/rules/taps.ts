@@ -50,6 +50,21 @@ export function removeTaps(taps: Taps, at: Instant, ids?: string[]): Taps {
   };
 }
 
+/**
+ * What an undo without names can only mean: the parent's own set-aside, or own ticks that were
+ * still on their way. Undefined where it means every earlier tap.
+ */
+export function ownTapIds({ ticks, skips, takenBack }: Taps, undo: Tap): string[] | undefined {
+  // Noted with the taps, so that it means no more when it is sent again.
+  const undoId = `${undo.id}_undo`;
+  if (takenBack.includes(undoId)) return [];
+  const isOwn = ({ by, at }: Tap): boolean => by === undo.by && at < undo.at;
+  const ownTicks = ticks.filter(({ by }) => by === undo.by);
+  const wereOnTheirWay = ownTicks.every((tick) => isOwn(tick) && undo.at < (tick.arrivedAt ?? ''));
+  const meant = ownTicks.length === 0 && skips.some(isOwn) ? skips : ownTicks;
+  return meant.length > 0 && wereOnTheirWay ? [...meant.map(({ id }) => id), undoId] : undefined;
+}
+
 /** What an undo names: the taps that the parent can see. Any other is not theirs to take back. */
 export function shownTapIds(instance: TaskInstance, isSetAside: boolean): string[] {
   return tapsOf(instance)[isSetAside ? 'skips' : 'ticks'].map(({ id }) => id);

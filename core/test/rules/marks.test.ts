@@ -175,6 +175,22 @@ describe('an undo that names its taps', () => {
   });
 });
 
+describe('an undo without names, sent once or twice', () => {
+  const theirs = byPartner(done('19:00'));
+  const tickArriving = (time) => ({ ...done('19:01'), arrivedAt: done(time).at });
+  const balanceAfter = (...marks) => deliver([...marks, undo('19:02'), undo('19:02')]).balance;
+
+  test("means only the parent's own tick while that was still on its way", () => {
+    expect(balanceAfter(theirs, tickArriving('21:00'))).toBe(10);
+    expect(balanceAfter(theirs, tickArriving('19:01'))).toBe(0);
+  });
+
+  test("means only the parent's set-aside, whenever the other's tick arrives", () => {
+    expect(balanceAfter(theirs, skip('19:01'))).toBe(10);
+    expect(deliver([skip('19:01'), undo('19:02'), theirs]).balance).toBe(10);
+  });
+});
+
 describe('a set-aside', () => {
   test('keeps the status, and is taken back by an undo', () => {
     expect(deliver([skip('18:00')])).toMatchObject({ status: 'pending', skipped: true });
@@ -290,7 +306,10 @@ describe('marks in any order of arrival', () => {
         return fc.tuple(fc.constant(taps), fc.shuffledSubarray(sent, { minLength: sent.length }));
       });
   }
-  const inOneDay = tapsAndArrivals(MARK_STATUSES, 1);
+  const inOneDay = tapsAndArrivals(
+    MARK_STATUSES.filter((status) => status !== 'skipped'),
+    1,
+  );
   const overTwoDays = tapsAndArrivals(MARK_STATUSES, 6);
 
   test("the later of the parents' taps wins", () => {

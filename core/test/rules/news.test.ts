@@ -89,6 +89,14 @@ describe('news for a child', () => {
     expect(visit(told, TUESDAY, { redemptions }).heard).toEqual(['refunded 1']);
   });
 
+  test('a first reward that was a slip is not celebrated', () => {
+    const redemptions = [
+      withPointsReturned(request('a', 'approved', MONDAY), 'refunded', noonOf(MONDAY)),
+    ];
+    const badges = [{ childId: 'ada', badgeKey: 'first_reward', awardedAt: noonOf(MONDAY) }];
+    expect(visit(sinceMonday, MONDAY, { redemptions, badges }).heard).toEqual(['refunded 1']);
+  });
+
   test("an Aferin is told once, and a sibling's never", () => {
     const bonuses = ['ada', 'can'].map((childId) => ({ id: childId, childId, at: noonOf(MONDAY) }));
     const { heard, told } = visit(sinceMonday, MONDAY, { bonuses });

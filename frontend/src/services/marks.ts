@@ -10,7 +10,6 @@ import {
   type QueuedMark,
   type TaskInstance,
 } from '@aile-panosu/core';
-import { translate } from '../locales/i18n';
 import { praiseFor } from '../locales/praise';
 import { useAccountStore } from '../store/accountStore';
 import { useQueueStore } from '../store/queueStore';
@@ -18,6 +17,7 @@ import { showToast } from '../store/toastStore';
 import { useViewStore } from '../store/viewStore';
 import { serverNow } from './clock';
 import { enqueue } from './sync/queue';
+import { refusalMessageOf } from './sync/refusals';
 
 /** Later than every tap that the phone knows of, so that what a parent does last also wins. */
 function tapTimeAfter(known: Instant[], midnight: Instant): Instant {
@@ -39,7 +39,7 @@ function tap(
   const mark = markOf({ parentId: parent.userId, at: tapTimeAfter(known, nextMidnight(preview)) });
   const outcome = previewMark(preview, mark);
   if ('refusal' in outcome) {
-    showToast(translate(`failure.${outcome.refusal}`));
+    showToast(refusalMessageOf(mark, outcome.refusal));
     return false;
   }
   enqueue(mark);

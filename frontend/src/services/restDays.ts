@@ -1,5 +1,6 @@
 import {
   mergeRestDays,
+  shiftDay,
   type Absence,
   type Day,
   type DayRange,
@@ -9,6 +10,7 @@ import { getAbsence, getStreaks, removeRestDay, saveRestDay } from '../api/child
 import { asEdit } from '../api/edit';
 import { ignoreRequestError } from '../api/requestError';
 import { translate } from '../locales/i18n';
+import { useClockStore } from '../store/clockStore';
 import { askToConfirm } from '../store/confirmationStore';
 import { showToast } from '../store/toastStore';
 import { readFamilyView } from '../store/viewStore';
@@ -20,7 +22,10 @@ async function addForChild(newId: string, childId: string, added: DayRange): Pro
   const { days, replacedIds } = mergeRestDays(added, stored);
   const [id = newId, ...spareIds] = replacedIds;
   const widened = stored.find((rest) => rest.id === id);
-  await saveRestDay(id, asEdit({ childId, ...days }, widened));
+  // Whoever says today that they were away until yesterday may have spent a part of it coming home.
+  const excuseToday =
+    added.from < added.to && added.to === shiftDay(useClockStore.getState().today, -1);
+  await saveRestDay(id, { ...asEdit({ childId, ...days }, widened), excuseToday });
   await Promise.all(spareIds.map(removeRestDay));
 }
 

@@ -1,10 +1,4 @@
-import {
-  findWaitingRequest,
-  isUnderWay,
-  stageOf,
-  type Redemption,
-  type RedemptionDraft,
-} from '@aile-panosu/core';
+import { stageOf, type RedemptionDraft } from '@aile-panosu/core';
 import { hasErrorCode } from '../api/requestError';
 import { postDecision, postGiven, postRedemption, postRefund, type Decision } from '../api/rewards';
 import { translate } from '../locales/i18n';
@@ -14,11 +8,11 @@ import { readFamilyView } from '../store/viewStore';
 import { newId } from './ids';
 import { sendQueue } from './sync/queue';
 
-/** By child and reward, the id of each "Kullan" that has had no answer. It outlasts the sheet. */
-const unansweredIds = new Map<string, string>();
+/** Within this time, a "Kullan" that has had no answer and the next one are the same wish. */
+const RETRY_MS = 10 * 60_000;
 
-const findRequest = (id?: string): Redemption | undefined =>
-  readFamilyView().redemptions.find((request) => request.id === id);
+/** By child and reward. It outlasts the sheet, which can be closed during a slow save. */
+const unanswered = new Map<string, { id: string; sentAt: number }>();
 
 /** The queue goes first, since the points that pay for the reward may still be in it. */
 export async function requestReward(draft: RedemptionDraft): Promise<void> {
@@ -41,7 +35,7 @@ async function report(id: string, call: Promise<void>): Promise<void> {
       throw error;
     },
   );
-  const request = findRequest(id);
+  const request = readFamilyView().redemptions.find((row) => row.id === id);
   const stage = request ? stageOf(request) : 'requested';
   showToast(
     translate(stage === 'requested' ? 'failure.already_decided' : `store.${wording}.${stage}`),
@@ -66,18 +60,12 @@ export async function refundRequest(id: string, isGiven: boolean): Promise<void>
   if (!isGiven || (await askToConfirm(question))) await report(id, postRefund(id));
 }
 
-/** A parent's "Kullan". It settles the child's waiting request, and a second try spends nothing more. */
+/** A parent's "Kullan". A second try spends nothing more. */
 export async function redeemReward(order: Omit<RedemptionDraft, 'id'>): Promise<void> {
   const key = order.childId + order.rewardId;
-  const earlier = findRequest(unansweredIds.get(key));
-  if (earlier && !isUnderWay(earlier)) unansweredIds.delete(key);
-
-  const waiting = findWaitingRequest(readFamilyView().redemptions, order);
-  const hasCounted = earlier && stageOf(earlier) === 'approved';
-  const id = hasCounted ? earlier.id : (waiting?.id ?? unansweredIds.get(key) ?? newId());
-  unansweredIds.set(key, id);
-  await (id === waiting?.id
-    ? decideRequest(id, 'approve')
-    : requestReward({ ...order, id, approve: true }));
-  unansweredIds.delete(key);
+  const earlier = unanswered.get(key);
+  const id = earlier && Date.now() - earlier.sentAt < RETRY_MS ? earlier.id : newId();
+  unanswered.set(key, { id, sentAt: Date.now() });
+  await requestReward({ ...order, id, approve: true });
+  unanswered.delete(key);
 }

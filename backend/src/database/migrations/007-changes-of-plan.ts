@@ -14,6 +14,7 @@ const NEW_COLUMNS = {
     '"givenAt" text',
     '"returnedAs" text',
     '"returnedAt" text',
+    '"settledWith" text',
   ],
 };
 
@@ -36,6 +37,8 @@ const STATEMENTS = [
   'drop index redemptions_by_child',
   'create index redemptions_by_time on redemptions ("childId", "createdAt")',
   'create index redemptions_returned on redemptions ("childId", "returnedAt") where "returnedAt" is not null',
+  'create index redemptions_settled on redemptions ("settledWith") where "settledWith" is not null',
+  `create index redemptions_waiting on redemptions ("childId") where status = 'requested'`,
   'create index instances_done on instances ("childId", "doneAt") where "doneAt" is not null',
   'create index instances_once on instances ("childId") where "once"',
 ];

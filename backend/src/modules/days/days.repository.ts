@@ -1,7 +1,16 @@
-import { firstCachedDay, firstCachedInstant, type Day, type DayRange } from '@aile-panosu/core';
+import {
+  firstCachedDay,
+  firstCachedInstant,
+  type Day,
+  type DayRange,
+  type Task,
+} from '@aile-panosu/core';
 import { sql } from 'kysely';
 import { compileOnce } from '../../database/compileOnce';
 import type { Db, InstanceRecord } from '../../database/tables';
+
+/** As its index has it. With a parameter, SQLite would not use that index. */
+const IS_ONE_OFF = sql<boolean>`"once"`;
 
 const selectInstances = compileOnce((db, { childId, from, to }: DayRange & { childId: string }) =>
   db
@@ -29,10 +38,7 @@ export async function listOldKeptInstances(
   const parts = ofChild
     .where('status', '=', sql.lit('claimed'))
     .unionAll(
-      ofChild
-        .where(sql<boolean>`"once"`)
-        .where('status', '=', 'pending')
-        .where('droppedAt', 'is', null),
+      ofChild.where(IS_ONE_OFF).where('status', '=', 'pending').where('droppedAt', 'is', null),
     )
     .unionAll(ofChild.where('doneAt', '>=', firstCachedInstant(today)));
   const firstDay = firstCachedDay(today);
@@ -50,4 +56,15 @@ export async function findOutermostDay(
     .where('childId', '=', childId)
     .executeTakeFirstOrThrow();
   return day;
+}
+
+/** More than one where the task's date was moved. */
+export function listOneOffInstances(db: Db, { id, childId }: Task): Promise<InstanceRecord[]> {
+  return db
+    .selectFrom('instances')
+    .selectAll()
+    .where('childId', '=', childId)
+    .where(IS_ONE_OFF)
+    .where('taskId', '=', id)
+    .execute();
 }

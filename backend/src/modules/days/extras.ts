@@ -1,4 +1,4 @@
-import { ascending, isOpen, isRequired, type Day, type Instant } from '@aile-panosu/core';
+import { ascending, isOpen, isRequired, tapsOf, type Day, type Instant } from '@aile-panosu/core';
 import type { InstanceRecord } from '../../database/tables';
 import { isHidden, type FamilyChange } from '../rows/familyChange';
 import { listInstances } from './days.repository';
@@ -21,8 +21,8 @@ export async function hasFinishedToday(change: FamilyChange, childId: string): P
 }
 
 function wasFinishedBy(at: Instant, instance: InstanceRecord): boolean {
-  const { doneAt, claimedAt } = instance;
-  return !isOpen(instance) && [doneAt, claimedAt].some((time) => time !== null && time <= at);
+  const times = [instance.claimedAt, ...tapsOf(instance).ticks.map((tick) => tick.at)];
+  return !isOpen(instance) && times.some((time) => time !== null && time <= at);
 }
 
 /** The tasks that turn out to be extras, once the marks of an offline phone have arrived. */

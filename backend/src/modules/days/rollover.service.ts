@@ -10,6 +10,7 @@ import { recordProgress } from '../progress/progress.service';
 import { takeSeq, type FamilyChange } from '../rows/familyChange';
 import { insertRows, listRows, updateRow } from '../rows/rows.repository';
 import { listInstances } from './days.repository';
+import { updateOneOffInstances } from './oneOffs.service';
 import { admitInstances, replanInstance } from './replay';
 import { calendarDayOf } from './zones';
 
@@ -85,6 +86,10 @@ export async function advanceDays(
   const { today } = change.family;
   const children = await listRows(change, 'children');
   const tasks = await listRows(change, 'tasks', { deletedAt: null, onceDone: false });
+  // A claim can be waiting on the date that such a one-off had before.
+  const starting = tasks.filter(
+    ({ onceFrom }) => onceFrom && onceFrom > ended && onceFrom <= today,
+  );
   const rollover = rollOverDays({ children, tasks }, { ended, today, cutShort });
   if (rollover.skipped) {
     const { from: skippedFrom, to: skippedTo } = rollover.skipped;
@@ -96,4 +101,8 @@ export async function advanceDays(
     );
   for (const child of children)
     await advanceChild(change, child, { ...rollover, ended, cutShort, isBeforeItsTask });
+  for (const task of starting) {
+    if (children.some(({ id, deletedAt }) => id === task.childId && deletedAt === null))
+      await updateOneOffInstances(change, task);
+  }
 }

@@ -3,53 +3,18 @@ import {
   isOpen,
   isScheduledOn,
   shiftDay,
-  openInstance,
   type Day,
   type Task,
 } from '@aile-panosu/core';
 import type { ChildRecord, InstanceRecord, Records } from '../../database/tables';
 import { recordProgress } from '../progress/progress.service';
 import type { FamilyChange } from '../rows/familyChange';
-import { findRow, insertRows, updateRow } from '../rows/rows.repository';
-import { requireChild, requireRow } from '../rows/rows.service';
+import { findRow, updateRow } from '../rows/rows.repository';
+import { requireChild } from '../rows/rows.service';
 import { listInstances } from './days.repository';
 import { hasFinishedToday } from './extras';
-
-async function saveInstance(
-  change: FamilyChange,
-  task: Task,
-  date: Day,
-  stored: InstanceRecord | undefined,
-  patch: Partial<InstanceRecord>,
-): Promise<void> {
-  const fresh = { ...openInstance(task, date, change.family.today), droppedAt: null, ...patch };
-  const after = stored
-    ? [await updateRow(change, 'instances', stored, patch)]
-    : await insertRows(change, 'instances', [fresh]);
-  const child = await requireRow(change, 'children', task.childId);
-  const noted = await updateRow(change, 'children', child, { taskAddedAt: patch.addedAt });
-  await recordProgress(change, noted, { from: date, before: stored && [stored], after });
-}
-
-/** Makes a one-off's instance of this date appear or drop, as the task now asks. */
-export async function updateOneOffInstance(
-  change: FamilyChange,
-  task: Records['tasks'],
-  date: Day,
-): Promise<void> {
-  if (date > change.family.today) return;
-  const stored = await findRow(change, 'instances', instanceIdOf(task.id, date));
-  if (task.onceFrom !== date || !isScheduledOn(task, date)) {
-    if (stored?.once && stored.droppedAt === null)
-      await saveInstance(change, task, date, stored, { droppedAt: change.now });
-    return;
-  }
-  const shown = { once: true, skipped: false, provisional: false, droppedAt: null };
-  // It has no later instance that could take up an edit.
-  const open = { ...shown, status: 'pending', points: task.points, area: task.area } as const;
-  await saveInstance(change, task, date, stored, !stored || isOpen(stored) ? open : shown);
-  if (stored?.status === 'done') await updateRow(change, 'tasks', task, { onceDone: true });
-}
+import { updateOneOffInstances } from './oneOffs.service';
+import { saveInstance } from './saveInstance';
 
 /** Makes the instance that a task has for today appear or drop, as the task now asks. */
 export async function updateTodayInstance(
@@ -57,27 +22,15 @@ export async function updateTodayInstance(
   task: Records['tasks'],
   { provisional = false } = {},
 ): Promise<void> {
-  const {
-    now,
-    family: { today },
-  } = change;
-  if (task.onceFrom !== today) {
-    const stored = await findRow(change, 'instances', instanceIdOf(task.id, today));
-    const isDue = isScheduledOn(task, today);
-    if (isDue !== (stored?.droppedAt === null)) {
-      const extra = isDue && (await hasFinishedToday(change, task.childId));
-      const added = {
-        excused: true,
-        once: false,
-        extra,
-        addedAt: now,
-        droppedAt: null,
-        provisional,
-      };
-      await saveInstance(change, task, today, stored, isDue ? added : { droppedAt: now });
-    }
-  }
-  if (task.onceFrom !== null) await updateOneOffInstance(change, task, task.onceFrom);
+  const { today } = change.family;
+  if (task.onceFrom !== null) await updateOneOffInstances(change, task);
+  const stored = await findRow(change, 'instances', instanceIdOf(task.id, today));
+  const isDue = task.onceFrom === null && isScheduledOn(task, today);
+  if (stored?.once || isDue === (stored?.droppedAt === null)) return;
+
+  const extra = isDue && (await hasFinishedToday(change, task.childId));
+  const added = { excused: true, extra, addedAt: change.now, droppedAt: null, provisional };
+  await saveInstance(change, task, today, stored, isDue ? added : { droppedAt: change.now });
 }
 
 /** Writes to instances of one child, none of them before the day `from`, and counts the effect. */
@@ -109,7 +62,7 @@ export async function updateEarlyInstances(change: FamilyChange, task: Task): Pr
   );
 }
 
-/** For a child whose tasks were out of sight for a part of today. */
+/** For a child who was away, or whose tasks were out of sight, for a part of today. */
 export async function excuseToday(change: FamilyChange, child: ChildRecord): Promise<void> {
   const { today } = change.family;
   const instances = await listInstances(change.db, child.id, { from: today, to: today });

@@ -14,11 +14,12 @@ import { CLOCK_TOLERANCE_MS, instantNow } from '../../utils/clock';
 import { HttpError } from '../../utils/httpError';
 import { findOutermostDay, listInstances } from '../days/days.repository';
 import { findLateExtras } from '../days/extras';
+import { updateOneOffInstances } from '../days/oneOffs.service';
 import { fillSkippedDay } from '../days/skippedDays.service';
-import { updateInstances, updateOneOffInstance } from '../days/today.service';
+import { updateInstances } from '../days/today.service';
 import { calendarDayOf, familyDayOf } from '../days/zones';
 import { recordProgress } from '../progress/progress.service';
-import { isHidden, isPremature, type FamilyChange } from '../rows/familyChange';
+import { includeRow, isHidden, isPremature, type FamilyChange } from '../rows/familyChange';
 import { findRow, updateRow } from '../rows/rows.repository';
 import { requireChild, requireRow } from '../rows/rows.service';
 import { toWire } from '../rows/toWire';
@@ -66,21 +67,6 @@ async function wasShownEarly(
   return calendarDayOf(at, family) >= date || (await findOutermostDay(db, childId, 'max')) === date;
 }
 
-/** A one-off whose date was changed has had two instances, and only one of them pays. */
-async function followOneOff(
-  change: FamilyChange,
-  before: InstanceRecord,
-  after: InstanceRecord,
-): Promise<void> {
-  const onceDone = after.status === 'done';
-  if (onceDone === (before.status === 'done')) return;
-  const task = await requireRow(change, 'tasks', after.taskId);
-  if (task.onceFrom === null) return;
-  if (onceDone && task.onceDone) throw new HttpError('not_scheduled');
-  const saved = await updateRow(change, 'tasks', task, { onceDone });
-  await updateOneOffInstance(change, saved, task.onceFrom);
-}
-
 async function markLateExtras(
   change: FamilyChange,
   { childId, date }: InstanceRecord,
@@ -100,7 +86,13 @@ export async function markInstance(
   const at = dateTap(change, mark.at);
   const stored = await requireInstance(change, id, mark);
   const child = await requireChildAt(change, stored.childId, at);
-  if (isHidden(stored) && isAfter(at, stored.droppedAt)) throw new HttpError('not_scheduled');
+  // A one-off whose date was moved has had two instances. Either takes a mark, and only one pays.
+  const oneOff = stored.once ? await requireRow(change, 'tasks', stored.taskId) : undefined;
+  if (oneOff?.onceDone && stored.status !== 'done')
+    return includeRow(change.changed, 'instances', stored);
+  const wasMoved = oneOff?.active && oneOff.deletedAt === null;
+  if (isHidden(stored) && isAfter(at, stored.droppedAt) && !wasMoved)
+    throw new HttpError('not_scheduled');
   if (isPremature(stored, family.today) && !(await wasShownEarly(change, stored, mark))) {
     throw new HttpError('not_scheduled');
   }
@@ -108,7 +100,7 @@ export async function markInstance(
   const dayOf = (instant: Instant): Day => familyDayOf(instant, family);
   const context = { today: family.today, balance: child.pointsBalance, parentId, dayOf };
   const ordered = withoutTapsAfter(instantNow(CLOCK_TOLERANCE_MS), stored, at);
-  const outcome = applyMark(ordered, { ...mark, at, sentAt: mark.at }, context);
+  const outcome = applyMark(ordered, { ...mark, at, sentAt: mark.at, arrivedAt: now }, context);
   if ('refusal' in outcome) throw new HttpError(outcome.refusal);
 
   // The rule copies the columns that it does not know.
@@ -117,7 +109,7 @@ export async function markInstance(
   const patch = isHidden(marked) && !isHidden(stored) ? { ...marked, droppedAt: now } : marked;
   const saved = await updateRow(change, 'instances', stored, patch);
   await recordProgress(change, child, { from: stored.date, before: [stored], after: [saved] });
-  if (saved.once) await followOneOff(change, stored, saved);
+  if (oneOff) await updateOneOffInstances(change, oneOff);
   if (at < (child.taskAddedAt ?? '')) await markLateExtras(change, saved);
 }
 

@@ -6,6 +6,7 @@ import {
   isRestDay,
   isWithin,
   shiftDay,
+  spanOf,
   type Absence,
   type Day,
   type FamilyDay,
@@ -17,35 +18,73 @@ import { listRows, updateRow } from '../rows/rows.repository';
 /** How far back a long absence is followed. */
 const LONGEST_ABSENCE_DAYS = 400;
 
-async function readFamilyDays(change: FamilyChange, from: Day): Promise<FamilyDay[]> {
+interface Search {
+  childIds: string[];
+  /** The day that the absence must cover, if any. */
+  day?: Day;
+  answeredTo?: Day | null;
+}
+
+async function readDays(
+  change: FamilyChange,
+  { childIds, answeredTo }: Search,
+  from: Day,
+): Promise<FamilyDay[]> {
   const to = shiftDay(change.family.today, -1);
   const days = [];
-  for (const { id: childId } of await listRows(change, 'children', { deletedAt: null })) {
+  for (const childId of childIds) {
     const restDays = await listRestDaysFrom(change.db, { childId, from });
     const tallies = await listTallies(change.db, { childId, from, to });
-    days.push(...tallies.filter(({ date }) => !isRestDay(date, restDays)));
+    days.push(
+      ...tallies.filter(({ date }) => date > (answeredTo ?? '') && !isRestDay(date, restDays)),
+    );
   }
   return familyDaysOf(days);
 }
 
-/** The absence that a day belongs to. Without a day, the first recent one that has had no answer. */
+async function findAbsence(change: FamilyChange, search: Search): Promise<Absence | null> {
+  const { day } = search;
+  const { today } = change.family;
+  const firstDay = firstCachedDay(day ?? today);
+  const days = await readDays(change, search, firstDay);
+  const near = absencesOf(days).find((absence) => !day || isWithin(day, absence));
+  // Only one that has no life at home before it can have begun earlier.
+  if (!near || near.from > (days[HOME_DAYS - 1]?.date ?? today)) return near ?? null;
+
+  const whole = absencesOf(
+    await readDays(change, search, shiftDay(firstDay, -LONGEST_ABSENCE_DAYS)),
+  );
+  return whole.find((absence) => isWithin(near.to, absence)) ?? near;
+}
+
+/** For children who were away while the family was not, as at a camp. */
+async function findOwnAbsences(
+  change: FamilyChange,
+  childIds: string[],
+  day: Day,
+): Promise<Absence | null> {
+  const found = [];
+  for (const childId of childIds)
+    found.push(await findAbsence(change, { childIds: [childId], day }));
+  const absences = found.filter((absence) => absence !== null);
+  if (absences.length === 0) return null;
+  const days = spanOf({ from: day, to: day }, absences);
+  return { ...days, childIds: absences.flatMap((absence) => absence.childIds) };
+}
+
+/** The absence that a day belongs to. Without a day, the family's first recent one that has had no answer. */
 export async function readAbsence(
   change: FamilyChange,
   { day }: { day?: Day },
 ): Promise<{ absence: Absence | null }> {
-  const { today, absenceAnsweredTo } = change.family;
-  const answeredTo = day ? '' : (absenceAnsweredTo ?? '');
-  const readUnanswered = async (from: Day): Promise<FamilyDay[]> =>
-    (await readFamilyDays(change, from)).filter(({ date }) => date > answeredTo);
-
-  const firstDay = firstCachedDay(day ?? today);
-  const days = await readUnanswered(firstDay);
-  const near = absencesOf(days).find((absence) => !day || isWithin(day, absence));
-  // Only one that has no life at home before it can have begun earlier.
-  if (!near || near.from > (days[HOME_DAYS - 1]?.date ?? today)) return { absence: near ?? null };
-
-  const whole = absencesOf(await readUnanswered(shiftDay(firstDay, -LONGEST_ABSENCE_DAYS)));
-  return { absence: whole.find((absence) => isWithin(near.to, absence)) ?? near };
+  const childIds = (await listRows(change, 'children', { deletedAt: null }))
+    .map(({ id }) => id)
+    .sort();
+  const search = day
+    ? { childIds, day }
+    : { childIds, answeredTo: change.family.absenceAnsweredTo };
+  const absence = await findAbsence(change, search);
+  return { absence: absence ?? (day ? await findOwnAbsences(change, childIds, day) : null) };
 }
 
 /** One parent's answer stands for both. */

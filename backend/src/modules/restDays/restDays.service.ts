@@ -1,4 +1,5 @@
 import type { Day, RestDayDraft } from '@aile-panosu/core';
+import { excuseToday } from '../days/today.service';
 import { recordProgress } from '../progress/progress.service';
 import type { FamilyChange } from '../rows/familyChange';
 import { updateRow } from '../rows/rows.repository';
@@ -11,7 +12,7 @@ async function recountStreaks(change: FamilyChange, childId: string, from: Day):
 export async function saveRestDays(
   change: FamilyChange,
   id: string,
-  { childId, from, to }: RestDayDraft,
+  { childId, from, to, ...options }: RestDayDraft,
 ): Promise<void> {
   await requireChild(change, childId);
   const stored = await findChildRow(change, 'restDays', id);
@@ -19,6 +20,7 @@ export async function saveRestDays(
     ? await updateRow(change, 'restDays', stored, { from, to })
     : await createRow(change, 'restDays', { id, childId, from, to });
   await recountStreaks(change, saved.childId, stored && stored.from < from ? stored.from : from);
+  if (options.excuseToday) await excuseToday(change, await requireChild(change, saved.childId));
 }
 
 export async function removeRestDays(change: FamilyChange, id: string): Promise<void> {

@@ -6,6 +6,7 @@ import { hasTombstone, insertTombstone } from '../rows/erasure.repository';
 import type { FamilyChange } from '../rows/familyChange';
 import { findRow, updateRow } from '../rows/rows.repository';
 import { createRow, requireChild, requireRow } from '../rows/rows.service';
+import { findOldestWaiting, findSettledWith } from './requests.repository';
 
 type Request = Records['redemptions'];
 
@@ -46,29 +47,37 @@ export async function decideRequest(
   await saveRequest(change, request, { ...answered, decidedBy: parentId, decidedAt: change.now });
 }
 
-/** Sets the cost aside at once. */
+/** Sets the cost aside at once. With `approve`, a request of the child's that waits is approved instead. */
 export async function requestReward(
   change: FamilyChange,
   { approve, cost: shownCost, ...draft }: RedemptionDraft,
   parentId: string,
 ): Promise<void> {
-  const repeated = await findRow(change, 'redemptions', draft.id);
+  const { db, now } = change;
+  const repeated =
+    (await findRow(change, 'redemptions', draft.id)) ?? (await findSettledWith(db, draft));
   if (repeated) return saveRequest(change, repeated);
 
   const child = await requireChild(change, draft.childId);
   const reward = await requireRow(change, 'rewards', draft.rewardId);
-  const { cost, title, icon } = reward;
   if (!isOfferedTo(reward, child.id)) throw new HttpError('not_found');
-  if (cost > (shownCost ?? cost)) throw new HttpError('price_changed', { cost: String(cost) });
+  const waiting = approve ? await findOldestWaiting(db, draft) : undefined;
+  const cost = Math.min(reward.cost, waiting?.cost ?? reward.cost);
+  if (cost > (shownCost ?? cost))
+    throw new HttpError('price_changed', { cost: String(reward.cost) });
+  if (waiting) {
+    await saveRequest(change, waiting, { cost, settledWith: draft.id });
+    return decideRequest(change, waiting.id, 'approved', parentId);
+  }
   if (child.pointsBalance < cost) throw new HttpError('not_enough_points');
 
   const request = await createRow(change, 'redemptions', {
     ...draft,
     cost,
-    title,
-    icon,
+    title: reward.title,
+    icon: reward.icon,
     status: 'requested',
-    createdAt: change.now,
+    createdAt: now,
     decidedBy: null,
     decidedAt: null,
     givenAt: null,

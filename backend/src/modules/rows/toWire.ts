@@ -55,6 +55,7 @@ const WIRE_FORMS: WireForms<keyof ExtendedRecords> = {
     returnedAt: row.returnedAt,
     taps: row.taps,
   }),
+  redemptions: ({ familyId, seq, settledWith, ...request }) => request,
   notes: ({ familyId, seq, authorId, coAuthorId, ...note }) => ({
     ...note,
     authorIds: idsOf(authorId, coAuthorId),

@@ -1,6 +1,7 @@
-import { isToDo, type TaskEntry } from '@aile-panosu/core';
+import { formatDay, isToDo, type Day, type TaskEntry } from '@aile-panosu/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useToday } from '../../hooks/data';
 import { markInstance } from '../../services/marks';
 import { PillButton } from '../buttons/PillButton';
 import { ListRow } from '../cards/ListRow';
@@ -14,16 +15,16 @@ interface Props {
   name: string;
   /** One child's tasks of one day. */
   entries: readonly TaskEntry[];
-  isToday: boolean;
+  day: Day;
   grow?: boolean;
 }
 
 /** One button for a whole list, so that a row stays a single target for the tick. */
-export function SetAsideButton({ name, entries, isToday, grow }: Props): ReactElement {
+export function SetAsideButton({ name, entries, day, grow }: Props): ReactElement {
   const { t } = useTranslation();
   const [isChoosing, setChoosing] = useState(false);
   const open = entries.filter(({ instance }) => isToDo(instance) && !instance.once);
-  const label = t(isToday ? 'setAside.today' : 'setAside.past');
+  const label = t(day === useToday() ? 'setAside.today' : 'setAside.past');
   const close = (): void => setChoosing(false);
 
   function setAside({ instance }: TaskEntry): void {
@@ -44,7 +45,9 @@ export function SetAsideButton({ name, entries, isToday, grow }: Props): ReactEl
       />
       {isChoosing && (
         <Sheet title={label} onClose={close}>
-          <AppText tone="muted">{t('setAside.intro', { name })}</AppText>
+          <AppText tone="muted">
+            {t('setAside.intro', { name, day: formatDay(day, 'recent') })}
+          </AppText>
           <Panel gap="sm">
             {open.length === 0 && <AppText tone="muted">{t('setAside.none')}</AppText>}
             {open.map((entry) => (

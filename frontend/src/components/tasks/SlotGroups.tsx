@@ -2,9 +2,7 @@ import { SLOT_GROUPS, type OrUnknown, type Slot } from '@aile-panosu/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SLOT_ICONS } from '../../theme';
-import { Column, Row } from '../layout/Stack';
-import { AppText } from '../text/AppText';
-import { Icon } from '../text/Icon';
+import { LabeledGroup } from '../layout/LabeledGroup';
 
 interface Props<Item> {
   items: readonly Item[];
@@ -19,15 +17,9 @@ export function SlotGroups<Item>({ items, slotOf, renderItem }: Props<Item>): Re
     const inSlot = items.filter((item) => slotOf(item) === slot);
     if (inSlot.length === 0) return [];
     return (
-      <Column key={slot} role="group" aria-label={t(`slot.${slot}`)} gap="xs">
-        <Row gap="sm">
-          <Icon name={SLOT_ICONS[slot]} size={16} tone="accent" />
-          <AppText variant="label" tone="accent">
-            {t(`slot.${slot}`)}
-          </AppText>
-        </Row>
+      <LabeledGroup key={slot} icon={SLOT_ICONS[slot]} label={t(`slot.${slot}`)}>
         {inSlot.map(renderItem)}
-      </Column>
+      </LabeledGroup>
     );
   });
 }

@@ -1,9 +1,12 @@
 import { useLastEveningEntries, useTodayEntries, type TaskEntry } from '../../hooks/data';
 
-/** What a child's page shows. A task that was set aside is nowhere on it. */
+const isNeeded = ({ instance }: TaskEntry): boolean => !instance.skipped;
+
+/** What a child's page shows. A task that was set aside is nowhere on it, and none is there twice. */
 export function useOwnEntries(childId: string): Record<'lastEvening' | 'today', TaskEntry[]> {
-  return {
-    lastEvening: useLastEveningEntries(childId),
-    today: useTodayEntries(childId).filter(({ instance }) => !instance.skipped),
-  };
+  const lastEvening = useLastEveningEntries(childId).filter(isNeeded);
+  const today = useTodayEntries(childId).filter(
+    (entry) => isNeeded(entry) && !lastEvening.some(({ task }) => task === entry.task),
+  );
+  return { lastEvening, today };
 }

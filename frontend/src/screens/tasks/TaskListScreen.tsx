@@ -19,6 +19,7 @@ import { useAction } from '../../hooks/useAction';
 import { useChosenChild } from '../../hooks/useChosenChild';
 import { formatWeekdays } from '../../locales/formatWeekdays';
 import { pauseTasks } from '../../services/taskPauses';
+import { showToast } from '../../store/toastStore';
 
 export function TaskListScreen({ route }: RouteProps<'TaskList'>): ReactElement {
   const { t } = useTranslation();
@@ -29,7 +30,13 @@ export function TaskListScreen({ route }: RouteProps<'TaskList'>): ReactElement 
   const active = tasks.filter((task) => !isPausedOn(task, today));
   const inactive = tasks.filter((task) => isPausedOn(task, today));
   const pausedForNow = inactive.filter((task) => task.active);
-  const resume = useAction(() => pauseTasks(pausedForNow, null), { asToast: true });
+  const resume = useAction(
+    async () => {
+      await pauseTasks(pausedForNow, null);
+      showToast(t('pause.ended', { name: child?.name }));
+    },
+    { asToast: true },
+  );
   if (!child) return <NotFoundPage />;
 
   function daysOf(task: Task): string {

@@ -12,6 +12,10 @@ function subjectOf(mark: QueuedMark): { childId?: string; title?: string } {
   return redemptions.find(({ id }) => id === mark.requestId) ?? {};
 }
 
+export function refusalMessageOf(mark: QueuedMark, code: RequestErrorCode): string {
+  return translate('bonus' in mark && code === 'points_spent' ? 'bonus.spent' : `failure.${code}`);
+}
+
 /** The tap may be days old, so the message says whom and what it was about. */
 export function reportRefusal(mark: QueuedMark, code: RequestErrorCode): void {
   if (code === 'not_scheduled' && 'instance' in mark) {
@@ -23,6 +27,6 @@ export function reportRefusal(mark: QueuedMark, code: RequestErrorCode): void {
   }
   const { childId, title } = subjectOf(mark);
   const name = readFamilyView().roster.find(({ id }) => id === childId)?.name;
-  const cause = translate(`failure.${code}`);
+  const cause = refusalMessageOf(mark, code);
   showToast(name && title ? translate('failure.about', { name, title, cause }) : cause);
 }

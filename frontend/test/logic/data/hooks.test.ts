@@ -76,7 +76,7 @@ test('requests are listed newest first, and wait oldest first', async () => {
       id,
       rewardId: reward.id,
       childId: child.id,
-      approve: id === ids[1],
+      approve: id === ids[0],
     });
     await passSeconds(1);
   }
@@ -86,7 +86,7 @@ test('requests are listed newest first, and wait oldest first', async () => {
   ]);
   expect(lists.map((list) => list.map(({ id }) => id))).toEqual([
     ids.toReversed(),
-    [ids[0], ids[2]],
+    [ids[1], ids[2]],
   ]);
 });
 

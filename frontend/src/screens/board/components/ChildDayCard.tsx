@@ -82,7 +82,9 @@ export const ChildDayCard = memo(function ChildDayCard({ child, slot }: Props): 
       <TodayBonuses childId={child.id} />
       <Row gap="sm" wrap>
         <BonusButton child={child} />
-        {entries.length > 0 && <SetAsideButton name={child.name} entries={entries} isToday grow />}
+        {entries.length > 0 && (
+          <SetAsideButton name={child.name} entries={entries} day={today} grow />
+        )}
         <PillButton
           {...link}
           variant="soft"

@@ -1,17 +1,20 @@
+import { shiftDay } from '@aile-panosu/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Panel } from '../../../components/cards/Panel';
 import { Column, Row } from '../../../components/layout/Stack';
 import { EntryRow } from '../../../components/tasks/EntryRow';
+import { SetAsideButton } from '../../../components/tasks/SetAsideButton';
 import { AppText } from '../../../components/text/AppText';
 import { Icon } from '../../../components/text/Icon';
-import { useLastEveningEntries, useRoster } from '../../../hooks/data';
+import { useLastEveningEntries, useRoster, useToday } from '../../../hooks/data';
 
 /** After midnight, the bedtime that a parent wants to tick is still yesterday's. */
 export function LastEvening({ childId }: { childId: string | null }): ReactElement | null {
   const { t } = useTranslation();
   const entries = useLastEveningEntries(childId ?? undefined);
   const children = useRoster();
+  const yesterday = shiftDay(useToday(), -1);
   if (entries.length === 0) return null;
 
   return (
@@ -33,6 +36,7 @@ export function LastEvening({ childId }: { childId: string | null }): ReactEleme
             {own.map((entry) => (
               <EntryRow key={entry.instance.id} entry={entry} birthDate={birthDate} />
             ))}
+            <SetAsideButton name={name} entries={own} day={yesterday} />
           </Column>
         );
       })}

@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { postAbsenceAnswer } from '../../../api/children';
 import { isSameValue } from '../../../api/edit';
-import { ignoreRequestError } from '../../../api/requestError';
 import { ActionButton } from '../../../components/buttons/ActionButton';
 import { PillButton } from '../../../components/buttons/PillButton';
 import { Panel } from '../../../components/cards/Panel';
@@ -48,11 +47,8 @@ function AbsenceCard({
     { asToast: true },
   );
 
-  function tickThoseDays(): void {
-    postAbsenceAnswer(absence.to).catch(ignoreRequestError);
-    navigation.navigate('DayList', { day: absence.from });
-  }
-
+  // No answer yet: the ticks end the absence, and a mere look leaves the offer standing.
+  const tickThoseDays = (): void => navigation.navigate('DayList', { day: absence.from });
   const button = { grow: true, size: 'compact', variant: 'soft' } as const;
   return (
     <Panel>

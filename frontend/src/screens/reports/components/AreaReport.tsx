@@ -50,7 +50,7 @@ export function AreaReport({ instances }: Props): ReactElement {
             </Row>
             {highlights[kind].map((tally) => (
               <Fragment key={tally.area}>
-                <AreaLine tally={tally} />
+                <AppText variant="strong">{t(`area.${tally.area}`)}</AppText>
                 {kind === 'toSupport' && (
                   <AppText variant="small">{t(`reports.tips.${tally.area}`)}</AppText>
                 )}
@@ -58,11 +58,6 @@ export function AreaReport({ instances }: Props): ReactElement {
             ))}
           </Panel>
         ))}
-      {highlights && (
-        <AppText variant="small" tone="muted">
-          {t('reports.highlightsBasis')}
-        </AppText>
-      )}
       <Panel role="group" aria-label={t('reports.areas')} gap="lg">
         {areaTalliesOf(instances).map((tally) => (
           <Column key={tally.area} gap="xs">

@@ -1,11 +1,5 @@
-import {
-  findWaitingRequest,
-  isOfferedTo,
-  stageOf,
-  type Child,
-  type Reward,
-} from '@aile-panosu/core';
-import type { ReactElement } from 'react';
+import { isOfferedTo, stageOf, type Child, type Reward } from '@aile-panosu/core';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PillButton } from '../../../components/buttons/PillButton';
 import { ChildIcon } from '../../../components/cards/ChildIcon';
@@ -18,6 +12,7 @@ import { Sheet } from '../../../components/feedback/Sheet';
 import { useChildren, useRedemptions } from '../../../hooks/data';
 import { useAction } from '../../../hooks/useAction';
 import { useShownPrice } from '../../../hooks/useShownPrice';
+import { errorMessageOf } from '../../../services/errorMessages';
 import { redeemReward } from '../../../services/rewardRequests';
 import { showToast } from '../../../store/toastStore';
 import { sizes } from '../../../theme';
@@ -33,24 +28,30 @@ export function RedeemSheet({ reward, onClose }: Props): ReactElement {
   const children = useChildren().filter(({ id }) => isOfferedTo(reward, id));
   const requests = useRedemptions().filter(({ rewardId }) => rewardId === reward.id);
   const { cost, follow } = useShownPrice(reward.cost);
+  const isOpen = useRef(true);
+  useEffect(() => () => void (isOpen.current = false), []);
   const redeem = useAction(async (child: Child) => {
-    await follow(redeemReward({ rewardId: reward.id, childId: child.id, cost }));
+    await follow(redeemReward({ rewardId: reward.id, childId: child.id, cost })).catch(
+      (error: unknown) => {
+        if (!isOpen.current) showToast(errorMessageOf(error), 'problem');
+        throw error;
+      },
+    );
     onClose();
     showToast(t('store.redeemed', { name: child.name, title: reward.title }), 'praise');
   });
 
   function rowOf(child: Child): ReactElement {
-    const waiting = findWaitingRequest(requests, { childId: child.id, rewardId: reward.id });
-    const hasOneComing = requests.some(
-      (row) => row.childId === child.id && stageOf(row) === 'approved',
-    );
+    const own = requests.filter(({ childId }) => childId === child.id);
+    const waiting = own.filter(({ status }) => status === 'requested').at(-1);
+    const hasOneComing = own.some((request) => stageOf(request) === 'approved');
     const toGo = waiting ? 0 : cost - child.pointsBalance;
     const balance =
       toGo > 0
         ? t('common.pointsToGo', { points: toGo })
         : t('common.points', { points: child.pointsBalance });
     const details = [
-      waiting ? t('store.alreadyAsked', { points: waiting.cost }) : balance,
+      waiting ? t('store.alreadyAsked', { points: Math.min(cost, waiting.cost) }) : balance,
       hasOneComing && t('store.alreadyApproved'),
     ];
     return (

@@ -87,7 +87,7 @@ export function expectNothingMissedToday(view, today) {
 export function expectFairStreaks(streaks, childId, { instances, restDays }, days) {
   const own = (rows) => rows.filter((row) => row.childId === childId);
   const needed = own(instances).filter(
-    (row) => isDone(row) || !(row.skipped || row.once || row.extra),
+    (row) => !row.once && (isDone(row) || !(row.skipped || row.extra)),
   );
   const figures = daysIn(days).map((day) => {
     const ofDay = needed.filter(({ date }) => date === day);
