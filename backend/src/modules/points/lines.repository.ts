@@ -13,6 +13,8 @@ export interface LineWindow {
   /** The time and the id of the latest row to read. */
   at: Instant;
   id: string;
+  /** The time of the oldest row to read. */
+  since: Instant;
   limit: number;
 }
 
@@ -21,7 +23,7 @@ export async function listLatest<Kind extends keyof DatedBy>(
   db: Db,
   kind: Kind,
   column: DatedBy[Kind] & string,
-  { childId, at, id, limit }: LineWindow,
+  { childId, at, id, since, limit }: LineWindow,
 ): Promise<Records[Kind][]> {
   const time: string = column;
   const rows: unknown[] = await anyTable(db)
@@ -29,6 +31,7 @@ export async function listLatest<Kind extends keyof DatedBy>(
     .selectAll()
     .where('childId', '=', childId)
     .where(time, '<=', at)
+    .where(time, '>=', since)
     .where((where) => where(time, '<', at).or('id', '<=', id))
     .orderBy(time, 'desc')
     .orderBy('id', 'desc')

@@ -5,7 +5,7 @@ import { listLatest } from './lines.repository';
 
 const END_OF_TIME = '9999-12-31T23:59:59.999Z';
 
-/** Reads a page's worth of each kind of line, however long the history, and keeps the newest. */
+/** Reads at most a page's worth of each kind of line, however long the history, and keeps the newest. */
 export async function readPointsLines(
   change: FamilyChange,
   { id: childId, after }: { id: string; after: string },
@@ -15,9 +15,17 @@ export async function readPointsLines(
   const cursor = after || END_OF_TIME;
   const [at = '', id = ''] = cursor.split('_');
   // One more for the cursor's own row, and one to tell whether a page follows.
-  const window = { childId, at, id, limit: LIMITS.linesPerPage + 2 };
+  const limit = LIMITS.linesPerPage + 2;
+  const instances = await listLatest(db, 'instances', 'doneAt', {
+    childId,
+    at,
+    id,
+    since: '',
+    limit,
+  });
+  // Ticks mostly fill the page, and nothing older than they are can then be on it.
+  const window = { childId, at, id, since: instances[limit - 1]?.doneAt ?? '', limit };
 
-  const instances = await listLatest(db, 'instances', 'doneAt', window);
   const taskIds = [...new Set(instances.map(({ taskId }) => taskId))];
   const tasks = await Promise.all(taskIds.map((taskId) => requireRow(change, 'tasks', taskId)));
   const requests = [

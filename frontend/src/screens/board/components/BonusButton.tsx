@@ -1,5 +1,5 @@
 import { fieldRules, normalizeLine, parseWholeNumber, type ChildIdentity } from '@aile-panosu/core';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/buttons/ActionButton';
@@ -59,7 +59,7 @@ function BonusSheet({ child, onClose }: Props & { onClose: () => void }): ReactE
   );
 }
 
-export function BonusButton({ child }: Props): ReactElement {
+export const BonusButton = memo(function BonusButton({ child }: Props): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setOpen] = useState(false);
   return (
@@ -76,4 +76,4 @@ export function BonusButton({ child }: Props): ReactElement {
       {isOpen && <BonusSheet child={child} onClose={() => setOpen(false)} />}
     </>
   );
-}
+});

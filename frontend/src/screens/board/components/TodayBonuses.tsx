@@ -1,5 +1,5 @@
 import { startOfToday, type Bonus } from '@aile-panosu/core';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../../components/buttons/IconButton';
 import { BonusPicture } from '../../../components/cards/BonusPicture';
@@ -10,7 +10,11 @@ import { takeBackBonus } from '../../../services/marks';
 import { showToast } from '../../../store/toastStore';
 
 /** They show for as long as they can be taken back, and so that the other parent gives none twice. */
-export function TodayBonuses({ childId }: { childId: string }): ReactElement | null {
+export const TodayBonuses = memo(function TodayBonuses({
+  childId,
+}: {
+  childId: string;
+}): ReactElement | null {
   const { t } = useTranslation();
   const midnight = startOfToday({ today: useToday(), utcOffsetMinutes: useUtcOffset() });
   const bonuses = useBonuses(childId).filter(({ at }) => at >= midnight);
@@ -40,4 +44,4 @@ export function TodayBonuses({ childId }: { childId: string }): ReactElement | n
       {bonuses.map(rowOf)}
     </LabeledGroup>
   );
-}
+});
