@@ -131,6 +131,18 @@ describe("a balance's lines", () => {
     await expectRefusal(read('dün'), 'validation', { after: 'invalid' });
   });
 
+  test.each([0, 9])(
+    'lose none between full pages of ticks, with %i Aferins among them',
+    async (count) => {
+      const tasks = [await home.add('tasks'), await home.add('tasks'), await home.add('tasks')];
+      for (const [index, day] of daysIn({ from: MON, to: shiftDay(MON, 39) }).entries()) {
+        for (const task of tasks) await home.tickOn(task, [day]);
+        if (index % 4 === 0 && index < 4 * count) await give();
+      }
+      expect(await lines()).toHaveLength(120 + count);
+    },
+  );
+
   test('reach a new phone whole for the recent weeks, a late tick on an old day too', async () => {
     const task = await home.add('tasks');
     setClock(shiftDay(MON, 50));
