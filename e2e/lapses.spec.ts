@@ -109,6 +109,7 @@ test('a phone that was closed while the other parent ticked offers nothing, howe
   const { parent, task } = await startWithOneTask(world);
   await world.mark(parent, task, FIRST_DAY);
   const phone = await world.phoneOf(parent, { serviceWorkers: 'block' });
+  await phone.waitForFunction(() => localStorage.getItem('aile.cache.000'));
   await phone.goto('about:blank');
   for (const day of daysIn({ from: '2027-01-14', to: '2027-01-18' })) {
     await world.travelTo(day);
