@@ -1,6 +1,6 @@
 import type { Day, Instant } from '../model/entities';
 import { instantAt, shiftDay } from '../rules/days';
-import { isRestDay } from '../rules/tallies';
+import { isRestingOn } from '../rules/tallies';
 import { tapsOf } from '../rules/taps';
 import type { TaskEntry } from './entries';
 import type { FamilyView } from './familyView';
@@ -34,13 +34,10 @@ export function todayEntriesOf({ entriesByDay }: FamilyView, clock: Today): Task
 /** What yesterday's evening left unfinished, for a family that is still up. */
 export function lastEveningEntriesOf(view: FamilyView, clock: Today): TaskEntry[] {
   const yesterday = shiftDay(clock.today, -1);
-  const wasResting = (childId: string): boolean =>
-    isRestDay(
-      yesterday,
-      view.restDays.filter((rest) => rest.childId === childId),
-    );
   return (view.entriesByDay[yesterday] ?? [])
     .filter(({ task }) => task.slot === 'evening' || task.slot === 'night')
-    .filter(({ instance }) => !instance.once && !wasResting(instance.childId))
+    .filter(
+      ({ instance }) => !instance.once && !isRestingOn(yesterday, instance.childId, view.restDays),
+    )
     .filter(unfinishedAt(startOfToday(clock)));
 }

@@ -122,7 +122,7 @@ export interface Mark {
   status: MarkStatus;
   /** The time of the tap. */
   at: Instant;
-  /** With `pending`: the ids of the taps to take back. Without it, every earlier one goes. */
+  /** With `pending`: the ids of the taps to take back. Without it, `ownTapIds` says which. */
   undoes?: string[];
 }
 

@@ -1,5 +1,6 @@
 import type { Day, DayRange, RestDay, TaskInstance } from '../model/entities';
-import { isRequired, isRestDay, type Tally } from './tallies';
+import { ascending } from '../model/order';
+import { isRequired, isRestingOn, type Tally } from './tallies';
 
 /** So many ticked days in a row are life at home. Fewer can be stray ticks on a trip. */
 export const HOME_DAYS = 3;
@@ -9,12 +10,10 @@ export function untickedOf(
   instances: readonly TaskInstance[],
   restDays: readonly RestDay[],
 ): TaskInstance[] {
-  const restDaysOf = (childId: string): RestDay[] =>
-    restDays.filter((rest) => rest.childId === childId);
   return instances
     .filter(isRequired)
     .filter(
-      ({ status, date, childId }) => status === 'missed' && !isRestDay(date, restDaysOf(childId)),
+      ({ status, date, childId }) => status === 'missed' && !isRestingOn(date, childId, restDays),
     );
 }
 
@@ -41,7 +40,7 @@ export function familyDaysOf(
     if (done + forgiven < scheduled) day.childIds.push(childId);
     days.set(date, day);
   }
-  return [...days.values()].sort((a, b) => (a.date < b.date ? -1 : 1));
+  return [...days.values()].sort(ascending(({ date }) => date));
 }
 
 /** The places of the days without a tick, in groups that life at home keeps apart. */

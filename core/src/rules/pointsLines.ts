@@ -25,7 +25,7 @@ export interface PointsPage {
   next: string | null;
 }
 
-export interface PointsRows {
+interface PointsRows {
   ticks: readonly { instance: TaskInstance; task: Pick<Task, 'title' | 'icon'> }[];
   bonuses: readonly Bonus[];
   redemptions: readonly Redemption[];

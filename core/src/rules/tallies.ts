@@ -1,4 +1,11 @@
-import { AREAS, type Area, type Day, type DayRange, type TaskInstance } from '../model/entities';
+import {
+  AREAS,
+  type Area,
+  type Day,
+  type DayRange,
+  type RestDay,
+  type TaskInstance,
+} from '../model/entities';
 import { isWithin } from './days';
 
 export interface Tally {
@@ -48,6 +55,11 @@ export function percentOf({ scheduled, done }: Tally): number | null {
 
 export function isRestDay(day: Day, restDays: readonly DayRange[]): boolean {
   return restDays.some((range) => isWithin(day, range));
+}
+
+/** The same, given the rest days of all children. */
+export function isRestingOn(day: Day, childId: string, restDays: readonly RestDay[]): boolean {
+  return restDays.some((rest) => rest.childId === childId && isWithin(day, rest));
 }
 
 /** One child's instances without what was left unfinished on rest days. */

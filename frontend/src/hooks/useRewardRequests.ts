@@ -2,9 +2,9 @@ import type { ChildIdentity, Redemption } from '@aile-panosu/core';
 import { useRoster, useRedemptions } from './data';
 
 /** Requests of every stage with their child, newest first. */
-export function useRewardRequests(childId?: string): (Redemption & { child: ChildIdentity })[] {
+export function useRewardRequests(): (Redemption & { child: ChildIdentity })[] {
   const children = useRoster();
-  return useRedemptions(childId).flatMap((request) => {
+  return useRedemptions().flatMap((request) => {
     const child = children.find(({ id }) => id === request.childId);
     return child ? { ...request, child } : [];
   });

@@ -1,4 +1,5 @@
 import {
+  descending,
   instanceIdOf,
   isOpen,
   isScheduledOn,
@@ -31,9 +32,9 @@ export async function updateOneOffInstances(
     family: { today },
   } = change;
   const instances = await listOneOffInstances(change.db, task);
-  const latestFirst = instances.sort((a, b) => (a.date < b.date ? 1 : -1));
+  instances.sort(descending((row) => row.date));
   const inStatus = (status: string): InstanceRecord | undefined =>
-    latestFirst.find((row) => row.status === status);
+    instances.find((row) => row.status === status);
   const marked = inStatus('done') ?? inStatus('claimed');
   const date = task.onceFrom ?? '';
   const isDue = !marked && isScheduledOn({ ...task, onceDone: false }, date);

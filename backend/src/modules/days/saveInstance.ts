@@ -13,10 +13,11 @@ export async function saveInstance(
   stored: InstanceRecord | undefined,
   patch: Partial<InstanceRecord>,
 ): Promise<void> {
-  const fresh = { ...openInstance(task, date, change.family.today), droppedAt: null, ...patch };
   const after = stored
     ? [await updateRow(change, 'instances', stored, patch)]
-    : await insertRows(change, 'instances', [fresh]);
+    : await insertRows(change, 'instances', [
+        { ...openInstance(task, date, change.family.today), droppedAt: null, ...patch },
+      ]);
   const child = await requireRow(change, 'children', task.childId);
   const noted = await updateRow(change, 'children', child, { taskAddedAt: patch.addedAt });
   await recordProgress(change, noted, { from: date, before: stored && [stored], after });

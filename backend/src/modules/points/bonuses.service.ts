@@ -3,19 +3,12 @@ import { HttpError } from '../../utils/httpError';
 import { familyDayOf } from '../days/zones';
 import { dateTap, requireChildAt } from '../instances/instances.service';
 import { recordPoints } from '../progress/progress.service';
-import { eraseRow, hasTombstone } from '../rows/erasure.repository';
-import { includeRemoval, includeRow, type FamilyChange } from '../rows/familyChange';
+import { eraseRow } from '../rows/erasure.repository';
+import { includeRow, type FamilyChange } from '../rows/familyChange';
 import { findRow } from '../rows/rows.repository';
-import { createRow, requireRow } from '../rows/rows.service';
+import { answerIfErased, createRow, requireRow } from '../rows/rows.service';
 
-/** A phone's queue can send an Aferin, and its undo, again after both have counted. */
-async function answerIfTakenBack(change: FamilyChange, id: string): Promise<boolean> {
-  const isGone = await hasTombstone(change, { kind: 'bonuses', id });
-  if (isGone) includeRemoval(change.changed, { kind: 'bonuses', id });
-  return isGone;
-}
-
-/** An Aferin is never edited: a second call with its id changes nothing. */
+/** An Aferin is never edited: a second call with its id changes nothing, even after its undo. */
 export async function giveBonus(
   change: FamilyChange,
   id: string,
@@ -24,7 +17,7 @@ export async function giveBonus(
 ): Promise<void> {
   const at = dateTap(change, draft.at);
   const child = await requireChildAt(change, draft.childId, at);
-  if (await answerIfTakenBack(change, id)) return;
+  if (await answerIfErased(change, { kind: 'bonuses', id })) return;
   const stored = await findRow(change, 'bonuses', id);
   if (stored) {
     includeRow(change.changed, 'bonuses', stored);
@@ -39,7 +32,7 @@ export async function takeBackBonus(
   id: string,
   tap: { at?: Instant },
 ): Promise<void> {
-  if (await answerIfTakenBack(change, id)) return;
+  if (await answerIfErased(change, { kind: 'bonuses', id })) return;
   const at = dateTap(change, tap.at ?? change.now);
   const bonus = await requireRow(change, 'bonuses', id);
   const child = await requireChildAt(change, bonus.childId, at);

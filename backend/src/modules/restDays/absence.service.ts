@@ -5,6 +5,7 @@ import {
   HOME_DAYS,
   isRestDay,
   isWithin,
+  latestOf,
   shiftDay,
   spanOf,
   type Absence,
@@ -90,7 +91,7 @@ export async function readAbsence(
 /** One parent's answer stands for both. */
 export async function answerAbsence(change: FamilyChange, { to }: { to: Day }): Promise<void> {
   const { family } = change;
-  const latest = [to, family.absenceAnsweredTo ?? to].sort().at(-1) ?? to;
+  const latest = latestOf(to, family.absenceAnsweredTo ?? null) ?? to;
   const absenceAnsweredTo = latest < family.today ? latest : shiftDay(family.today, -1);
   change.family = await updateRow(change, 'families', family, { absenceAnsweredTo });
 }

@@ -1,4 +1,4 @@
-import { LIMITS } from '@aile-panosu/core';
+import { LIMITS, type RemovedRow } from '@aile-panosu/core';
 import type { ChildRecord, Records } from '../../database/tables';
 import { HttpError, LimitError } from '../../utils/httpError';
 import { eraseRow, hasTombstone } from './erasure.repository';
@@ -80,16 +80,20 @@ export async function createRow<Kind extends keyof typeof MAX_STORED>(
   return record as Records[Kind];
 }
 
+/** True where an earlier call has erased the row. The reply then says so again. */
+export async function answerIfErased(change: FamilyChange, row: RemovedRow): Promise<boolean> {
+  const isErased = await hasTombstone(change, row);
+  if (isErased) includeRemoval(change.changed, row);
+  return isErased;
+}
+
 /** Returns the erased row, or nothing where an earlier call has erased it. */
 export async function eraseOnce<Kind extends ChildKind | 'children'>(
   change: FamilyChange,
   kind: Kind,
   id: string,
 ): Promise<Records[Kind] | undefined> {
-  if (await hasTombstone(change, { kind, id })) {
-    includeRemoval(change.changed, { kind, id });
-    return undefined;
-  }
+  if (await answerIfErased(change, { kind, id })) return undefined;
   const record = await requireRow(change, kind, id);
   if ('childId' in record) await requireChild(change, record.childId);
   await eraseRow(change, kind, record);

@@ -12,6 +12,7 @@ import {
 } from '@aile-panosu/core';
 import { useMemo } from 'react';
 import { readInstances } from '../../services/sync/serverQueries';
+import { useTasksById } from './rows';
 import { useServerQuery, type ServerQuery } from './serverQueries';
 import { useIsSmallHours, useSettledDay, useToday, useUtcOffset } from './status';
 import { useView } from './useView';
@@ -85,7 +86,7 @@ export function useRangeEntries(childId: string, range: DayRange): RangeEntries 
     () => readInstances(childId, range.from, to),
   );
   const cached = useView((view) => pick(view, (day) => isWithin(day, range), childId));
-  const tasksById = useView((view) => view.tasksById);
+  const tasksById = useTasksById();
 
   const entries = useMemo(() => {
     if (!data) return cached;

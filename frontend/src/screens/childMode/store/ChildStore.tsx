@@ -12,8 +12,7 @@ import { Column, Row } from '../../../components/layout/Stack';
 import { LinearProgress } from '../../../components/progress/LinearProgress';
 import { AppText } from '../../../components/text/AppText';
 import { Icon } from '../../../components/text/Icon';
-import { useRewards } from '../../../hooks/data';
-import { useRewardRequests } from '../../../hooks/useRewardRequests';
+import { useRedemptions, useRewards } from '../../../hooks/data';
 import { sizes } from '../../../theme';
 import { isTeen, type ChildViewProps } from '../childView';
 import { SmilingStar } from '../drawings/StarFlower';
@@ -91,7 +90,7 @@ export function ChildStore(props: Props): ReactElement {
   const { t } = useTranslation();
   const { child, band } = props;
   const rewards = useRewards().filter((reward) => isOfferedTo(reward, child.id));
-  const requests = useRewardRequests(child.id);
+  const requests = useRedemptions(child.id);
   const waiting = requests.filter(({ status }) => status === 'requested');
 
   return (

@@ -1,4 +1,10 @@
-import { formatDay, formatNumber, stageOf, type PointsLine } from '@aile-panosu/core';
+import {
+  formatDay,
+  formatNumber,
+  stageOf,
+  type PointsLine,
+  type ZoneClock,
+} from '@aile-panosu/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefundButton } from '../../../components/buttons/RefundButton';
@@ -10,7 +16,6 @@ import { TaskPicture } from '../../../components/tasks/TaskPicture';
 import { AppText } from '../../../components/text/AppText';
 import { useRedemptions, useToday } from '../../../hooks/data';
 import { useParentNames } from '../../../hooks/useParentNames';
-import { useZoneClock } from '../../../hooks/useZoneClock';
 import { formatRelativeDay } from '../../../locales/formatDays';
 import { sizes } from '../../../theme';
 
@@ -23,11 +28,17 @@ function LinePicture({ line }: { line: PointsLine }): ReactElement {
   );
 }
 
-export function LineRow({ line }: { line: PointsLine }): ReactElement {
+interface Props {
+  line: PointsLine;
+  /** One for all rows, since making it builds a date formatter. */
+  clock: ZoneClock;
+}
+
+export function LineRow({ line, clock }: Props): ReactElement {
   const { t } = useTranslation();
   const nameOf = useParentNames();
   const today = useToday();
-  const { day, time } = useZoneClock().wallClockOf(line.at);
+  const { day, time } = clock.wallClockOf(line.at);
   // An old line was read once, and its request may have moved on since.
   const request = useRedemptions().find(({ id }) => id === line.id);
   const stage = 'stage' in line && (request ? stageOf(request) : line.stage);

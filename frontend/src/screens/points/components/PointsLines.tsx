@@ -19,11 +19,16 @@ import {
   useRedemptions,
   useSettledDay,
 } from '../../../hooks/data';
+import { useZoneClock } from '../../../hooks/useZoneClock';
 import { LineRow } from './LineRow';
 
-const rowOf = (line: PointsLine): ReactElement => <LineRow key={cursorOf(line)} line={line} />;
+interface OlderProps {
+  childId: string;
+  after: string;
+  rowOf: (line: PointsLine) => ReactElement;
+}
 
-function OlderLines({ childId, after }: { childId: string; after: string }): ReactElement {
+function OlderLines({ childId, after, rowOf }: OlderProps): ReactElement {
   const page = usePointsPage(childId, after);
   const [wantsMore, setWantsMore] = useState(false);
   if (!page.data) return <QueryFallback read={page} />;
@@ -31,7 +36,7 @@ function OlderLines({ childId, after }: { childId: string; after: string }): Rea
   return (
     <>
       {lines.map(rowOf)}
-      {next !== null && wantsMore && <OlderLines childId={childId} after={next} />}
+      {next !== null && wantsMore && <OlderLines childId={childId} after={next} rowOf={rowOf} />}
       {next !== null && !wantsMore && <ShowMoreButton onPress={() => setWantsMore(true)} />}
     </>
   );
@@ -40,6 +45,10 @@ function OlderLines({ childId, after }: { childId: string; after: string }): Rea
 /** The recent lines come from the cache, so they show offline and take in unsent marks. */
 export function PointsLines({ child }: { child: Child }): ReactElement {
   const { t } = useTranslation();
+  const clock = useZoneClock();
+  const rowOf = (line: PointsLine): ReactElement => (
+    <LineRow key={cursorOf(line)} line={line} clock={clock} />
+  );
   const since = firstCachedInstant(useSettledDay());
   const recent = pointsLinesOf({
     ticks: useCachedEntries(child.id),
@@ -56,7 +65,7 @@ export function PointsLines({ child }: { child: Child }): ReactElement {
         <PagedList
           items={recent}
           renderItem={rowOf}
-          atEnd={hasOlder && <OlderLines childId={child.id} after={since} />}
+          atEnd={hasOlder && <OlderLines childId={child.id} after={since} rowOf={rowOf} />}
         />
       </Panel>
     </Section>
