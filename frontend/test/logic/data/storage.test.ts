@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { daysIn, openInstance, shiftDay } from '@aile-panosu/core';
 import { describe, expect, test } from 'vitest';
 import formatOne from './fixtures/phone-format-1.json';
+import formatTwo from './fixtures/phone-format-2.json';
 import {
   addRow,
   at,
@@ -26,12 +27,16 @@ async function restartOffline(phone) {
   await phone.start();
 }
 
-test('a phone that stored format 1 opens whole, with its unsent marks', async () => {
+function openFixture(fixture, traits = {}) {
   jumpTo(TUESDAY, '20:00');
-  const [disk, keychain] = [formatOne.disk, formatOne.keychain].map(
+  const [disk, keychain] = [fixture.disk, fixture.keychain].map(
     (texts) => new Map(Object.entries(texts)),
   );
-  const phone = await newPhone({ disk, keychain, hasNetwork: false });
+  return newPhone({ disk, keychain, hasNetwork: false, ...traits });
+}
+
+test('a phone that stored format 1 opens whole, with its unsent marks', async () => {
+  const phone = await openFixture(formatOne);
 
   expect(phone.app.useAccountStore.getState()).toMatchObject({
     token: 'sample-token',
@@ -60,6 +65,41 @@ test('a phone that stored format 1 opens whole, with its unsent marks', async ()
   expect(statusesOn(MONDAY)).toEqual(['done', 'missed', 'missed']);
   expect(statusesOn(TUESDAY)).toEqual(['done', 'claimed', 'pending']);
   expect(phone.app.useReminderStore.getState().isOn).toBe(false);
+});
+
+test('a phone that stored format 2 opens whole, with every kind of unsent mark', async () => {
+  const phone = await openFixture(formatTwo, { builtInAddress: 'https://pano.example.com' });
+
+  expect(phone.parent()).toMatchObject({ childModePinHash: 'sample-pin-hash', notesConsent: true });
+  expect(phone.unsent().map(({ status }) => status)).toEqual([
+    'pending',
+    'returned',
+    'takenBack',
+    'withdrawn',
+    'done',
+    'claimed',
+    'skipped',
+    'given',
+  ]);
+  const { tasks, ...view } = phone.view();
+  expect(view).toMatchObject({
+    parents: [{ role: 'founder' }, { role: 'partner' }],
+    children: [{ name: 'Elif', pointsBalance: 33, doneCount: 3 }],
+    rewards: [{ cost: 5, childIds: [view.children[0].id] }],
+    redemptions: [{ returnedAs: 'withdrawn' }],
+    bonuses: [{ points: 3, reason: 'Sofrayı kurdun' }],
+    badges: [{ badgeKey: 'first_task' }],
+    notes: [{ text: 'Not' }],
+    goalSteps: [{ title: 'Dengede dur' }],
+    restDays: [{ from: '2027-01-01' }],
+  });
+  expect(tasks.slice(3)).toMatchObject([{ onceFrom: MONDAY }, { pausedUntil: '2027-01-20' }]);
+  expect(tasks.slice(0, 3).map((task) => phone.instanceOf(task))).toMatchObject([
+    { status: 'done' },
+    { status: 'claimed' },
+    { skipped: true },
+  ]);
+  expect(phone.instanceOf(tasks[0], MONDAY).taps.ticks).toHaveLength(2);
 });
 
 test('4 children with 15 daily tasks and 5 years of history take under 2 MB', async () => {
