@@ -21,6 +21,7 @@ describe('signing up and in', () => {
       familyId: null,
       role: null,
       joinedAt: null,
+      revision: 0,
       childModePinHash: null,
       notesConsent: false,
     });

@@ -70,9 +70,22 @@ describe('founding and joining', () => {
         displayName: 'Can',
         role: 'partner',
         joinedAt: new Date().toISOString(),
+        revision: cursor + 1,
       },
     ]);
   });
+
+  test.each([{ childModePinHash: 'salt:hash' }, { notesConsent: true }])(
+    'the private edit %j tells the other devices of the account',
+    async (edit) => {
+      const { founder } = await setUpHousehold(server);
+      const { cursor } = await founder.get('/sync');
+      await founder.put('/me', edit);
+      expect((await founder.get(`/sync?since=${cursor}`)).rows.parents).toMatchObject([
+        { userId: founder.userId, revision: cursor + 1 },
+      ]);
+    },
+  );
 });
 
 describe('the time zone', () => {

@@ -42,7 +42,7 @@ export interface FamilyRecord extends Omit<Family, 'newcomerId'> {
 }
 
 /** Every account has one, with the account's id, whether or not it is in a family. */
-export interface ParentRecord extends Omit<Parent, 'userId'> {
+export interface ParentRecord extends Omit<Parent, 'userId' | 'revision'> {
   id: string;
   seq: number;
 }

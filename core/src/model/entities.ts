@@ -72,6 +72,8 @@ export interface Parent {
   displayName: string;
   role: ParentRole | null;
   joinedAt: Instant | null;
+  /** Changes with their PIN and consent too, which tells their other devices to read those again. */
+  revision?: number;
 }
 
 /** A parent with the fields that only they may see. */

@@ -6,6 +6,7 @@ import { instantNow } from '../../utils/clock';
 import { HttpError } from '../../utils/httpError';
 import { inCallerTransaction, lockOwnFamily, runChange } from '../changes/changes.service';
 import { withdrawFromNotes } from '../notes/notes.service';
+import { takeSeq } from '../rows/familyChange';
 import { updateRow } from '../rows/rows.repository';
 import { toWire } from '../rows/toWire';
 import { findAccount, findParent, updateAccount, updateLoneParent } from './accounts.repository';
@@ -53,7 +54,7 @@ async function savePrivateEdits(
 }
 
 export function saveProfile(context: RequestContext, edits: ProfileEdits): Promise<OwnParent> {
-  const { displayName, notesConsent } = edits;
+  const { displayName, childModePinHash, notesConsent } = edits;
   return inCallerTransaction(context, async (tx) => {
     const { account, parent } = await lockProfile(tx, context.caller.userId);
     if (parent.familyId !== null) {
@@ -61,7 +62,9 @@ export function saveProfile(context: RequestContext, edits: ProfileEdits): Promi
       await runChange(tx, family, async (change) => {
         // Read again under the family's lock: the role changes when the other parent leaves.
         const seated = (await requireProfile(tx.db, parent.id)).parent;
-        await updateRow(change, 'parents', seated, { displayName });
+        const isPrivateEdit = childModePinHash !== undefined || notesConsent !== undefined;
+        const seq = isPrivateEdit ? takeSeq(change) : undefined;
+        await updateRow(change, 'parents', seated, { displayName, seq });
         if (notesConsent === false) await withdrawFromNotes(change, parent.id);
       });
     } else if (displayName !== undefined) {

@@ -17,7 +17,7 @@ const WIRE_FORMS: WireForms<keyof ExtendedRecords> = {
     createdAt,
     newcomerId: newcomerId ?? undefined,
   }),
-  parents: ({ id, seq, ...parent }) => ({ userId: id, ...parent }),
+  parents: ({ id, seq, ...parent }) => ({ userId: id, ...parent, revision: seq }),
   children: (child) => ({
     id: child.id,
     familyId: child.familyId,
