@@ -49,12 +49,12 @@ test('a new password sends the other phones back to sign-in, by socket or by 401
 
   await tab(phone, 'Ayarlar').click();
   await button(phone, 'Şifreyi değiştir').click();
-  await field(phone, 'Şimdiki şifre').fill('yanlış şifre');
+  await field(phone, 'Mevcut şifre').fill('yanlış şifre');
   await field(phone, 'Yeni şifre').fill(NEW_PASSWORD);
   await button(phone, 'Kaydet').click();
   await expect(text(phone, 'Şifre doğru değil.')).toBeVisible();
   await expectAccessible(phone);
-  await field(phone, 'Şimdiki şifre').fill(TEST_PASSWORD);
+  await field(phone, 'Mevcut şifre').fill(TEST_PASSWORD);
   await button(phone, 'Kaydet').click();
   await expect(text(phone, 'Şifreniz değişti.')).toBeVisible();
 

@@ -47,7 +47,7 @@ test('"Bugün gerek yok" works offline, completes the day, and leaves the child\
     .toEqual({ current: 1, best: 1 });
 
   await handOver(phone);
-  await hear(phone, 'Puanların geldi!', 'Gün tamam!', 'Yeni rozet!');
+  await hear(phone, 'Puanların geldi!', 'Görevlerin bitti!', 'Yeni rozet!');
   await expect(phone.getByRole('img', { name: /^Ağaçların/ })).toBeVisible();
   await expect(text(phone, 'Ödevini yap')).toBeHidden();
 });
@@ -59,6 +59,7 @@ test("a holiday pauses every child's school tasks at once, and they come back by
   for (const { id: childId } of (await addSampleFamily(parent)).children)
     await addRow(parent, 'tasks', { ...HOMEWORK, childId, weekdays: [1, 2, 3, 4, 5] });
   const phone = await world.phoneOf(parent);
+  await tab(phone, 'Tümü').click();
   await button(phone, 'Tüm görevler: Elif').click();
   await button(phone, 'Ara ver').click();
   await field(phone, 'Aranın son günü').fill('12.1.2027');

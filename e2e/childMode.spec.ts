@@ -15,6 +15,7 @@ import {
   expectAccessible,
   FIRST_DAY,
   group,
+  showClaims,
   signUpPartner,
   syncAll,
   tab,
@@ -41,7 +42,7 @@ test('check 6: a request is blocked at 10 points, and a decline brings 20 back',
   await expect(button(phone, WANT_PICNIC)).toBeHidden();
 
   await world.mark(parent, room, FIRST_DAY);
-  await hear(phone, 'Puanların geldi!', 'Gün tamam!');
+  await hear(phone, 'Puanların geldi!', 'Görevlerin bitti!');
   await button(phone, WANT_PICNIC).click();
   await button(phone, 'Vazgeçtim').click();
   await expectOwnPoints(phone, 20);
@@ -122,12 +123,13 @@ test('each piece of good news is celebrated once, also after child mode was clos
   await openTask(phone, teeth.title).click();
   await expect(dayLine(phone)).toHaveText(linesFor('allClaimed'));
   await knock(phone);
-  await button(phone, 'Hepsini onayla').click();
+  await showClaims(phone);
+  await button(phone, 'Hepsini onayla: Elif').click();
   await button(phone, 'Çocuk Modu').click();
   await expect(text(phone, '+20 puan')).toBeVisible();
   await expect(text(phone, 'Şöyle diyebilirsiniz')).toBeHidden();
   await expectAccessible(phone);
-  await hear(phone, 'Puanların geldi!', 'Gün tamam!', 'Yeni rozet!');
+  await hear(phone, 'Puanların geldi!', 'Görevlerin bitti!', 'Yeni rozet!');
 
   await world.travelTo(FIRST_DAY, '18:30');
   await world.mark(parent, room, FIRST_DAY, 'pending');

@@ -2,7 +2,16 @@ import { createCrowdedFamily } from './support/crowdedFamily';
 import { enlargeText, expectAllFits } from './support/largeText';
 import { addSampleFamily, startWithOneTask } from './support/sampleFamily';
 import { tourChildMode, tourParentScreens } from './support/tour';
-import { button, expect, expectAccessible, tab, taskRow, test, text } from './support/world';
+import {
+  button,
+  expect,
+  expectAccessible,
+  tab,
+  tapAgain,
+  taskRow,
+  test,
+  text,
+} from './support/world';
 
 const SMALL_PHONE = { viewport: { width: 360, height: 740 } };
 
@@ -36,15 +45,16 @@ test('a notice covers no task and no way back, and a tap puts it away', async ({
   const phone = await world.phoneOf(parent, SMALL_PHONE);
   const notice = phone.getByRole('status').getByRole('button');
 
-  await taskRow(phone, 'Yüzünü yıka').first().click();
+  await taskRow(phone, 'Odanı topla').first().click();
   const { y, height } = await notice.boundingBox();
   expect(y + height).toBeLessThan((await tab(phone, 'Tümü').boundingBox()).y);
   await notice.click();
   expect(await notice.count()).toBe(0);
 
-  for (const next of [taskRow(phone, 'Kendin giyin').first(), tab(phone, 'Ödüller')]) {
-    await taskRow(phone, 'Kendin giyin').first().click();
-    await next.click();
+  const row = taskRow(phone, 'Çiçekleri sula').first();
+  for (const next of [row, tab(phone, 'Ödüller')]) {
+    await tapAgain(row);
+    await tapAgain(next);
     await expect(notice, 'praise ends with an undo or with its screen').toBeHidden({
       timeout: 3000,
     });
@@ -61,7 +71,7 @@ test('on a phone held sideways the filters scroll away', async ({ world }) => {
   const parent = await world.founder();
   await addSampleFamily(parent);
   const phone = await world.phoneOf(parent, { viewport: { width: 740, height: 360 } });
-  await taskRow(phone, 'Kitap oku').first().scrollIntoViewIfNeeded();
+  await taskRow(phone, 'Odanı topla').last().scrollIntoViewIfNeeded();
   await expect(tab(phone, 'Tümü')).not.toBeInViewport();
 });
 

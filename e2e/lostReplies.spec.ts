@@ -13,7 +13,7 @@ async function sendTwice(phone, address, label) {
 test('a password change whose reply is lost ends in success', async ({ world }) => {
   const phone = await world.phoneOf(await world.founder());
   await phone.goto('/ayarlar/sifre');
-  await field(phone, 'Şimdiki şifre').fill(TEST_PASSWORD);
+  await field(phone, 'Mevcut şifre').fill(TEST_PASSWORD);
   await field(phone, 'Yeni şifre').fill('12345678');
   await button(phone, 'Kaydet').click();
   await expect(text(phone, 'Bu şifre kolay tahmin edilir.')).toBeVisible();

@@ -13,6 +13,7 @@ import {
   signUpPartner,
   syncAll,
   tab,
+  tapAgain,
   taskRow,
   test,
   text,
@@ -23,17 +24,26 @@ async function openTheTask(phone) {
   await button(phone, /Dişlerini fırçala/).click();
 }
 
-test('a double tap answers one claim, not the one that moves under the thumb', async ({
+test('a double tap answers one request, not the one that moves under the thumb', async ({
   world,
 }) => {
-  const { parent, tasks } = await familyOfElif(world, {}, { title: 'Kitap oku' });
-  for (const task of tasks) await world.mark(parent, task, FIRST_DAY, 'claimed');
+  const { parent, childId, tasks } = await familyOfElif(world, { points: 50 });
+  await world.mark(parent, tasks[0], FIRST_DAY);
+  for (const title of ['Sinema', 'Piknik']) {
+    const { id: rewardId } = await addRow(parent, 'rewards', { title });
+    await parent.post('/redemptions', { id: crypto.randomUUID(), rewardId, childId });
+  }
   const phone = await world.phoneOf(parent);
+  await tab(phone, 'Ödüller').click();
 
-  await button(phone, 'Onayla: Elif, Dişlerini fırçala').dblclick();
-  await expectBalance(phone, 'Elif', 10);
-  await button(phone, 'Onayla: Elif, Kitap oku').click();
-  await expectBalance(phone, 'Elif', 20);
+  await button(phone, /^Şimdi değil/)
+    .first()
+    .click();
+  await expect(button(phone, /^Şimdi değil/)).toHaveCount(1);
+  await phone.mouse.down({ clickCount: 2 });
+  await phone.mouse.up({ clickCount: 2 });
+  await tapAgain(button(phone, /^Onayla/));
+  await expect(button(phone, /^Verildi/)).toBeVisible();
 });
 
 test('two quick taps on neighbouring tasks tick both', async ({ world }) => {

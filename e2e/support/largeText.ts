@@ -41,8 +41,7 @@ export async function enlargeText(phone, scale: number) {
 }
 
 /** Runs in the page. */
-function findMisfits() {
-  const LONGEST_REAL_WORD = 12;
+function findMisfits(longestWord: number) {
   const misfits = new Set();
   for (const element of document.querySelectorAll('div, button, input, textarea, h1, h2, h3')) {
     const own = element.getBoundingClientRect();
@@ -64,13 +63,13 @@ function findMisfits() {
       range.setStart(element.firstChild, index);
       range.setEnd(element.firstChild, index + word.length);
       const lines = new Set([...range.getClientRects()].map(({ top }) => top));
-      if (lines.size > 1 && word.length <= LONGEST_REAL_WORD) misfits.add(`squeezed: ${word}`);
+      if (lines.size > 1 && word.length <= longestWord) misfits.add(`squeezed: ${word}`);
     }
   }
   return [...misfits];
 }
 
 /** Nothing sticks out of its frame sideways, and no column is so narrow that it breaks a word. */
-export async function expectAllFits(phone, where: string) {
-  expect.soft(await phone.evaluate(findMisfits), where).toEqual([]);
+export async function expectAllFits(phone, where: string, longestWord = 12) {
+  expect.soft(await phone.evaluate(findMisfits, longestWord), where).toEqual([]);
 }

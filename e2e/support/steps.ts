@@ -15,6 +15,14 @@ export const text = (scope: Scope, words: string | RegExp) =>
 export const taskRow = (scope: Scope, title: string) =>
   scope.getByRole('checkbox', { name: title });
 
+/** Taps a task or "Geri al" as a parent who means it: after the moment in which a tap is a slip. */
+export async function tapAgain(target: Locator) {
+  await target.page().waitForTimeout(800);
+  await target.click();
+}
+
+export const showClaims = (phone: Page) => tab(phone, 'Onay bekleyenler').click();
+
 async function fillCredentials(phone: Page, { email, password }) {
   await field(phone, 'E-posta').fill(email);
   await field(phone, 'Şifre').fill(password);

@@ -7,6 +7,9 @@ export async function tourParentScreens(phone, { children, reward, note, goal },
   const inProfile = (name) => [`profile ${name}`, tab(phone, name)];
   const stops = [
     ['board', '/pano'],
+    ['whole day', tab(phone, 'Tümü')],
+    ['claims', tab(phone, 'Onay bekleyenler')],
+    ['board once more', '/pano'],
     ['Aferin sheet', button(phone, /^Aferin/).first()],
     ['board again', '/pano'],
     ['set-aside sheet', button(phone, /^Bugün gerek yok/).first()],
@@ -76,5 +79,9 @@ export async function tourChildMode(phone, { children, reward }, look) {
     await lookAt('door');
     await tapPin(phone);
   }
-  await button(phone, 'Panoya dön').click();
+  await button(phone, 'Hepsi').click();
+  await heading(phone, 'Kendi resmine dokun').waitFor();
+  await look('siblings');
+  await knock(phone);
+  await tab(phone, 'Pano').waitFor();
 }

@@ -1,5 +1,6 @@
-import type { Day, Instant } from '../model/entities';
+import { SLOTS, type Day, type Instant, type Slot } from '../model/entities';
 import { instantAt, shiftDay } from '../rules/days';
+import { isToDo } from '../rules/schedule';
 import { isRestingOn } from '../rules/tallies';
 import { tapsOf } from '../rules/taps';
 import type { TaskEntry } from './entries';
@@ -40,4 +41,20 @@ export function lastEveningEntriesOf(view: FamilyView, clock: Today): TaskEntry[
       ({ instance }) => !instance.once && !isRestingOn(yesterday, instance.childId, view.restDays),
     )
     .filter(unfinishedAt(startOfToday(clock)));
+}
+
+/** Still needs a parent's tick: open, or claimed. */
+export function awaitsTick({ instance }: TaskEntry): boolean {
+  return isToDo(instance) || instance.status === 'claimed';
+}
+
+/**
+ * Where there is something to tick: the present slot, else the next, else the latest before it.
+ * Null once the day is done.
+ */
+export function openingSlotOf(entries: readonly TaskEntry[], present: Slot): Slot | null {
+  const index = SLOTS.indexOf(present);
+  const waiting = entries.filter(awaitsTick);
+  const nearestFirst = [...SLOTS.slice(index), ...SLOTS.slice(0, index).reverse()];
+  return nearestFirst.find((slot) => waiting.some(({ task }) => task.slot === slot)) ?? null;
 }

@@ -4,9 +4,17 @@ import { pickLine } from './pickLine';
 
 const OLDER_FROM_AGE = 9;
 
-/** A sentence for the parent to say aloud, to `name` where that is unclear. */
-export function praiseFor({ area, date }: TaskInstance, birthDate: Day, name?: string): string {
+function sayOneOf(lines: string[]): string {
+  return translate('praise.sayAloud', { line: pickLine(lines) });
+}
+
+/** A sentence for the parent to say aloud. */
+export function praiseFor({ area, date }: TaskInstance, birthDate: Day): string {
   const age = ageOn(birthDate, date) < OLDER_FROM_AGE ? 'younger' : 'older';
-  const line = pickLine(translate(`praise.${age}.${area}`, { returnObjects: true }));
-  return translate(name ? 'praise.sayTo' : 'praise.sayAloud', { line, name });
+  return sayOneOf(translate(`praise.${age}.${area}`, { returnObjects: true }));
+}
+
+/** The same for several tasks at once, at any age. */
+export function praiseForSeveral(): string {
+  return sayOneOf(translate('praise.several', { returnObjects: true }));
 }

@@ -2,6 +2,7 @@ import {
   nextMidnight,
   previewMark,
   shownTapIds,
+  tapIdOf,
   tapTimesOf,
   type Bonus,
   type Day,
@@ -19,9 +20,11 @@ import { serverNow } from './clock';
 import { enqueue } from './sync/queue';
 import { refusalMessageOf } from './sync/refusals';
 
+const lastMark = (): QueuedMark | undefined => useQueueStore.getState().marks.at(-1);
+
 /** Later than every tap that the phone knows of, so that what a parent does last also wins. */
 function tapTimeAfter(known: Instant[], midnight: Instant): Instant {
-  const earlierTaps = [...known, useQueueStore.getState().marks.at(-1)?.at];
+  const earlierTaps = [...known, lastMark()?.at];
   // Only a wrong clock can have dated a tap after tonight.
   const justAfter = earlierTaps.map((at) => (at && at < midnight ? Date.parse(at) + 1 : 0));
   return new Date(Math.max(serverNow(), ...justAfter)).toISOString();
@@ -46,17 +49,45 @@ function tap(
   return true;
 }
 
-export function markInstance(shown: TaskInstance, status: MarkStatus): boolean {
+/** An undo takes back the named taps, or else all that show. */
+export function markInstance(shown: TaskInstance, status: MarkStatus, tapIds?: string[]): boolean {
   // The caller's copy may be a render behind.
   const sameDay = useViewStore.getState().preview?.days[shown.date];
   const instance = sameDay?.find(({ id }) => id === shown.id) ?? shown;
-  const undoes = status === 'pending' ? shownTapIds(instance, shown.skipped) : undefined;
+  const undoes =
+    status === 'pending' ? (tapIds ?? shownTapIds(instance, shown.skipped)) : undefined;
   return tap((stamp) => ({ ...stamp, instance, status, undoes }), tapTimesOf(instance));
 }
 
 /** A parent's tick, which also hands them a line of praise. */
-export function markDone(instance: TaskInstance, birthDate: Day, name?: string): void {
-  if (markInstance(instance, 'done')) showToast(praiseFor(instance, birthDate, name), 'praise');
+export function markDone(instance: TaskInstance, birthDate: Day): void {
+  if (markInstance(instance, 'done')) showToast(praiseFor(instance, birthDate), 'praise');
+}
+
+/** Ticks each, and gives the taps, which `undoTaps` takes back. */
+export function markAllDone(instances: TaskInstance[]): string[] {
+  return instances.flatMap((instance) => {
+    const mark = markInstance(instance, 'done') && lastMark();
+    return mark ? tapIdOf(mark.at, mark.parentId) : [];
+  });
+}
+
+export function standingTaps(instance: TaskInstance, tapIds: string[]): string[] {
+  return shownTapIds(instance, false).filter((id) => tapIds.includes(id));
+}
+
+/** Spares every other tick, the other parent's too. */
+export function undoTaps(instances: TaskInstance[], tapIds: string[]): void {
+  for (const instance of instances) {
+    const own = standingTaps(instance, tapIds);
+    if (own.length > 0) markInstance(instance, 'pending', own);
+  }
+}
+
+/** Whether what an instance shows comes from a tap on this phone that is still on its way. */
+export function hasUnsentMark(instanceId: string): boolean {
+  const { marks } = useQueueStore.getState();
+  return marks.some((mark) => 'instance' in mark && mark.instance.id === instanceId);
 }
 
 export function giveBonus(bonus: Omit<Bonus, 'at' | 'givenBy'>): boolean {

@@ -1,8 +1,11 @@
 import { NO_WRONG_TRIES, type SeenNews, type WrongTries } from '@aile-panosu/core';
 import { create } from 'zustand';
 
+/** Stands for a child's id while the children take turns by themselves. */
+export const ALL_CHILDREN = 'all';
+
 interface ChildModeState {
-  /** The child who has the phone. Null while a parent has it. */
+  /** The child who has the phone, or `ALL_CHILDREN`. Null while a parent has it. */
   childId: string | null;
   wrongTries: WrongTries;
 }

@@ -8,7 +8,13 @@ interface ToastMessage {
   tone: ToastTone;
 }
 
-export const useToastStore = create<{ toast: ToastMessage | null }>(() => ({ toast: null }));
+interface ToastState {
+  toast: ToastMessage | null;
+  /** The width of the buttons at the top right of the page that shows. */
+  clearance: number;
+}
+
+export const useToastStore = create<ToastState>(() => ({ toast: null, clearance: 0 }));
 
 let lastId = 0;
 

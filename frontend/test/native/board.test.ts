@@ -4,6 +4,7 @@ import { addRow, addSmallFamily, syncAll } from './support/family';
 import { device, happen, launchAs, see, seeText, tap } from './support/steps';
 
 const TEETH = 'Dişlerini fırçala, 10 puan';
+const A_SECOND_THOUGHT_MS = 800;
 let parent, child;
 
 beforeEach(async () => {
@@ -14,12 +15,13 @@ beforeEach(async () => {
 const serverHolds = (points) =>
   waitFor(async () => expect((await syncAll(parent)).children[0].pointsBalance).toBe(points));
 
-test('a tick credits the points, and a second tap takes them back', async () => {
+test('a tick credits the points, and a later tap takes them back', async () => {
   await tap(TEETH, 'checkbox');
   await see('checkbox', TEETH, { checked: true });
   await see('button', 'Elif: 10 puan');
   await serverHolds(10);
 
+  await new Promise((resolve) => setTimeout(resolve, A_SECOND_THOUGHT_MS));
   await tap(TEETH, 'checkbox');
   await see('button', 'Elif: 0 puan');
   await serverHolds(0);

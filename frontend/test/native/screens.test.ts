@@ -19,7 +19,9 @@ async function visit(button, title) {
 }
 
 test('the Board leads to the lists of tasks, days, points and notes', async () => {
-  await see('heading', 'Onay bekleyenler');
+  await tap(/^Onay bekleyenler/, 'tab');
+  await see('button', /^Birlikte bakalım: Elif/);
+  await tap('Görevler', 'tab');
   await tap('Tüm görevler: Elif');
   await visit('Ara ver', 'Görevlere ara ver');
   await tap('Geri');

@@ -19,12 +19,13 @@ interface Props {
   about?: string;
   onPress: () => unknown;
   variant?: keyof typeof VARIANTS;
-  size?: 'compact' | 'regular' | 'child';
+  size?: keyof typeof LABEL_VARIANTS;
   icon?: IconName;
   isBusy?: boolean;
   disabled?: boolean;
   /** Shares a row's width with its neighbours. */
   grow?: boolean;
+  minWidth?: number;
 }
 
 export function PillButton({
@@ -37,6 +38,7 @@ export function PillButton({
   isBusy,
   disabled,
   grow,
+  minWidth,
 }: Props): ReactElement {
   const palette = usePalette();
   const { background, foreground } = VARIANTS[variant];
@@ -50,6 +52,7 @@ export function PillButton({
         styles.pill,
         styles[size],
         grow && styles.grow,
+        minWidth !== undefined && { minWidth },
         background && { backgroundColor: palette[background] },
       ]}
     >
@@ -62,7 +65,12 @@ export function PillButton({
   );
 }
 
-const LABEL_VARIANTS = { compact: 'label', regular: 'strong', child: 'heading' } as const;
+const LABEL_VARIANTS = {
+  tight: 'label',
+  compact: 'label',
+  regular: 'strong',
+  child: 'heading',
+} as const;
 
 const styles = StyleSheet.create({
   pill: {
@@ -74,6 +82,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
     borderRadius: radii.button,
   },
+  tight: { paddingHorizontal: space.sm, gap: space.xs },
   compact: { paddingHorizontal: space.md + 2, gap: space.xs + 2 },
   regular: { minHeight: sizes.button, paddingHorizontal: space.xl },
   child: { minHeight: sizes.childTouch, paddingHorizontal: space.xl, borderRadius: radii.card },

@@ -1,9 +1,20 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { radii, sizes, raisedSurface, space, themedStyles } from '../../theme';
+import { radii, sizes, raisedSurface, themedStyles } from '../../theme';
 import { AppText } from '../text/AppText';
 import { AppPressable } from './AppPressable';
 import type { SelectProps } from './ChipRow';
+import type { Choice } from './ChoiceChip';
+
+export interface Segment<Value> extends Choice<Value> {
+  /** Drawn on its corner, with the label that says the same to a screen reader. */
+  badge?: ReactNode;
+  spokenLabel?: string;
+}
+
+interface Props<Value> extends SelectProps<Value> {
+  choices: readonly Segment<Value>[];
+}
 
 /** Tabs within a screen. */
 export function SegmentedControl<Value>({
@@ -11,7 +22,7 @@ export function SegmentedControl<Value>({
   choices,
   value,
   onChange,
-}: SelectProps<Value>): ReactElement {
+}: Props<Value>): ReactElement {
   const styles = useStyles();
   return (
     <View role="tablist" aria-label={label} style={styles.track}>
@@ -21,6 +32,7 @@ export function SegmentedControl<Value>({
           <AppPressable
             key={String(choice.value)}
             role="tab"
+            aria-label={choice.spokenLabel}
             aria-selected={isChosen}
             onPress={() => onChange(choice.value)}
             style={[styles.segment, isChosen && styles.chosen]}
@@ -33,6 +45,7 @@ export function SegmentedControl<Value>({
             >
               {choice.label}
             </AppText>
+            {choice.badge}
           </AppPressable>
         );
       })}
@@ -43,6 +56,8 @@ export function SegmentedControl<Value>({
 const useStyles = themedStyles((palette) => ({
   track: {
     flexDirection: 'row',
+    // At large text a second line is better than broken words.
+    flexWrap: 'wrap',
     padding: 2,
     borderRadius: radii.button,
     backgroundColor: palette.sunken,
@@ -51,7 +66,7 @@ const useStyles = themedStyles((palette) => ({
     flexGrow: 1,
     flexShrink: 1,
     justifyContent: 'center',
-    paddingHorizontal: space.xs,
+    paddingHorizontal: 2,
     borderRadius: radii.chip,
     borderColor: 'transparent',
     borderWidth: sizes.line,

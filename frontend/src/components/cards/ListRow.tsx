@@ -17,7 +17,7 @@ interface Props {
 export function ListRow({ title, detail, leading, trailing, onPress }: Props): ReactElement {
   const chevron = onPress && <Icon name="chevron-forward" tone="muted" size={20} />;
   const content = (
-    <TextRow leading={leading} trailing={trailing ?? chevron}>
+    <TextRow leading={leading} trailing={trailing ?? chevron} words={title}>
       <AppText variant="strong">{title}</AppText>
       {Boolean(detail) && (
         <AppText variant="small" tone="muted">

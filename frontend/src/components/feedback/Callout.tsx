@@ -17,6 +17,8 @@ interface Props {
   tone?: keyof typeof VARIANTS;
   icon?: IconName;
   minHeight?: number;
+  /** Gives all its room to the words. */
+  isNarrow?: boolean;
   children?: ReactNode;
 }
 
@@ -25,6 +27,7 @@ export function Callout({
   tone = 'info',
   icon,
   minHeight,
+  isNarrow,
   children,
 }: Props): ReactElement | null {
   const palette = usePalette();
@@ -34,10 +37,14 @@ export function Callout({
     <Column
       role={tone === 'problem' ? 'alert' : undefined}
       gap="sm"
-      style={[styles.box, { minHeight, backgroundColor: palette[look.background] }]}
+      style={[
+        styles.box,
+        isNarrow && styles.narrow,
+        { minHeight, backgroundColor: palette[look.background] },
+      ]}
     >
       <Row gap="sm">
-        <Icon name={icon ?? look.icon} tone={look.foreground} />
+        {!isNarrow && <Icon name={icon ?? look.icon} tone={look.foreground} />}
         <AppText variant="label">{text}</AppText>
       </Row>
       {children}
@@ -46,5 +53,7 @@ export function Callout({
 }
 
 const styles = StyleSheet.create({
-  box: { justifyContent: 'center', padding: space.md, borderRadius: radii.tile },
+  narrow: { padding: space.xs, paddingLeft: space.sm + 2 },
+  // It takes a line of its own in a row of buttons, and never more.
+  box: { width: '100%', justifyContent: 'center', padding: space.md, borderRadius: radii.tile },
 });

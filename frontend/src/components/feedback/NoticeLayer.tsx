@@ -24,15 +24,21 @@ export function NoticeLayer({ isBesideBack, children }: LayerProps): ReactElemen
   );
 }
 
-export function Notice({
-  onDismiss,
-  ...callout
-}: ComponentProps<typeof Callout> & { onDismiss: () => void }): ReactElement {
+interface NoticeProps extends ComponentProps<typeof Callout> {
+  /** The room that it leaves at the right, for the page's buttons. */
+  clearance?: number;
+  onDismiss: () => void;
+}
+
+export function Notice({ clearance = 0, onDismiss, ...callout }: NoticeProps): ReactElement {
   const styles = useStyles();
+  const isNarrow = clearance > 0;
   return (
-    <AppPressable onPress={onDismiss} style={styles.notice}>
-      <Callout minHeight={sizes.button} {...callout} />
-    </AppPressable>
+    <View style={[styles.lane, isNarrow && { paddingRight: clearance + space.md }]}>
+      <AppPressable onPress={onDismiss} style={styles.notice}>
+        <Callout minHeight={sizes.button} isNarrow={isNarrow} {...callout} />
+      </AppPressable>
+    </View>
   );
 }
 
@@ -41,9 +47,9 @@ const useStyles = themedStyles((palette) => ({
     position: 'absolute',
     padding: space.sm,
     gap: space.sm,
-    alignItems: 'center',
     pointerEvents: 'box-none',
   },
+  lane: { alignItems: 'center', pointerEvents: 'box-none' },
   besideBack: { marginLeft: space.lg + sizes.touch },
   notice: {
     width: '100%',

@@ -6,7 +6,7 @@ import { Notice } from './NoticeLayer';
 const SHOWN_FOR_MS = { info: 4000, praise: 5000, problem: 8000 };
 
 export function Toast(): ReactElement | null {
-  const toast = useToastStore((state) => state.toast);
+  const { toast, clearance } = useToastStore();
 
   useEffect(() => {
     if (!toast) return;
@@ -15,5 +15,9 @@ export function Toast(): ReactElement | null {
     return () => clearTimeout(timer);
   }, [toast]);
 
-  return toast && <Notice text={toast.text} tone={toast.tone} onDismiss={hideToast} />;
+  return (
+    toast && (
+      <Notice text={toast.text} tone={toast.tone} clearance={clearance} onDismiss={hideToast} />
+    )
+  );
 }

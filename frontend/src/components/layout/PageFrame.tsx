@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
 import { sizes, space, themedStyles } from '../../theme';
@@ -14,6 +14,8 @@ export interface PageFrameProps {
   isFullWidth?: boolean;
   /** A tab bar below already keeps clear of the home bar. */
   isAboveTabs?: boolean;
+  /** Names what the page shows. Something else starts from its top. */
+  showing?: string;
   children: ReactNode;
 }
 
@@ -26,9 +28,17 @@ export function PageFrame({
   scrolls = true,
   isFullWidth,
   isAboveTabs,
+  showing,
   children,
 }: PageFrameProps): ReactElement {
   const styles = useStyles();
+  const scroller = useRef<ScrollView>(null);
+  const shown = useRef(showing);
+  useLayoutEffect(() => {
+    if (showing !== shown.current) scroller.current?.scrollTo({ y: 0, animated: false });
+    shown.current = showing;
+  }, [showing]);
+
   const measure = [styles.measure, isFullWidth && styles.spread];
   return (
     <SafeAreaView role="main" edges={isAboveTabs ? UPPER_EDGES : undefined} style={styles.page}>
@@ -36,6 +46,7 @@ export function PageFrame({
         {header && <View style={[measure, styles.header]}>{header}</View>}
         {scrolls ? (
           <ScrollView
+            ref={scroller}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[measure, styles.content]}

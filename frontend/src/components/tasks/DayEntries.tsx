@@ -1,34 +1,50 @@
-import { isRestDay, type ChildIdentity, type Day } from '@aile-panosu/core';
+import { isRestDay, SLOT_GROUPS, type ChildIdentity, type Day } from '@aile-panosu/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRestDays, type TaskEntry } from '../../hooks/data';
 import { Callout } from '../feedback/Callout';
 import { AppText } from '../text/AppText';
-import { EntryRow } from './EntryRow';
-import { SlotGroups } from './SlotGroups';
+import { SlotEntries } from './SlotEntries';
 
 interface Props {
   child: ChildIdentity;
   day: Day;
   entries: readonly TaskEntry[];
   emptyText: string;
+  folds?: boolean;
+  hasHeadings?: boolean;
 }
 
 /** One child's tasks of one day, ready to tick. */
-export function DayEntries({ child, day, entries, emptyText }: Props): ReactElement {
+export function DayEntries({
+  child,
+  day,
+  entries,
+  emptyText,
+  folds = false,
+  hasHeadings = true,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const isResting = isRestDay(day, useRestDays(child.id));
   return (
     <>
       {isResting && <Callout icon="leaf" text={t('entry.restDay')} />}
       {entries.length === 0 && <AppText tone="muted">{emptyText}</AppText>}
-      <SlotGroups
-        items={entries}
-        slotOf={({ task }) => task.slot}
-        renderItem={(entry) => (
-          <EntryRow key={entry.instance.id} entry={entry} birthDate={child.birthDate} />
-        )}
-      />
+      {SLOT_GROUPS.map((slot) => {
+        const inSlot = entries.filter(({ task }) => task.slot === slot);
+        return (
+          inSlot.length > 0 && (
+            <SlotEntries
+              key={`${child.id} ${day} ${slot}`}
+              child={child}
+              slot={slot}
+              entries={inSlot}
+              folds={folds}
+              hasHeading={hasHeadings}
+            />
+          )
+        );
+      })}
     </>
   );
 }

@@ -16,11 +16,10 @@ interface Props {
   /** One child's tasks of one day. */
   entries: readonly TaskEntry[];
   day: Day;
-  grow?: boolean;
 }
 
 /** One button for a whole list, so that a row stays a single target for the tick. */
-export function SetAsideButton({ name, entries, day, grow }: Props): ReactElement {
+export function SetAsideButton({ name, entries, day }: Props): ReactElement {
   const { t } = useTranslation();
   const [isChoosing, setChoosing] = useState(false);
   const open = entries.filter(({ instance }) => isToDo(instance) && !instance.once);
@@ -35,11 +34,10 @@ export function SetAsideButton({ name, entries, day, grow }: Props): ReactElemen
   return (
     <>
       <PillButton
-        size="compact"
+        size="tight"
         variant="plain"
         label={label}
         about={name}
-        grow={grow}
         disabled={open.length === 0}
         onPress={() => setChoosing(true)}
       />

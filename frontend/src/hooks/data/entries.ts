@@ -44,9 +44,14 @@ export function useDayEntries(day: Day, childId?: string): TaskEntry[] {
   return useView((view) => pick(view, (other) => other === day, childId));
 }
 
-export function useTodayEntries(childId: string): TaskEntry[] {
+/** Wakes its caller only when the summary changes, and not for every mark. */
+export function useTodaySummary<Summary>(sum: (entries: TaskEntry[]) => Summary): Summary {
   const clock = { today: useToday(), utcOffsetMinutes: useUtcOffset() };
-  return useView((view) => ofChild(todayEntriesOf(view, clock), childId));
+  return useView((view) => sum(todayEntriesOf(view, clock)));
+}
+
+export function useTodayEntries(childId: string): TaskEntry[] {
+  return useTodaySummary((entries) => ofChild(entries, childId));
 }
 
 /** Empty outside the small hours. */
@@ -58,20 +63,34 @@ export function useLastEveningEntries(childId?: string): TaskEntry[] {
   );
 }
 
-export function useEntryCount(day: Day): number {
-  return useView(({ entriesByDay }) => entriesByDay[day]?.length ?? 0);
-}
-
 /** Of every day that the cache has any. */
 export function useCachedEntries(childId: string): TaskEntry[] {
   return useView((view) => pick(view, () => true, childId));
 }
 
+/** A mark leaves the other days' lists as they are, so only its own day is searched again. */
+const claimsByDay = new WeakMap<TaskEntry[], TaskEntry[]>();
+
+function claimsAmong(entries: TaskEntry[]): TaskEntry[] {
+  const claims =
+    claimsByDay.get(entries) ?? entries.filter(({ instance }) => instance.status === 'claimed');
+  claimsByDay.set(entries, claims);
+  return claims;
+}
+
 /** The claims of every day, oldest first. */
-export function useClaims(): TaskEntry[] {
+export function useClaims(childId?: string): TaskEntry[] {
   return useView(({ entriesByDay }) =>
-    Object.values(entriesByDay).flatMap((entries) =>
-      entries.filter(({ instance }) => instance.status === 'claimed'),
+    ofChild(Object.values(entriesByDay).flatMap(claimsAmong), childId),
+  );
+}
+
+/** The present state of entries that were picked earlier, without those that are gone. */
+export function useLatestEntries(picked: readonly TaskEntry[]): TaskEntry[] {
+  return useView(({ entriesByDay }) =>
+    picked.flatMap(
+      ({ instance: { id, date } }) =>
+        entriesByDay[date]?.find(({ instance }) => instance.id === id) ?? [],
     ),
   );
 }

@@ -2,25 +2,25 @@ import { formatDay } from '@aile-panosu/core';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton } from '../../components/buttons/IconButton';
 import { PillButton } from '../../components/buttons/PillButton';
+import { ClearOfToasts } from '../../components/feedback/ClearOfToasts';
 import { InstallHint } from '../../components/feedback/InstallHint';
 import { NoChildrenYet } from '../../components/feedback/NoChildrenYet';
 import { useSyncNotice } from '../../components/feedback/useSyncNotice';
 import { Page } from '../../components/layout/Page';
-import { Row } from '../../components/layout/Stack';
 import { useRoster, useToday } from '../../hooks/data';
-import { BoardFilters, type BoardFilter } from './components/BoardFilters';
 import { BoardLinks } from './components/BoardLinks';
+import { BoardViews } from './components/BoardViews';
+import { CardGrid } from './components/CardGrid';
 import { ChildDayCard } from './components/ChildDayCard';
+import { ChildFilter } from './components/ChildFilter';
 import { LastEvening } from './components/LastEvening';
 import { NewcomerCard } from './components/NewcomerCard';
 import { UnpaidTicks } from './components/UnpaidTicks';
 import { WaitingClaims } from './components/WaitingClaims';
 import { WelcomeBack } from './components/WelcomeBack';
 import { YesterdayStrip } from './components/YesterdayStrip';
-
-const NO_FILTER: BoardFilter = { childId: null, slot: null };
+import { useBoardView, type BoardView } from './useBoardView';
 
 export function BoardScreen(): ReactElement {
   const { t } = useTranslation();
@@ -45,22 +45,36 @@ function FamilyBoard(): ReactElement {
   const today = useToday();
   const children = useRoster();
   const syncNotice = useSyncNotice();
-  const [{ childId, slot }, setFilter] = useState(NO_FILTER);
-  const chosen = children.find(({ id }) => id === childId);
-  const filter = { childId: chosen?.id ?? null, slot };
+  const { view, setView, isLongDay } = useBoardView();
+  const [chosenId, choose] = useState<string | null>(null);
+  const chosen = children.find(({ id }) => id === chosenId);
+  const childId = chosen?.id ?? null;
+  const slot = view === 'day' || view === 'claims' ? null : view;
 
-  const actions = (
-    <>
-      <IconButton
-        icon="document-text-outline"
-        label={t('board.notes')}
-        onPress={() => navigation.navigate('Notes', chosen && { childId: chosen.id })}
-      />
+  function changeView(next: BoardView): void {
+    setView(next);
+    // Its count is every child's.
+    if (next === 'claims') choose(null);
+  }
+
+  const childMode = (
+    <ClearOfToasts>
       <PillButton
         size="compact"
         icon="happy"
         label={t('board.childMode')}
         onPress={() => navigation.navigate('ChildModeEntry')}
+      />
+    </ClearOfToasts>
+  );
+  const controls = (
+    <>
+      {children.length > 1 && <ChildFilter childId={childId} onChange={choose} />}
+      <BoardViews
+        view={view}
+        childId={childId}
+        hasSlots={isLongDay || slot !== null}
+        onChange={changeView}
       />
     </>
   );
@@ -69,22 +83,29 @@ function FamilyBoard(): ReactElement {
       isFullWidth={children.length > 1}
       title={t('tabs.Board')}
       subtitle={formatDay(today, 'recent')}
-      actions={actions}
-      controls={<BoardFilters filter={filter} onChange={setFilter} />}
+      actions={childMode}
+      controls={controls}
       footer={syncNotice}
+      showing={`${view} ${childId}`}
     >
-      <NewcomerCard />
-      <UnpaidTicks />
-      <LastEvening childId={filter.childId} />
-      <WelcomeBack otherwise={<YesterdayStrip />} />
-      <WaitingClaims {...filter} />
-      <Row gap="lg" wrap style={{ alignItems: 'flex-start' }}>
-        {(chosen ? [chosen] : children).map((child) => (
-          <ChildDayCard key={child.id} child={child} slot={slot} />
-        ))}
-      </Row>
-      <BoardLinks />
-      <InstallHint />
+      {view === 'claims' ? (
+        <WaitingClaims key={childId} childId={childId} />
+      ) : (
+        <>
+          <NewcomerCard />
+          <UnpaidTicks />
+          <LastEvening childId={childId} />
+          <WelcomeBack />
+          <CardGrid>
+            {(chosen ? [chosen] : children).map((child) => (
+              <ChildDayCard key={child.id} child={child} slot={slot} folds={isLongDay} />
+            ))}
+          </CardGrid>
+          <YesterdayStrip />
+          <BoardLinks childId={chosen?.id} />
+          <InstallHint />
+        </>
+      )}
     </Page>
   );
 }

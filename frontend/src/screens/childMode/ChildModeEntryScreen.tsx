@@ -5,6 +5,7 @@ import { Spinner } from '../../components/feedback/Spinner';
 import { Page } from '../../components/layout/Page';
 import { useRoster } from '../../hooks/data';
 import { enterChildMode } from '../../services/childMode';
+import { ALL_CHILDREN } from '../../store/childModeStore';
 import { NewPin } from '../pin/components/NewPin';
 import { useHasPin } from '../pin/components/PinCheck';
 import { ChildPicker } from './components/ChildPicker';
@@ -15,7 +16,8 @@ export function ChildModeEntryScreen(): ReactElement {
   const children = useRoster();
   const hasPin = useHasPin();
   const [pickedId, pick] = useState<string>();
-  const childId = children.find(({ id }) => children.length === 1 || id === pickedId)?.id;
+  const child = children.find(({ id }) => children.length === 1 || id === pickedId);
+  const childId = child?.id ?? (pickedId === ALL_CHILDREN ? pickedId : undefined);
 
   useEffect(() => {
     if (childId && hasPin) enterChildMode(childId);

@@ -8,7 +8,11 @@ import { useRewards } from '../../../hooks/data';
 
 const icon = (name: IconName): ReactElement => <Icon name={name} tone="accent" />;
 
-export const BoardLinks = memo(function BoardLinks(): ReactElement {
+export const BoardLinks = memo(function BoardLinks({
+  childId,
+}: {
+  childId?: string;
+}): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const hasRewards = useRewards().length > 0;
@@ -22,6 +26,11 @@ export const BoardLinks = memo(function BoardLinks(): ReactElement {
           onPress={() => navigation.navigate('Tabs', { screen: 'Store' })}
         />
       )}
+      <ListRow
+        leading={icon('document-text-outline')}
+        title={t('board.notes')}
+        onPress={() => navigation.navigate('Notes', childId ? { childId } : undefined)}
+      />
       <ListRow
         leading={icon('calendar-outline')}
         title={t('days.title')}

@@ -12,14 +12,17 @@ import { useDraftIds } from '../../../hooks/useDraftIds';
 import { useSubmitForm } from '../../../hooks/useSubmitForm';
 import { giveBonus } from '../../../services/marks';
 import { showToast } from '../../../store/toastStore';
+import { TodayBonuses } from './TodayBonuses';
 
 const USUAL_POINTS = [1, 5, 10, 20];
 
 interface Props {
   child: ChildIdentity;
+  /** Where the card leaves out today's, the sheet has them. */
+  listsToday: boolean;
 }
 
-function BonusSheet({ child, onClose }: Props & { onClose: () => void }): ReactElement {
+function BonusSheet({ child, listsToday, onClose }: Props & { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const draftId = useDraftIds();
   const { control, setValue, submit } = useSubmitForm({ points: '5', reason: '' }, (typed) => {
@@ -32,6 +35,7 @@ function BonusSheet({ child, onClose }: Props & { onClose: () => void }): ReactE
   return (
     <Sheet title={t('bonus.name')} onClose={onClose}>
       <AppText tone="muted">{t('bonus.intro', { name: child.name })}</AppText>
+      {listsToday && <TodayBonuses childId={child.id} />}
       <ChipRow
         wrap
         label={t('bonus.usual')}
@@ -59,21 +63,19 @@ function BonusSheet({ child, onClose }: Props & { onClose: () => void }): ReactE
   );
 }
 
-export const BonusButton = memo(function BonusButton({ child }: Props): ReactElement {
+export const BonusButton = memo(function BonusButton(props: Props): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setOpen] = useState(false);
   return (
     <>
       <PillButton
-        grow
-        size="compact"
-        variant="soft"
-        icon="star"
+        size="tight"
+        variant="plain"
         label={t('bonus.name')}
-        about={child.name}
+        about={props.child.name}
         onPress={() => setOpen(true)}
       />
-      {isOpen && <BonusSheet child={child} onClose={() => setOpen(false)} />}
+      {isOpen && <BonusSheet {...props} onClose={() => setOpen(false)} />}
     </>
   );
 });

@@ -3,8 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Panel } from '../../../components/cards/Panel';
 import { Column, Row } from '../../../components/layout/Stack';
+import { TextRow } from '../../../components/layout/TextRow';
 import { EntryRow } from '../../../components/tasks/EntryRow';
 import { SetAsideButton } from '../../../components/tasks/SetAsideButton';
+import { TickAllButton } from '../../../components/tasks/TickAllButton';
 import { AppText } from '../../../components/text/AppText';
 import { Icon } from '../../../components/text/Icon';
 import { useLastEveningEntries, useRoster, useToday } from '../../../hooks/data';
@@ -29,10 +31,18 @@ export function LastEvening({ childId }: { childId: string | null }): ReactEleme
         const own = entries.filter(({ instance }) => instance.childId === id);
         if (own.length === 0) return null;
         return (
-          <Column key={id} gap="xs">
-            <AppText variant="label" tone="accent">
-              {name}
-            </AppText>
+          <Column key={id} gap="none">
+            <TextRow
+              trailing={
+                own.length > 1 && (
+                  <TickAllButton label={t('entry.tickAll')} about={name} entries={own} />
+                )
+              }
+            >
+              <AppText variant="label" tone="accent">
+                {name}
+              </AppText>
+            </TextRow>
             {own.map((entry) => (
               <EntryRow key={entry.instance.id} entry={entry} birthDate={birthDate} />
             ))}

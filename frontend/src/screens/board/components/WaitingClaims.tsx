@@ -1,44 +1,40 @@
-import { openStatusOf, tapsOf } from '@aile-panosu/core';
+import { openStatusOf, tapsOf, type ChildIdentity } from '@aile-panosu/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppPressable } from '../../../components/buttons/AppPressable';
 import { PillButton } from '../../../components/buttons/PillButton';
-import { ListRow } from '../../../components/cards/ListRow';
-import { Panel } from '../../../components/cards/Panel';
-import { StarPill } from '../../../components/cards/StarPill';
-import { WaitingRow } from '../../../components/cards/WaitingRow';
-import { Row } from '../../../components/layout/Stack';
-import { TaskPicture } from '../../../components/tasks/TaskPicture';
+import { ChildIcon } from '../../../components/cards/ChildIcon';
+import { EmptyState } from '../../../components/feedback/EmptyState';
+import { Column } from '../../../components/layout/Stack';
+import { TextRow } from '../../../components/layout/TextRow';
+import { EntryRow } from '../../../components/tasks/EntryRow';
+import { TickAllButton } from '../../../components/tasks/TickAllButton';
 import { AppText } from '../../../components/text/AppText';
-import { useRoster, useClaims, useToday, type TaskEntry } from '../../../hooks/data';
+import { ChildName } from '../../../components/text/ChildName';
+import {
+  useClaims,
+  useLatestEntries,
+  useRoster,
+  useToday,
+  type TaskEntry,
+} from '../../../hooks/data';
 import { formatRelativeDay } from '../../../locales/formatDays';
-import { markDone, markInstance } from '../../../services/marks';
+import { markInstance } from '../../../services/marks';
 import { showToast } from '../../../store/toastStore';
-import type { BoardFilter } from './BoardFilters';
+import { sizes, space } from '../../../theme';
+import { CardGrid, GridCard } from './CardGrid';
 
-const SHOWN_AT_FIRST = 3;
+const isClaim = ({ instance }: TaskEntry): boolean => instance.status === 'claimed';
 
-export function WaitingClaims({ childId, slot }: BoardFilter): ReactElement | null {
+function ClaimRow({ entry, child }: { entry: TaskEntry; child: ChildIdentity }): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
-  const entries = useClaims().filter(
-    ({ task }) => (childId ?? task.childId) === task.childId && (slot ?? task.slot) === task.slot,
-  );
-  const claims = useRoster().flatMap((child) =>
-    entries
-      .filter(({ instance }) => instance.childId === child.id)
-      .map((entry) => ({ ...entry, child })),
-  );
-  const [isUnfolded, setUnfolded] = useState(false);
-  if (claims.length === 0) return null;
+  const { instance, task } = entry;
+  const when =
+    instance.date === today ? t(`slot.${task.slot}`) : formatRelativeDay(instance.date, today);
 
-  const shown = isUnfolded ? claims : claims.slice(0, SHOWN_AT_FIRST);
-  const folded = claims.length - shown.length;
-
-  function confirmAll(): void {
-    for (const { instance, child } of claims) markDone(instance, child.birthDate, child.name);
-  }
-
-  function handBack({ instance }: TaskEntry): void {
+  function handBack(): void {
     if (!markInstance(instance, 'returned')) return;
     // Where the other parent has set it aside, the task is not open again.
     if (tapsOf(instance).skips.length > 0) return;
@@ -46,62 +42,83 @@ export function WaitingClaims({ childId, slot }: BoardFilter): ReactElement | nu
     showToast(t(isPast ? 'claims.handedBackEarlier' : 'claims.handedBack'));
   }
 
-  return (
-    <Panel role="group" aria-label={t('claims.title')} background="waitingSoft">
-      <AppText variant="heading" level={2}>
-        {t('claims.title')}
+  const handBackButton = (
+    <AppPressable
+      aria-label={`${t('claims.handBack')}: ${child.name}, ${task.title}`}
+      disabled={!isClaim(entry)}
+      onPress={handBack}
+      style={styles.handBack}
+    >
+      <AppText variant="caption" tone="accent" maxFontSizeMultiplier={1.2} centered>
+        {t('claims.handBack')}
       </AppText>
-      {shown.map((claim) => {
-        const { instance, task, child } = claim;
-        const button = {
-          size: 'compact',
-          grow: true,
-          about: `${child.name}, ${task.title}`,
-        } as const;
-        const summary = (
-          <ListRow
-            leading={<TaskPicture task={task} />}
-            title={task.title}
-            detail={`${child.name} · ${instance.once ? t('repeat.once') : formatRelativeDay(instance.date, today)}`}
-            trailing={<StarPill points={instance.points} />}
-          />
-        );
-        return (
-          <WaitingRow key={instance.id} summary={summary}>
-            <PillButton
-              {...button}
-              variant="soft"
-              label={t('claims.handBack')}
-              onPress={() => handBack(claim)}
-            />
-            <PillButton
-              {...button}
-              label={t('claims.confirm')}
-              onPress={() => markDone(instance, child.birthDate)}
-            />
-          </WaitingRow>
-        );
-      })}
-      {claims.length > 1 && (
-        <Row gap="sm" wrap>
-          {folded > 0 && (
-            <PillButton
-              grow
-              size="compact"
-              variant="plain"
-              label={t('claims.showMore', { n: folded })}
-              onPress={() => setUnfolded(true)}
-            />
-          )}
-          <PillButton
-            grow
-            size="compact"
-            icon="checkmark-done"
-            label={t('claims.confirmAll')}
-            onPress={confirmAll}
-          />
-        </Row>
-      )}
-    </Panel>
+    </AppPressable>
+  );
+  return (
+    <TextRow gap="sm" pictures={2 * sizes.touch} trailing={handBackButton}>
+      <EntryRow entry={entry} birthDate={child.birthDate} when={when} />
+    </TextRow>
   );
 }
+
+/**
+ * An answered claim keeps its place, and one that arrives meanwhile waits at the end until the
+ * parent asks for it. So no row moves, and "Hepsini onayla" confirms only what is listed.
+ */
+export function WaitingClaims({ childId }: { childId: string | null }): ReactElement {
+  const { t } = useTranslation();
+  const children = useRoster();
+  const claims = useClaims(childId ?? undefined);
+  const [picked, pick] = useState(claims);
+  const listed = useLatestEntries(picked);
+  const arrived = claims.filter((claim) => !listed.includes(claim));
+  if (listed.length === 0 && arrived.length > 0) pick(claims);
+
+  if (listed.length === 0)
+    return <EmptyState emoji="🌱" title={t('claims.none')} body={t('claims.noneBody')} />;
+
+  const groups = children
+    .map((child) => ({ child, own: listed.filter(({ task }) => task.childId === child.id) }))
+    .filter(({ own }) => own.length > 0);
+  const confirmAll = { label: t('claims.confirmAll'), picks: isClaim };
+  return (
+    <Column role="group" aria-label={t('claims.title')} gap="sm">
+      <CardGrid>
+        {groups.map(({ child, own }) => (
+          <GridCard key={child.id} aria-label={child.name}>
+            <Column style={styles.heading}>
+              <TextRow
+                gap="sm"
+                leading={<ChildIcon child={child} size={36} />}
+                trailing={
+                  own.length > 1 && (
+                    <TickAllButton {...confirmAll} about={child.name} entries={own} />
+                  )
+                }
+              >
+                <ChildName name={child.name} numberOfLines={1} level={2} />
+              </TextRow>
+            </Column>
+            {own.map((entry) => (
+              <ClaimRow key={entry.instance.id} entry={entry} child={child} />
+            ))}
+          </GridCard>
+        ))}
+      </CardGrid>
+      {groups.length > 1 && <TickAllButton {...confirmAll} entries={listed} />}
+      {arrived.length > 0 && (
+        <PillButton
+          size="compact"
+          icon="hourglass"
+          label={t('claims.showNew', { claims: arrived.length })}
+          onPress={() => pick(claims)}
+        />
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingVertical: space.xs },
+  handBack: { width: 60, marginRight: -space.sm, justifyContent: 'center' },
+});

@@ -16,14 +16,9 @@ import { formatDayRange } from '../../../locales/formatDays';
 import { addRestDays, readAbsence } from '../../../services/restDays';
 import { showToast } from '../../../store/toastStore';
 
-interface Props {
-  /** What shows in the card's place when the family has not been away. */
-  otherwise: ReactElement;
-}
-
-export function WelcomeBack({ otherwise }: Props): ReactElement {
+export function WelcomeBack(): ReactElement | null {
   const { data: absence, retry } = useUnansweredAbsence();
-  return absence ? <AbsenceCard key={absence.from} absence={absence} onStale={retry} /> : otherwise;
+  return absence ? <AbsenceCard key={absence.from} absence={absence} onStale={retry} /> : null;
 }
 
 function AbsenceCard({

@@ -11,6 +11,7 @@ import { ChildName } from '../../../components/text/ChildName';
 import { Icon } from '../../../components/text/Icon';
 import { useIsShort } from '../../../hooks/useIsShort';
 import { radii, sizes, space, themedStyles, tintOf } from '../../../theme';
+import { ParentDoor } from './ParentDoor';
 
 interface Props {
   child: Child;
@@ -21,6 +22,7 @@ interface Props {
   scene: ReactNode;
   tabs: ReactNode;
   onOpenGate: () => void;
+  onPassOn?: () => void;
   children: ReactNode;
 }
 
@@ -32,6 +34,7 @@ export function ChildFrame({
   scene,
   tabs,
   onOpenGate,
+  onPassOn,
   children,
 }: Props): ReactElement {
   const { t } = useTranslation();
@@ -39,18 +42,26 @@ export function ChildFrame({
   const { top, left, right } = useSafeAreaInsets();
   const skyStays = !useIsShort();
 
+  const picture = <ChildIcon child={child} size={sizes.field} />;
   const sky = (
     <View style={[styles.sky, { paddingTop: top }]}>
       <View style={[StyleSheet.absoluteFill, { backgroundColor: tintOf(child.color, 0.36) }]} />
       <Row gap="sm" style={[styles.measure, styles.nameRow]}>
-        <ChildIcon child={child} size={sizes.field} />
+        {onPassOn ? (
+          <AppPressable aria-label={t('childMode.passOn')} onPress={onPassOn} style={styles.swap}>
+            {picture}
+            <View style={styles.swapSign}>
+              <Icon name="swap-horizontal" size={18} tone="onFill" />
+            </View>
+          </AppPressable>
+        ) : (
+          picture
+        )}
         <Column grow>
           <ChildName name={child.name} variant="title" level={1} maxFontSizeMultiplier={1} />
         </Column>
         <StarPill variant="balance" points={child.pointsBalance} />
-        <AppPressable aria-label={t('childMode.door')} onPress={onOpenGate} style={styles.door}>
-          <Icon name="exit-outline" size={26} />
-        </AppPressable>
+        <ParentDoor onPress={onOpenGate} />
       </Row>
       {scene}
     </View>
@@ -85,12 +96,20 @@ const useStyles = themedStyles((palette) => ({
   },
   measure: { width: '100%', maxWidth: sizes.column, alignSelf: 'center' },
   nameRow: { paddingLeft: space.lg, paddingVertical: space.xs },
-  door: {
+  swap: {
     width: sizes.childTouch,
     height: sizes.childTouch,
     marginLeft: -space.sm,
     alignItems: 'center',
     justifyContent: 'center',
+  },
+  swapSign: {
+    position: 'absolute',
+    right: 0,
+    bottom: 2,
+    padding: space.xs,
+    borderRadius: radii.round,
+    backgroundColor: palette.accentFill,
   },
   content: { paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.xl },
 }));

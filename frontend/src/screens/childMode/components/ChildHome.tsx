@@ -17,10 +17,12 @@ interface Props {
   child: Child;
   today: Day;
   onOpenGate: () => void;
+  /** Where siblings share the phone. */
+  onPassOn?: () => void;
 }
 
 /** One child's visit on one day. A reward request or news covers the three parts while it lasts. */
-export function ChildHome({ child, today, onOpenGate }: Props): ReactElement {
+export function ChildHome({ child, today, onOpenGate, onPassOn }: Props): ReactElement {
   const band = ageBandOn(child.birthDate, today);
   const [part, setPart] = useState<ChildPart>('today');
   const [tappedId, setTappedId] = useState<string | null>(null);
@@ -31,6 +33,7 @@ export function ChildHome({ child, today, onOpenGate }: Props): ReactElement {
 
   useBackButton(() => {
     if (news) dismiss();
+    else if (part === 'today') onPassOn?.();
     else setPart('today');
   });
 
@@ -42,6 +45,7 @@ export function ChildHome({ child, today, onOpenGate }: Props): ReactElement {
         part={part}
         isCovered={Boolean(chosenReward ?? news)}
         onOpenGate={onOpenGate}
+        onPassOn={onPassOn}
         scene={
           part === 'today' && (
             <DayGreeting {...viewProps} lastVisit={lastVisit} tappedId={tappedId} />

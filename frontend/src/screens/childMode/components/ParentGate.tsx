@@ -7,6 +7,7 @@ import { Row } from '../../../components/layout/Stack';
 import { AppText } from '../../../components/text/AppText';
 import { useRoster } from '../../../hooks/data';
 import { enterChildMode, leaveChildMode } from '../../../services/childMode';
+import { ALL_CHILDREN, useChildModeStore } from '../../../store/childModeStore';
 import { sizes } from '../../../theme';
 import { PinCheck } from '../../pin/components/PinCheck';
 import { useBackButton } from '../useBackButton';
@@ -15,7 +16,9 @@ import { ChildPicker } from './ChildPicker';
 /** The PIN, and behind it the Board or another child's turn. */
 export function ParentGate({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
-  const hasChoice = useRoster().length > 1;
+  const isShared = useChildModeStore(({ childId }) => childId === ALL_CHILDREN);
+  // Children who share the phone change turns by themselves.
+  const hasChoice = useRoster().length > 1 && !isShared;
   const [isOpen, setOpen] = useState(false);
   const pass = hasChoice ? () => setOpen(true) : leaveChildMode;
   useBackButton(onClose);

@@ -4,7 +4,7 @@ import { PictureTile } from '../../../components/cards/PictureTile';
 import { PageFrame } from '../../../components/layout/PageFrame';
 import { Column } from '../../../components/layout/Stack';
 import { AppText } from '../../../components/text/AppText';
-import { PASTELS } from '../../../theme';
+import { PASTELS, space } from '../../../theme';
 import { Halo } from '../drawings/Halo';
 
 interface Props {
@@ -54,4 +54,7 @@ export function FullScreenMessage({
   );
 }
 
-const styles = StyleSheet.create({ stage: { flexGrow: 1 }, sentence: { maxWidth: '100%' } });
+const styles = StyleSheet.create({
+  stage: { flexGrow: 1, marginBottom: -space.xl },
+  sentence: { maxWidth: '100%' },
+});

@@ -11,7 +11,8 @@ import { watchHardwareKeys } from '../../../services/device/hardwareKeys';
 import { radii, sizes, raisedSurface, space, themedStyles } from '../../../theme';
 
 const ERASE = 'Backspace';
-const KEYS = [...'1234567890', ERASE];
+const KEY_ROWS = [[...'123'], [...'456'], [...'789'], ['0', ERASE]];
+const KEYS = KEY_ROWS.flat();
 const KEY_WIDTH = 84;
 
 interface Props {
@@ -47,7 +48,7 @@ export function PinPad({
   useEffect(() => watchHardwareKeys((key) => onHardwareKey(key)), []);
 
   return (
-    <Column centered style={styles.frame}>
+    <Column centered gap="sm" style={styles.frame}>
       <AppText variant="title" level={2} centered>
         {title}
       </AppText>
@@ -64,30 +65,34 @@ export function PinPad({
           <View key={index} style={[styles.dot, index < digits.length && styles.filled]} />
         ))}
       </Row>
-      <Row wrap style={styles.keys}>
-        {KEYS.map((key) => (
-          <AppPressable
-            key={key}
-            aria-label={key === ERASE ? t('pin.erase') : key}
-            disabled={disabled}
-            onPress={() => press(key)}
-            style={[styles.key, key !== ERASE && styles.raised]}
-          >
-            {key === ERASE ? (
-              <Icon name="backspace-outline" size={30} tone="accent" />
-            ) : (
-              <AppText variant="title">{key}</AppText>
-            )}
-          </AppPressable>
+      <Column gap="sm" style={styles.keys}>
+        {KEY_ROWS.map((keys) => (
+          <Row key={keys[0]} style={styles.keyRow}>
+            {keys.map((key) => (
+              <AppPressable
+                key={key}
+                aria-label={key === ERASE ? t('pin.erase') : key}
+                disabled={disabled}
+                onPress={() => press(key)}
+                style={[styles.key, key !== ERASE && styles.raised]}
+              >
+                {key === ERASE ? (
+                  <Icon name="backspace-outline" size={30} tone="accent" />
+                ) : (
+                  <AppText variant="title">{key}</AppText>
+                )}
+              </AppPressable>
+            ))}
+          </Row>
         ))}
-      </Row>
+      </Column>
       {children}
     </Column>
   );
 }
 
 const useStyles = themedStyles((palette) => ({
-  frame: { flexGrow: 1 },
+  frame: { flexGrow: 1, marginBottom: -space.xl },
   message: { minHeight: sizes.childTouch, alignSelf: 'stretch' },
   dot: {
     width: 20,
@@ -97,14 +102,11 @@ const useStyles = themedStyles((palette) => ({
     borderColor: palette.outline,
   },
   filled: { backgroundColor: palette.accent, borderColor: palette.accent },
-  keys: {
-    width: 3 * KEY_WIDTH + 2 * space.md + 1,
-    justifyContent: 'flex-end',
-    marginTop: space.md,
-  },
+  // The keys give up height on a low screen, so that all of the pad shows.
+  keys: { flexGrow: 1, maxHeight: 4 * (sizes.childTouch + space.md), marginTop: space.sm },
+  keyRow: { flexGrow: 1, alignItems: 'stretch', justifyContent: 'flex-end' },
   key: {
     width: KEY_WIDTH,
-    minHeight: sizes.childTouch + space.xs,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.button,
