@@ -1,7 +1,14 @@
 import { beforeEach, expect, jest, test } from '@jest/globals';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native/pure';
 import MockDate from 'mockdate';
-import { AccessibilityInfo, DeviceEventEmitter, Keyboard, Platform } from 'react-native';
+import {
+  AccessibilityInfo,
+  DeviceEventEmitter,
+  Keyboard,
+  Platform,
+  ScrollView,
+  View,
+} from 'react-native';
 import { addSmallFamily, syncAll } from './support/family';
 import { device, goBack, happen, launchAs, see, seeText, tap, type } from './support/steps';
 
@@ -98,6 +105,25 @@ test('a screen reader hears why a form was not saved', async () => {
   const heard = AccessibilityInfo.announceForAccessibility.mock.calls.flat();
   expect(heard).toContain('Bu alanı doldurun.');
   expect(heard).toContainEqual(expect.stringMatching(/^Uyarı olan alanları/));
+});
+
+test.each([
+  ['below the fold comes up as far as its end', { top: 900, height: 200 }, 624],
+  ['above the screen comes down as far as its label', { top: 100, height: 200 }, 76],
+  ['taller than the screen shows its top', { top: 900, height: 700 }, 876],
+  ['in view stays where it is', { top: 400, height: 200 }, 300],
+])('a refused field %s', async (_name, { top, height }, y) => {
+  const { getNativeScrollRef, scrollTo } = ScrollView.prototype;
+  scrollTo.mockClear();
+  getNativeScrollRef.mockReturnValueOnce({ measure: (tell) => tell(0, 0, 360, 500) });
+  View.prototype.measureLayout.mockImplementationOnce((_frame, tell) => tell(0, top, 328, height));
+  await tap('Notlar');
+  await tap('Not ekle');
+  await type('Notunuz', 'Diş hekimi');
+  const scrolled = { nativeEvent: { contentOffset: { y: 300 } } };
+  await happen(() => fireEvent.scroll(screen.getByLabelText('Notunuz'), scrolled));
+  await tap('Kaydet');
+  await waitFor(() => expect(scrollTo.mock.calls).toMatchObject([[{ y }]]));
 });
 
 test('the system’s way back asks, clear of the keyboard, before it drops typed text', async () => {

@@ -1,13 +1,14 @@
 import { NavigationContext } from '@react-navigation/native';
 import { useContext, useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Modal, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { useUpdateHold } from '../../hooks/useUpdateHold';
 import { radii, sizes, space, themedStyles } from '../../theme';
 import { IconButton } from '../buttons/IconButton';
+import { RevealingScrollView } from '../layout/RevealingScrollView';
 import { Section } from '../layout/Section';
 
 interface Props {
@@ -59,11 +60,14 @@ export function Sheet({ title, onClose, children }: Props): ReactElement {
         <View
           style={[styles.sheet, { marginTop: top + space.sm, marginBottom: bottom + space.sm }]}
         >
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <RevealingScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
             <Section title={title} action={closeButton}>
               <View style={styles.body}>{children}</View>
             </Section>
-          </ScrollView>
+          </RevealingScrollView>
         </View>
       </KeyboardAvoidingView>
     </Modal>

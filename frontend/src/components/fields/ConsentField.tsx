@@ -5,6 +5,7 @@ import { Panel } from '../cards/Panel';
 import { AppText } from '../text/AppText';
 import { CheckboxRow } from './CheckboxRow';
 import { FormField } from './FormField';
+import { useInputStyles } from './inputStyles';
 import { useField, type FieldProps } from './useField';
 
 /** The separate, unticked consent that a parent's first note needs. While shown, it must be ticked. */
@@ -12,13 +13,14 @@ export function ConsentField<Values extends FieldValues>(
   field: Pick<FieldProps<Values, boolean>, 'control' | 'name'>,
 ): ReactElement {
   const { t } = useTranslation();
+  const styles = useInputStyles();
   const { value, onChange, frame } = useField<Values, boolean>({
     ...field,
     label: t('consent.title'),
     rule: (isTicked) => (isTicked ? null : t('consent.needed')),
   });
   return (
-    <Panel>
+    <Panel style={frame.problem !== undefined && styles.refused}>
       <FormField {...frame}>
         <AppText variant="small" tone="muted">
           {t('consent.body')}

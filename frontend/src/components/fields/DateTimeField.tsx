@@ -15,7 +15,7 @@ export function DateTimeField<Values extends FieldValues>({
   latest,
   ...field
 }: Props<Values>): ReactElement {
-  const { value, onChange, frame } = useField<Values, string>(field);
+  const { value, onChange, attach, frame } = useField<Values, string>(field);
   return (
     <FormField {...frame}>
       <DateTimeInput
@@ -24,7 +24,8 @@ export function DateTimeField<Values extends FieldValues>({
         label={frame.label}
         value={value}
         onChange={onChange}
-        inputProps={sendOnEnter(field.control)}
+        isRefused={frame.problem !== undefined}
+        inputProps={{ ...sendOnEnter(field.control), ref: attach }}
       />
     </FormField>
   );

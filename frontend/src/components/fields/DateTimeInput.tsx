@@ -34,6 +34,7 @@ export function DateTimeInput({
   value,
   onChange,
   latest,
+  isRefused,
 }: DateTimeInputProps): ReactElement {
   const { t } = useTranslation();
   const styles = useInputStyles();
@@ -74,7 +75,11 @@ export function DateTimeInput({
 
   return (
     <>
-      <AppPressable aria-label={`${label}: ${shown}`} onPress={open} style={styles.box}>
+      <AppPressable
+        aria-label={`${label}: ${shown}`}
+        onPress={open}
+        style={[styles.box, isRefused && styles.refused]}
+      >
         <Row gap="sm">
           <Icon name={icon} tone="accent" />
           <AppText tone={value ? 'text' : 'muted'}>{shown}</AppText>

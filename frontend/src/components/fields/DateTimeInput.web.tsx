@@ -30,6 +30,7 @@ export function DateTimeInput({
   value,
   onChange,
   latest,
+  isRefused,
   inputProps,
 }: DateTimeInputProps): ReactElement {
   const { t } = useTranslation();
@@ -48,6 +49,7 @@ export function DateTimeInput({
       <AppTextInput
         {...inputProps}
         label={label}
+        isRefused={isRefused}
         placeholder={t(`moment.${mode}.pattern`)}
         inputMode="numeric"
         autoComplete="off"

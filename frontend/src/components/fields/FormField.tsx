@@ -1,20 +1,23 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../theme';
 import { useAnnouncement } from '../feedback/useAnnouncement';
-import { Column, Row } from '../layout/Stack';
+import { Row } from '../layout/Stack';
 import { AppText } from '../text/AppText';
 
 interface Props {
   label: string;
   hint?: string;
   problem?: string;
+  ref?: Ref<View>;
   children: ReactNode;
 }
 
 /** The problem stands above the field, where no keyboard can cover it. */
-export function FormField({ label, hint, problem, children }: Props): ReactElement {
+export function FormField({ label, hint, problem, ref, children }: Props): ReactElement {
   useAnnouncement(problem);
   return (
-    <Column gap="sm">
+    <View ref={ref} style={styles.field}>
       <Row gap="sm" wrap>
         <AppText variant="label">{label}</AppText>
         {problem !== undefined && (
@@ -29,6 +32,8 @@ export function FormField({ label, hint, problem, children }: Props): ReactEleme
           {hint}
         </AppText>
       )}
-    </Column>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ field: { gap: space.sm } });

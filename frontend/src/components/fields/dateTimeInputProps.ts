@@ -1,5 +1,6 @@
 import type { Day } from '@aile-panosu/core';
-import type { TextInputProps } from 'react-native';
+import type { RefAttributes } from 'react';
+import type { TextInput, TextInputProps } from 'react-native';
 
 export interface DateTimeInputProps {
   mode: 'date' | 'time';
@@ -8,6 +9,7 @@ export interface DateTimeInputProps {
   value: string;
   onChange: (value: string) => void;
   latest?: Day;
+  isRefused?: boolean;
   /** For the web, where a date or a time can be typed. */
-  inputProps?: TextInputProps;
+  inputProps?: TextInputProps & RefAttributes<TextInput>;
 }

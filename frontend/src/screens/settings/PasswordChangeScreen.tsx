@@ -12,8 +12,8 @@ import { showToast } from '../../store/toastStore';
 export function PasswordChangeScreen(): ReactElement {
   const { t } = useTranslation();
   const [unanswered, setUnanswered] = useState<string>();
-  const form = useEditor({ current: '', newPassword: '' }, async ({ current, newPassword }) => {
-    await changePassword(current, newPassword, unanswered).catch((error: unknown) => {
+  const form = useEditor({ password: '', newPassword: '' }, async ({ password, newPassword }) => {
+    await changePassword(password, newPassword, unanswered).catch((error: unknown) => {
       if (error instanceof NoReplyError) setUnanswered(newPassword);
       throw error;
     });
@@ -24,7 +24,7 @@ export function PasswordChangeScreen(): ReactElement {
     <EditorPage title={t('settings.password.title')} editor={form}>
       <AppText tone="muted">{t('settings.password.explanation')}</AppText>
       {unanswered && <Callout text={t('settings.password.unanswered')} />}
-      <PasswordField control={control} name="current" label={t('settings.password.current')} />
+      <PasswordField control={control} name="password" label={t('settings.password.current')} />
       <PasswordField
         control={control}
         name="newPassword"
