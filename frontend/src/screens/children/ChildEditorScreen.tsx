@@ -22,6 +22,7 @@ import { useEditor } from '../../hooks/useEditor';
 import { useLastKnown } from '../../hooks/useLastKnown';
 import { useNotesConsent } from '../../hooks/useNotesConsent';
 import { useStoredValues } from '../../hooks/useStoredValues';
+import { confirmChild } from '../../services/likelySlips';
 import { CHILD_COLORS, CHILD_ICONS, radii } from '../../theme';
 import { StyleSheet, View } from 'react-native';
 
@@ -75,6 +76,7 @@ function ChildForm({
         asEdit({ ...draft, note: normalizeText(draft.note) }, child),
       );
     },
+    (typed) => confirmChild(child?.id ?? draftId(), typed),
   );
   useStoredValues(form, child && { name, birthDate, color, icon, note });
   const { control } = form;

@@ -10,6 +10,7 @@ import { MultiSelectField } from '../../../components/fields/MultiSelectField';
 import { useRoster } from '../../../hooks/data';
 import { useDraftIds } from '../../../hooks/useDraftIds';
 import { useSubmitForm } from '../../../hooks/useSubmitForm';
+import { confirmBreak } from '../../../services/likelySlips';
 import { addRestDays } from '../../../services/restDays';
 
 interface Props {
@@ -36,6 +37,7 @@ export function RestDayForm({ suggested, onSaved }: Props): ReactElement {
   const children = useRoster();
   const idFor = useDraftIds();
   const form = useSubmitForm(suggested, async (values) => {
+    if (!(await confirmBreak(values))) return;
     await addRestDays(values, idFor);
     onSaved();
   });
