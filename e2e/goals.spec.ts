@@ -110,3 +110,29 @@ test('an expired goal names what was done, and reopens with a new date', async (
   await expect(goalPanel(phone)).toContainText('01.02.2027');
   await expect(offer).toBeHidden();
 });
+
+test('"Adım ekle" opens a step’s field, in view on a small phone', async ({ world }) => {
+  const { parent, childId } = await familyOfElif(world);
+  await addRow(parent, 'goals', { childId });
+  const phone = await world.phoneOf(parent, { viewport: { width: 360, height: 640 } });
+  await openProfile(phone, 'Hedefler');
+  await button(phone, 'Adım ekle: Bisiklete bin').click();
+  await expect(field(phone, '1. adım')).toBeInViewport({ ratio: 1 });
+  await field(phone, '1. adım').fill('Kask tak');
+  await button(phone, 'Kaydet').click();
+  await expect(goalPanel(phone).getByRole('checkbox')).toHaveText(['Kask tak']);
+});
+
+test('a goal with no steps keeps its date, and gains no step, when its period changes', async ({
+  world,
+}) => {
+  const { parent, childId } = await familyOfElif(world);
+  await addRow(parent, 'goals', { childId });
+  const phone = await world.phoneOf(parent);
+  await openProfile(phone, 'Hedefler');
+  await button(phone, 'Düzenle: Bisiklete bin').click();
+  await chip(phone, 'Yıllık').click();
+  await button(phone, 'Kaydet').click();
+  await expect(goalPanel(phone)).toContainText('Yıllık · Bitiş: 31.01.2027');
+  await expect(goalPanel(phone).getByRole('checkbox')).toHaveCount(0);
+});

@@ -15,9 +15,10 @@ import { useEditor } from '../../hooks/useEditor';
 import { useLastKnown } from '../../hooks/useLastKnown';
 import { useStoredValues } from '../../hooks/useStoredValues';
 import { createGoalSaver, type TypedStep } from '../../services/goalSaving';
+import { confirmGoalEnd } from '../../services/likelySlips';
 import { GoalDateFields } from './components/GoalDateFields';
 import { StepFields } from './components/StepFields';
-import { valuesOfGoal, valuesOfNewGoal } from './goalForm';
+import { valuesOfGoal, valuesOfNewGoal, type GoalValues } from './goalForm';
 
 export function GoalEditorScreen({ route }: RouteProps<'GoalEditor'>): ReactElement {
   const { childId, goalId } = route.params;
@@ -38,7 +39,8 @@ function GoalForm({ child, goal, gone }: { child: Child; goal?: Goal; gone: Gone
     goal ? valuesOfGoal(goal, storedSteps) : valuesOfNewGoal(today),
   );
   const [save] = useState(() => createGoalSaver(initial.steps));
-  const form = useEditor(initial, ({ steps, ...typed }) => {
+
+  function saveTyped({ steps, ...typed }: GoalValues): Promise<void> {
     const edit = restoreUnknownValues(asEdit({ ...typed, childId: child.id }, goal), goal);
     // A deleted id never comes back, so a step that is to outlast its deletion gets a new one.
     function renew({ stepId, title }: TypedStep): TypedStep {
@@ -48,7 +50,9 @@ function GoalForm({ child, goal, gone }: { child: Child; goal?: Goal; gone: Gone
       return { stepId: wasDeleted && isKept ? draftId(stepId) : stepId, title };
     }
     return save(goalId, edit, steps.map(renew));
-  });
+  }
+
+  const form = useEditor(initial, saveTyped, (typed) => confirmGoalEnd(typed, goal?.endDate));
   useStoredValues(form, goal && { title: goal.title, period: goal.period, endDate: goal.endDate });
 
   return (
@@ -65,7 +69,7 @@ function GoalForm({ child, goal, gone }: { child: Child; goal?: Goal; gone: Gone
         placeholder={t('goals.titleExample')}
         rule={fieldRules.title}
       />
-      <GoalDateFields form={form} initial={initial} />
+      <GoalDateFields form={form} initial={initial} isNew={!goal} />
       <StepFields control={form.control} storedSteps={storedSteps} />
       {goal && (
         <DeleteButton

@@ -18,5 +18,5 @@ export function valuesOfNewGoal(today: Day): GoalValues {
 
 export function valuesOfGoal({ title, period, endDate }: Goal, steps: GoalStep[]): GoalValues {
   const typedSteps = steps.map((step) => ({ stepId: step.id, title: step.title }));
-  return { title, period, endDate, steps: typedSteps };
+  return { title, period, endDate, steps: steps.length > 0 ? typedSteps : [blankStep()] };
 }

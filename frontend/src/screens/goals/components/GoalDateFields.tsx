@@ -6,7 +6,7 @@ import {
   type ValidationResult,
   type Day,
 } from '@aile-panosu/core';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ChipRow } from '../../../components/buttons/ChipRow';
@@ -21,10 +21,11 @@ type Period = GoalValues['period'];
 interface Props {
   form: UseFormReturn<GoalValues>;
   initial: GoalValues;
+  isNew: boolean;
 }
 
-/** The period suggests an end date, but never over one that the parent has just chosen. */
-export function GoalDateFields({ form, initial }: Props): ReactElement {
+/** The period suggests an end date, but never over one that a parent has chosen or saved. */
+export function GoalDateFields({ form, initial, isNew }: Props): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const { control, getValues, setValue } = form;
@@ -37,13 +38,13 @@ export function GoalDateFields({ form, initial }: Props): ReactElement {
     name: 'period',
     label: t('goals.period'),
   });
-  const endOf = (chosen: Period): Day =>
-    chosen === initial.period || chosen === UNKNOWN
-      ? initial.endDate
-      : suggestedEndDate(chosen, today);
+  const suggested = useRef(isNew ? initial.endDate : null);
 
   function choosePeriod(chosen: Period): void {
-    if (getValues('endDate') === endOf(period)) setValue('endDate', endOf(chosen));
+    if (chosen !== UNKNOWN && getValues('endDate') === suggested.current) {
+      suggested.current = suggestedEndDate(chosen, today);
+      setValue('endDate', suggested.current);
+    }
     onChange(chosen);
   }
 
