@@ -79,3 +79,25 @@ test('an appointment keeps the family’s time on a phone abroad and in summer',
   await button(phone, 'Kaydet').click();
   await expect(group(phone, 'Gözlem, 10.04.2027 · 14:30')).not.toContainText('Hatırlatma');
 });
+
+test('the nearest appointment leads, and a past one promises no reminder', async ({ world }) => {
+  const { parent, childId } = await familyOfElif(world);
+  await parent.put('/me', { notesConsent: true });
+  for (const day of ['2026-12-01', '2027-01-12', '2027-01-14', '2028-01-10']) {
+    const date = `${day}T09:00:00.000Z`;
+    await addRow(parent, 'notes', { childId, type: 'appointment', date, remind: true });
+  }
+  const phone = await world.phoneOf(parent);
+  await button(phone, 'Notlar').click();
+  await expect(phone.getByRole('group', { name: /^Randevu/ })).toHaveText([
+    /14\.01\.2027.*Hatırlatma açık/,
+    /10\.01\.2028.*Hatırlatma açık/,
+    /12\.01\.2027(?!.*Hatırlatma)/,
+    /01\.12\.2026(?!.*Hatırlatma)/,
+  ]);
+
+  await button(phone, /^Düzenle: Randevu, 12/).click();
+  await expect(text(phone, 'hatırlatma gelmez')).toBeVisible();
+  await field(phone, 'Tarih').fill('15.01.2027');
+  await expect(text(phone, 'hatırlatma gelmez')).toBeHidden();
+});

@@ -11,12 +11,15 @@ interface Props<Values extends FieldValues> extends Pick<
   'control' | 'name' | 'hint'
 > {
   onTurnOn?: () => void;
+  /** Why no reminder would come. It is shown in place of the hint. */
+  obstacle?: string;
 }
 
 /** Turning it on is the moment to ask the phone for permission. */
 export function ReminderToggle<Values extends FieldValues>({
   onTurnOn,
   hint,
+  obstacle,
   ...field
 }: Props<Values>): ReactElement {
   const { t } = useTranslation();
@@ -35,7 +38,7 @@ export function ReminderToggle<Values extends FieldValues>({
   return (
     <ToggleRow
       label={frame.label}
-      hint={Platform.OS === 'web' ? t('reminderToggle.web') : hint}
+      hint={obstacle ?? (Platform.OS === 'web' ? t('reminderToggle.web') : hint)}
       value={value}
       onChange={toggle}
     />

@@ -1,5 +1,6 @@
 import {
   fieldRules,
+  isUpcoming,
   NOTE_TYPES,
   UNKNOWN,
   type Child,
@@ -31,6 +32,7 @@ import { useNotesConsent } from '../../hooks/useNotesConsent';
 import { useStoredValues } from '../../hooks/useStoredValues';
 import { useZoneClock } from '../../hooks/useZoneClock';
 import { serverNow } from '../../services/clock';
+import { confirmNoteDay } from '../../services/likelySlips';
 
 export function NoteEditorScreen({ route }: RouteProps<'NoteEditor'>): ReactElement {
   const { childId, noteId } = route.params;
@@ -62,14 +64,18 @@ function NoteForm({ child, note, gone }: { child: Child; note?: Note; gone: Gone
     remind: typed.remind && (typed.type === 'appointment' || typed.type === UNKNOWN),
   });
 
-  const form = useEditor(values, async (typed) => {
+  async function save(typed: typeof values): Promise<void> {
     if (typed.consents) await consent.give();
     const edit = asEdit(draftOf(typed), note && draftOf(values));
     await saveNote(note?.id ?? draftId(), restoreUnknownValues(edit, note));
-  });
+  }
+
+  const form = useEditor(values, save, (typed) => confirmNoteDay(typed, note && values.day));
   useStoredValues(form, note && values);
   const { control, leave } = form;
-  const [type, text] = useWatch({ control, name: ['type', 'text'] });
+  const [type, text, day, time] = useWatch({ control, name: ['type', 'text', 'day', 'time'] });
+  const isFilledIn = 'value' in fieldRules.day(day) && 'value' in fieldRules.time(time);
+  const hasPassed = isFilledIn && !isUpcoming({ date: instantOf({ day, time }) }, serverNow());
 
   return (
     <EditorPage
@@ -111,7 +117,12 @@ function NoteForm({ child, note, gone }: { child: Child; note?: Note; gone: Gone
       />
       {type === 'appointment' && (
         <Panel>
-          <ReminderToggle control={control} name="remind" hint={t('notes.remindHint')} />
+          <ReminderToggle
+            control={control}
+            name="remind"
+            hint={t('notes.remindHint')}
+            obstacle={hasPassed ? t('notes.tooLateToRemind') : undefined}
+          />
         </Panel>
       )}
       {note && (

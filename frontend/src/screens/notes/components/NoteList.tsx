@@ -1,4 +1,4 @@
-import { formatDay, type Note } from '@aile-panosu/core';
+import { formatDay, isUpcoming, upcomingNotesFirst, type Note } from '@aile-panosu/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,6 +15,7 @@ import { Icon } from '../../../components/text/Icon';
 import { NoteAuthors } from '../../../components/text/NoteAuthors';
 import { useNotes } from '../../../hooks/data';
 import { useZoneClock } from '../../../hooks/useZoneClock';
+import { serverNow } from '../../../services/clock';
 import { sizes, PASTELS } from '../../../theme';
 
 const PICTURES: Record<Note['type'], { emoji: string; color: string }> = {
@@ -27,7 +28,8 @@ const PICTURES: Record<Note['type'], { emoji: string; color: string }> = {
 export function NoteList({ childId }: { childId: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const notes = useNotes(childId);
+  const now = serverNow();
+  const notes = upcomingNotesFirst(useNotes(childId), now);
   const { wallClockOf } = useZoneClock();
 
   function panelOf({ id, type, date, text, remind, authorIds }: Note): ReactElement {
@@ -50,7 +52,7 @@ export function NoteList({ childId }: { childId: string }): ReactElement {
         />
         <AppText selectable>{text}</AppText>
         <NoteAuthors authorIds={authorIds} />
-        {remind && (
+        {remind && isUpcoming({ date }, now) && (
           <Row gap="xs">
             <Icon name="notifications" size={16} tone="accent" />
             <AppText variant="label" tone="accent">
