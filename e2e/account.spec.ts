@@ -75,10 +75,12 @@ test.describe('on a server that names its operator', () => {
     const { email } = (await world.founder()).credentials;
     const phone = await world.openPhone();
     await tab(phone, 'Hesabım var').click();
+    await field(phone, 'E-posta').fill(email);
     await button(phone, 'Şifremi unuttum').click();
     await expect(text(phone, 'destek@example.com')).toBeVisible();
+    await expect(field(phone, 'E-posta')).toHaveValue(email);
+    expect(phone.url()).not.toContain('example');
 
-    await field(phone, 'E-posta').fill(email);
     await field(phone, 'Kurtarma kodu').fill('AAAA-BBBB-CCCC');
     await field(phone, 'Yeni şifre').fill(NEW_PASSWORD);
     await button(phone, 'Şifreyi yenile').click();

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasErrorCode } from '../../api/requestError';
 import { ActionButton } from '../../components/buttons/ActionButton';
@@ -9,20 +9,21 @@ import { Page } from '../../components/layout/Page';
 import { AppText } from '../../components/text/AppText';
 import { useSubmitForm } from '../../hooks/useSubmitForm';
 import { recoverAccount } from '../../services/account';
-
-const BLANK = { email: '', code: '', password: '' };
+import { setRecoveryEmail, useRecoveryStore } from '../../store/recoveryStore';
 
 export function RecoveryScreen(): ReactElement {
   const { t } = useTranslation();
-  const { control, setError, submit } = useSubmitForm(BLANK, recover);
+  const initial = { email: useRecoveryStore((state) => state.email), code: '', password: '' };
+  const { control, setError, submit } = useSubmitForm(initial, recover);
+  useEffect(() => () => setRecoveryEmail(''), []);
 
-  async function recover({ email, code, password }: typeof BLANK): Promise<void> {
+  async function recover({ email, code, password }: typeof initial): Promise<void> {
     try {
       await recoverAccount(email, code, password);
     } catch (error) {
       // The usual words for this refusal speak of a password.
       if (!hasErrorCode(error, 'wrong_credentials')) throw error;
-      setError('code', { message: t('welcome.recovery.mismatch') }, { shouldFocus: true });
+      setError('code', { message: t('welcome.recovery.mismatch') });
     }
   }
 

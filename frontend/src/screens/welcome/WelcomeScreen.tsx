@@ -16,6 +16,7 @@ import { useActionOfTab } from '../../hooks/useActionOfTab';
 import { useSubmitForm } from '../../hooks/useSubmitForm';
 import { signIn, signUp } from '../../services/account';
 import { useErasureStore } from '../../store/erasureStore';
+import { setRecoveryEmail } from '../../store/recoveryStore';
 import { useSetupStore } from '../../store/setupStore';
 import { ChosenServer } from './components/ChosenServer';
 
@@ -34,6 +35,17 @@ export function WelcomeScreen(): ReactElement {
     { value: false, label: t('welcome.returningTab') },
   ];
 
+  function chooseMode(wantsNew: boolean): void {
+    // What one tab refuses, such as a taken e-mail, is right for the other.
+    form.clearErrors();
+    setNew(wantsNew);
+  }
+
+  function openRecovery(): void {
+    setRecoveryEmail(form.getValues('email'));
+    navigation.navigate('Recovery');
+  }
+
   return (
     <OnboardingPage
       title={t('appName')}
@@ -46,7 +58,7 @@ export function WelcomeScreen(): ReactElement {
           label={t('welcome.mode')}
           choices={modes}
           value={isNew}
-          onChange={setNew}
+          onChange={chooseMode}
         />
         <EmailField control={control} name="email" />
         <PasswordField
@@ -65,7 +77,7 @@ export function WelcomeScreen(): ReactElement {
             variant="plain"
             size="compact"
             label={t('welcome.forgot')}
-            onPress={() => navigation.navigate('Recovery')}
+            onPress={openRecovery}
           />
         )}
         <PrivacyLink />
