@@ -179,3 +179,14 @@ test('a link opened in child mode is answered only once the parent is back', asy
   await knock(phone);
   await expect(text(phone, 'Zaten bir ailedesiniz.')).toBeVisible();
 });
+
+test('a cut-off link says so, and a code that was read out in pairs joins', async ({ world }) => {
+  const { inviteCode } = (await world.founder()).family;
+  const phone = await world.openPhone(`/katil#${inviteCode.slice(0, -3)}`);
+  await expect(text(phone, 'davet kodu okunamadı')).toBeVisible();
+  await expectAccessible(phone);
+
+  await signUpAs(phone, NEWCOMER);
+  await join(phone, `family ${inviteCode.slice(-8).toLowerCase().match(/../g).join(' ')}`);
+  await expect(button(phone, 'İlk çocuğunuzu ekleyin')).toBeVisible();
+});

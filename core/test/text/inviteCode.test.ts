@@ -4,6 +4,7 @@ import {
   appLinkOf,
   INVITE_ALPHABET,
   inviteLinkOf,
+  isInviteLink,
   parseInviteCode,
   parseInviteLink,
 } from '../../src';
@@ -25,6 +26,9 @@ test.each([
   '\u200eFAMILY-\u200bABCD2345\ufeff',
   '*FAMILY-ABCD2345*',
   '“FAMILY-ABCD2345”.',
+  'family ab cd 23 45',
+  'FAMILY-ABC-D23-45',
+  'a b c d 2 3 4 5',
   'abcd2345',
   'ABCD 2345',
   'https://pano.example/katil/FAMILY-ABCD2345?from=chat',
@@ -42,6 +46,9 @@ test.each([
   'FAMILY-',
   'FAMILYAB',
   'FAMILY-ABCD234',
+  'family ab cd 23 4',
+  'family ab cd 23 456',
+  'Davet kodu: FAMILY-ABCD23\nhttps://pano.example/katil',
   'FAMILY-ABCD23456',
   'FAMILY-ABCD2345Ş',
   'FAMILY-ABCD2340',
@@ -83,6 +90,17 @@ test.each([
 
 test('an address that looks like a code is no invitation', () => {
   expect(parseInviteLink('https://family-calendar.example/pano')).toBeNull();
+});
+
+test.each([
+  ['/katil', true],
+  ['/katil#FAMILY-ABC', true],
+  ['ailepanosu://katil/FAM', true],
+  ['https://katil.example/pano', false],
+  ['/katilim', false],
+  ['ailepanosu://', false],
+])('%s, which has no code, was meant as an invitation: %s', (link, isMeant) => {
+  expect([parseInviteLink(link), isInviteLink(link)]).toEqual([null, isMeant]);
 });
 
 test('new codes use no character that is read as another', () => {

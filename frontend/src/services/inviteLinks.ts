@@ -1,12 +1,15 @@
-import { parseInviteLink } from '@aile-panosu/core';
+import { isInviteLink, parseInviteLink } from '@aile-panosu/core';
+import { translate } from '../locales/i18n';
 import { persistStore } from '../storage/persistStore';
 import { useAccountStore } from '../store/accountStore';
 import { dropInvitation, useInvitationStore } from '../store/invitationStore';
+import { showToast } from '../store/toastStore';
 import { watchLinks } from './device/links';
 
 function takeLink(link: string): void {
   const invitation = parseInviteLink(link);
   if (invitation) useInvitationStore.setState(invitation);
+  else if (isInviteLink(link)) showToast(translate('setup.invitation.cutOff'), 'problem');
 }
 
 /** Resolves once the link that opened the app, or one from before a restart, is in the store. */

@@ -64,3 +64,9 @@ test('a founder is shown the code, and Welcome after signing out', async () => {
   await tap('Şifremi unuttum');
   await see('button', 'Şifreyi yenile');
 });
+
+test('a link that is cut off says so', async () => {
+  await launchAs(await signUpParent(founder.url), 'Hoş geldiniz');
+  await happen(() => device.openLink(linkTo(founder).slice(0, -3)));
+  await seeText(/davet kodu okunamadı/);
+});

@@ -4,6 +4,8 @@ import { ActionButton } from '../../components/buttons/ActionButton';
 import { PillButton } from '../../components/buttons/PillButton';
 import { Panel } from '../../components/cards/Panel';
 import { Callout } from '../../components/feedback/Callout';
+import { NoticeLayer } from '../../components/feedback/NoticeLayer';
+import { Toast } from '../../components/feedback/Toast';
 import { TextField } from '../../components/fields/TextField';
 import { OnboardingPage } from '../../components/layout/OnboardingPage';
 import { useSubmitForm } from '../../hooks/useSubmitForm';
@@ -23,24 +25,30 @@ export function ServerChoiceScreen({ offered }: { offered: string | null }): Rea
   useEffect(() => (known ? interceptBackButton(keepServer) : undefined), [known]);
 
   return (
-    <OnboardingPage title={t('appName')} lead={t('serverChoice.lead')}>
-      {offered && <Callout icon="mail-open" text={t('serverChoice.offered', { offered })} />}
-      <Panel gap="lg">
-        <TextField
-          control={control}
-          name="address"
-          label={t('serverChoice.label')}
-          hint={t('serverChoice.hint')}
-          placeholder={t('serverChoice.example')}
-          rule={(typed) => (typed.trim() ? null : t('fieldProblem.required'))}
-          inputMode="url"
-          autoCapitalize="none"
-          autoCorrect={false}
-          onSubmitEditing={() => void submit.run()}
-        />
-        <ActionButton label={t('serverChoice.connect')} action={submit} />
-        {known && <PillButton variant="soft" label={t('common.cancel')} onPress={keepServer} />}
-      </Panel>
-    </OnboardingPage>
+    <>
+      <OnboardingPage title={t('appName')} lead={t('serverChoice.lead')}>
+        {offered && <Callout icon="mail-open" text={t('serverChoice.offered', { offered })} />}
+        <Panel gap="lg">
+          <TextField
+            control={control}
+            name="address"
+            label={t('serverChoice.label')}
+            hint={t('serverChoice.hint')}
+            placeholder={t('serverChoice.example')}
+            rule={(typed) => (typed.trim() ? null : t('fieldProblem.required'))}
+            inputMode="url"
+            autoCapitalize="none"
+            autoCorrect={false}
+            onSubmitEditing={() => void submit.run()}
+          />
+          <ActionButton label={t('serverChoice.connect')} action={submit} />
+          {known && <PillButton variant="soft" label={t('common.cancel')} onPress={keepServer} />}
+        </Panel>
+      </OnboardingPage>
+      {/* No navigator is there yet to say that an opened link was cut off. */}
+      <NoticeLayer>
+        <Toast />
+      </NoticeLayer>
+    </>
   );
 }
