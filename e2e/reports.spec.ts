@@ -135,3 +135,23 @@ test('offline, recent figures show, and an old month waits instead of showing a 
   await expect(summary(phone)).toContainText('19 görevden 1 tanesi tamam');
   await expect(text(phone, 'En uzun seri: 1 gün.')).toBeVisible();
 });
+
+test('offline, a streak that was read earlier says so until it is read again', async ({
+  world,
+}) => {
+  const { parent, tasks } = await familyOfElif(world, {});
+  await world.mark(parent, tasks[0], FIRST_DAY);
+  await world.travelTo('2027-01-14');
+  const phone = await reportsOf(world, parent);
+  const notice = text(phone, 'Seriler güncel olmayabilir');
+  await expect(group(phone, 'Güncel seri: 1 gün')).toBeVisible();
+  await expect(notice).toBeHidden();
+
+  await phone.goOffline();
+  await world.mark(parent, tasks[0], '2027-01-14');
+  await expect(notice).toBeVisible();
+  await expect(text(phone, 'Bağlantı yok')).toBeInViewport();
+  await phone.goOnline();
+  await expect(group(phone, 'Güncel seri: 2 gün')).toBeVisible();
+  await expect(notice).toBeHidden();
+});

@@ -21,10 +21,15 @@ export interface ServerQuery<Data> {
   retry: () => void;
 }
 
+interface KeptQuery<Data> extends ServerQuery<Data> {
+  /** The data is that of an earlier read, and the server cannot be asked for newer. */
+  isStale: boolean;
+}
+
 export function useServerQuery<Data>(
   key: string | string[] | null,
   read: () => Promise<Data>,
-): ServerQuery<Data> {
+): KeptQuery<Data> {
   const { data, error, mutate } = useSWR<Data, RequestError>(key, read, {
     dedupingInterval: 0,
     // swr hears of these only in a browser. The effect below serves phones too.
@@ -39,11 +44,13 @@ export function useServerQuery<Data>(
       }),
     [error, retry],
   );
-  return { data, failure: data === undefined ? error : undefined, retry };
+  const hasData = data !== undefined;
+  const isStale = useConnectionStore(({ isOnline }) => hasData && (!isOnline || Boolean(error)));
+  return { data, failure: hasData ? undefined : error, isStale, retry };
 }
 
 /** Reads again after every change to the family, for as long as `follows` is set. */
-function useFollowing<Data>(query: ServerQuery<Data>, follows = true): ServerQuery<Data> {
+function useFollowing<Data>(query: KeptQuery<Data>, follows = true): KeptQuery<Data> {
   const { retry } = query;
   useEffect(() => {
     if (!follows) return;
@@ -61,7 +68,7 @@ function useFollowing<Data>(query: ServerQuery<Data>, follows = true): ServerQue
 }
 
 /** Only the server has the whole history. */
-export function useStreaks(childId: string): ServerQuery<Streaks> {
+export function useStreaks(childId: string): KeptQuery<Streaks> {
   return useFollowing(useServerQuery(['streaks', childId], () => getStreaks(childId)));
 }
 

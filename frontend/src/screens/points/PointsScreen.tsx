@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ChildIcon } from '../../components/cards/ChildIcon';
 import { Panel } from '../../components/cards/Panel';
 import { NotFoundPage } from '../../components/feedback/NotFoundPage';
+import { useSyncNotice } from '../../components/feedback/useSyncNotice';
 import { Page } from '../../components/layout/Page';
 import { Column, Row } from '../../components/layout/Stack';
 import { AppText } from '../../components/text/AppText';
@@ -15,10 +16,11 @@ import { PointsLines } from './components/PointsLines';
 export function PointsScreen({ route }: RouteProps<'Points'>): ReactElement {
   const { t } = useTranslation();
   const child = useChild(route.params.childId);
+  const syncNotice = useSyncNotice();
   if (!child) return <NotFoundPage />;
 
   return (
-    <Page title={t('points.title')} subtitle={child.name}>
+    <Page title={t('points.title')} subtitle={child.name} footer={syncNotice}>
       <Panel background="accentFill" gap="sm">
         <Row>
           <Column gap="none" grow>

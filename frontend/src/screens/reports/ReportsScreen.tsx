@@ -13,6 +13,7 @@ import { ChildChips } from '../../components/buttons/ChildChips';
 import { PeriodStepper } from '../../components/buttons/PeriodStepper';
 import { SegmentedControl } from '../../components/buttons/SegmentedControl';
 import { NoChildrenYet } from '../../components/feedback/NoChildrenYet';
+import { useSyncNotice } from '../../components/feedback/useSyncNotice';
 import { Page } from '../../components/layout/Page';
 import { useToday } from '../../hooks/data';
 import { useChosenChild } from '../../hooks/useChosenChild';
@@ -31,6 +32,7 @@ export function ReportsScreen(): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const [child, chooseChild] = useChosenChild();
+  const syncNotice = useSyncNotice();
   const [span, setSpan] = useState<ReportSpan>('day');
   /** Null follows today, over midnight too. */
   const [earlierDay, setEarlierDay] = useState<Day | null>(null);
@@ -60,7 +62,7 @@ export function ReportsScreen(): ReactElement {
     </>
   );
   return (
-    <Page title={t('tabs.Reports')} controls={controls}>
+    <Page title={t('tabs.Reports')} controls={controls} footer={syncNotice}>
       <PeriodStepper
         title={titleOf(span, range, today)}
         earlierLabel={t(`reports.${span}.earlier`)}

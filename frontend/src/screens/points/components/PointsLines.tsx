@@ -5,7 +5,7 @@ import {
   type Child,
   type PointsLine,
 } from '@aile-panosu/core';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Panel } from '../../../components/cards/Panel';
 import { QueryFallback } from '../../../components/feedback/QueryFallback';
@@ -26,16 +26,17 @@ interface OlderProps {
   childId: string;
   after: string;
   rowOf: (line: PointsLine) => ReactElement;
+  ifNone?: ReactNode;
 }
 
-function OlderLines({ childId, after, rowOf }: OlderProps): ReactElement {
+function OlderLines({ childId, after, rowOf, ifNone }: OlderProps): ReactElement {
   const page = usePointsPage(childId, after);
   const [wantsMore, setWantsMore] = useState(false);
   if (!page.data) return <QueryFallback read={page} />;
   const { lines, next } = page.data;
   return (
     <>
-      {lines.map(rowOf)}
+      {lines.length > 0 ? lines.map(rowOf) : ifNone}
       {next !== null && wantsMore && <OlderLines childId={childId} after={next} rowOf={rowOf} />}
       {next !== null && !wantsMore && <ShowMoreButton onPress={() => setWantsMore(true)} />}
     </>
@@ -57,15 +58,21 @@ export function PointsLines({ child }: { child: Child }): ReactElement {
   }).filter(({ at }) => at >= since);
   const recentSum = recent.reduce((sum, { points }) => sum + points, 0);
   const hasOlder = child.createdAt < since || recentSum !== child.pointsBalance;
+  const ifNone = recent.length === 0 && <AppText tone="muted">{t('points.none')}</AppText>;
 
   return (
     <Section title={t('points.lines')}>
       <Panel role="group" aria-label={t('points.lines')}>
-        {recent.length === 0 && !hasOlder && <AppText tone="muted">{t('points.none')}</AppText>}
         <PagedList
           items={recent}
           renderItem={rowOf}
-          atEnd={hasOlder && <OlderLines childId={child.id} after={since} rowOf={rowOf} />}
+          atEnd={
+            hasOlder ? (
+              <OlderLines childId={child.id} after={since} rowOf={rowOf} ifNone={ifNone} />
+            ) : (
+              ifNone
+            )
+          }
         />
       </Panel>
     </Section>

@@ -1,12 +1,13 @@
+import type { Streaks } from '@aile-panosu/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatTile } from '../../../components/cards/StatTile';
 import { Callout } from '../../../components/feedback/Callout';
 import { QueryFallback } from '../../../components/feedback/QueryFallback';
-import { Row } from '../../../components/layout/Stack';
+import { Column, Row } from '../../../components/layout/Stack';
+import { AppText } from '../../../components/text/AppText';
 import { useStreaks } from '../../../hooks/data';
 
-/** A streak of 0 is never shown as a figure. */
 export function StreakStats({ childId }: { childId: string }): ReactElement {
   const { t } = useTranslation();
   const streaks = useStreaks(childId);
@@ -14,8 +15,21 @@ export function StreakStats({ childId }: { childId: string }): ReactElement {
     return <Callout icon="cloud-offline" text={t('reports.streak.offline')} />;
   }
   if (!streaks.data) return <QueryFallback read={streaks} />;
+  return (
+    <Column gap="xs">
+      <StreakFigures {...streaks.data} />
+      {streaks.isStale && (
+        <AppText variant="small" tone="muted">
+          {t('reports.streak.stale')}
+        </AppText>
+      )}
+    </Column>
+  );
+}
 
-  const { current, best } = streaks.data;
+/** A streak of 0 is never shown as a figure. */
+function StreakFigures({ current, best }: Streaks): ReactElement {
+  const { t } = useTranslation();
   if (current === 0) {
     const text = best > 0 ? t('reports.streak.anew', { n: best }) : t('reports.streak.first');
     return <Callout tone="praise" icon="flame" text={text} />;
