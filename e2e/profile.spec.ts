@@ -97,3 +97,26 @@ test('the profile shows the child, leads on, and outlives a reload and a deletio
   await parent.delete(`/children/${childId}?purge=false`);
   await expect(text(phone, 'Bu kayıt artık yok')).toBeVisible();
 });
+
+test('on a small phone a tapped day comes into view, and the day stays there', async ({
+  world,
+}) => {
+  const { parent } = await familyOfElif(world, {});
+  await world.travelTo('2027-01-17');
+  const phone = await world.phoneOf(parent, { viewport: { width: 360, height: 640 } });
+  await openProfile(phone);
+  await expect(taskRow(phone, 'Dişlerini fırçala')).toBeAttached();
+  await expect(button(phone, 'Düzenle: Elif')).toBeInViewport({ ratio: 1 });
+  const day = button(phone, /^14 Ocak/);
+  await day.click();
+  await expect(taskRow(phone, 'Dişlerini fırçala')).toBeInViewport({ ratio: 1 });
+  await expect(day).toBeInViewport({ ratio: 1 });
+});
+
+test('a child added long ago who has no points yet gets a sentence', async ({ world }) => {
+  const { parent } = await familyOfElif(world);
+  await world.travelTo(shiftDay(FIRST_DAY, 40));
+  const phone = await world.phoneOf(parent);
+  await button(phone, 'Elif: 0 puan').click();
+  await expect(group(phone, 'Hareketler')).toContainText('puanlar burada görünür');
+});

@@ -3,7 +3,8 @@ import { tintOf, type Palette, type Tone } from './palette';
 const FOREGROUNDS = ['text', 'onPastel', 'onFill'] as const;
 /** A little above 4.5, for the rounding of the tint. */
 const READABLE = 4.6;
-const THINNING = 0.03;
+/** In hundredths. The gap above the last sets a complete day apart. */
+const STRENGTH = { faintest: 15, strongestPartial: 75, full: 100 };
 
 const channelsOf = (color: string): number[] =>
   [1, 3, 5].map((at) => parseInt(color.slice(at, at + 2), 16) / 255);
@@ -26,18 +27,39 @@ interface DayShade {
   foreground: Tone;
 }
 
-/** A child's colour on a card, stronger as more is done, and thinned where no ink would be readable. */
-export function dayShadeOf(color: string, percent: number, palette: Palette): DayShade {
-  const card = channelsOf(palette.card);
-  const wanted = { 0: 0, 100: 1 }[percent] ?? 0.15 + percent * 0.006;
-  for (let strength = wanted; strength > 0; strength -= THINNING) {
-    const seen = channelsOf(color).map(
-      (value, at) => value * strength + (card[at] ?? 0) * (1 - strength),
-    );
+interface Scale {
+  partial: DayShade[];
+  complete?: DayShade;
+}
+
+const scales = new Map<string, Scale>();
+
+/** Faintest first. On a dark card no ink is readable on the middle tints, so they are left out. */
+function readableScaleOf(color: string, palette: Palette): Scale {
+  const [tint, card] = [channelsOf(color), channelsOf(palette.card)];
+  const scale: Scale = { partial: [] };
+  for (let hundredths = STRENGTH.faintest; hundredths <= STRENGTH.full; hundredths += 1) {
+    const strength = hundredths / 100;
+    const seen = tint.map((value, at) => value * strength + (card[at] ?? 0) * (1 - strength));
     const foreground = FOREGROUNDS.find(
       (tone) => contrastOf(channelsOf(palette[tone]), seen) >= READABLE,
     );
-    if (foreground) return { background: tintOf(color, strength), foreground };
+    if (!foreground) continue;
+    scale.complete = { background: tintOf(color, strength), foreground };
+    if (hundredths <= STRENGTH.strongestPartial) scale.partial.push(scale.complete);
   }
-  return { background: tintOf(color, 0), foreground: 'text' };
+  return scale;
+}
+
+/** A child's colour on a card, stronger as more is done. */
+export function dayShadeOf(color: string, percent: number, palette: Palette): DayShade {
+  const blank: DayShade = { background: tintOf(color, 0), foreground: 'text' };
+  if (percent === 0) return blank;
+  const key = color + palette.card;
+  const scale = scales.get(key) ?? readableScaleOf(color, palette);
+  scales.set(key, scale);
+  const { partial, complete } = scale;
+  return (
+    (percent < 100 ? partial[Math.floor((partial.length * percent) / 100)] : complete) ?? blank
+  );
 }

@@ -25,6 +25,17 @@ describe.each([
     }
   });
 
+  test('every tenth of a day has a shade of its own', () => {
+    for (const color of Object.values(CHILD_COLORS)) {
+      const alphaAt = (percent) => bytesOf(dayShadeOf(color, percent, palette).background)[3];
+      for (let percent = 0; percent <= 90; percent += 1) {
+        expect(alphaAt(percent + 10) - alphaAt(percent), `${color} at ${percent}`).toBeGreaterThan(
+          8,
+        );
+      }
+    }
+  });
+
   test('more done is a stronger tint', () => {
     for (const color of Object.values(CHILD_COLORS)) {
       const alphas = [0, 1, 50, 99, 100].map(
