@@ -1,7 +1,8 @@
 import { useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View, type ScrollView } from 'react-native';
 import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
 import { sizes, space, themedStyles } from '../../theme';
+import { RevealingScrollView } from './RevealingScrollView';
 
 export interface PageFrameProps {
   /** Stays above what scrolls. */
@@ -45,14 +46,14 @@ export function PageFrame({
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {header && <View style={[measure, styles.header]}>{header}</View>}
         {scrolls ? (
-          <ScrollView
+          <RevealingScrollView
             ref={scroller}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[measure, styles.content]}
           >
             {children}
-          </ScrollView>
+          </RevealingScrollView>
         ) : (
           <View style={[measure, styles.fill]}>{children}</View>
         )}

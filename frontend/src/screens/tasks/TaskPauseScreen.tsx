@@ -14,6 +14,7 @@ import { Row } from '../../components/layout/Stack';
 import { AppText } from '../../components/text/AppText';
 import { useRoster, useTasks, useToday } from '../../hooks/data';
 import { useEditor } from '../../hooks/useEditor';
+import { confirmBreak } from '../../services/likelySlips';
 import { pauseTasks } from '../../services/taskPauses';
 import { showToast } from '../../store/toastStore';
 
@@ -31,11 +32,17 @@ export function TaskPauseScreen(): ReactElement {
   const today = useToday();
   const tasks = useTasks().filter(({ active, onceFrom }) => active && onceFrom === null);
   const initial: PauseValues = { until: shiftDay(today, 6), taskIds: [] };
-  const form = useEditor(initial, async ({ until, taskIds }) => {
-    const chosen = tasks.filter(({ id }) => taskIds.includes(id));
-    await pauseTasks(chosen, until);
-    showToast(t('pause.saved', { n: chosen.length, day: formatDay(shiftDay(until, 1), 'brief') }));
-  });
+  const form = useEditor(
+    initial,
+    async ({ until, taskIds }) => {
+      const chosen = tasks.filter(({ id }) => taskIds.includes(id));
+      await pauseTasks(chosen, until);
+      showToast(
+        t('pause.saved', { n: chosen.length, day: formatDay(shiftDay(until, 1), 'brief') }),
+      );
+    },
+    ({ until }) => confirmBreak({ from: today, to: until }),
+  );
 
   return (
     <EditorPage title={t('pause.title')} editor={form}>
