@@ -17,10 +17,12 @@ import {
 
 const TEMPLATES = JSON.parse(readFileSync('frontend/src/content/templates.json', 'utf8'));
 const [MORNING] = JSON.parse(readFileSync('frontend/src/content/packages.json', 'utf8'));
-const MORNING_TITLES = MORNING.templateIds.map(
-  (id) => TEMPLATES.find((template) => template.id === id).titleTr,
-);
+const morningTitlesAt = (ageGroup) =>
+  MORNING.templateIds[ageGroup].map(
+    (id) => TEMPLATES.find((template) => template.id === id).titleTr,
+  );
 
+const choice = (phone, name) => group(phone, 'Kimin için?').getByRole('checkbox', { name });
 const templateRows = (phone) => button(phone, / yaş/);
 const tasksOf = async (parent) => (await syncAll(parent)).tasks.filter((task) => !task.deletedAt);
 
@@ -37,15 +39,47 @@ test('check 8: the morning routine fills the morning slot of the chosen child', 
   await addRow(parent, 'children', { name: 'Can' });
   const phone = await world.phoneOf(parent);
   await openMorningPackage(phone);
-  await chip(phone, 'Can').click();
+  await choice(phone, 'Can').click();
   await button(phone, 'Ekle').click();
   await expect(text(phone, 'Can için 6 görev eklendi.')).toBeVisible();
   await expectAccessible(phone);
   await button(phone, 'Panoya git').click();
 
   const morning = group(group(phone, 'Can'), 'Sabah');
-  await expect(morning.getByRole('checkbox')).toContainText(MORNING_TITLES);
+  await expect(morning.getByRole('checkbox')).toContainText(morningTitlesAt('6-8'));
   await expect(phone.getByRole('checkbox')).toHaveCount(6);
+});
+
+test('a package is added for several children in one call, each with the list for their age', async ({
+  world,
+}) => {
+  const { parent, childId } = await familyOfElif(world, { title: 'saçını tara' });
+  const ids = { Elif: childId };
+  for (const [name, birthDate] of [
+    ['Can', '2022-06-02'],
+    ['Deniz', '2012-03-04'],
+    ['Umut', '2016-03-04'],
+  ])
+    ids[name] = (await addRow(parent, 'children', { name, birthDate })).id;
+  const phone = await world.phoneOf(parent);
+  await openMorningPackage(phone);
+  for (const name of Object.keys(ids)) await choice(phone, name).click();
+  const sheet = phone.getByRole('dialog');
+  await expect(group(sheet, 'Elif')).toContainText('Zaten ekli: saçını tara');
+  await expect(group(sheet, 'Deniz')).toContainText('13+ yaş listesi: 6 yeni görev');
+  await expectAccessible(phone);
+  await parent.delete(`/children/${ids.Umut}`);
+  await expect(choice(phone, 'Umut')).toBeHidden();
+
+  const sent = phone.waitForRequest('**/tasks');
+  await button(phone, 'Ekle').click();
+  expect((await sent).postDataJSON().tasks).toHaveLength(17);
+  await expect(sheet).toContainText(/Elif için 5 görev eklendi.*Can için 6.*Deniz için 6/s);
+  const tasks = await tasksOf(parent);
+  const titlesOf = (name) =>
+    tasks.filter((task) => task.childId === ids[name]).map(({ title }) => title);
+  expect(titlesOf('Can')).toEqual(morningTitlesAt('3-5'));
+  expect(titlesOf('Deniz')).toEqual(morningTitlesAt('13+'));
 });
 
 test('check 9: the 13+ filter lists the templates tagged 13+ and no other', async ({ world }) => {
@@ -99,9 +133,11 @@ test('each visit from the Board opens the packages for the child whose card it w
     ['Elif', '6–8'],
   ]) {
     await button(phone, `Hazır paketler: ${name}`).click();
-    await expect(group(phone, 'Sabah rutini')).toContainText(MORNING_TITLES[5]);
+    await expect(group(phone, 'Sabah rutini')).toContainText(
+      morningTitlesAt(ages.replace('–', '-'))[0],
+    );
     await button(phone, 'Paketi ekle: Sabah rutini').click();
-    await expect(chip(phone, name)).toBeChecked();
+    await expect(choice(phone, name)).toBeChecked();
     await button(phone, 'Kapat').click();
     await tab(phone, 'Görevler').click();
     await expect(chip(phone, ages)).toBeChecked();

@@ -38,10 +38,15 @@ export interface Household {
 export const nthOf = <Item>(items: readonly Item[], index: number): Item =>
   items[index % items.length] as Item;
 
-/** The child's own routine, and after it the library's first suggestions for their age. */
+const isDaily = ({ once, defaultWeekdays }: TaskTemplate): boolean =>
+  !once && defaultWeekdays.length === EVERY_DAY.length;
+
+/** The child's own routine, and after it the library's first daily tasks for their age. */
 function listTemplates(ageGroup: AgeBand, routine: string[]): TaskTemplate[] {
   const rankOf = ({ id }: TaskTemplate): number => Number(!routine.includes(id));
-  return findTemplates({ ageGroup }).sort((a, b) => rankOf(a) - rankOf(b));
+  return findTemplates({ ageGroup })
+    .filter(isDaily)
+    .sort((a, b) => rankOf(a) - rankOf(b));
 }
 
 async function addChild(

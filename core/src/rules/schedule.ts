@@ -1,6 +1,6 @@
 import { v5 as uuidV5 } from 'uuid';
 import type { Day, Task, TaskInstance } from '../model/entities';
-import { weekdayOf } from './days';
+import { shiftDay, weekdayOf } from './days';
 
 export const EVERY_DAY: readonly number[] = [1, 2, 3, 4, 5, 6, 7];
 export const SCHOOL_WEEK: readonly number[] = [1, 2, 3, 4, 5];
@@ -29,6 +29,20 @@ export function isScheduledOn(task: Task, date: Day): boolean {
   if (isPausedOn(task, date) || task.deletedAt !== null) return false;
   if (task.onceFrom) return task.onceFrom === date && !task.onceDone;
   return task.weekdays.includes(weekdayOf(date));
+}
+
+/** The first day from `from` on that is one of the weekdays. */
+export function firstDayAmong(weekdays: readonly number[], from: Day): Day {
+  const week = EVERY_DAY.map((_, offset) => shiftDay(from, offset));
+  return week.find((day) => weekdays.includes(weekdayOf(day))) ?? from;
+}
+
+/** About how many days of all these tasks earn the points. Null where none of them repeats. */
+export function daysToEarn(points: number, tasks: readonly Task[]): number | null {
+  const perWeek = tasks
+    .filter(({ active }) => active)
+    .reduce((sum, task) => sum + task.points * task.weekdays.length, 0);
+  return perWeek > 0 ? Math.max(1, Math.round((points * EVERY_DAY.length) / perWeek)) : null;
 }
 
 /** Neither done nor claimed. */

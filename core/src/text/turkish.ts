@@ -29,34 +29,26 @@ export function searchKeyOf(text: string): string {
     .replace(/['‘’]/g, '');
 }
 
-/** A stem's last consonant softens before a suffix: yatak, yatağını. Search keys write ğ as g. */
-const SOFTENED: Record<string, string> = { k: 'g', p: 'b', t: 'd' };
-/** Short stems and double consonants mostly stay hard: topu, kartı. */
-const SOFTENING_STEM = /..[aeiou][kpt]$/;
-
-type KeyTest = (key: string) => boolean;
-
-function searchForWord(word: string): KeyTest {
-  const softened = SOFTENING_STEM.test(word) ? word.slice(0, -1) + SOFTENED[word.slice(-1)] : word;
-  // People search for "okuma" or "okumak", and a task's title ends in the bare verb, "oku".
-  const verb = word.replace(/m[ae]k?$/, '');
-  return (key) =>
-    [word, softened].some((start) => ` ${key}`.includes(` ${start}`)) || key.endsWith(` ${verb}`);
-}
-
-/** A test for search keys: every word of the query starts a word of the key, in any order. */
-export function searchFor(query: string): KeyTest {
-  const tests = searchKeyOf(query).split(' ').map(searchForWord);
-  return (key) => tests.every((occursIn) => occursIn(key));
-}
-
+/** Every word of the query starts a word of the text, in any order. For names, which take no endings. */
 export function matchesSearch(text: string, query: string): boolean {
-  return searchFor(query)(searchKeyOf(text));
+  const key = ` ${searchKeyOf(text)}`;
+  return searchKeyOf(query)
+    .split(' ')
+    .every((word) => key.includes(` ${word}`));
+}
+
+export function isSameTitle(a: string, b: string): boolean {
+  return searchKeyOf(a) === searchKeyOf(b);
 }
 
 export function initialOf(name: string): string {
   const [first = ''] = normalizeText(name);
   return first.toLocaleUpperCase('tr');
+}
+
+export function capitalize(text: string): string {
+  const [first = '', ...rest] = normalizeLine(text);
+  return initialOf(first) + rest.join('');
 }
 
 export function compareTurkish(a: string, b: string): number {

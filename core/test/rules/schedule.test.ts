@@ -1,6 +1,8 @@
 import { expect, test } from 'vitest';
 import {
+  daysToEarn,
   EVERY_DAY,
+  firstDayAmong,
   instanceIdOf,
   isScheduledOn,
   openInstance,
@@ -46,4 +48,23 @@ test('an instance whose day has passed is missed, and that costs nothing', () =>
     ...openInstance(TASK, MONDAY, MONDAY),
     status: 'missed',
   });
+});
+
+test.each([
+  [EVERY_DAY, TUESDAY],
+  [WEEKEND, '2027-01-16'],
+  [[1], '2027-01-18'],
+])('from a Tuesday, the first of the days %j is %s', (weekdays, day) => {
+  expect(firstDayAmong(weekdays, TUESDAY)).toBe(day);
+});
+
+test.each([
+  [50, [{}], 5],
+  [1, [{}], 1],
+  [100, [{}, { points: 14, weekdays: SCHOOL_WEEK }], 5],
+  [50, [{}, { active: false }, { weekdays: [], onceFrom: MONDAY }], 5],
+  [50, [{ active: false }], null],
+])('%i points with tasks like %j take about %s days', (points, changes, days) => {
+  const tasks = changes.map((change) => ({ ...TASK, points: 10, weekdays: EVERY_DAY, ...change }));
+  expect(daysToEarn(points, tasks)).toBe(days);
 });

@@ -22,7 +22,8 @@ export type StackRoutes = {
   ChildProfile: { childId: string };
   Points: { childId: string };
   TaskList: ForChild;
-  TaskEditor: { taskId?: string; childId?: string; templateId?: string } | undefined;
+  TaskEditor:
+    { taskId?: string; childId?: string; templateId?: string; from?: 'search' } | undefined;
   TaskPause: undefined;
   RewardEditor: { rewardId?: string; suggestionId?: string } | undefined;
   DayList: { day?: Day } | undefined;

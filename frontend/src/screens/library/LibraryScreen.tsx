@@ -1,22 +1,36 @@
+import { ageBandOn, type ChildIdentity } from '@aile-panosu/core';
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SegmentedControl } from '../../components/buttons/SegmentedControl';
 import { Page } from '../../components/layout/Page';
 import type { RouteProps, TabRoutes } from '../../config/routes';
-import { TASK_PACKAGES } from '../../content/library';
-import { useChild } from '../../hooks/data';
-import { PackagePanel } from './components/PackagePanel';
-import { TemplateBrowser } from './components/TemplateBrowser';
+import { useRoster, useToday } from '../../hooks/data';
+import { PackageList } from './components/PackageList';
+import { NO_FILTER, TemplateBrowser } from './components/TemplateBrowser';
 
 const TABS = ['templates', 'packages'] as const;
 
 /** The open tab lives in the route, so the Board can send a parent to either at any time. */
 export function LibraryScreen({ route }: RouteProps<'Library'>): ReactElement {
+  const child = useRoster().find(({ id }) => id === route.params?.childId);
+  return <Library key={child?.id} child={child} showsPackages={route.params?.tab === 'packages'} />;
+}
+
+interface Props {
+  /** Opened for a child, the library starts at that child's age. */
+  child?: ChildIdentity;
+  showsPackages: boolean;
+}
+
+function Library({ child, showsPackages }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation<NavigationProp<TabRoutes, 'Library'>>();
-  const child = useChild(route.params?.childId);
-  const showsPackages = route.params?.tab === 'packages';
+  const today = useToday();
+  // Kept above both tabs, so that a search survives a look at the packages.
+  const [filter, setFilter] = useState(
+    child ? { ...NO_FILTER, ageGroup: ageBandOn(child.birthDate, today) } : NO_FILTER,
+  );
   const tabs = (
     <SegmentedControl<(typeof TABS)[number]>
       label={t('library.sections')}
@@ -34,9 +48,9 @@ export function LibraryScreen({ route }: RouteProps<'Library'>): ReactElement {
       scrolls={showsPackages}
     >
       {showsPackages ? (
-        TASK_PACKAGES.map((pack) => <PackagePanel key={pack.id} pack={pack} childId={child?.id} />)
+        <PackageList child={child} />
       ) : (
-        <TemplateBrowser key={child?.id} child={child} />
+        <TemplateBrowser childId={child?.id} filter={filter} onFilter={setFilter} />
       )}
     </Page>
   );

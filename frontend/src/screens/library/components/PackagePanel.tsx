@@ -1,3 +1,4 @@
+import type { AgeBand } from '@aile-panosu/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PillButton } from '../../../components/buttons/PillButton';
@@ -12,17 +13,18 @@ import { PackageSheet } from './PackageSheet';
 
 interface Props {
   pack: TaskPackage;
+  ageGroup: AgeBand;
   childId?: string;
 }
 
-export function PackagePanel({ pack, childId }: Props): ReactElement {
+export function PackagePanel({ pack, ageGroup, childId }: Props): ReactElement {
   const { t } = useTranslation();
   const [isAsking, setAsking] = useState(false);
   return (
     <Panel role="group" aria-label={pack.titleTr}>
-      <PackageHeading pack={pack} />
+      <PackageHeading pack={pack} ageGroup={ageGroup} />
       <Column gap="xs">
-        {templatesOf(pack).map((template) => (
+        {templatesOf(pack, ageGroup).map((template) => (
           <Row key={template.id} gap="sm">
             <TaskPicture task={template} size={32} />
             <Column grow>

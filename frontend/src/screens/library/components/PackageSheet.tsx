@@ -4,16 +4,17 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/buttons/ActionButton';
 import { childChoiceOf } from '../../../components/buttons/ChildChips';
-import { ChipRow } from '../../../components/buttons/ChipRow';
 import { PillButton } from '../../../components/buttons/PillButton';
 import { Callout } from '../../../components/feedback/Callout';
 import { Sheet } from '../../../components/feedback/Sheet';
+import { MultiSelectField } from '../../../components/fields/MultiSelectField';
 import { Column } from '../../../components/layout/Stack';
 import type { TaskPackage } from '../../../content/library';
 import { useRoster, useToday } from '../../../hooks/data';
-import { useAction } from '../../../hooks/useAction';
+import { useSubmitForm } from '../../../hooks/useSubmitForm';
 import { addPackage, type PackageOutcome } from '../../../services/packages';
 import { PackageHeading } from './PackageHeading';
+import { PackagePreview } from './PackagePreview';
 
 interface Props {
   pack: TaskPackage;
@@ -22,21 +23,16 @@ interface Props {
   onClose: () => void;
 }
 
-/** Stays open once a package is added, so that a sibling is two taps away. */
 export function PackageSheet({ pack, childId, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const children = useRoster();
-  const [chosenId, choose] = useState(childId);
-  const child = children.find(({ id }) => id === chosenId || children.length === 1);
-  const [outcome, setOutcome] = useState<PackageOutcome>();
-  const add = useAction(async () => setOutcome(child && (await addPackage(pack, child.id))));
-
-  function chooseChild(id?: string): void {
-    if (add.isBusy) return;
-    choose(id);
-    setOutcome(undefined);
-  }
+  const [outcomes, setOutcomes] = useState<PackageOutcome[]>([]);
+  const atFirst = children.filter(({ id }) => id === childId || children.length === 1);
+  const { control, submit } = useSubmitForm(
+    { childIds: atFirst.map(({ id }) => id) },
+    async ({ childIds }) => setOutcomes(await addPackage(pack, childIds)),
+  );
 
   function openBoard(): void {
     onClose();
@@ -56,44 +52,52 @@ export function PackageSheet({ pack, childId, onClose }: Props): ReactElement {
     );
   }
   return (
-    <Sheet title={t('taskEditor.who')} onClose={onClose}>
+    <Sheet title={t('library.addPackage')} onClose={onClose}>
       <PackageHeading pack={pack} />
-      <ChipRow
-        wrap
-        label={t('common.child')}
-        choices={children.map(childChoiceOf)}
-        value={child?.id}
-        onChange={chooseChild}
-      />
-      {child && outcome ? (
+      {outcomes.length > 0 ? (
         <>
-          <OutcomeNote pack={pack} name={child.name} {...outcome} />
+          <OutcomeNotes pack={pack} outcomes={outcomes} />
           <PillButton label={t('library.toBoard')} onPress={openBoard} />
         </>
       ) : (
-        <ActionButton label={t('common.add')} disabled={!child} action={add} />
+        <>
+          {children.map((child) => (
+            <PackagePreview key={child.id} pack={pack} child={child} />
+          ))}
+          <MultiSelectField
+            control={control}
+            name="childIds"
+            label={t('taskEditor.who')}
+            choices={children.map(childChoiceOf)}
+          />
+          <ActionButton label={t('common.add')} action={submit} />
+        </>
       )}
     </Sheet>
   );
 }
 
-interface NoteProps extends PackageOutcome {
+interface NotesProps {
   pack: TaskPackage;
-  name: string;
+  outcomes: PackageOutcome[];
 }
 
-function OutcomeNote({ pack, name, added, kept, paused }: NoteProps): ReactElement {
+function OutcomeNotes({ pack, outcomes }: NotesProps): ReactElement {
   const { t } = useTranslation();
   const runsToday = pack.weekdays.includes(weekdayOf(useToday()));
-  const lines = [
-    t(added > 0 ? 'library.added' : 'library.allThere', { name, n: added }),
-    added > 0 && kept > 0 && t('library.someThere', { n: kept }),
-    added > 0 && !runsToday && t('library.notToday'),
-    paused > 0 && t('library.paused', { n: paused }),
-  ];
+  const noteOn = ({ child: { name }, added, kept, paused }: PackageOutcome): string =>
+    [
+      t(added > 0 ? 'library.added' : 'library.allThere', { name, n: added }),
+      added > 0 && kept > 0 && t('library.someThere', { n: kept }),
+      paused > 0 && t('library.paused', { n: paused }),
+    ]
+      .filter(Boolean)
+      .join(' ');
+  const startsLater = !runsToday && outcomes.some(({ added }) => added > 0);
+  const notes = [...outcomes.map(noteOn), ...(startsLater ? [t('library.notToday')] : [])];
   return (
     <Column role="alert">
-      <Callout tone="praise" text={lines.filter(Boolean).join(' ')} />
+      <Callout tone="praise" text={notes.join('\n')} />
     </Column>
   );
 }

@@ -1,13 +1,6 @@
-import {
-  AGE_GROUPS,
-  ageBandOn,
-  AREAS,
-  type AgeBand,
-  type Area,
-  type Child,
-} from '@aile-panosu/core';
+import { AGE_GROUPS, AREAS } from '@aile-panosu/core';
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { ChipRow } from '../../../components/buttons/ChipRow';
@@ -17,33 +10,33 @@ import { EmptyState } from '../../../components/feedback/EmptyState';
 import { AppTextInput } from '../../../components/fields/AppTextInput';
 import { Column, Row } from '../../../components/layout/Stack';
 import { AppText } from '../../../components/text/AppText';
-import { findTemplates, type TaskTemplate } from '../../../content/library';
-import { useToday } from '../../../hooks/data';
+import { findTemplates, type TaskTemplate, type TemplateFilter } from '../../../content/library';
+import { keepSearchedTitle } from '../../../store/searchedTitleStore';
 import { radii, space } from '../../../theme';
 import { TemplateRow } from './TemplateRow';
 
-interface Filter {
-  query: string;
-  ageGroup: AgeBand | null;
-  area: Area | null;
+interface Props {
+  childId?: string;
+  filter: TemplateFilter;
+  onFilter: (filter: TemplateFilter) => void;
 }
 
-const NO_FILTER: Filter = { query: '', ageGroup: null, area: null };
+export const NO_FILTER: TemplateFilter = { query: '', ageGroup: null, area: null };
 
-/** Opened for a child, it starts at that child's age. */
-export function TemplateBrowser({ child }: { child?: Child }): ReactElement {
+export function TemplateBrowser({ childId, filter, onFilter }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const today = useToday();
   const list = useRef<FlatList<TaskTemplate>>(null);
-  const [filter, setFilter] = useState(
-    child ? { ...NO_FILTER, ageGroup: ageBandOn(child.birthDate, today) } : NO_FILTER,
-  );
   const templates = useMemo(() => findTemplates(filter), [filter]);
 
-  function refine(change: Partial<Filter>): void {
-    setFilter({ ...filter, ...change });
+  function refine(change: Partial<TemplateFilter>): void {
+    onFilter({ ...filter, ...change });
     list.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
+  function writeOwn(): void {
+    keepSearchedTitle(filter.query);
+    navigation.navigate('TaskEditor', { from: 'search', ...(childId && { childId }) });
   }
 
   const chips = (
@@ -66,19 +59,26 @@ export function TemplateBrowser({ child }: { child?: Child }): ReactElement {
         value={filter.area}
         onChange={(area) => refine({ area })}
       />
-      <AppText variant="small" tone="muted" aria-live="polite">
-        {t('library.tasks', { n: templates.length })}
-      </AppText>
+      <Row gap="sm" wrap style={styles.count}>
+        <AppText variant="small" tone="muted" aria-live="polite">
+          {t('library.tasks', { n: templates.length })}
+        </AppText>
+        {templates.length > 0 && (
+          <PillButton
+            variant="plain"
+            size="compact"
+            icon="create-outline"
+            label={t('library.writeOwn')}
+            onPress={writeOwn}
+          />
+        )}
+      </Row>
     </Column>
   );
   const nothingFound = (
     <EmptyState emoji="🔎" title={t('library.notFound')} body={t('library.notFoundBody')}>
       <PillButton variant="soft" label={t('library.showAll')} onPress={() => refine(NO_FILTER)} />
-      <PillButton
-        variant="plain"
-        label={t('library.writeOwn')}
-        onPress={() => navigation.navigate('TaskEditor', child && { childId: child.id })}
-      />
+      <PillButton variant="plain" label={t('library.writeOwn')} onPress={writeOwn} />
     </EmptyState>
   );
 
@@ -106,7 +106,7 @@ export function TemplateBrowser({ child }: { child?: Child }): ReactElement {
       <FlatList
         ref={list}
         data={templates}
-        renderItem={({ item }) => <TemplateRow template={item} childId={child?.id} />}
+        renderItem={({ item }) => <TemplateRow template={item} childId={childId} />}
         ListHeaderComponent={chips}
         ListEmptyComponent={nothingFound}
         windowSize={5}
@@ -120,6 +120,7 @@ export function TemplateBrowser({ child }: { child?: Child }): ReactElement {
 
 const styles = StyleSheet.create({
   search: { borderRadius: radii.chip, paddingHorizontal: space.lg },
+  count: { justifyContent: 'space-between' },
   toPageEdges: { marginHorizontal: -space.lg },
   rows: { paddingHorizontal: space.lg, paddingBottom: space.xxl },
 });

@@ -1,3 +1,4 @@
+import { findExistingTask } from '@aile-panosu/core';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,8 +7,13 @@ import { AppPressable } from '../../../components/buttons/AppPressable';
 import { ListRow } from '../../../components/cards/ListRow';
 import { Panel } from '../../../components/cards/Panel';
 import { StarPill } from '../../../components/cards/StarPill';
+import { Row } from '../../../components/layout/Stack';
 import { TaskPicture } from '../../../components/tasks/TaskPicture';
+import { AppText } from '../../../components/text/AppText';
+import { Icon } from '../../../components/text/Icon';
 import type { TaskTemplate } from '../../../content/library';
+import { useRoster, useTasksById } from '../../../hooks/data';
+import { formatWeekdays } from '../../../locales/formatWeekdays';
 import { radii, space } from '../../../theme';
 
 interface Props {
@@ -19,16 +25,29 @@ export const TemplateRow = memo(function TemplateRow({ template, childId }: Prop
   const { t } = useTranslation();
   const navigation = useNavigation();
   const ages = template.ageGroups.map((band) => t(`library.ages.${band}`)).join(', ');
+  const days = template.once ? t('repeat.once') : formatWeekdays(template.defaultWeekdays);
+  const tasks = [...useTasksById().values()];
+  const owners = useRoster()
+    .filter(({ id }) => id === (childId ?? id) && findExistingTask(template, id, tasks))
+    .map(({ name }) => name);
   const params = { templateId: template.id, ...(childId && { childId }) };
   return (
     <AppPressable onPress={() => navigation.navigate('TaskEditor', params)} style={styles.row}>
-      <Panel style={styles.panel}>
+      <Panel gap="xs" style={styles.panel}>
         <ListRow
           leading={<TaskPicture task={template} />}
           title={template.titleTr}
-          detail={`${t(`area.${template.area}`)}\n${t('common.age', { age: ages })}`}
+          detail={`${t(`area.${template.area}`)} · ${days}\n${t('common.age', { age: ages })}`}
           trailing={<StarPill points={template.defaultPoints} />}
         />
+        {owners.length > 0 && (
+          <Row gap="xs">
+            <Icon name="checkmark-circle" size={16} tone="growth" />
+            <AppText variant="small" tone="growth">
+              {t('library.alreadyAdded', { list: owners.join(', ') })}
+            </AppText>
+          </Row>
+        )}
       </Panel>
     </AppPressable>
   );
