@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
+import { useOfferedChoices } from '../../hooks/useOfferedChoices';
 import { translate } from '../../locales/i18n';
 import { ChoiceChip, type Choice } from '../buttons/ChoiceChip';
 import { Row } from '../layout/Stack';
@@ -28,12 +29,10 @@ export function MultiSelectField<Values extends FieldValues, Value>({
     onChange,
     frame,
   } = useField<Values, Value[]>({ ...field, rule: atLeastOne });
+  const offered = choices.map(({ value }) => value);
+  useOfferedChoices(chosen, offered, onChange);
   const toggle = (tapped: Value): void =>
-    onChange(
-      choices
-        .map(({ value }) => value)
-        .filter((value) => chosen.includes(value) !== (value === tapped)),
-    );
+    onChange(offered.filter((value) => chosen.includes(value) !== (value === tapped)));
   return (
     <FormField {...frame}>
       {children}

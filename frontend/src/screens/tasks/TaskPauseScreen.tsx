@@ -14,6 +14,7 @@ import { Row } from '../../components/layout/Stack';
 import { AppText } from '../../components/text/AppText';
 import { useRoster, useTasks, useToday } from '../../hooks/data';
 import { useEditor } from '../../hooks/useEditor';
+import { useOfferedChoices } from '../../hooks/useOfferedChoices';
 import { pauseTasks } from '../../services/taskPauses';
 import { showToast } from '../../store/toastStore';
 
@@ -71,6 +72,8 @@ function TaskChoices({
     label: t('pause.which'),
     rule: atLeastOne,
   });
+  const offered = tasks.map(({ id }) => id);
+  useOfferedChoices(chosen, offered, onChange);
   const shortcut = (label: string, picked: Task[]): ReactElement | false =>
     picked.length > 0 && (
       <PillButton
