@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { handOver } from './support/childMode';
-import { familyOfElif } from './support/oneChild';
+import { chip, familyOfElif } from './support/oneChild';
 import { addSampleFamily } from './support/sampleFamily';
 import {
   addRow,
@@ -13,10 +13,13 @@ import {
   FIRST_DAY,
   group,
   signUpPartner,
+  syncAll,
   tab,
   test,
   text,
 } from './support/world';
+
+const rewardsOf = async (parent) => (await syncAll(parent)).rewards;
 
 /** Elif has earned 50 points and asked for rewards of 20 and 30. */
 async function startWithTwoRequests(world) {
@@ -154,4 +157,75 @@ test('a reward needs a whole, positive cost, and can be archived', async ({ worl
   await expect(text(phone, 'Raflar ödüllerinizi bekliyor')).toBeVisible();
   await tab(phone, 'Arşiv').click();
   await expect(button(phone, 'Kamp 1.250 puan')).toBeVisible();
+});
+
+test('an own reward gets a picture from its title, and its price is told in days', async ({
+  world,
+}) => {
+  const { parent } = await familyOfElif(
+    world,
+    { points: 10 },
+    { points: 14, weekdays: [1, 2, 3, 4, 5] },
+  );
+  await addRow(parent, 'children', { name: 'Can' });
+  const phone = await world.phoneOf(parent);
+  await tab(phone, 'Ödüller').click();
+  await button(phone, 'Ödül ekle').click();
+  await field(phone, 'Ödülün adı').fill('Dondurmacıya gitmek');
+  await field(phone, 'Kaç puan?').fill('100');
+  await expect(text(phone, 'bu puan Elif için yaklaşık 5 günde birikir.')).toBeVisible();
+  await button(phone, 'Kaydet').click();
+  await expect.poll(() => rewardsOf(parent)).toMatchObject([{ icon: '🍦' }]);
+
+  await button(phone, /^Dondurmacıya gitmek/).click();
+  await field(phone, 'Ödülün adı').fill('Pizza');
+  await expect(chip(phone, 'Önerilen resim')).toHaveText('🍕');
+  await button(phone, 'Kaydet').click();
+  await expect.poll(() => rewardsOf(parent)).toMatchObject([{ title: 'Pizza', icon: '🍦' }]);
+});
+
+test('a second reward of one name is saved only after a question, and is not asked about again', async ({
+  world,
+}) => {
+  const { parent } = await familyOfElif(world);
+  await addRow(parent, 'rewards', { title: 'Piknik', cost: 20 });
+  const phone = await world.phoneOf(parent);
+  await tab(phone, 'Ödüller').click();
+  await button(phone, 'Ödül ekle').click();
+  await field(phone, 'Ödülün adı').fill('PIKNIK');
+  await button(phone, 'Kaydet').click();
+  await expect(phone.getByRole('dialog')).toContainText('“Piknik” dükkânda zaten var: 20 puan.');
+  await button(phone, 'Vazgeç').click();
+  expect(await rewardsOf(parent)).toHaveLength(1);
+  await button(phone, 'Kaydet').click();
+  await button(phone, 'Yine de kaydet').click();
+
+  await button(phone, 'PIKNIK 50 puan').click();
+  await field(phone, 'Kaç puan?').fill('60');
+  await button(phone, 'Kaydet').click();
+  await expect(button(phone, 'PIKNIK 60 puan')).toBeVisible();
+});
+
+test('a child who is deleted meanwhile leaves no reward for nobody, and no unsaved change', async ({
+  world,
+}) => {
+  const { parent } = await familyOfElif(world);
+  const siblings = [];
+  for (const name of ['Can', 'Deniz']) siblings.push(await addRow(parent, 'children', { name }));
+  await addRow(parent, 'rewards', { title: 'Piknik' });
+  const phone = await world.phoneOf(parent);
+  const choices = group(phone, 'Kimin için?').getByRole('checkbox');
+  await tab(phone, 'Ödüller').click();
+  await button(phone, /^Piknik/).click();
+  await expect(choices).toHaveCount(3);
+  await parent.delete(`/children/${siblings[1].id}`);
+  await expect(choices).toHaveCount(2);
+  await button(phone, 'Geri').click();
+
+  await button(phone, /^Piknik/).click();
+  await choices.first().click();
+  await parent.delete(`/children/${siblings[0].id}`);
+  await expect(choices).toHaveCount(1);
+  await button(phone, 'Kaydet').click();
+  await expect(text(phone, 'En az birini seçin.')).toBeVisible();
 });

@@ -1,43 +1,56 @@
 import { useState, type ReactElement } from 'react';
-import type { FieldValues } from 'react-hook-form';
+import { useWatch, type Control, type FieldPathByValue } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { NamedPicture } from '../../content/pictures';
+import { suggestPicture } from '../../content/pictureSuggestions';
+import type { PicturedValues } from '../../hooks/useSuggestedPicture';
 import { PillButton } from '../buttons/PillButton';
 import { PictureTile } from '../cards/PictureTile';
 import { TILE_PICTURE_SIZE, TileField } from './TileField';
-import type { FieldProps } from './useField';
 
 const SHOWN_AT_FIRST = 12;
 
-interface Props<Values extends FieldValues> extends Pick<
-  FieldProps<Values, string>,
-  'control' | 'name'
-> {
+interface Props<Values extends PicturedValues> {
+  control: Control<Values>;
   pictures: readonly NamedPicture[];
   /** The emoji that the form opened with. It comes first, even where it is not among `pictures`. */
   initial: string;
 }
 
-export function PictureField<Values extends FieldValues>({
+/** A form's `icon`. The picture that its `title` suggests is among the first choices. */
+export function PictureField<Values extends PicturedValues>({
+  control,
   pictures,
   initial,
-  ...field
 }: Props<Values>): ReactElement {
   const { t } = useTranslation();
   const [isUnfolded, setUnfolded] = useState(false);
-  const first = pictures.find(({ emoji }) => emoji === initial) ?? {
-    emoji: initial,
-    nameTr: t('picture.present'),
-  };
-  const choices = [...(initial ? [first] : []), ...pictures.filter((picture) => picture !== first)]
-    .slice(0, isUnfolded ? undefined : SHOWN_AT_FIRST)
-    .map(({ emoji, nameTr }) => ({
-      value: emoji,
-      label: nameTr,
-      picture: <PictureTile emoji={emoji} size={TILE_PICTURE_SIZE} />,
-    }));
+  const { title = '', icon } = useWatch({ control }) as Partial<PicturedValues>;
+  const suggested = suggestPicture(title);
+  const offered = [...new Set([initial, suggested, ...pictures.map(({ emoji }) => emoji)])]
+    .filter(Boolean)
+    .slice(0, isUnfolded ? undefined : SHOWN_AT_FIRST);
+  // A suggestion that was tapped stays in view when the title moves on.
+  const shown = offered.includes(icon) ? offered : [...offered, icon];
+  const nameOf = (emoji: string): string =>
+    pictures.find((picture) => picture.emoji === emoji)?.nameTr ??
+    t(emoji === suggested ? 'picture.suggested' : 'picture.present');
+  const choices = shown.flatMap((emoji) =>
+    emoji
+      ? {
+          value: emoji,
+          label: nameOf(emoji),
+          picture: <PictureTile emoji={emoji} size={TILE_PICTURE_SIZE} />,
+        }
+      : [],
+  );
   return (
-    <TileField {...field} label={t('picture.label')} choices={choices}>
+    <TileField
+      control={control}
+      name={'icon' as FieldPathByValue<Values, string>}
+      label={t('picture.label')}
+      choices={choices}
+    >
       {!isUnfolded && (
         <PillButton
           variant="plain"

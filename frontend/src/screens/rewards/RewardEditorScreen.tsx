@@ -1,11 +1,12 @@
-import { fieldRules, parseWholeNumber, type RewardDraft } from '@aile-panosu/core';
-import type { ReactElement } from 'react';
+import { fieldRules, type RewardDraft } from '@aile-panosu/core';
+import { useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { asEdit } from '../../api/edit';
 import { saveReward } from '../../api/rewards';
 import { childChoiceOf } from '../../components/buttons/ChildChips';
 import { Panel } from '../../components/cards/Panel';
-import { PLAIN_REWARD_PICTURE } from '../../components/cards/RewardPicture';
+import { PLAIN_REWARD_PICTURE, RewardPicture } from '../../components/cards/RewardPicture';
 import { NotFoundPage } from '../../components/feedback/NotFoundPage';
 import { MultiSelectField } from '../../components/fields/MultiSelectField';
 import { PictureField } from '../../components/fields/PictureField';
@@ -19,6 +20,10 @@ import { useRewards, useRoster } from '../../hooks/data';
 import { useDraftIds } from '../../hooks/useDraftIds';
 import { useEditor } from '../../hooks/useEditor';
 import { useStoredValues } from '../../hooks/useStoredValues';
+import { useSuggestedPicture } from '../../hooks/useSuggestedPicture';
+import { sizes } from '../../theme';
+import { CostField } from './components/CostField';
+import { confirmRewardTitle, draftOfReward, valuesOfReward } from './rewardForm';
 
 const BLANK_IDEA = { titleTr: '', cost: 50, icon: PLAIN_REWARD_PICTURE };
 
@@ -32,28 +37,32 @@ export function RewardEditorScreen({ route }: RouteProps<'RewardEditor'>): React
   return <RewardForm draft={{ title: titleTr, cost, icon, archived: false }} />;
 }
 
-function RewardForm({ rewardId, draft }: { rewardId?: string; draft: RewardDraft }): ReactElement {
+interface FormProps {
+  rewardId?: string;
+  draft: RewardDraft;
+}
+
+function RewardForm({ rewardId, draft }: FormProps): ReactElement {
   const { t } = useTranslation();
   const draftId = useDraftIds();
+  const id = rewardId ?? draftId();
   const children = useRoster();
-  const everyone = children.map(({ id }) => id);
-  const { title, cost, icon, archived } = draft;
-  const childIds = everyone.filter((id) => draft.childIds?.includes(id) ?? true);
-  const values = { title, cost: String(cost), icon, archived, childIds };
-  const draftOf = (typed: typeof values): RewardDraft => {
-    const chosen = everyone.filter((id) => typed.childIds.includes(id));
-    // With nobody left out, a child who is added later is offered it too.
-    const forAll = chosen.length === everyone.length;
-    return { ...typed, cost: parseWholeNumber(typed.cost), childIds: forAll ? null : chosen };
-  };
-  const form = useEditor(values, (typed) =>
-    saveReward(
-      rewardId ?? draftId(),
-      asEdit(draftOf(typed), rewardId ? draftOf(values) : undefined),
-    ),
+  const everyone = children.map((child) => child.id);
+  const values = valuesOfReward(draft, everyone);
+  const stored = rewardId ? draftOfReward(values, everyone) : undefined;
+  const form = useEditor(
+    values,
+    (typed) => saveReward(id, asEdit(draftOfReward(typed, everyone), stored)),
+    ({ title }) => confirmRewardTitle(id, title),
   );
   useStoredValues(form, values);
+  useSuggestedPicture(form, { follows: draft.title === '', plain: PLAIN_REWARD_PICTURE });
+  // The choice stays when a sibling is deleted, since the child who is left may not be in it.
+  const [hadSiblings] = useState(children.length > 1);
+  const asksWho =
+    children.length > 1 || (children.length === 1 && (hadSiblings || values.childIds.length === 0));
   const { control } = form;
+  const icon = useWatch({ control, name: 'icon' });
 
   return (
     <EditorPage
@@ -66,17 +75,9 @@ function RewardForm({ rewardId, draft }: { rewardId?: string; draft: RewardDraft
         label={t('rewardEditor.title')}
         placeholder={t('rewardEditor.titleExample')}
         rule={fieldRules.title}
+        trailing={<RewardPicture reward={{ icon }} size={sizes.touch} />}
       />
-      <TextField
-        control={control}
-        name="cost"
-        label={t('rewardEditor.cost')}
-        hint={rewardId && t('rewardEditor.costHint')}
-        rule={(typed) => fieldRules.cost(parseWholeNumber(typed))}
-        inputMode="numeric"
-        selectTextOnFocus
-      />
-      {(children.length > 1 || childIds.length < children.length) && (
+      {asksWho && (
         <MultiSelectField
           control={control}
           name="childIds"
@@ -84,7 +85,8 @@ function RewardForm({ rewardId, draft }: { rewardId?: string; draft: RewardDraft
           choices={children.map(childChoiceOf)}
         />
       )}
-      <PictureField control={control} name="icon" pictures={REWARD_PICTURES} initial={icon} />
+      <CostField control={control} isStored={rewardId !== undefined} />
+      <PictureField control={control} pictures={REWARD_PICTURES} initial={draft.icon} />
       {rewardId !== undefined && (
         <Panel>
           <ToggleField

@@ -1,4 +1,4 @@
-import { AREAS, fieldRules, formatDay, SLOTS, type Task } from '@aile-panosu/core';
+import { AREAS, formatDay, SLOTS, type Task } from '@aile-panosu/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { restoreUnknownValues } from '../../api/decode';
@@ -11,27 +11,31 @@ import { NotFoundPage } from '../../components/feedback/NotFoundPage';
 import { MultiSelectField } from '../../components/fields/MultiSelectField';
 import { PictureField } from '../../components/fields/PictureField';
 import { SelectField } from '../../components/fields/SelectField';
-import { TextField } from '../../components/fields/TextField';
 import { ToggleField } from '../../components/fields/ToggleRow';
 import { EditorPage, whatIsGone, type Gone } from '../../components/layout/EditorPage';
 import { Page } from '../../components/layout/Page';
 import type { RouteProps } from '../../config/routes';
-import { TASK_TEMPLATES } from '../../content/library';
+import { TASK_TEMPLATES, type TaskTemplate } from '../../content/library';
 import { TASK_PICTURES } from '../../content/pictures';
 import { useCurrentSlot, useRoster, useTask, useToday } from '../../hooks/data';
 import { useDraftIds } from '../../hooks/useDraftIds';
 import { useEditor } from '../../hooks/useEditor';
 import { useLastKnown } from '../../hooks/useLastKnown';
 import { useStoredValues } from '../../hooks/useStoredValues';
+import { useSuggestedPicture } from '../../hooks/useSuggestedPicture';
+import { useSearchedTitleStore } from '../../store/searchedTitleStore';
 import { showToast } from '../../store/toastStore';
 import { PointsField } from './components/PointsField';
 import { ReminderFields } from './components/ReminderFields';
+import { TitleField } from './components/TitleField';
 import { WeekdaysField } from './components/WeekdaysField';
+import { confirmSecondTask, useExistingTasks } from './existingTasks';
 import { draftsOf, editOf, valuesOfNewTask, valuesOfTask, type TaskValues } from './taskForm';
 
 export function TaskEditorScreen({ route }: RouteProps<'TaskEditor'>): ReactElement {
   const { t } = useTranslation();
-  const { taskId, childId, templateId } = route.params ?? {};
+  const { taskId, childId, templateId, from } = route.params ?? {};
+  const title = useSearchedTitleStore((searched) => (from === 'search' ? searched.title : ''));
   const children = useRoster();
   const presentSlot = useCurrentSlot();
   const today = useToday();
@@ -61,32 +65,38 @@ export function TaskEditorScreen({ route }: RouteProps<'TaskEditor'>): ReactElem
     .map(({ id }) => id)
     .filter((id) => id === childId || children.length === 1);
   const template = TASK_TEMPLATES.find(({ id }) => id === templateId);
-  return <TaskForm values={valuesOfNewTask(childIds, { today, presentSlot }, template)} />;
+  const values = valuesOfNewTask(childIds, { today, presentSlot }, { template, title });
+  return <TaskForm template={template} values={values} />;
 }
 
-function TaskForm({
-  task,
-  values,
-  gone,
-}: {
+interface FormProps {
   task?: Task;
+  template?: TaskTemplate;
   values: TaskValues;
   gone?: Gone;
-}): ReactElement {
+}
+
+function TaskForm({ task, template, values, gone }: FormProps): ReactElement {
   const { t } = useTranslation();
   const children = useRoster();
-  const idFor = useDraftIds();
+  const draftIdFor = useDraftIds();
+  const idFor = (childId: string): string => task?.id ?? draftIdFor(childId);
+  const findExisting = useExistingTasks({ task, template, idFor });
   const [initial] = useState(values);
-  const form = useEditor(initial, async (typed) => {
+
+  async function save(typed: TaskValues): Promise<void> {
     await saveTasks(
       draftsOf(typed).map((draft) => ({
         ...restoreUnknownValues(task ? editOf(draft, values) : draft, task),
-        id: task?.id ?? idFor(draft.childId),
+        id: idFor(draft.childId),
       })),
     );
     showToast(t('taskEditor.saved'));
-  });
+  }
+
+  const form = useEditor(initial, save, (typed) => confirmSecondTask(findExisting(typed)));
   useStoredValues(form, task && values);
+  useSuggestedPicture(form, { follows: !task && !template, plain: '' });
   const { control, leave } = form;
   const pausedUntil = task?.active && !values.active && task.pausedUntil;
 
@@ -105,13 +115,7 @@ function TaskForm({
           choices={children.map(childChoiceOf)}
         />
       )}
-      <TextField
-        control={control}
-        name="title"
-        label={t('taskEditor.title')}
-        placeholder={t('taskEditor.titleExample')}
-        rule={fieldRules.title}
-      />
+      <TitleField control={control} findExisting={findExisting} />
       <PointsField form={form} task={task} />
       <SelectField
         control={control}
@@ -126,7 +130,7 @@ function TaskForm({
         label={t('taskEditor.area')}
         choices={AREAS.map((value) => ({ value, label: t(`area.${value}`) }))}
       />
-      <PictureField control={control} name="icon" pictures={TASK_PICTURES} initial={initial.icon} />
+      <PictureField control={control} pictures={TASK_PICTURES} initial={initial.icon} />
       <Panel>
         <ReminderFields form={form} />
         <ToggleField

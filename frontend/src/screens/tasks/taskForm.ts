@@ -1,5 +1,6 @@
 import {
   EVERY_DAY,
+  firstDayAmong,
   isPausedOn,
   parseWholeNumber,
   type Day,
@@ -10,6 +11,7 @@ import {
 } from '@aile-panosu/core';
 import { asEdit } from '../../api/edit';
 import type { TaskTemplate } from '../../content/library';
+import { suggestPicture } from '../../content/pictureSuggestions';
 
 export interface TaskValues {
   childIds: string[];
@@ -55,18 +57,19 @@ export function valuesOfTask(task: Task, today: Day): TaskValues {
 export function valuesOfNewTask(
   childIds: string[],
   { today, presentSlot }: { today: Day; presentSlot: Slot },
-  template?: TaskTemplate,
+  { template, title = '' }: { template?: TaskTemplate; title?: string },
 ): TaskValues {
+  const weekdays = template?.defaultWeekdays ?? EVERY_DAY;
   return {
     childIds,
-    title: template?.titleTr ?? '',
-    icon: template?.icon ?? '',
+    title: template?.titleTr ?? title,
+    icon: template?.icon ?? suggestPicture(title) ?? '',
     area: template?.area ?? 'responsibility',
     points: String(template?.defaultPoints ?? 5),
     slot: template?.defaultSlot ?? presentSlot,
-    weekdays: [...EVERY_DAY],
-    isOnce: false,
-    onceFrom: today,
+    weekdays: [...weekdays],
+    isOnce: template?.once ?? false,
+    onceFrom: template?.once ? firstDayAmong(weekdays, today) : today,
     reminds: false,
     reminderTime: '',
     active: true,
