@@ -50,7 +50,7 @@ test('the library finds a template, and adds a package', async () => {
   await seeText(/diş ipi/i);
   await tap('Paketler', 'tab');
   await tap(/^Paketi ekle: Sabah/);
-  await tap('Can', 'radio');
+  await tap('Can', 'checkbox');
   await tap('Ekle');
   await tap('Panoya git');
   await see('button', 'Tüm görevler: Can');

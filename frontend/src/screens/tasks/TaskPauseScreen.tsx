@@ -15,6 +15,7 @@ import { AppText } from '../../components/text/AppText';
 import { useRoster, useTasks, useToday } from '../../hooks/data';
 import { useEditor } from '../../hooks/useEditor';
 import { confirmBreak } from '../../services/likelySlips';
+import { useOfferedChoices } from '../../hooks/useOfferedChoices';
 import { pauseTasks } from '../../services/taskPauses';
 import { showToast } from '../../store/toastStore';
 
@@ -78,6 +79,8 @@ function TaskChoices({
     label: t('pause.which'),
     rule: atLeastOne,
   });
+  const offered = tasks.map(({ id }) => id);
+  useOfferedChoices(chosen, offered, onChange);
   const shortcut = (label: string, picked: Task[]): ReactElement | false =>
     picked.length > 0 && (
       <PillButton
