@@ -83,3 +83,13 @@ test('the year 2072 is asked about in a pause', async ({ world }) => {
   await button(phone, 'Kaydet').click();
   await expect(question(phone)).toContainText('13.01.2027 – 20.01.2072');
 });
+
+test('the year 2072 is asked about in a one-off', async ({ world }) => {
+  const phone = await world.phoneOf((await familyOfElif(world)).parent);
+  await button(phone, 'Görev ekle: Elif').click();
+  await field(phone, 'Görevin adı').fill('Müzeyi gez');
+  await button(phone, 'Bir kez').click();
+  await field(phone, 'Hangi günden başlasın?').fill('20.01.2072');
+  await button(phone, 'Kaydet').click();
+  await expect(question(phone)).toContainText('20.01.2072');
+});

@@ -16,7 +16,7 @@ import type {
 import type { RowKind, RowTypes } from './rowKinds';
 
 /** What this app tells the server that it is. Raise it whenever the wire grows. */
-export const API_VERSION = 3;
+export const API_VERSION = 4;
 export const API_VERSION_HEADER = 'Api-Version';
 /** The oldest app that this server serves. */
 export const MIN_API_VERSION = 1;

@@ -1,5 +1,4 @@
 import type { Day, DayRange, Goal, Note } from '../model/entities';
-import { searchKeyOf } from '../text/turkish';
 import { ageOn, daysBetween } from './days';
 import { suggestedEndDate } from './goalDates';
 
@@ -12,7 +11,7 @@ const LONGEST_BREAK_DAYS = 100;
 const APPOINTMENT_DAYS_AHEAD = 2 * 365;
 const OLDEST_CHILD = 18;
 
-const isFarFrom = (today: Day, day: Day): boolean =>
+export const isFarFrom = (today: Day, day: Day): boolean =>
   Math.abs(daysBetween(today, day)) > NEARLY_A_YEAR;
 
 /** Under one, since people write the present year out of habit. */
@@ -38,9 +37,4 @@ export function isUnlikelyNoteDay(type: Note['type'], day: Day, today: Day): boo
   return type === 'appointment' && day > today
     ? daysBetween(today, day) > APPOINTMENT_DAYS_AHEAD
     : isFarFrom(today, day);
-}
-
-/** In any case, and typed with or without the Turkish letters. */
-export function isSameName(one: string, other: string): boolean {
-  return searchKeyOf(one) === searchKeyOf(other);
 }

@@ -1,6 +1,6 @@
 import { v5 as uuidV5 } from 'uuid';
 import type { Task } from '../model/entities';
-import { isSameTitle } from '../text/turkish';
+import { isSameName } from '../text/turkish';
 
 /** What a task is recognised by: its title, and the id of the template that it comes from. */
 export interface WantedTask {
@@ -35,7 +35,7 @@ export function findExistingTask(
   const id = wanted.id && packageTaskIdOf(wanted.id, childId, tasks);
   const matches = tasks
     .filter((task) => task.childId === childId && task.deletedAt === null && !task.onceDone)
-    .filter((task) => task.id === id || isSameTitle(task.title, wanted.titleTr));
+    .filter((task) => task.id === id || isSameName(task.title, wanted.titleTr));
   return matches.find((task) => task.active) ?? matches[0];
 }
 

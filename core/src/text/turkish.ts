@@ -37,7 +37,8 @@ export function matchesSearch(text: string, query: string): boolean {
     .every((word) => key.includes(` ${word}`));
 }
 
-export function isSameTitle(a: string, b: string): boolean {
+/** For names and titles: in any case, and typed with or without the Turkish letters. */
+export function isSameName(a: string, b: string): boolean {
   return searchKeyOf(a) === searchKeyOf(b);
 }
 

@@ -2,6 +2,7 @@ import {
   ageOn,
   daysBetween,
   formatDay,
+  isFarFrom,
   isSameName,
   isUnlikelyBirthDate,
   isUnlikelyBreak,
@@ -84,5 +85,13 @@ export function confirmNoteDay(
     day !== storedDay &&
       isUnlikelyNoteDay(type, day, today()) &&
       translate('slip.noteDay', { day: formatDay(day, 'numeric') }),
+  );
+}
+
+export function confirmOneOffDay(day: Day, storedDay?: Day | null): Promise<boolean> {
+  return confirmDespite(
+    day !== storedDay &&
+      isFarFrom(today(), day) &&
+      translate('slip.oneOffDay', { day: formatDay(day, 'numeric') }),
   );
 }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useIsShort } from '../../hooks/useIsShort';
 import { useIsWide } from '../../hooks/useIsWide';
 import { IconButton } from '../buttons/IconButton';
+import { ClearOfToasts } from '../feedback/ClearOfToasts';
 import { AppText, TextScaleLimit } from '../text/AppText';
 import { PageFrame, type PageFrameProps } from './PageFrame';
 import { Column, Row } from './Stack';
@@ -55,7 +56,7 @@ export function Page({
               </AppText>
             )}
           </Column>
-          {actions}
+          {actions && <ClearOfToasts>{actions}</ClearOfToasts>}
         </Row>
       </TextScaleLimit>
       {!controlsScroll && controls}

@@ -3,7 +3,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PillButton } from '../../components/buttons/PillButton';
-import { ClearOfToasts } from '../../components/feedback/ClearOfToasts';
 import { InstallHint } from '../../components/feedback/InstallHint';
 import { NoChildrenYet } from '../../components/feedback/NoChildrenYet';
 import { useSyncNotice } from '../../components/feedback/useSyncNotice';
@@ -58,14 +57,12 @@ function FamilyBoard(): ReactElement {
   }
 
   const childMode = (
-    <ClearOfToasts>
-      <PillButton
-        size="compact"
-        icon="happy"
-        label={t('board.childMode')}
-        onPress={() => navigation.navigate('ChildModeEntry')}
-      />
-    </ClearOfToasts>
+    <PillButton
+      size="compact"
+      icon="happy"
+      label={t('board.childMode')}
+      onPress={() => navigation.navigate('ChildModeEntry')}
+    />
   );
   const controls = (
     <>

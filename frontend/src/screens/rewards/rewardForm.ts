@@ -1,4 +1,4 @@
-import { isSameTitle, parseWholeNumber, type RewardDraft } from '@aile-panosu/core';
+import { isSameName, parseWholeNumber, type RewardDraft } from '@aile-panosu/core';
 import { translate } from '../../locales/i18n';
 import { askToConfirm } from '../../store/confirmationStore';
 import { readFamilyView } from '../../store/viewStore';
@@ -26,7 +26,7 @@ export function draftOfReward(typed: RewardValues, everyone: string[]): RewardDr
 
 /** Asks before a reward takes the title of another. One that has it already is not asked again. */
 export function confirmRewardTitle(id: string, title: string): Promise<boolean> | boolean {
-  const namesakes = readFamilyView().rewards.filter((reward) => isSameTitle(reward.title, title));
+  const namesakes = readFamilyView().rewards.filter((reward) => isSameName(reward.title, title));
   const other = namesakes.find(({ archived }) => !archived) ?? namesakes[0];
   if (!other || namesakes.some((reward) => reward.id === id)) return true;
   return askToConfirm({

@@ -23,6 +23,7 @@ import { useEditor } from '../../hooks/useEditor';
 import { useLastKnown } from '../../hooks/useLastKnown';
 import { useStoredValues } from '../../hooks/useStoredValues';
 import { useSuggestedPicture } from '../../hooks/useSuggestedPicture';
+import { confirmOneOffDay } from '../../services/likelySlips';
 import { useSearchedTitleStore } from '../../store/searchedTitleStore';
 import { showToast } from '../../store/toastStore';
 import { PointsField } from './components/PointsField';
@@ -94,7 +95,11 @@ function TaskForm({ task, template, values, gone }: FormProps): ReactElement {
     showToast(t('taskEditor.saved'));
   }
 
-  const form = useEditor(initial, save, (typed) => confirmSecondTask(findExisting(typed)));
+  const confirmSave = async (typed: TaskValues): Promise<boolean> =>
+    (await confirmSecondTask(findExisting(typed))) &&
+    (!typed.isOnce || confirmOneOffDay(typed.onceFrom, task?.onceFrom));
+
+  const form = useEditor(initial, save, confirmSave);
   useStoredValues(form, task && values);
   useSuggestedPicture(form, { follows: !task && !template, plain: '' });
   const { control, leave } = form;

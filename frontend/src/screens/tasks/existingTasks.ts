@@ -1,4 +1,4 @@
-import { findExistingTask, isSameTitle, type Task } from '@aile-panosu/core';
+import { findExistingTask, isSameName, type Task } from '@aile-panosu/core';
 import type { TaskTemplate } from '../../content/library';
 import { useRoster, useTasksById } from '../../hooks/data';
 import { translate } from '../../locales/i18n';
@@ -25,8 +25,8 @@ export function useExistingTasks({ task: edited, template, idFor }: Source): Fin
   const children = useRoster();
   const tasks = [...useTasksById().values()];
   return ({ title, childIds }) => {
-    if (edited && isSameTitle(title, edited.title)) return [];
-    const wanted = template && isSameTitle(title, template.titleTr) ? template : { titleTr: title };
+    if (edited && isSameName(title, edited.title)) return [];
+    const wanted = template && isSameName(title, template.titleTr) ? template : { titleTr: title };
     return children
       .filter(({ id }) => childIds.includes(id))
       .flatMap(({ id: childId, name }) => {

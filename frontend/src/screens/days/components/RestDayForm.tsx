@@ -1,5 +1,5 @@
 import { fieldRules, type Absence, type Day } from '@aile-panosu/core';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/buttons/ActionButton';
@@ -35,6 +35,8 @@ function useFollowingEnd(form: UseFormReturn<Absence>, day: Day): void {
 export function RestDayForm({ suggested, onSaved }: Props): ReactElement {
   const { t } = useTranslation();
   const children = useRoster();
+  // The choice stays when a sibling is deleted, since the child who is left may not be in it.
+  const [hadSiblings] = useState(children.length > 1);
   const idFor = useDraftIds();
   const form = useSubmitForm(suggested, async (values) => {
     if (!(await confirmBreak(values))) return;
@@ -46,7 +48,7 @@ export function RestDayForm({ suggested, onSaved }: Props): ReactElement {
 
   return (
     <Panel gap="lg">
-      {children.length > 1 && (
+      {(hadSiblings || children.length > 1) && (
         <MultiSelectField
           control={control}
           name="childIds"
