@@ -43,9 +43,9 @@ export function lastEveningEntriesOf(view: FamilyView, clock: Today): TaskEntry[
     .filter(unfinishedAt(startOfToday(clock)));
 }
 
-/** Still needs a parent's tick: open, or claimed. */
+/** Open or claimed. A one-off is due on no particular day, so it counts only once it is claimed. */
 export function awaitsTick({ instance }: TaskEntry): boolean {
-  return isToDo(instance) || instance.status === 'claimed';
+  return (isToDo(instance) && !instance.once) || instance.status === 'claimed';
 }
 
 /**

@@ -6,6 +6,8 @@ import { isSameName } from '../text/turkish';
 export interface WantedTask {
   id?: string;
   titleTr: string;
+  /** Knows a task that says the same in other words. */
+  isLike?: (task: Task) => boolean;
 }
 
 export interface PackageTaskMatch {
@@ -35,19 +37,21 @@ export function findExistingTask(
   const id = wanted.id && packageTaskIdOf(wanted.id, childId, tasks);
   const matches = tasks
     .filter((task) => task.childId === childId && task.deletedAt === null && !task.onceDone)
-    .filter((task) => task.id === id || isSameName(task.title, wanted.titleTr));
+    .filter(
+      (task) => task.id === id || isSameName(task.title, wanted.titleTr) || wanted.isLike?.(task),
+    );
   return matches.find((task) => task.active) ?? matches[0];
 }
 
 /** Where a package's template goes among the family's tasks. A one-off is no routine of its name. */
 export function matchPackageTask(
-  template: Required<WantedTask>,
+  template: WantedTask & { id: string },
   childId: string,
   tasks: readonly Task[],
 ): PackageTaskMatch {
   const id = packageTaskIdOf(template.id, childId, tasks);
   const routines = tasks.filter((task) => !task.onceFrom);
-  const present = findExistingTask({ titleTr: template.titleTr }, childId, routines);
+  const present = findExistingTask({ ...template, id: undefined }, childId, routines);
   const own = tasks.find((task) => task.id === id);
   return { id, present: own?.active ? own : (present ?? own) };
 }

@@ -18,6 +18,7 @@ test.each([
     'night',
   ],
   ['the latest earlier one', [entry('morning'), entry('noon'), entry('night', DONE)], 'noon'],
+  ['no slot for a one-off', [entry('evening', { once: true }), entry('night')], 'night'],
   ['no slot once all is settled', [entry('evening', { skipped: true }), entry('noon', DONE)], null],
 ])('in the evening the Board opens on %s', (_, entries, slot) => {
   expect(openingSlotOf(entries, 'evening')).toBe(slot);

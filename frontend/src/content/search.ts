@@ -6,12 +6,15 @@ export interface SearchEntry<Item> {
   keywords: WordForms[];
 }
 
-const LIKENESS = { same: 1, sameStem: 0.95, begun: 0.8, withEnding: 0.8 };
+const LIKENESS = { same: 1, sameStem: 0.95, shortStem: 0.7, begun: 0.8, withEnding: 0.8 };
 const KEYWORD_WEIGHT = 0.8;
 /** The first entry gains this much on the last, and a title that is typed whole twice as much. */
 const HEAD_START = 0.1;
 /** A result is listed while it scores more than this share of the best one. */
 const SHARE_OF_BEST = 0.6;
+
+/** They say little, however few titles have them. */
+const LIGHT_VERBS = ['git', 'yap', 'et', 'al', 'ver'];
 
 export function searchEntryOf<Item>(item: Item, title: string, keywords = ''): SearchEntry<Item> {
   return { item, title: wordsOf(title), keywords: wordsOf(keywords) };
@@ -21,7 +24,10 @@ export function searchEntryOf<Item>(item: Item, title: string, keywords = ''): S
 function likenessOf(typed: WordForms, word: WordForms, isVerb = false): number {
   if (typed.key === word.key) return LIKENESS.same;
   const forms = [word.key, ...word.stems];
-  if ([typed.key, ...typed.stems].some((form) => forms.includes(form))) return LIKENESS.sameStem;
+  const shared = [typed.key, ...typed.stems].filter((form) => forms.includes(form));
+  // Two letters that the stemmer left are often chance: "dede" is no form of "de".
+  const isSure = shared.some((form) => form.length > 2 || form === typed.key);
+  if (shared.length > 0) return isSure ? LIKENESS.sameStem : LIKENESS.shortStem;
   if (word.key.startsWith(typed.key)) return LIKENESS.begun;
   // The stemmer knows neither an ending that is half typed nor those of most verbs: "yıkamak".
   const shortest = isVerb && typed.key.length <= 'içmek'.length ? 2 : 3;
@@ -41,7 +47,8 @@ function scoresFor(entries: readonly SearchEntry<unknown>[], typed: WordForms): 
   const likenesses = entries.map((entry) => bestLikenessIn(entry, typed));
   const matches = likenesses.filter((likeness) => likeness > 0).length;
   const rarity = Math.log(1 + entries.length / Math.max(1, matches));
-  return likenesses.map((likeness) => likeness * rarity);
+  const weight = LIGHT_VERBS.includes(typed.key) ? rarity / 2 : rarity;
+  return likenesses.map((likeness) => likeness * weight);
 }
 
 /** The best match first, of entries that come most wanted first. Not every word has to match. */

@@ -3,6 +3,13 @@ import { useLayoutEffect, useRef } from 'react';
 /** A thumb that was already on its way has landed by then. */
 const REACTION_MS = 700;
 
+let rowsMovedAt = -Infinity;
+
+/** For a list that has rearranged itself, so that a press may meet another row than it was meant for. */
+export function noteRowsMoved(): void {
+  rowsMovedAt = performance.now();
+}
+
 /**
  * A press that comes just after a toggle flipped was aimed at its old state: it is the second half
  * of a double tap, or the other parent was quicker. Such a press is dropped.
@@ -24,7 +31,7 @@ export function useSteadyToggle(
   });
 
   return () => {
-    if (performance.now() - shown.current.flippedAt < REACTION_MS) return;
+    if (performance.now() - Math.max(shown.current.flippedAt, rowsMovedAt) < REACTION_MS) return;
     shown.current.isPressed = true;
     toggle();
   };

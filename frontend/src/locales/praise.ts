@@ -15,6 +15,9 @@ export function praiseFor({ area, date }: TaskInstance, birthDate: Day): string 
 }
 
 /** The same for several tasks at once, at any age. */
-export function praiseForSeveral(): string {
-  return sayOneOf(translate('praise.several', { returnObjects: true }));
+export function praiseForSeveral(instances: TaskInstance[]): string {
+  const isForOne = instances.every(({ childId }) => childId === instances[0]?.childId);
+  return sayOneOf(
+    translate(isForOne ? 'praise.several' : 'praise.everyone', { returnObjects: true }),
+  );
 }

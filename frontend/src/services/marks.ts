@@ -20,43 +20,60 @@ import { serverNow } from './clock';
 import { enqueue } from './sync/queue';
 import { refusalMessageOf } from './sync/refusals';
 
-const lastMark = (): QueuedMark | undefined => useQueueStore.getState().marks.at(-1);
-
 /** Later than every tap that the phone knows of, so that what a parent does last also wins. */
 function tapTimeAfter(known: Instant[], midnight: Instant): Instant {
-  const earlierTaps = [...known, lastMark()?.at];
+  const earlierTaps = [...known, useQueueStore.getState().marks.at(-1)?.at];
   // Only a wrong clock can have dated a tap after tonight.
   const justAfter = earlierTaps.map((at) => (at && at < midnight ? Date.parse(at) + 1 : 0));
   return new Date(Math.max(serverNow(), ...justAfter)).toISOString();
 }
 
-/** Shows a mark at once and sends it when it can. False, with a toast, where the rules refuse it. */
-function tap(
-  markOf: (stamp: Pick<QueuedMark, 'parentId' | 'at'>) => QueuedMark,
-  known: Instant[] = [],
-): boolean {
-  const { parent } = useAccountStore.getState();
-  const { preview } = useViewStore.getState();
-  if (!parent || !preview) return false;
-
-  const mark = markOf({ parentId: parent.userId, at: tapTimeAfter(known, nextMidnight(preview)) });
-  const outcome = previewMark(preview, mark);
-  if ('refusal' in outcome) {
-    showToast(refusalMessageOf(mark, outcome.refusal));
-    return false;
-  }
-  enqueue(mark);
-  return true;
+interface Tap {
+  markOf: (stamp: Pick<QueuedMark, 'parentId' | 'at'>) => QueuedMark;
+  /** The times of the taps that it must follow. */
+  known?: Instant[];
 }
 
+/** Shows marks at once and sends them when it can. Where the rules refuse one, a toast says so and none is made. */
+function tapAll(taps: Tap[]): QueuedMark[] {
+  const { parent } = useAccountStore.getState();
+  let { preview } = useViewStore.getState();
+  if (!parent || !preview) return [];
+
+  const marks: QueuedMark[] = [];
+  for (const { markOf, known = [] } of taps) {
+    const at = tapTimeAfter([...known, ...marks.map((mark) => mark.at)], nextMidnight(preview));
+    const mark = markOf({ parentId: parent.userId, at });
+    const outcome = previewMark(preview, mark);
+    if ('refusal' in outcome) {
+      showToast(refusalMessageOf(mark, outcome.refusal));
+      return [];
+    }
+    preview = outcome.cache;
+    marks.push(mark);
+  }
+  marks.forEach(enqueue);
+  return marks;
+}
+
+const tap = (markOf: Tap['markOf'], known?: Instant[]): boolean =>
+  tapAll([{ markOf, known }]).length > 0;
+
 /** An undo takes back the named taps, or else all that show. */
-export function markInstance(shown: TaskInstance, status: MarkStatus, tapIds?: string[]): boolean {
+function tapOn(shown: TaskInstance, status: MarkStatus, tapIds?: string[]): Tap {
   // The caller's copy may be a render behind.
   const sameDay = useViewStore.getState().preview?.days[shown.date];
   const instance = sameDay?.find(({ id }) => id === shown.id) ?? shown;
   const undoes =
     status === 'pending' ? (tapIds ?? shownTapIds(instance, shown.skipped)) : undefined;
-  return tap((stamp) => ({ ...stamp, instance, status, undoes }), tapTimesOf(instance));
+  return {
+    markOf: (stamp) => ({ ...stamp, instance, status, undoes }),
+    known: tapTimesOf(instance),
+  };
+}
+
+export function markInstance(shown: TaskInstance, status: MarkStatus): boolean {
+  return tapAll([tapOn(shown, status)]).length > 0;
 }
 
 /** A parent's tick, which also hands them a line of praise. */
@@ -66,10 +83,8 @@ export function markDone(instance: TaskInstance, birthDate: Day): void {
 
 /** Ticks each, and gives the taps, which `undoTaps` takes back. */
 export function markAllDone(instances: TaskInstance[]): string[] {
-  return instances.flatMap((instance) => {
-    const mark = markInstance(instance, 'done') && lastMark();
-    return mark ? tapIdOf(mark.at, mark.parentId) : [];
-  });
+  const marks = tapAll(instances.map((instance) => tapOn(instance, 'done')));
+  return marks.map(({ at, parentId }) => tapIdOf(at, parentId));
 }
 
 export function standingTaps(instance: TaskInstance, tapIds: string[]): string[] {
@@ -78,10 +93,7 @@ export function standingTaps(instance: TaskInstance, tapIds: string[]): string[]
 
 /** Spares every other tick, the other parent's too. */
 export function undoTaps(instances: TaskInstance[], tapIds: string[]): void {
-  for (const instance of instances) {
-    const own = standingTaps(instance, tapIds);
-    if (own.length > 0) markInstance(instance, 'pending', own);
-  }
+  tapAll(instances.map((instance) => tapOn(instance, 'pending', standingTaps(instance, tapIds))));
 }
 
 /** Whether what an instance shows comes from a tap on this phone that is still on its way. */

@@ -9,6 +9,7 @@ import {
 } from '@aile-panosu/core';
 import { saveTasks } from '../api/tasks';
 import { templatesOf, type TaskPackage, type TaskTemplate } from '../content/library';
+import { withLikeTasks } from '../content/likeTasks';
 import { useClockStore } from '../store/clockStore';
 import { readFamilyView } from '../store/viewStore';
 import { syncFamily } from './sync/changes';
@@ -36,7 +37,7 @@ export function planPackage(
   const tasks = [...tasksById.values()];
   return templatesOf(pack, ageBandOn(child.birthDate, today)).map((template) => ({
     template,
-    ...matchPackageTask(template, child.id, tasks),
+    ...matchPackageTask(withLikeTasks(template, template.defaultSlot), child.id, tasks),
   }));
 }
 

@@ -23,6 +23,10 @@ const BEST_MATCHES = [
   ['oda toplama', 'Odanı topla'],
   ['su içme', 'Uyanınca bir bardak su iç'],
   ['odayı', 'Odanı topla'],
+  ['yüzmeye git', 'Yüzme dersine katıl'],
+  ['gitar', 'Enstrümanını çalış'],
+  ['erken yat', 'Uyku saatinde yatağına gir'],
+  ['dede', 'Bir aile büyüğünü ara'],
 ];
 
 describe.each(BEST_MATCHES)('%j', (query, title) => {

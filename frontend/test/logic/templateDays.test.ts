@@ -47,7 +47,7 @@ test('a weekly chore or lesson has one day', () => {
 
 test('what needs an occasion or the weather is a one-off, and so ends no streak', () => {
   const occasional =
-    /\b(muze|misafir|dogum gunu|hasta|ziyaret|yolculuk|hediye|kardan|yagmur|ucurtma|kislik|fidan|gunes|hapsir|dokulen|kopan|biten)/;
+    /\b(muze|misafir|dogum gunu|hasta|ziyaret|yolculuk|hediye|kardan|yagmur|ucurtma|kislik|fidan|gunes|hapsir|dokulen|kopan|biten|duyuru|futbol|basketbol|voleybol)/;
   expect(breaking(occasional, ({ once }) => once)).toEqual([]);
 });
 

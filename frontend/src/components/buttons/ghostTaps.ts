@@ -5,7 +5,7 @@ import { isDoubleTap } from './pressEvents';
 let last = { id: '', pageX: NaN, pageY: NaN, at: 0 };
 
 /** By the wall clock, which also runs while the phone sleeps. */
-export const msSinceLastPress = (): number => Math.abs(Date.now() - last.at);
+export const lastPressAt = (): number => last.at;
 
 /** A double tap's second half must not press whatever its first half brought under the thumb. */
 export function isGhostTap(id: string, press?: GestureResponderEvent): boolean {

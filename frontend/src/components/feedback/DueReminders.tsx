@@ -3,18 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { useView } from '../../hooks/data/useView';
 import { useUpdateHold } from '../../hooks/useUpdateHold';
 import { isForViewer } from '../../services/reminders/relevance';
-import { useChildModeStore } from '../../store/childModeStore';
 import { removeDueReminders, useDueReminderStore } from '../../store/dueReminderStore';
 import { AppText } from '../text/AppText';
 import { Notice } from './NoticeLayer';
 
 const SHOWN_AT_ONCE = 3;
 
-/** What child mode does not show waits for the parent. */
-export function DueReminders(): ReactElement | null {
+/** `childId` is whoever looks at child mode. What it does not show waits for the parent. */
+export function DueReminders({ childId = null }: { childId?: string | null }): ReactElement | null {
   const { t } = useTranslation();
   const due = useDueReminderStore((state) => state.due);
-  const childId = useChildModeStore((state) => state.childId);
   const shown = useView(({ tasks }) =>
     due.filter(({ id }) => isForViewer(id, childId, tasks)).slice(0, SHOWN_AT_ONCE),
   );

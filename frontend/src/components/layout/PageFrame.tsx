@@ -15,8 +15,8 @@ export interface PageFrameProps {
   isFullWidth?: boolean;
   /** A tab bar below already keeps clear of the home bar. */
   isAboveTabs?: boolean;
-  /** Names what the page shows. Something else starts from its top. */
-  showing?: string;
+  /** Changes when the page shows something else, which then starts from its top. */
+  showing?: number;
   children: ReactNode;
 }
 

@@ -37,6 +37,7 @@ export function DayEntries({
             <SlotEntries
               key={`${child.id} ${day} ${slot}`}
               child={child}
+              day={day}
               slot={slot}
               entries={inSlot}
               folds={folds}

@@ -1,4 +1,4 @@
-import type { ChildIdentity, OrUnknown, Slot, TaskEntry } from '@aile-panosu/core';
+import type { ChildIdentity, Day, OrUnknown, Slot, TaskEntry } from '@aile-panosu/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,6 +12,7 @@ import { TickAllButton } from './TickAllButton';
 
 interface SlotProps {
   child: ChildIdentity;
+  day: Day;
   slot: OrUnknown<Slot>;
   entries: readonly TaskEntry[];
 }
@@ -25,11 +26,18 @@ interface Props extends SlotProps {
 
 const isDone = ({ instance }: TaskEntry): boolean => instance.status === 'done';
 
-export function TickSlotButton({ child, slot, entries }: SlotProps): ReactElement | null {
+export function TickSlotButton({ child, day, slot, entries }: SlotProps): ReactElement | null {
   const { t } = useTranslation();
   if (entries.length < 2) return null;
   const about = `${child.name}, ${t(`slot.${slot}`)}`;
-  return <TickAllButton label={t('entry.tickAll')} about={about} entries={entries} />;
+  return (
+    <TickAllButton
+      listId={`${child.id} ${day} ${slot}`}
+      label={t('entry.tickAll')}
+      about={about}
+      entries={entries}
+    />
+  );
 }
 
 /** One child's tasks of one slot. They are arranged as they first show, and no mark moves them. */
@@ -75,12 +83,17 @@ export function SlotEntries({ folds, hasHeading, ...props }: Props): ReactElemen
         >
           <Icon name={SLOT_ICONS[slot]} size={16} tone="growth" />
           <AppText variant="label" tone="growth" numberOfLines={1} style={styles.foldWords}>
-            {done > 0 ? t('entry.folded', { slot: name, done }) : name}
+            {done > 0
+              ? t('entry.folded', {
+                  slot: name,
+                  done: done < folded.length ? `${done}/${folded.length}` : done,
+                })
+              : name}
           </AppText>
           <Icon name={isUnfolded ? 'chevron-up' : 'chevron-down'} size={20} tone="muted" />
         </AppPressable>
       )}
-      {folded.filter((entry) => isUnfolded || !isDone(entry)).map(rowOf)}
+      {(isUnfolded || done === 0) && folded.map(rowOf)}
     </View>
   );
 }

@@ -1,14 +1,17 @@
 import { awaitsTick, type TaskEntry } from '@aile-panosu/core';
-import { useState, type ReactElement } from 'react';
+import { useId, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSteadyToggle } from '../../hooks/useSteadyToggle';
 import { praiseForSeveral } from '../../locales/praise';
 import { markAllDone, standingTaps, undoTaps } from '../../services/marks';
+import { useTickedTogetherStore } from '../../store/tickedTogetherStore';
 import { hideToast, showToast } from '../../store/toastStore';
 import { space, wordWidth } from '../../theme';
 import { PillButton } from '../buttons/PillButton';
 
 interface Props {
+  /** Without one, the undo goes when the button does. */
+  listId?: string;
   label: string;
   about?: string;
   entries: readonly TaskEntry[];
@@ -17,9 +20,17 @@ interface Props {
 }
 
 /** Ticks all that is left in a list, and then is the undo for just those ticks. */
-export function TickAllButton({ label, about, entries, picks = awaitsTick }: Props): ReactElement {
+export function TickAllButton({
+  listId,
+  label,
+  about,
+  entries,
+  picks = awaitsTick,
+}: Props): ReactElement {
   const { t } = useTranslation();
-  const [tapIds, setTapIds] = useState<string[]>([]);
+  const ownId = useId();
+  const id = listId ?? ownId;
+  const tapIds = useTickedTogetherStore((lists) => lists[id]) ?? [];
   const left = entries.filter(picks).map(({ instance }) => instance);
   const ticked = entries
     .map(({ instance }) => instance)
@@ -32,8 +43,8 @@ export function TickAllButton({ label, about, entries, picks = awaitsTick }: Pro
       return undoTaps(ticked, tapIds);
     }
     const taps = markAllDone(left);
-    setTapIds(taps);
-    if (taps.length > 0) showToast(praiseForSeveral(), 'praise');
+    useTickedTogetherStore.setState({ [id]: taps });
+    if (taps.length > 0) showToast(praiseForSeveral(left), 'praise');
   }
 
   return (

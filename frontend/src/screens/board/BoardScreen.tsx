@@ -1,6 +1,6 @@
 import { formatDay } from '@aile-panosu/core';
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PillButton } from '../../components/buttons/PillButton';
 import { InstallHint } from '../../components/feedback/InstallHint';
@@ -44,16 +44,14 @@ function FamilyBoard(): ReactElement {
   const today = useToday();
   const children = useRoster();
   const syncNotice = useSyncNotice();
-  const { view, setView, isLongDay } = useBoardView();
-  const [chosenId, choose] = useState<string | null>(null);
+  const { view, childId: chosenId, arrangement, choose, isLongDay } = useBoardView();
   const chosen = children.find(({ id }) => id === chosenId);
   const childId = chosen?.id ?? null;
   const slot = view === 'day' || view === 'claims' ? null : view;
 
   function changeView(next: BoardView): void {
-    setView(next);
-    // Its count is every child's.
-    if (next === 'claims') choose(null);
+    // The count of claims is every child's, and so is their list.
+    choose({ view: next, childId: next === 'claims' ? null : childId });
   }
 
   const childMode = (
@@ -66,7 +64,9 @@ function FamilyBoard(): ReactElement {
   );
   const controls = (
     <>
-      {children.length > 1 && <ChildFilter childId={childId} onChange={choose} />}
+      {children.length > 1 && (
+        <ChildFilter childId={childId} onChange={(id) => choose({ childId: id })} />
+      )}
       <BoardViews
         view={view}
         childId={childId}
@@ -83,10 +83,10 @@ function FamilyBoard(): ReactElement {
       actions={childMode}
       controls={controls}
       footer={syncNotice}
-      showing={`${view} ${childId}`}
+      showing={arrangement}
     >
       {view === 'claims' ? (
-        <WaitingClaims key={childId} childId={childId} />
+        <WaitingClaims key={arrangement} childId={childId} />
       ) : (
         <>
           <NewcomerCard />
@@ -95,7 +95,13 @@ function FamilyBoard(): ReactElement {
           <WelcomeBack />
           <CardGrid>
             {(chosen ? [chosen] : children).map((child) => (
-              <ChildDayCard key={child.id} child={child} slot={slot} folds={isLongDay} />
+              <ChildDayCard
+                key={child.id}
+                child={child}
+                slot={slot}
+                folds={isLongDay}
+                arrangement={arrangement}
+              />
             ))}
           </CardGrid>
           <YesterdayStrip />

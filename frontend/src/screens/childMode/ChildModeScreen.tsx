@@ -46,7 +46,7 @@ export function ChildModeScreen(): ReactElement {
     <ErrorBoundary fallback={<AskFamilyPage cause="crash" onOpenGate={openGate} />}>
       {page()}
       <NoticeLayer>
-        <DueReminders />
+        <DueReminders childId={child?.id ?? holderId} />
       </NoticeLayer>
     </ErrorBoundary>
   );

@@ -1,4 +1,4 @@
-import { AREAS, formatDay, SLOTS, type Task } from '@aile-panosu/core';
+import { AREAS, firstDayAmong, formatDay, SLOTS, type Task } from '@aile-panosu/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { restoreUnknownValues } from '../../api/decode';
@@ -80,6 +80,7 @@ interface FormProps {
 function TaskForm({ task, template, values, gone }: FormProps): ReactElement {
   const { t } = useTranslation();
   const children = useRoster();
+  const today = useToday();
   const draftIdFor = useDraftIds();
   const idFor = (childId: string): string => task?.id ?? draftIdFor(childId);
   const findExisting = useExistingTasks({ task, template, idFor });
@@ -92,7 +93,13 @@ function TaskForm({ task, template, values, gone }: FormProps): ReactElement {
         id: idFor(draft.childId),
       })),
     );
-    showToast(t('taskEditor.saved'));
+    const firstDay = typed.isOnce ? typed.onceFrom : firstDayAmong(typed.weekdays, today);
+    const startsLater = !task && typed.active && firstDay > today;
+    showToast(
+      t(startsLater ? 'taskEditor.savedFrom' : 'taskEditor.saved', {
+        day: formatDay(firstDay, 'recent'),
+      }),
+    );
   }
 
   const confirmSave = async (typed: TaskValues): Promise<boolean> =>

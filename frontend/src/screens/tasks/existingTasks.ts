@@ -1,5 +1,6 @@
 import { findExistingTask, isSameName, type Task } from '@aile-panosu/core';
 import type { TaskTemplate } from '../../content/library';
+import { withLikeTasks } from '../../content/likeTasks';
 import { useRoster, useTasksById } from '../../hooks/data';
 import { translate } from '../../locales/i18n';
 import { askToConfirm } from '../../store/confirmationStore';
@@ -11,7 +12,9 @@ export interface ExistingTask {
   task: Task;
 }
 
-export type FindExisting = (typed: Pick<TaskValues, 'title' | 'childIds'>) => ExistingTask[];
+export type FindExisting = (
+  typed: Pick<TaskValues, 'title' | 'childIds' | 'slot'>,
+) => ExistingTask[];
 
 interface Source {
   task?: Task;
@@ -24,14 +27,14 @@ interface Source {
 export function useExistingTasks({ task: edited, template, idFor }: Source): FindExisting {
   const children = useRoster();
   const tasks = [...useTasksById().values()];
-  return ({ title, childIds }) => {
+  return ({ title, childIds, slot }) => {
     if (edited && isSameName(title, edited.title)) return [];
     const wanted = template && isSameName(title, template.titleTr) ? template : { titleTr: title };
     return children
       .filter(({ id }) => childIds.includes(id))
       .flatMap(({ id: childId, name }) => {
         const others = tasks.filter(({ id }) => id !== idFor(childId));
-        const task = findExistingTask(wanted, childId, others);
+        const task = findExistingTask(withLikeTasks(wanted, slot), childId, others);
         return task ? { name, task } : [];
       });
   };

@@ -1,5 +1,5 @@
 import { awaitsTick, SLOTS, type Slot } from '@aile-panosu/core';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SegmentedControl, type Segment } from '../../../components/buttons/SegmentedControl';
@@ -16,12 +16,7 @@ interface Props {
 }
 
 /** The count is every child's, so no filter hides a claim without a hint. */
-export const BoardViews = memo(function BoardViews({
-  view,
-  childId,
-  hasSlots,
-  onChange,
-}: Props): ReactElement {
+export function BoardViews({ view, childId, hasSlots, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   const claims = useClaims().length;
   const finished = useTodaySummary((entries) =>
@@ -62,6 +57,6 @@ export const BoardViews = memo(function BoardViews({
       onChange={onChange}
     />
   );
-});
+}
 
 const styles = StyleSheet.create({ tick: { position: 'absolute', top: -2, right: 0 } });

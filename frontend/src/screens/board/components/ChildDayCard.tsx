@@ -19,12 +19,14 @@ interface Props {
   /** Null shows the whole day, and the ways to plan it. */
   slot: Slot | null;
   folds: boolean;
+  arrangement: number;
 }
 
 export const ChildDayCard = memo(function ChildDayCard({
   child,
   slot,
   folds,
+  arrangement,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
@@ -37,8 +39,7 @@ export const ChildDayCard = memo(function ChildDayCard({
   return (
     <GridCard aria-label={child.name}>
       <ChildBand child={child} />
-      {/* Each choice of slot arranges the rows afresh. */}
-      <Column key={slot} gap="xs" style={(isWholeDay || shown.length === 0) && styles.inset}>
+      <Column key={arrangement} gap="xs" style={(isWholeDay || shown.length === 0) && styles.inset}>
         <DayEntries
           child={child}
           day={today}
@@ -53,7 +54,9 @@ export const ChildDayCard = memo(function ChildDayCard({
         <BonusButton child={child} listsToday={!isWholeDay} />
         {entries.length > 0 && <SetAsideButton name={child.name} entries={entries} day={today} />}
         <View style={styles.last}>
-          {slot && <TickSlotButton key={slot} child={child} slot={slot} entries={shown} />}
+          {slot && (
+            <TickSlotButton key={slot} child={child} day={today} slot={slot} entries={shown} />
+          )}
         </View>
       </Row>
       {(isWholeDay || !hasTasks) && (

@@ -1,5 +1,5 @@
 import { tallyOf, type ChildIdentity } from '@aile-panosu/core';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppPressable } from '../../../components/buttons/AppPressable';
 import { ChildIcon } from '../../../components/cards/ChildIcon';
@@ -16,10 +16,18 @@ interface Props {
 
 interface TileProps extends Pick<Props, 'onChange'> {
   child: ChildIdentity;
+  shortName: string;
   isChosen: boolean;
 }
 
-function ChildTile({ child, isChosen, onChange }: TileProps): ReactElement {
+/** A tile has room for one word, so Muhammed Emin and Muhammed Ali go by their second. */
+function shortNameOf({ id, name }: ChildIdentity, children: ChildIdentity[]): string {
+  const [first, ...rest] = name.split(' ');
+  const isShared = children.some((other) => other.id !== id && other.name.split(' ')[0] === first);
+  return isShared && rest.length > 0 ? rest.join(' ') : name;
+}
+
+function ChildTile({ child, shortName, isChosen, onChange }: TileProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const tally = tallyOf(useTodayEntries(child.id).map(({ instance }) => instance));
@@ -44,7 +52,7 @@ function ChildTile({ child, isChosen, onChange }: TileProps): ReactElement {
       ]}
     >
       <AppText variant="label" tone={tone} numberOfLines={1}>
-        {child.name}
+        {shortName}
       </AppText>
       <Row gap="xs">
         <ChildIcon child={child} size={17} />
@@ -60,7 +68,7 @@ function ChildTile({ child, isChosen, onChange }: TileProps): ReactElement {
 }
 
 /** Every child's progress and waiting claims at a glance. A tap leaves one child's card. */
-export const ChildFilter = memo(function ChildFilter({ childId, onChange }: Props): ReactElement {
+export function ChildFilter({ childId, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const children = useRoster();
@@ -82,6 +90,7 @@ export const ChildFilter = memo(function ChildFilter({ childId, onChange }: Prop
           <ChildTile
             key={child.id}
             child={child}
+            shortName={shortNameOf(child, children)}
             isChosen={child.id === childId}
             onChange={onChange}
           />
@@ -89,7 +98,7 @@ export const ChildFilter = memo(function ChildFilter({ childId, onChange }: Prop
       </Row>
     </TextScaleLimit>
   );
-});
+}
 
 const useStyles = themedStyles((palette) => ({
   row: { alignItems: 'stretch' },

@@ -1,4 +1,5 @@
 import { openStatusOf, tapsOf, type ChildIdentity } from '@aile-panosu/core';
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -70,6 +71,12 @@ export function WaitingClaims({ childId }: { childId: string | null }): ReactEle
   const children = useRoster();
   const claims = useClaims(childId ?? undefined);
   const [picked, pick] = useState(claims);
+  const [wasFocused, setWasFocused] = useState(true);
+  const isFocused = useIsFocused();
+  if (isFocused !== wasFocused) {
+    setWasFocused(isFocused);
+    pick(claims);
+  }
   const listed = useLatestEntries(picked);
   const arrived = claims.filter((claim) => !listed.includes(claim));
   if (listed.length === 0 && arrived.length > 0) pick(claims);

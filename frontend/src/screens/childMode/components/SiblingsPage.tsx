@@ -10,6 +10,7 @@ import { AppText } from '../../../components/text/AppText';
 import { ChildName } from '../../../components/text/ChildName';
 import { useRoster } from '../../../hooks/data';
 import { space, tintOf } from '../../../theme';
+import { useBackButton } from '../useBackButton';
 import { ParentDoor } from './ParentDoor';
 
 interface Props {
@@ -21,6 +22,8 @@ interface Props {
 export function SiblingsPage({ onPick, onOpenGate }: Props): ReactElement {
   const { t } = useTranslation();
   const children = useRoster();
+  // There is nowhere further back, and the app stays open.
+  useBackButton(() => {});
   const header = (
     <Row style={styles.header}>
       <Column grow>
@@ -47,7 +50,7 @@ export function SiblingsPage({ onPick, onOpenGate }: Props): ReactElement {
               style={{ borderColor: child.color, backgroundColor: tintOf(child.color, 0.2) }}
             >
               <ChildIcon child={child} size={96} />
-              <ChildName name={child.name} numberOfLines={1} />
+              <ChildName name={child.name} centered maxFontSizeMultiplier={1.2} />
             </Panel>
           </AppPressable>
         ))}

@@ -77,8 +77,8 @@ export function TemplateBrowser({ childId, filter, onFilter }: Props): ReactElem
   );
   const nothingFound = (
     <EmptyState emoji="🔎" title={t('library.notFound')} body={t('library.notFoundBody')}>
-      <PillButton variant="soft" label={t('library.showAll')} onPress={() => refine(NO_FILTER)} />
-      <PillButton variant="plain" label={t('library.writeOwn')} onPress={writeOwn} />
+      <PillButton variant="soft" label={t('library.writeOwn')} onPress={writeOwn} />
+      <PillButton variant="plain" label={t('library.showAll')} onPress={() => refine(NO_FILTER)} />
     </EmptyState>
   );
 

@@ -12,6 +12,7 @@ import { TaskPicture } from '../../../components/tasks/TaskPicture';
 import { AppText } from '../../../components/text/AppText';
 import { Icon } from '../../../components/text/Icon';
 import type { TaskTemplate } from '../../../content/library';
+import { withLikeTasks } from '../../../content/likeTasks';
 import { useRoster, useTasksById } from '../../../hooks/data';
 import { formatWeekdays } from '../../../locales/formatWeekdays';
 import { radii, space } from '../../../theme';
@@ -27,8 +28,9 @@ export const TemplateRow = memo(function TemplateRow({ template, childId }: Prop
   const ages = template.ageGroups.map((band) => t(`library.ages.${band}`)).join(', ');
   const days = template.once ? t('repeat.once') : formatWeekdays(template.defaultWeekdays);
   const tasks = [...useTasksById().values()];
+  const wanted = withLikeTasks(template, template.defaultSlot);
   const owners = useRoster()
-    .filter(({ id }) => id === (childId ?? id) && findExistingTask(template, id, tasks))
+    .filter(({ id }) => id === (childId ?? id) && findExistingTask(wanted, id, tasks))
     .map(({ name }) => name);
   const params = { templateId: template.id, ...(childId && { childId }) };
   return (

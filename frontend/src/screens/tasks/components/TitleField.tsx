@@ -19,9 +19,9 @@ interface Props {
 export function TitleField({ control, findExisting }: Props): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
-  const [title, childIds, icon, area] = useWatch({
+  const [title, childIds, icon, area, slot] = useWatch({
     control,
-    name: ['title', 'childIds', 'icon', 'area'],
+    name: ['title', 'childIds', 'icon', 'area', 'slot'],
   });
 
   function noteOn({ name, task }: ExistingTask): string {
@@ -42,7 +42,7 @@ export function TitleField({ control, findExisting }: Props): ReactElement {
         rule={fieldRules.title}
         trailing={<TaskPicture task={{ icon, area }} />}
       />
-      <Callout text={findExisting({ title, childIds }).map(noteOn).join('\n') || null} />
+      <Callout text={findExisting({ title, childIds, slot }).map(noteOn).join('\n') || null} />
     </>
   );
 }
