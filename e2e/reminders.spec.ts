@@ -56,3 +56,16 @@ test('in child mode a brother’s reminder waits for the parent', async ({ world
   await button(phone, 'Panoya dön').click();
   await expect(reminder(phone, 'Can için görev zamanı')).toBeVisible();
 });
+
+test("on a shared tablet a child's page shows only their own reminder", async ({ world }) => {
+  const { parent } = await familyOfElif(world, { title: 'Kitap oku', reminderTime: '19:00' });
+  const brother = await addRow(parent, 'children', { name: 'Can' });
+  await addRow(parent, 'tasks', { childId: brother.id, reminderTime: '19:00' });
+  const phone = await world.phoneOf(parent);
+  await handOver(phone, 'Hepsi');
+
+  await waitUntil(world, phone, FIRST_DAY, '19:00');
+  await expect(reminder(phone, 'Can için görev zamanı')).toBeVisible();
+  await button(phone, 'Elif').click();
+  await expect(reminder(phone, 'görev zamanı')).toHaveText('Elif için görev zamanı: Kitap oku');
+});
