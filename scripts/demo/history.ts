@@ -34,7 +34,7 @@ interface Story extends Household {
   chance: (...subject: (string | number)[]) => number;
 }
 
-const ISTANBUL_OFFSET_MINUTES = 180;
+export const ISTANBUL_OFFSET_MINUTES = 180;
 const MARKING_TIMES: Record<Slot, TimeOfDay> = {
   morning: '08:10',
   noon: '13:30',
