@@ -1,8 +1,3 @@
-import { Nunito_500Medium } from '@expo-google-fonts/nunito/500Medium';
-import { Nunito_700Bold } from '@expo-google-fonts/nunito/700Bold';
-import { Nunito_900Black } from '@expo-google-fonts/nunito/900Black';
-import Ionicons from '@expo/vector-icons/Ionicons';
-import { loadAsync } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
@@ -11,34 +6,33 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppErrorBoundary } from './src/components/feedback/AppErrorBoundary';
 import { ConfirmationSheet } from './src/components/feedback/ConfirmationSheet';
 import { GestureRoot } from './src/components/layout/GestureRoot';
+import { loadFonts } from './src/components/text/fonts';
 import { AppNavigator } from './src/navigation/AppNavigator';
+import { loadLaterScreens } from './src/navigation/laterScreensStore';
 import { ServerGate } from './src/navigation/ServerGate';
 import { restoreChildMode } from './src/services/childMode';
+import { afterFrame } from './src/services/device/afterFrame';
 import { followInviteLinks } from './src/services/inviteLinks';
 import { initApp } from './src/services/lifecycle';
 import { keepAppOffline } from './src/services/offlineApp';
 import { restoreInstallHint } from './src/store/installHintStore';
-import { DARK_PALETTE, LIGHT_PALETTE, PaletteContext, fontFamilies } from './src/theme';
-
-const FONTS = {
-  [fontFamilies.regular]: Nunito_500Medium,
-  [fontFamilies.bold]: Nunito_700Bold,
-  [fontFamilies.black]: Nunito_900Black,
-  ...Ionicons.font,
-};
+import { DARK_PALETTE, LIGHT_PALETTE, PaletteContext } from './src/theme';
 
 void SplashScreen.preventAutoHideAsync();
 
+let onFirstScreen: () => void;
+const firstScreen = new Promise<void>((resolve) => (onFirstScreen = resolve));
+
 // None of these waits for the server.
 const opening = Promise.allSettled([
-  loadAsync(FONTS),
-  initApp(),
+  loadFonts(),
+  initApp(firstScreen),
   restoreChildMode(),
   followInviteLinks(),
   restoreInstallHint(),
 ]);
-// Afterwards, so that its downloads do not slow the first screen.
-void opening.then(keepAppOffline);
+// Afterwards, so that their downloads do not slow the first screen.
+void firstScreen.then(loadLaterScreens).then(keepAppOffline);
 
 export function App(): ReactElement {
   const palette = useColorScheme() === 'dark' ? DARK_PALETTE : LIGHT_PALETTE;
@@ -50,7 +44,9 @@ export function App(): ReactElement {
 
   // Only once the first screen is drawn, or a blank one would flash in between.
   useEffect(() => {
-    if (isOpen) SplashScreen.hide();
+    if (!isOpen) return;
+    SplashScreen.hide();
+    afterFrame(onFirstScreen);
   }, [isOpen]);
 
   return (

@@ -8,7 +8,8 @@ const WEB_SOURCES = [
   'package-lock.json',
   'core/src',
   'scripts/serviceWorker.ts',
-  ...['src', 'assets', 'public', 'App.tsx', 'index.ts', 'app.json'].map(
+  'scripts/webFonts.ts',
+  ...['src', 'assets', 'public', 'App.tsx', 'index.ts', 'app.json', 'metro.config.js'].map(
     (name) => `frontend/${name}`,
   ),
 ];
@@ -16,7 +17,7 @@ const WEB_SOURCES = [
 /** Written last, so that a build that failed or was stopped never passes for a fresh one. */
 const WEB_FINISHED = 'dist/web/.finished';
 
-/** Slower to build, and it keeps the app's one script well under 470 kB gzip. */
+/** Slower to build, and it makes the scripts much smaller. */
 const DROP_UNUSED_CODE = {
   EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1',
   EXPO_UNSTABLE_TREE_SHAKING: '1',
@@ -34,7 +35,7 @@ function lastChangeIn(path: string): number {
 /** The server sends these as they are, so that no request pays for compression. */
 function precompress(folder: string): void {
   const names = readdirSync(folder, { recursive: true, encoding: 'utf8' });
-  for (const name of names.filter((it) => /\.(js|ttf)$/.test(it))) {
+  for (const name of names.filter((it) => it.endsWith('.js'))) {
     const content = readFileSync(join(folder, name));
     writeFileSync(join(folder, `${name}.gz`), gzipSync(content, { level: 9 }));
     writeFileSync(join(folder, `${name}.br`), brotliCompressSync(content));
@@ -64,14 +65,17 @@ for (const { path, text } of outputFiles) {
 }
 
 if (lastChangeIn(WEB_FINISHED) < Math.max(...WEB_SOURCES.map(lastChangeIn))) {
+  // Their libraries are slow to load, and most starts build nothing.
+  const { makeWebFonts, preloadFonts } = await import('./webFonts');
+  const { buildServiceWorker } = await import('./serviceWorker');
+  await makeWebFonts();
   runStep(
     'Building the web app. The first time takes about a minute.',
     `${EXPO_EXPORT} --platform web --output-dir ../dist/web`,
     // The served app always talks to the address that it came from.
     { EXPO_PUBLIC_API_URL: '', ...DROP_UNUSED_CODE },
   );
-  // Workbox is slow to load, and most starts build nothing.
-  const { buildServiceWorker } = await import('./serviceWorker');
+  preloadFonts('dist/web');
   await buildServiceWorker('dist/web');
   precompress('dist/web');
   writeFileSync(WEB_FINISHED, '');

@@ -21,10 +21,19 @@ function unfinishedAt(midnight: Instant): (entry: TaskEntry) => boolean {
     (instance.doneAt ?? tapsOf(instance).skips[0]?.at ?? midnight) >= midnight;
 }
 
+/** Each child's card asks after every tap, and an earlier day's list seldom changes. */
+const knownOneOffs = new WeakMap<TaskEntry[], TaskEntry[]>();
+
+function oneOffsIn(entries: TaskEntry[]): TaskEntry[] {
+  const oneOffs = knownOneOffs.get(entries) ?? entries.filter(({ instance }) => instance.once);
+  knownOneOffs.set(entries, oneOffs);
+  return oneOffs;
+}
+
 /** Today's own tasks, and the one-offs that earlier days have left for it. */
 export function todayEntriesOf({ entriesByDay }: FamilyView, clock: Today): TaskEntry[] {
   const oneOffs = Object.entries(entriesByDay).flatMap(([day, entries]) =>
-    day < clock.today ? entries.filter(({ instance }) => instance.once) : [],
+    day < clock.today ? oneOffsIn(entries) : [],
   );
   return [
     ...(entriesByDay[clock.today] ?? []),

@@ -20,10 +20,9 @@ export function formatDay(day: Day, pattern: keyof typeof DAY_PATTERNS): string 
   return format(dayToDate(day), DAY_PATTERNS[pattern], { locale: tr });
 }
 
-const numberFormat = new Intl.NumberFormat('tr-TR');
-
+/** A whole number, as 1.250. Setting up `Intl.NumberFormat` would slow the app's start. */
 export function formatNumber(value: number): string {
-  return numberFormat.format(value);
+  return String(value).replace(/\B(?=(\d{3})+$)/g, '.');
 }
 
 export function formatPercent(percent: number): string {

@@ -1,16 +1,8 @@
-import {
-  API_VERSION,
-  API_VERSION_HEADER,
-  ERROR_STATUS,
-  type ApiResponse,
-  type ChangeSet,
-} from '@aile-panosu/core';
-import axios from 'axios';
+import { ERROR_STATUS, type ApiResponse, type ChangeSet } from '@aile-panosu/core';
+import type { AxiosError, AxiosInstance } from 'axios';
 import { isSafeAddress } from '../config/server';
 import { decodeChangeSet, decodeResponse, isApiResponse } from './decode';
 import { NoReplyError, RequestError, hasErrorCode } from './requestError';
-
-export const REQUEST_TIMEOUT_MS = 15_000;
 
 type Method = 'GET' | 'POST' | 'PUT' | 'DELETE';
 
@@ -28,20 +20,18 @@ interface ClientHooks {
 }
 
 let hooks: ClientHooks | undefined;
+let loadedHttp: AxiosInstance | undefined;
 
 export function configureClient(appHooks: ClientHooks): void {
   hooks = appHooks;
 }
 
-export const http = axios.create({
-  headers: { [API_VERSION_HEADER]: API_VERSION },
-  timeout: REQUEST_TIMEOUT_MS,
-  transitional: { clarifyTimeoutError: true },
-  validateStatus: () => true,
-});
+/** The first screen needs no call, so on the web axios is a script of its own. */
+export async function loadHttp(): Promise<AxiosInstance> {
+  return (loadedHttp ??= (await import('./http')).http);
+}
 
-export const isTimeout = (error: unknown): boolean =>
-  axios.isAxiosError(error) && error.code === 'ETIMEDOUT';
+export const isTimeout = (error: unknown): boolean => (error as AxiosError).code === 'ETIMEDOUT';
 
 export async function publicRequest<Data>(
   method: Method,
@@ -56,8 +46,8 @@ export async function publicRequest<Data>(
     status,
     data: body,
     headers: replyHeaders,
-  } = await http
-    .request<ApiResponse<Data> | null>({ baseURL, method, url, data, headers })
+  } = await loadHttp()
+    .then((http) => http.request<ApiResponse<Data> | null>({ baseURL, method, url, data, headers }))
     .catch((error: unknown) => {
       hooks?.onContact(false);
       if (isTimeout(error)) throw new NoReplyError('timeout');

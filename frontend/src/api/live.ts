@@ -1,5 +1,5 @@
 import { API_VERSION, type LiveMessage } from '@aile-panosu/core';
-import { REQUEST_TIMEOUT_MS } from './client';
+import { REQUEST_TIMEOUT_MS } from './timeout';
 import { decodeLiveMessage } from './decode';
 
 interface LiveListener {

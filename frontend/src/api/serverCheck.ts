@@ -1,6 +1,6 @@
 import type { ApiResponse, ServerInfo } from '@aile-panosu/core';
-import axios from 'axios';
-import { http, isTimeout } from './client';
+import type { AxiosError } from 'axios';
+import { isTimeout, loadHttp } from './client';
 import { decodeResponse, isApiResponse } from './decode';
 
 export type ServerProblem = 'name' | 'certificate' | 'timeout' | 'unreachable' | 'down' | 'notOurs';
@@ -13,16 +13,16 @@ const SYSTEM_WORDS: [RegExp, ServerProblem][] = [
 
 function problemOf(error: unknown): ServerProblem {
   if (isTimeout(error)) return 'timeout';
-  const call = axios.isAxiosError(error)
-    ? (error.request as XMLHttpRequest | undefined)
-    : undefined;
+  const call = (error as AxiosError).request as XMLHttpRequest | undefined;
   return SYSTEM_WORDS.find(([words]) => words.test(call?.responseText ?? ''))?.[1] ?? 'unreachable';
 }
 
 /** Asks an address, with no token, whether it is a server of ours. One that refuses the app throws. */
 export async function findServerProblem(address: string): Promise<ServerProblem | null> {
-  const reply = await http
-    .get<ApiResponse<ServerInfo | undefined> | null>('/about', { baseURL: address })
+  const reply = await loadHttp()
+    .then((http) =>
+      http.get<ApiResponse<ServerInfo | undefined> | null>('/about', { baseURL: address }),
+    )
     .catch(problemOf);
   if (typeof reply === 'string') return reply;
   const { status, data } = reply;

@@ -1,3 +1,4 @@
+import { formatNumber } from '@aile-panosu/core';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import tr from './tr.json';
@@ -17,6 +18,9 @@ void turkish.use(initReactI18next).init({
   // React already keeps text as text; escaping would print Ali'nin as Ali&#39;nin.
   interpolation: { escapeValue: false },
 });
+
+// The built-in one makes a new `Intl.NumberFormat` for each set of values, so for nearly every row.
+turkish.services.formatter?.add('number', formatNumber);
 
 /** For code outside React. Components use `useTranslation`. */
 export const translate = turkish.t;

@@ -68,7 +68,7 @@ function startBackgroundWork(): void {
   eraseSharedFiles();
 }
 
-async function open(): Promise<void> {
+async function open(firstScreen?: Promise<void>): Promise<void> {
   configureClient({
     serverAddress,
     token: () => useAccountStore.getState().token,
@@ -80,10 +80,16 @@ async function open(): Promise<void> {
     applyEdit,
   });
   // Even with its storage unreadable, the app can work from the server.
-  await readStorage().finally(startBackgroundWork);
+  await readStorage().finally(() => {
+    advanceClock();
+    void Promise.resolve(firstScreen).then(startBackgroundWork);
+  });
 }
 
-/** Resolves once what the phone has stored is in the stores. No request holds it up. */
-export function initApp(): Promise<void> {
-  return (opening ??= open());
+/**
+ * Resolves once what the phone has stored is in the stores. No request holds it up.
+ * Syncing and reminders wait for `firstScreen`.
+ */
+export function initApp(firstScreen?: Promise<void>): Promise<void> {
+  return (opening ??= open(firstScreen));
 }

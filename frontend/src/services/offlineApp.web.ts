@@ -26,12 +26,20 @@ function switchToNewRelease(): void {
 }
 
 /** By what a reload would bring, since a new worker can also come in while this page loads. */
-async function checkPage(): Promise<void> {
-  if (!navigator.serviceWorker.controller) return;
+async function isSuperseded(): Promise<boolean> {
   const reply = await fetch('/').catch(() => null);
-  if (!reply?.ok) return;
+  if (!reply?.ok) return false;
   const page = await reply.text();
-  isPageStale = OWN_SCRIPTS.some((script) => !page.includes(script.getAttribute('src') ?? ''));
+  return OWN_SCRIPTS.some((script) => !page.includes(script.getAttribute('src') ?? ''));
+}
+
+async function checkPage(): Promise<void> {
+  if (navigator.serviceWorker.controller) isPageStale = await isSuperseded();
+}
+
+/** For a page that cannot go on as it is, and so waits for no quiet moment. */
+export async function reloadIfStale(): Promise<void> {
+  if ((await isSuperseded()) && !hasUnstoredMarks()) window.location.reload();
 }
 
 function lookForNewRelease(): void {

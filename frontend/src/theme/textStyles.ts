@@ -1,9 +1,10 @@
-import { PixelRatio, type TextStyle } from 'react-native';
+import { PixelRatio, StyleSheet, type TextStyle } from 'react-native';
 
 export const fontFamilies = {
   regular: 'Nunito-Medium',
   bold: 'Nunito-Bold',
   black: 'Nunito-Black',
+  icons: 'ionicons',
 };
 
 const face = (fontFamily: string, fontSize: number, lineHeight: number): TextStyle => ({
@@ -12,7 +13,7 @@ const face = (fontFamily: string, fontSize: number, lineHeight: number): TextSty
   lineHeight,
 });
 
-export const textStyles = {
+export const textStyles = StyleSheet.create({
   display: face(fontFamilies.black, 34, 42),
   title: face(fontFamilies.black, 24, 31),
   heading: face(fontFamilies.bold, 20, 27),
@@ -21,7 +22,7 @@ export const textStyles = {
   label: face(fontFamilies.bold, 14, 19),
   small: face(fontFamilies.regular, 14, 20),
   caption: face(fontFamilies.bold, 12, 16),
-};
+});
 export type TextVariant = keyof typeof textStyles;
 
 /** How far the phone's text size may enlarge each. As on the phones, what is large grows less. */

@@ -1,7 +1,7 @@
 import { createContext, useContext } from 'react';
 import { StyleSheet, type ViewStyle } from 'react-native';
 import { sizes } from './dimensions';
-import { DARK_PALETTE, LIGHT_PALETTE, type Palette } from './palette';
+import { LIGHT_PALETTE, type Palette } from './palette';
 
 export const PaletteContext = createContext(LIGHT_PALETTE);
 
@@ -9,14 +9,18 @@ export function usePalette(): Palette {
   return useContext(PaletteContext);
 }
 
-/** Builds a stylesheet once for each palette, and gives a hook that picks the present one. */
+/** Gives a hook for the present palette's stylesheet, which is built when it is first needed. */
 export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   describe: (palette: Palette) => Styles,
 ): () => Styles {
-  const light = StyleSheet.create(describe(LIGHT_PALETTE));
-  const dark = StyleSheet.create(describe(DARK_PALETTE));
+  const sheets = new Map<Palette, Styles>();
+  function sheetFor(palette: Palette): Styles {
+    const sheet = sheets.get(palette) ?? StyleSheet.create(describe(palette));
+    sheets.set(palette, sheet);
+    return sheet;
+  }
   return function useStyles() {
-    return usePalette() === DARK_PALETTE ? dark : light;
+    return sheetFor(usePalette());
   };
 }
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { space, type Gap } from '../../theme';
+import { space, stylesBy, type Gap } from '../../theme';
 
 interface Props extends ViewProps {
   gap?: Gap | 'none';
@@ -10,7 +10,7 @@ interface Props extends ViewProps {
 }
 
 export function Column({ gap = 'md', grow, centered, style, ...view }: Props): ReactElement {
-  const spaced = gap !== 'none' && { gap: space[gap] };
+  const spaced = gap !== 'none' && spacedBy(gap);
   return (
     <View {...view} style={[spaced, grow && styles.grow, centered && styles.centered, style]} />
   );
@@ -19,6 +19,8 @@ export function Column({ gap = 'md', grow, centered, style, ...view }: Props): R
 export function Row({ wrap, style, ...column }: Props & { wrap?: boolean }): ReactElement {
   return <Column {...column} style={[styles.row, wrap && styles.wrap, style]} />;
 }
+
+const spacedBy = stylesBy((gap: Gap) => ({ gap: space[gap] }));
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },

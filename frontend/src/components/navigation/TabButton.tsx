@@ -8,7 +8,7 @@ import { Icon, type IconName } from '../text/Icon';
 type Outlined<Name> = Name extends `${infer Filled}-outline` ? Filled : never;
 
 interface Props {
-  icon: Outlined<IconName>;
+  icon: Outlined<IconName> & IconName;
   label: string;
   spokenLabel: string;
   count: number;

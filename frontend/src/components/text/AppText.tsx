@@ -1,6 +1,13 @@
 import { createContext, useContext, type ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { MAX_FONT_SCALE, textStyles, usePalette, type TextVariant, type Tone } from '../../theme';
+import {
+  colored,
+  MAX_FONT_SCALE,
+  textStyles,
+  usePalette,
+  type TextVariant,
+  type Tone,
+} from '../../theme';
 
 /** For a bar that stays on the screen, where large text would leave no room for the page. */
 export const TextScaleLimit = createContext(Infinity);
@@ -31,13 +38,16 @@ export function AppText({
       style={[
         textStyles[variant],
         styles.contained,
-        { color: palette[tone] },
-        centered && { textAlign: 'center' },
+        colored(palette[tone]),
+        centered && styles.centered,
         style,
       ]}
     />
   );
 }
 
-// A browser would let a long word stick out of its frame.
-const styles = StyleSheet.create({ contained: { flexShrink: 1, minWidth: 0, maxWidth: '100%' } });
+const styles = StyleSheet.create({
+  // A browser would let a long word stick out of its frame.
+  contained: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
+  centered: { textAlign: 'center' },
+});

@@ -1,8 +1,8 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
-import { usePalette, type Tone } from '../../theme';
+import { usePalette, type IconName, type Tone } from '../../theme';
+import { IconGlyph } from './IconGlyph';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+export type { IconName };
 
 interface Props {
   name: IconName;
@@ -12,5 +12,5 @@ interface Props {
 
 /** Always decoration: whatever holds it carries the label. */
 export function Icon({ name, size = 22, tone = 'text' }: Props): ReactElement {
-  return <Ionicons aria-hidden name={name} size={size} color={usePalette()[tone]} />;
+  return <IconGlyph aria-hidden name={name} size={size} color={usePalette()[tone]} />;
 }

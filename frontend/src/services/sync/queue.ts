@@ -9,6 +9,7 @@ import { useAccountStore } from '../../store/accountStore';
 import { useQueueStore } from '../../store/queueStore';
 import { showToast } from '../../store/toastStore';
 import { withClockSync } from '../clock';
+import { afterFrame } from '../device/afterFrame';
 import { createBackoff } from './backoff';
 import { eraseMarkAfterCacheSave } from './cachePersistence';
 import { applyChanges, trySync } from './changes';
@@ -111,7 +112,7 @@ export function enqueue(mark: QueuedMark): void {
   writeMark(mark)
     .then(() => unstoredMarks.delete(mark), sendQueue)
     .catch(() => showToast(translate('failure.not_stored'), 'problem'));
-  trySendQueue();
+  afterFrame(trySendQueue);
 }
 
 export function hasUnstoredMarks(): boolean {

@@ -54,6 +54,8 @@ export const goBack = () => happen(Platform.OS === 'android' ? device.pressBack 
 export function launch() {
   // Loading it starts the app, so a test sets up the phone first.
   const { App } = require('../../../App');
+  // Compiled now, and not while a step waits for a screen.
+  require('../../../src/navigation/laterScreens');
   render(<App />);
 }
 

@@ -18,6 +18,7 @@ const APP_MODULES = [
   'services/serverChoice',
   'services/reminders/settings',
   'api/children',
+  'api/client',
   'api/goals',
   'api/notes',
   'api/rewards',
@@ -134,6 +135,8 @@ export function createPhone(serverUrl, traits = {}) {
       vi.doMock('@aile-panosu/core', () => ({ ...core, ...phone.release }));
       phone.app = {};
       for (const path of APP_MODULES) Object.assign(phone.app, await import(`${SOURCE}/${path}`));
+      // Now, while axios's defaults hold this phone's wire.
+      await phone.app.loadHttp();
       await phone.app.initApp();
       return phone;
     },

@@ -1,0 +1,7 @@
+// eslint-disable-next-line @typescript-eslint/no-require-imports -- Metro loads this as CommonJS
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+config.resolver.assetExts.push('woff2');
+
+module.exports = config;

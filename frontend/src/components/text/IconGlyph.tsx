@@ -1,0 +1,1 @@
+export { default as IconGlyph } from '@expo/vector-icons/Ionicons';

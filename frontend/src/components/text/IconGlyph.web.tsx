@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { Text, type TextProps } from 'react-native';
+import glyphs from '../../../webFonts/Ionicons.json';
+import { colored, fontFamilies, stylesBy, type IconName } from '../../theme';
+
+interface Props extends TextProps {
+  name: IconName;
+  size: number;
+  color: string;
+}
+
+/** The library's own component would bring its whole font into the web build. */
+export function IconGlyph({ name, size, color, ...text }: Props): ReactElement {
+  return (
+    <Text {...text} style={[sized(size), colored(color)]}>
+      {(glyphs as Record<string, string>)[name]}
+    </Text>
+  );
+}
+
+const sized = stylesBy((fontSize: number) => ({
+  fontFamily: fontFamilies.icons,
+  fontSize,
+  userSelect: 'none',
+}));

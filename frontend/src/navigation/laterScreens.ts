@@ -1,0 +1,26 @@
+// Every screen but the two that the app starts on. On the web they make a script of their own.
+export { ChildModeEntryScreen } from '../screens/childMode/ChildModeEntryScreen';
+export { ChildModeScreen } from '../screens/childMode/ChildModeScreen';
+export { ChildEditorScreen } from '../screens/children/ChildEditorScreen';
+export { DayListScreen } from '../screens/days/DayListScreen';
+export { RestDaysScreen } from '../screens/days/RestDaysScreen';
+export { GoalEditorScreen } from '../screens/goals/GoalEditorScreen';
+export { LibraryScreen } from '../screens/library/LibraryScreen';
+export { NoteEditorScreen } from '../screens/notes/NoteEditorScreen';
+export { NotesScreen } from '../screens/notes/NotesScreen';
+export { PinChangeScreen } from '../screens/pin/PinChangeScreen';
+export { PointsScreen } from '../screens/points/PointsScreen';
+export { PrivacyScreen } from '../screens/privacy/PrivacyScreen';
+export { ChildProfileScreen } from '../screens/profile/ChildProfileScreen';
+export { ReportsScreen } from '../screens/reports/ReportsScreen';
+export { RewardEditorScreen } from '../screens/rewards/RewardEditorScreen';
+export { StoreScreen } from '../screens/rewards/StoreScreen';
+export { DeletedChildrenScreen } from '../screens/settings/DeletedChildrenScreen';
+export { FamilyEditorScreen } from '../screens/settings/FamilyEditorScreen';
+export { PasswordChangeScreen } from '../screens/settings/PasswordChangeScreen';
+export { SettingsScreen } from '../screens/settings/SettingsScreen';
+export { FamilySetupScreen } from '../screens/setup/FamilySetupScreen';
+export { TaskEditorScreen } from '../screens/tasks/TaskEditorScreen';
+export { TaskListScreen } from '../screens/tasks/TaskListScreen';
+export { TaskPauseScreen } from '../screens/tasks/TaskPauseScreen';
+export { RecoveryScreen } from '../screens/welcome/RecoveryScreen';
