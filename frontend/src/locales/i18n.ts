@@ -15,6 +15,8 @@ void turkish.use(initReactI18next).init({
   lng: 'tr',
   resources: { tr: { translation: tr } },
   initAsync: false,
+  // Named, so that no key is searched for signs of being a sentence.
+  keySeparator: '.',
   // React already keeps text as text; escaping would print Ali'nin as Ali&#39;nin.
   interpolation: { escapeValue: false },
 });

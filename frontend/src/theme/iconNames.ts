@@ -86,6 +86,7 @@ export const ICON_NAMES = [
   'stats-chart',
   'stats-chart-outline',
   'sunny',
+  'swap-horizontal',
   'thumbs-up',
   'time',
   'time-outline',
