@@ -167,3 +167,18 @@ test('a new release spares an app that was just opened, and comes with a reload'
   await page.reload();
   await expectNextRelease(page);
 });
+
+test('a page that lacks a script of its release moves to the new one at once', async ({
+  world,
+}) => {
+  const phone = await world.openPhone('/', { serviceWorkers: 'block' });
+  await phone.route('**/laterScreens-*', async (route) =>
+    (await runsNextRelease(phone)) === true ? route.continue() : route.abort(),
+  );
+  await phone.goto('/gizlilik');
+  await expect(button(phone, 'Yeniden dene')).toBeVisible();
+  await installNextRelease();
+  await world.server.restart();
+  await expect.poll(() => runsNextRelease(phone), { timeout: 40_000 }).toBe(true);
+  await expect(button(phone, 'Geri')).toBeVisible();
+});

@@ -37,3 +37,13 @@ export function entriesOf(
     })
     .sort(ENTRY_ORDER);
 }
+
+/** A mark leaves the other days' lists as they are, so only its own day is searched again. */
+export function dayFilter(keeps: (entry: TaskEntry) => boolean): (day: TaskEntry[]) => TaskEntry[] {
+  const known = new WeakMap<TaskEntry[], TaskEntry[]>();
+  return (day) => {
+    const kept = known.get(day) ?? day.filter(keeps);
+    known.set(day, kept);
+    return kept;
+  };
+}

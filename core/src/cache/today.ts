@@ -3,7 +3,7 @@ import { instantAt, shiftDay } from '../rules/days';
 import { isToDo } from '../rules/schedule';
 import { isRestingOn } from '../rules/tallies';
 import { tapsOf } from '../rules/taps';
-import type { TaskEntry } from './entries';
+import { dayFilter, type TaskEntry } from './entries';
 import type { FamilyView } from './familyView';
 
 interface Today {
@@ -21,14 +21,7 @@ function unfinishedAt(midnight: Instant): (entry: TaskEntry) => boolean {
     (instance.doneAt ?? tapsOf(instance).skips[0]?.at ?? midnight) >= midnight;
 }
 
-/** Each child's card asks after every tap, and an earlier day's list seldom changes. */
-const knownOneOffs = new WeakMap<TaskEntry[], TaskEntry[]>();
-
-function oneOffsIn(entries: TaskEntry[]): TaskEntry[] {
-  const oneOffs = knownOneOffs.get(entries) ?? entries.filter(({ instance }) => instance.once);
-  knownOneOffs.set(entries, oneOffs);
-  return oneOffs;
-}
+const oneOffsIn = dayFilter(({ instance }) => instance.once);
 
 /** Today's own tasks, and the one-offs that earlier days have left for it. */
 export function todayEntriesOf({ entriesByDay }: FamilyView, clock: Today): TaskEntry[] {
