@@ -1,6 +1,6 @@
 import { API_VERSION, type LiveMessage } from '@aile-panosu/core';
-import { REQUEST_TIMEOUT_MS } from './timeout';
 import { decodeLiveMessage } from './decode';
+import { REQUEST_TIMEOUT_MS } from './timeout';
 
 interface LiveListener {
   onMessage: (message: LiveMessage) => void;

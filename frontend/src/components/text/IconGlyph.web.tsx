@@ -12,7 +12,7 @@ interface Props extends TextProps {
 /** The library's own component would bring its whole font into the web build. */
 export function IconGlyph({ name, size, color, ...text }: Props): ReactElement {
   return (
-    <Text {...text} style={[sized(size), colored(color)]}>
+    <Text allowFontScaling={false} {...text} style={[sized(size), colored(color)]}>
       {(glyphs as Record<string, string>)[name]}
     </Text>
   );
