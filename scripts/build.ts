@@ -7,6 +7,7 @@ import { EXPO_EXPORT, runStep } from './run';
 const WEB_SOURCES = [
   'package-lock.json',
   'core/src',
+  'scripts/build.ts',
   'scripts/serviceWorker.ts',
   'scripts/webFonts.ts',
   ...['src', 'assets', 'public', 'App.tsx', 'index.ts', 'app.json', 'metro.config.js'].map(
@@ -22,6 +23,9 @@ const DROP_UNUSED_CODE = {
   EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1',
   EXPO_UNSTABLE_TREE_SHAKING: '1',
 };
+
+/** Exports are then plain values and not getters. Only a circle of imports would need those. */
+const PLAIN_EXPORTS = { EXPO_UNSTABLE_LIVE_BINDINGS: '0' };
 
 function lastChangeIn(path: string): number {
   const stats = statSync(path, { throwIfNoEntry: false });
@@ -73,7 +77,7 @@ if (lastChangeIn(WEB_FINISHED) < Math.max(...WEB_SOURCES.map(lastChangeIn))) {
     'Building the web app. The first time takes about a minute.',
     `${EXPO_EXPORT} --platform web --output-dir ../dist/web`,
     // The served app always talks to the address that it came from.
-    { EXPO_PUBLIC_API_URL: '', ...DROP_UNUSED_CODE },
+    { EXPO_PUBLIC_API_URL: '', ...DROP_UNUSED_CODE, ...PLAIN_EXPORTS },
   );
   preloadFonts('dist/web');
   await buildServiceWorker('dist/web');
