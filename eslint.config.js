@@ -96,6 +96,8 @@ export default defineConfig(
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
+      // The build writes these.
+      'import/no-unresolved': ['error', { ignore: ['/webFonts/'] }],
       '@typescript-eslint/no-unused-vars': [
         'error',
         { ignoreRestSiblings: true, argsIgnorePattern: '^_' },

@@ -3,6 +3,8 @@ import { Text, type TextProps } from 'react-native';
 import glyphs from '../../../webFonts/Ionicons.json';
 import { colored, fontFamilies, stylesBy, type IconName } from '../../theme';
 
+const GLYPHS: Record<string, string> = glyphs;
+
 interface Props extends TextProps {
   name: IconName;
   size: number;
@@ -13,7 +15,7 @@ interface Props extends TextProps {
 export function IconGlyph({ name, size, color, ...text }: Props): ReactElement {
   return (
     <Text allowFontScaling={false} {...text} style={[sized(size), colored(color)]}>
-      {(glyphs as Record<string, string>)[name]}
+      {GLYPHS[name]}
     </Text>
   );
 }
