@@ -116,16 +116,19 @@ test('a screen that crashes says so in Turkish and leads back', async ({ world }
   const phone = await world.phoneOf(parent);
   // Whatever is drawn next meets a broken number formatter.
   await phone.evaluate(() => {
-    const { prototype } = Intl.NumberFormat;
-    const working = Object.getOwnPropertyDescriptor(prototype, 'format');
-    Object.defineProperty(prototype, 'format', { get: () => null });
-    window.mendNumbers = () => Object.defineProperty(prototype, 'format', working) && null;
+    const { replace } = String.prototype;
+    function broken(pattern, separator) {
+      if (separator === '.') throw new Error('broken');
+      return replace.call(this, pattern, separator);
+    }
+    Object.assign(String.prototype, { replace: broken });
+    window.mendNumbers = () => void Object.assign(String.prototype, { replace });
   });
   await button(phone, 'Elif: 0 puan').click();
   await expect(text(phone, 'Bu sayfa açılırken bir sorun çıktı')).toBeVisible();
+  await phone.evaluate(() => window.mendNumbers());
   await expectAccessible(phone);
 
-  await phone.evaluate(() => window.mendNumbers());
   await button(phone, 'Geri dön').click();
   await expect(taskRow(phone, BRUSHING)).toBeVisible();
 });

@@ -71,7 +71,7 @@ test('on a phone held sideways the filters scroll away', async ({ world }) => {
   const parent = await world.founder();
   await addSampleFamily(parent);
   const phone = await world.phoneOf(parent, { viewport: { width: 740, height: 360 } });
-  await taskRow(phone, 'Odanı topla').last().scrollIntoViewIfNeeded();
+  await taskRow(phone, 'Odanı topla').nth(2).scrollIntoViewIfNeeded();
   await expect(tab(phone, 'Tümü')).not.toBeInViewport();
 });
 

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { hideToast, useToastStore } from '../../store/toastStore';
 import { Notice } from './NoticeLayer';
@@ -7,6 +7,8 @@ const SHOWN_FOR_MS = { info: 4000, praise: 5000, problem: 8000 };
 
 export function Toast(): ReactElement | null {
   const { toast, clearance } = useToastStore();
+  // It comes a frame after the tick that it praises, and goes at once.
+  const shown = useDeferredValue(toast);
 
   useEffect(() => {
     if (!toast) return;
@@ -16,8 +18,9 @@ export function Toast(): ReactElement | null {
   }, [toast]);
 
   return (
-    toast && (
-      <Notice text={toast.text} tone={toast.tone} clearance={clearance} onDismiss={hideToast} />
+    toast &&
+    shown && (
+      <Notice text={shown.text} tone={shown.tone} clearance={clearance} onDismiss={hideToast} />
     )
   );
 }

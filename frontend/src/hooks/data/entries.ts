@@ -1,4 +1,5 @@
 import {
+  dayFilter,
   entriesOf,
   firstCachedDay,
   isWithin,
@@ -68,15 +69,7 @@ export function useCachedEntries(childId: string): TaskEntry[] {
   return useView((view) => pick(view, () => true, childId));
 }
 
-/** A mark leaves the other days' lists as they are, so only its own day is searched again. */
-const claimsByDay = new WeakMap<TaskEntry[], TaskEntry[]>();
-
-function claimsAmong(entries: TaskEntry[]): TaskEntry[] {
-  const claims =
-    claimsByDay.get(entries) ?? entries.filter(({ instance }) => instance.status === 'claimed');
-  claimsByDay.set(entries, claims);
-  return claims;
-}
+const claimsAmong = dayFilter(({ instance }) => instance.status === 'claimed');
 
 /** The claims of every day, oldest first. */
 export function useClaims(childId?: string): TaskEntry[] {

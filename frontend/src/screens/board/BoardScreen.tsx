@@ -8,6 +8,7 @@ import { NoChildrenYet } from '../../components/feedback/NoChildrenYet';
 import { useSyncNotice } from '../../components/feedback/useSyncNotice';
 import { Page } from '../../components/layout/Page';
 import { useRoster, useToday } from '../../hooks/data';
+import { useIsFirstFrame } from '../../hooks/useIsFirstFrame';
 import { BoardLinks } from './components/BoardLinks';
 import { BoardViews } from './components/BoardViews';
 import { CardGrid } from './components/CardGrid';
@@ -20,6 +21,8 @@ import { WaitingClaims } from './components/WaitingClaims';
 import { WelcomeBack } from './components/WelcomeBack';
 import { YesterdayStrip } from './components/YesterdayStrip';
 import { useBoardView, type BoardView } from './useBoardView';
+
+const CARDS_IN_VIEW = 2;
 
 export function BoardScreen(): ReactElement {
   const { t } = useTranslation();
@@ -46,6 +49,8 @@ function FamilyBoard(): ReactElement {
   const syncNotice = useSyncNotice();
   const { view, childId: chosenId, arrangement, choose, isLongDay } = useBoardView();
   const chosen = children.find(({ id }) => id === chosenId);
+  const shown = chosen ? [chosen] : children;
+  const isFirstFrame = useIsFirstFrame();
   const childId = chosen?.id ?? null;
   const slot = view === 'day' || view === 'claims' ? null : view;
 
@@ -94,7 +99,7 @@ function FamilyBoard(): ReactElement {
           <LastEvening childId={childId} />
           <WelcomeBack />
           <CardGrid>
-            {(chosen ? [chosen] : children).map((child) => (
+            {shown.slice(0, isFirstFrame ? CARDS_IN_VIEW : undefined).map((child) => (
               <ChildDayCard
                 key={child.id}
                 child={child}
@@ -104,9 +109,13 @@ function FamilyBoard(): ReactElement {
               />
             ))}
           </CardGrid>
-          <YesterdayStrip />
-          <BoardLinks childId={chosen?.id} />
-          <InstallHint />
+          {!isFirstFrame && (
+            <>
+              <YesterdayStrip />
+              <BoardLinks childId={chosen?.id} />
+              <InstallHint />
+            </>
+          )}
         </>
       )}
     </Page>

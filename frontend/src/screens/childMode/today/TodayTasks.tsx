@@ -7,6 +7,7 @@ import { Callout } from '../../../components/feedback/Callout';
 import { Column, Row } from '../../../components/layout/Stack';
 import { AppText } from '../../../components/text/AppText';
 import { useClaims, useCurrentSlot, useIsSmallHours } from '../../../hooks/data';
+import { useIsFirstFrame } from '../../../hooks/useIsFirstFrame';
 import { space } from '../../../theme';
 import { isTeen, type ChildViewProps } from '../childView';
 import { DoneSoFar } from '../components/DoneSoFar';
@@ -22,6 +23,7 @@ const SLOT_PICTURES: Record<OrUnknown<Slot>, string> = {
 };
 const MIN_TILE_WIDTH = 160;
 const MAX_COLUMNS = 3;
+const TASKS_IN_VIEW = 6;
 
 interface Props extends ChildViewProps {
   onClaimed: (instanceId: string) => void;
@@ -81,6 +83,9 @@ export function TodayTasks(props: Props): ReactElement {
   const earlierClaims = useClaims().filter(
     (entry) => entry.instance.childId === child.id && !shown.includes(entry),
   ).length;
+  const slots = [...slotsFrom(presentSlot), UNKNOWN] as const;
+  const inOrder = slots.flatMap((slot) => today.filter(({ task }) => task.slot === slot));
+  const drawn = useIsFirstFrame() ? inOrder.slice(0, TASKS_IN_VIEW) : inOrder;
 
   return (
     <Column gap="sm">
@@ -99,14 +104,14 @@ export function TodayTasks(props: Props): ReactElement {
         isNow
         entries={lastEvening}
       />
-      {([...slotsFrom(presentSlot), UNKNOWN] as const).map((slot) => (
+      {slots.map((slot) => (
         <TaskGroup
           key={slot}
           {...props}
           title={t(`slot.${slot}`)}
           picture={SLOT_PICTURES[slot]}
           isNow={slot === presentSlot && !isSmallHours}
-          entries={today.filter(({ task }) => task.slot === slot)}
+          entries={drawn.filter(({ task }) => task.slot === slot)}
         />
       ))}
       {earlierClaims > 0 && (
