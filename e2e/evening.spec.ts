@@ -15,12 +15,20 @@ import {
   taskRow,
   test,
   text,
+  waitForOfflineCopy,
 } from './support/world';
 
 const NAMES = ['Can', 'Elif', 'Deniz'];
 const MORNING = [0, 1, 2];
 const BEFORE_EVENING = [...MORNING, 3, 4];
 const TABLE = 5;
+
+/** The app stores itself last, so by then the Board has caught up and will not rearrange. */
+async function settledPhoneOf(world, parent, options = {}) {
+  const phone = await world.phoneOf(parent, options);
+  await waitForOfflineCopy(phone);
+  return phone;
+}
 
 /** The sample family at 19:30. `marks` gives each child's tasks by status. */
 async function evening(world, marks = {}, options = {}) {
@@ -30,7 +38,7 @@ async function evening(world, marks = {}, options = {}) {
   for (const { tasks } of children)
     for (const [status, places] of Object.entries(marks))
       for (const place of places) await world.mark(parent, tasks[place], FIRST_DAY, status);
-  return { parent, children, phone: await world.phoneOf(parent, options) };
+  return { parent, children, phone: await settledPhoneOf(world, parent, options) };
 }
 
 const rowOf = (phone, name, title) => taskRow(group(phone, name), title);
@@ -198,7 +206,7 @@ test("a double tap, or a tap just after the other parent's, leaves the task tick
   world,
 }) => {
   const { phone, parent } = await evening(world);
-  const other = await world.phoneOf(await signUpPartner(parent));
+  const other = await settledPhoneOf(world, await signUpPartner(parent));
   await rowOf(phone, 'Can', 'Odanı topla').dblclick();
 
   // In the page, so that the tap follows the other's tick at once on a busy machine too.

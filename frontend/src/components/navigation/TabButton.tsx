@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { radii, sizes, space, themedStyles } from '../../theme';
 import { AppPressable } from '../buttons/AppPressable';
+import { CountBadge } from '../cards/CountBadge';
 import { AppText } from '../text/AppText';
 import { Icon, type IconName } from '../text/Icon';
 
@@ -39,13 +40,7 @@ export function TabButton({
     >
       <View>
         <Icon name={isChosen ? icon : `${icon}-outline`} size={26} tone={tone} />
-        {count > 0 && (
-          <View style={styles.count}>
-            <AppText variant="caption" tone="onPastel" allowFontScaling={false} centered>
-              {count}
-            </AppText>
-          </View>
-        )}
+        <CountBadge count={count} overhang={space.sm + 2} />
       </View>
       <AppText
         variant={isInSidebar ? 'strong' : 'caption'}
@@ -76,13 +71,4 @@ const useStyles = themedStyles((palette) => ({
     borderRadius: radii.button,
   },
   lit: { backgroundColor: palette.card },
-  count: {
-    position: 'absolute',
-    top: -space.xs,
-    right: -space.sm - 2,
-    minWidth: 20,
-    padding: 2,
-    borderRadius: radii.round,
-    backgroundColor: palette.star,
-  },
 }));
