@@ -40,6 +40,15 @@ export async function readOwnParent(db: Db, userId: string): Promise<OwnParent> 
   return { ...toWire('parents', parent), email, childModePinHash, notesConsent, hasOlderConsent };
 }
 
+function changesPrivateFields(account: AccountRecord, edits: ProfileEdits): boolean {
+  const { childModePinHash = account.childModePinHash, notesConsent } = edits;
+  const consentVersion = notesConsent ? NOTES_CONSENT_VERSION : null;
+  return (
+    childModePinHash !== account.childModePinHash ||
+    (notesConsent !== undefined && consentVersion !== account.notesConsentVersion)
+  );
+}
+
 async function savePrivateEdits(
   db: Db,
   account: AccountRecord,
@@ -54,7 +63,7 @@ async function savePrivateEdits(
 }
 
 export function saveProfile(context: RequestContext, edits: ProfileEdits): Promise<OwnParent> {
-  const { displayName, childModePinHash, notesConsent } = edits;
+  const { displayName, notesConsent } = edits;
   return inCallerTransaction(context, async (tx) => {
     const { account, parent } = await lockProfile(tx, context.caller.userId);
     if (parent.familyId !== null) {
@@ -62,8 +71,7 @@ export function saveProfile(context: RequestContext, edits: ProfileEdits): Promi
       await runChange(tx, family, async (change) => {
         // Read again under the family's lock: the role changes when the other parent leaves.
         const seated = (await requireProfile(tx.db, parent.id)).parent;
-        const isPrivateEdit = childModePinHash !== undefined || notesConsent !== undefined;
-        const seq = isPrivateEdit ? takeSeq(change) : undefined;
+        const seq = changesPrivateFields(account, edits) ? takeSeq(change) : undefined;
         await updateRow(change, 'parents', seated, { displayName, seq });
         if (notesConsent === false) await withdrawFromNotes(change, parent.id);
       });
