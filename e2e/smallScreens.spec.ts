@@ -32,7 +32,7 @@ for (const [width, height] of [
       await expect(button(phone, name)).toBeInViewport(WHOLE);
   });
 
-  test(`a button's failure fits ${width}×${height}`, async ({ world }) => {
+  test(`the welcome-back card's failure fits ${width}×${height}`, async ({ world }) => {
     const { parent, tasks } = await familyOfElif(world, {});
     await world.mark(parent, tasks[0], FIRST_DAY);
     await world.travelTo('2027-01-18');

@@ -54,6 +54,5 @@ export function Callout({
 
 const styles = StyleSheet.create({
   narrow: { padding: space.xs, paddingLeft: space.sm + 2 },
-  // It takes a line of its own in a row of buttons, and never more.
-  box: { width: '100%', justifyContent: 'center', padding: space.md, borderRadius: radii.tile },
+  box: { justifyContent: 'center', padding: space.md, borderRadius: radii.tile },
 });
