@@ -131,6 +131,17 @@ test('finished slots are folded, and none folds or moves under the thumb', async
   await expect(rows).toHaveCount(7);
 });
 
+test('a fold that an undo has opened stays open for the next tick', async ({ world }) => {
+  const { phone } = await evening(world);
+  await button(phone, 'Hepsi tamam: Can, Akşam').click();
+  await tab(phone, 'Gece').click();
+  await tab(phone, 'Akşam').click();
+  await button(phone, 'Geri al: Can, Akşam').click();
+  await rowOf(phone, 'Can', 'Odanı topla').click();
+  await expectBalance(phone, 'Can', 10);
+  await expect(group(phone, 'Can').getByRole('checkbox')).toHaveCount(3);
+});
+
 test('the Board follows the clock, but not while a parent is tapping', async ({ world }) => {
   const { phone } = await evening(world);
   async function resumeAt(time) {

@@ -63,6 +63,8 @@ export function SlotEntries({ folds, hasHeading, ...props }: Props): ReactElemen
 
   const name = t(`slot.${slot}`);
   const done = folded.filter(isDone).length;
+  // With every tick taken back, it has nothing to hide.
+  if (folded.length > 0 && done === 0 && !isUnfolded) setUnfolded(true);
   return (
     <View role="group" aria-label={name}>
       {hasHeading && folded.length < entries.length && (
@@ -93,7 +95,7 @@ export function SlotEntries({ folds, hasHeading, ...props }: Props): ReactElemen
           <Icon name={isUnfolded ? 'chevron-up' : 'chevron-down'} size={20} tone="muted" />
         </AppPressable>
       )}
-      {(isUnfolded || done === 0) && folded.map(rowOf)}
+      {isUnfolded && folded.map(rowOf)}
     </View>
   );
 }
