@@ -1,10 +1,11 @@
-import { isRestDay, SLOT_GROUPS, type ChildIdentity, type Day } from '@aile-panosu/core';
+import { isRestDay, type ChildIdentity, type Day } from '@aile-panosu/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRestDays, type TaskEntry } from '../../hooks/data';
 import { Callout } from '../feedback/Callout';
 import { AppText } from '../text/AppText';
 import { SlotEntries } from './SlotEntries';
+import { SlotGroups } from './SlotGroups';
 
 interface Props {
   child: ChildIdentity;
@@ -30,22 +31,21 @@ export function DayEntries({
     <>
       {isResting && <Callout icon="leaf" text={t('entry.restDay')} />}
       {entries.length === 0 && <AppText tone="muted">{emptyText}</AppText>}
-      {SLOT_GROUPS.map((slot) => {
-        const inSlot = entries.filter(({ task }) => task.slot === slot);
-        return (
-          inSlot.length > 0 && (
-            <SlotEntries
-              key={`${child.id} ${day} ${slot}`}
-              child={child}
-              day={day}
-              slot={slot}
-              entries={inSlot}
-              folds={folds}
-              hasHeading={hasHeadings}
-            />
-          )
-        );
-      })}
+      <SlotGroups
+        key={`${child.id} ${day}`}
+        items={entries}
+        slotOf={({ task }) => task.slot}
+        renderGroup={(slot, inSlot) => (
+          <SlotEntries
+            child={child}
+            day={day}
+            slot={slot}
+            entries={inSlot}
+            folds={folds}
+            hasHeading={hasHeadings}
+          />
+        )}
+      />
     </>
   );
 }

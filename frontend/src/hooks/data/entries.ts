@@ -5,10 +5,12 @@ import {
   isWithin,
   lastEveningEntriesOf,
   shiftDay,
+  tallyOf,
   todayEntriesOf,
   type Day,
   type DayRange,
   type FamilyView,
+  type Tally,
   type TaskEntry,
 } from '@aile-panosu/core';
 import { useMemo } from 'react';
@@ -53,6 +55,12 @@ export function useTodaySummary<Summary>(sum: (entries: TaskEntry[]) => Summary)
 
 export function useTodayEntries(childId: string): TaskEntry[] {
   return useTodaySummary((entries) => ofChild(entries, childId));
+}
+
+export function useTodayTally(childId: string): Tally {
+  return useTodaySummary((entries) =>
+    tallyOf(ofChild(entries, childId).map(({ instance }) => instance)),
+  );
 }
 
 /** Empty outside the small hours. */

@@ -7,7 +7,7 @@ import { InstallHint } from '../../components/feedback/InstallHint';
 import { NoChildrenYet } from '../../components/feedback/NoChildrenYet';
 import { useSyncNotice } from '../../components/feedback/useSyncNotice';
 import { Page } from '../../components/layout/Page';
-import { useRoster, useToday } from '../../hooks/data';
+import { useRoster, useToday, useUnansweredAbsence } from '../../hooks/data';
 import { useIsFirstFrame } from '../../hooks/useIsFirstFrame';
 import { BoardLinks } from './components/BoardLinks';
 import { BoardViews } from './components/BoardViews';
@@ -46,6 +46,7 @@ function FamilyBoard(): ReactElement {
   const navigation = useNavigation();
   const today = useToday();
   const children = useRoster();
+  const { data: absence, retry: readAbsence } = useUnansweredAbsence();
   const syncNotice = useSyncNotice();
   const { view, childId: chosenId, arrangement, choose, isLongDay } = useBoardView();
   const chosen = children.find(({ id }) => id === chosenId);
@@ -97,7 +98,7 @@ function FamilyBoard(): ReactElement {
           <NewcomerCard />
           <UnpaidTicks />
           <LastEvening childId={childId} />
-          <WelcomeBack />
+          {absence && <WelcomeBack key={absence.from} absence={absence} onStale={readAbsence} />}
           <CardGrid>
             {shown.slice(0, isFirstFrame ? CARDS_IN_VIEW : undefined).map((child) => (
               <ChildDayCard
@@ -111,7 +112,8 @@ function FamilyBoard(): ReactElement {
           </CardGrid>
           {!isFirstFrame && (
             <>
-              <YesterdayStrip />
+              {/* The welcome-back card makes the same offer. */}
+              {!absence && <YesterdayStrip />}
               <BoardLinks childId={chosen?.id} />
               <InstallHint />
             </>

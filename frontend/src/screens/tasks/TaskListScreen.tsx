@@ -9,6 +9,7 @@ import { ListRow } from '../../components/cards/ListRow';
 import { Panel } from '../../components/cards/Panel';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { NotFoundPage } from '../../components/feedback/NotFoundPage';
+import { LabeledGroup } from '../../components/layout/LabeledGroup';
 import { Page } from '../../components/layout/Page';
 import { Section } from '../../components/layout/Section';
 import { SlotGroups } from '../../components/tasks/SlotGroups';
@@ -20,6 +21,7 @@ import { useChosenChild } from '../../hooks/useChosenChild';
 import { formatWeekdays } from '../../locales/formatWeekdays';
 import { pauseTasks } from '../../services/taskPauses';
 import { showToast } from '../../store/toastStore';
+import { SLOT_ICONS } from '../../theme';
 
 export function TaskListScreen({ route }: RouteProps<'TaskList'>): ReactElement {
   const { t } = useTranslation();
@@ -87,7 +89,15 @@ export function TaskListScreen({ route }: RouteProps<'TaskList'>): ReactElement 
       )}
       {active.length > 0 && (
         <Panel>
-          <SlotGroups items={active} slotOf={({ slot }) => slot} renderItem={rowOf} />
+          <SlotGroups
+            items={active}
+            slotOf={({ slot }) => slot}
+            renderGroup={(slot, inSlot) => (
+              <LabeledGroup icon={SLOT_ICONS[slot]} label={t(`slot.${slot}`)}>
+                {inSlot.map(rowOf)}
+              </LabeledGroup>
+            )}
+          />
         </Panel>
       )}
       {inactive.length > 0 && (

@@ -1,4 +1,4 @@
-import { isAllDone, tallyOf, type ChildIdentity } from '@aile-panosu/core';
+import { isAllDone, type ChildIdentity } from '@aile-panosu/core';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +11,7 @@ import { LinearProgress } from '../../../components/progress/LinearProgress';
 import { AppText, TextScaleLimit } from '../../../components/text/AppText';
 import { ChildName } from '../../../components/text/ChildName';
 import { Icon } from '../../../components/text/Icon';
-import { useTodayEntries } from '../../../hooks/data';
+import { useTodayTally } from '../../../hooks/data';
 import { radii, sizes, space, tintOf } from '../../../theme';
 
 interface Props {
@@ -37,7 +37,7 @@ const ProfileLink = memo(function ProfileLink({ child }: Props): ReactElement {
 /** The top of a child's card. It is one line whatever the figures, so a tick moves nothing. */
 export function ChildBand({ child }: Props): ReactElement {
   const { t } = useTranslation();
-  const tally = tallyOf(useTodayEntries(child.id).map(({ instance }) => instance));
+  const tally = useTodayTally(child.id);
   const hasTasks = tally.scheduled > 0;
   return (
     <View style={[styles.band, { backgroundColor: tintOf(child.color, 0.2) }]}>

@@ -1,4 +1,4 @@
-import { tallyOf, type ChildIdentity } from '@aile-panosu/core';
+import type { ChildIdentity } from '@aile-panosu/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppPressable } from '../../../components/buttons/AppPressable';
@@ -6,7 +6,7 @@ import { ChildIcon } from '../../../components/cards/ChildIcon';
 import { CountBadge } from '../../../components/cards/CountBadge';
 import { Row } from '../../../components/layout/Stack';
 import { AppText, TextScaleLimit } from '../../../components/text/AppText';
-import { useClaims, useRoster, useTodayEntries } from '../../../hooks/data';
+import { useClaims, useRoster, useTodayTally } from '../../../hooks/data';
 import { radii, sizes, space, themedStyles, tintOf } from '../../../theme';
 
 interface Props {
@@ -30,7 +30,7 @@ function shortNameOf({ id, name }: ChildIdentity, children: ChildIdentity[]): st
 function ChildTile({ child, shortName, isChosen, onChange }: TileProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const tally = tallyOf(useTodayEntries(child.id).map(({ instance }) => instance));
+  const tally = useTodayTally(child.id);
   const claims = useClaims(child.id).length;
   const hasTasks = tally.scheduled > 0;
   const tone = isChosen ? 'onFill' : 'text';

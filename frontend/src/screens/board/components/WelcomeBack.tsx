@@ -9,19 +9,13 @@ import { PillButton } from '../../../components/buttons/PillButton';
 import { Panel } from '../../../components/cards/Panel';
 import { Row } from '../../../components/layout/Stack';
 import { AppText } from '../../../components/text/AppText';
-import { useUnansweredAbsence } from '../../../hooks/data';
 import { useAction } from '../../../hooks/useAction';
 import { useDraftIds } from '../../../hooks/useDraftIds';
 import { formatDayRange } from '../../../locales/formatDays';
 import { addRestDays, readAbsence } from '../../../services/restDays';
 import { showToast } from '../../../store/toastStore';
 
-export function WelcomeBack(): ReactElement | null {
-  const { data: absence, retry } = useUnansweredAbsence();
-  return absence ? <AbsenceCard key={absence.from} absence={absence} onStale={retry} /> : null;
-}
-
-function AbsenceCard({
+export function WelcomeBack({
   absence,
   onStale,
 }: {

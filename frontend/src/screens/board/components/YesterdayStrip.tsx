@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { AppPressable } from '../../../components/buttons/AppPressable';
 import { AppText } from '../../../components/text/AppText';
 import { Icon } from '../../../components/text/Icon';
-import { useDayEntries, useRestDays, useToday, useUnansweredAbsence } from '../../../hooks/data';
+import { useDayEntries, useRestDays, useToday } from '../../../hooks/data';
 import { radii, space, themedStyles } from '../../../theme';
 
 /** An offer, with no count: the app never totals what went unticked. */
@@ -15,9 +15,7 @@ export function YesterdayStrip(): ReactElement | null {
   const navigation = useNavigation();
   const day = shiftDay(useToday(), -1);
   const instances = useDayEntries(day).map(({ instance }) => instance);
-  const hasUnticked = untickedOf(instances, useRestDays()).length > 0;
-  // The welcome-back card makes the same offer.
-  if (useUnansweredAbsence().data || !hasUnticked) return null;
+  if (untickedOf(instances, useRestDays()).length === 0) return null;
   return (
     <AppPressable onPress={() => navigation.navigate('DayList', { day })} style={styles.strip}>
       <Icon name="calendar-outline" size={18} tone="muted" />
