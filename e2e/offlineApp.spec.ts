@@ -31,7 +31,11 @@ test('with the server stopped, a new tab opens every screen, and its tick arrive
 
   const phone = await context.newPage();
   const lacking = [];
-  phone.on('requestfailed', (call) => call.resourceType() === 'xhr' || lacking.push(call.url()));
+  phone.on('requestfailed', (call) => {
+    // Going to the next page cancels what the last one still loads. A lacking file fails otherwise.
+    const isCancelled = call.failure().errorText === 'net::ERR_ABORTED';
+    if (call.resourceType() !== 'xhr' && !isCancelled) lacking.push(call.url());
+  });
   await world.server.restart(async () => {
     for (const path of new Set(APP_PATHS)) {
       await phone.goto(`/${path.replace(':childId', child.id)}`);
